@@ -1,0 +1,54 @@
+/** Packages that ship ES modules or uncompiled source, matched by name prefix. */
+const TRANSFORMED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "reanimated-color-picker",
+  "three/",
+  "@exodus/bytes",
+  "earcut",
+  "flatbush",
+  "flatqueue",
+  "polylabel",
+  "quickselect",
+  "rbush",
+  "suncalc",
+  "tinyqueue",
+];
+
+const sharedConfig = {
+  roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};
+
+function createScreenProject(platform) {
+  return {
+    ...sharedConfig,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/*.test.tsx"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFilesAfterEnv: ["<rootDir>/test/setup-screens.ts"],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: "logic",
+      testEnvironment: "node",
+      testMatch: ["**/*.test.ts"],
+      setupFilesAfterEnv: ["<rootDir>/test/setup-logic.ts"],
+    },
+    createScreenProject("ios"),
+    createScreenProject("android"),
+  ],
+};
