@@ -1,0 +1,102 @@
+import { POINT_TOLERANCE } from "./tolerances";
+import type { Contour, Point2, Polyline } from "./types";
+import {
+  addScaledVector,
+  addVectors,
+  arePointsEqual,
+  getAngleBetween,
+  getDirection,
+  getDotProduct,
+  getMidpoint,
+  roundPoint,
+  subtractVectors,
+} from "./vector2";
+
+/** An ellipse by its centre and two conjugate semi-axes, which any affine transform preserves. */
+export interface Ellipse {
+  readonly center: Point2;
+  readonly firstAxis: Point2;
+  readonly secondAxis: Point2;
+}
+
+const ELLIPSE_VERTEX_COUNT = 96;
+const QUADRANT_VERTEX_COUNT = ELLIPSE_VERTEX_COUNT / 4;
+
+/** A vertex that turns by less than this many degrees can be a sample of a curve. */
+export const SMOOTH_TURN_DEGREES = 20;
+
+/** Fewer consecutive shallow turns than this are corners of a polyline, not a curve. */
+const MIN_CURVE_VERTEX_COUNT = 3;
+
+/** The contour starts at `corner` and runs along the `u` axis first. */
+export function createRectangle(corner: Point2, oppositeCorner: Point2): Contour {
+  return [corner, [oppositeCorner[0], corner[1]], oppositeCorner, [corner[0], oppositeCorner[1]]];
+}
+
+/** True for four points that form a rectangle at any rotation. */
+export function isRectangle(contour: Contour): boolean {
+  if (contour.length !== 4) return false;
+  const side = subtractVectors(contour[3], contour[0]);
+  return (
+    arePointsEqual(addVectors(contour[1], side), contour[2]) &&
+    Math.abs(getDotProduct(getDirection(contour[0], contour[1]), side)) <= POINT_TOLERANCE
+  );
+}
+
+export function sampleEllipse({ center, firstAxis, secondAxis }: Ellipse): Contour {
+  return Array.from({ length: ELLIPSE_VERTEX_COUNT }, (_, index) => {
+    const angle = (index / ELLIPSE_VERTEX_COUNT) * 2 * Math.PI;
+    const pointOnFirstAxis = addScaledVector(center, firstAxis, Math.cos(angle));
+    return roundPoint(addScaledVector(pointOnFirstAxis, secondAxis, Math.sin(angle)));
+  });
+}
+
+export function createCircle(center: Point2, radius: number): Contour {
+  return sampleEllipse({ center, firstAxis: [radius, 0], secondAxis: [0, radius] });
+}
+
+/** Recovers the ellipse of a contour from `sampleEllipse`, after any affine transform. */
+export function detectEllipse(contour: Contour): Ellipse | null {
+  if (contour.length !== ELLIPSE_VERTEX_COUNT) return null;
+  const center = roundPoint(getMidpoint(contour[0], contour[2 * QUADRANT_VERTEX_COUNT]));
+  const ellipse = {
+    center,
+    firstAxis: subtractVectors(contour[0], center),
+    secondAxis: subtractVectors(contour[QUADRANT_VERTEX_COUNT], center),
+  };
+  const isMatch = sampleEllipse(ellipse).every((point, index) =>
+    arePointsEqual(point, contour[index]),
+  );
+  return isMatch ? ellipse : null;
+}
+
+/** Returns the four ends of an ellipse's axes. */
+export function getQuadrantPoints({ center, firstAxis, secondAxis }: Ellipse): Point2[] {
+  return [1, -1].flatMap((sign) => [
+    addScaledVector(center, firstAxis, sign),
+    addScaledVector(center, secondAxis, sign),
+  ]);
+}
+
+/** For each vertex, true when it is a corner or an open end and false when it samples a curve. */
+export function getCornerFlags({ points, closed }: Polyline): boolean[] {
+  const count = points.length;
+  if (count <= MIN_CURVE_VERTEX_COUNT + 1) return points.map(() => true);
+  const isShallow = points.map((point, index) => {
+    if (!closed && (index === 0 || index === count - 1)) return false;
+    const incoming = subtractVectors(point, points[(index + count - 1) % count]);
+    const outgoing = subtractVectors(points[(index + 1) % count], point);
+    const turn = Math.abs(getAngleBetween(incoming, outgoing));
+    return turn > POINT_TOLERANCE && turn < SMOOTH_TURN_DEGREES;
+  });
+  const cornerFlags = points.map(() => true);
+  for (let startIndex = 0; startIndex < count; startIndex++) {
+    let runLength = 0;
+    while (runLength < MIN_CURVE_VERTEX_COUNT && isShallow[(startIndex + runLength) % count]) {
+      runLength++;
+    }
+    if (runLength < MIN_CURVE_VERTEX_COUNT) continue;
+    for (let step = 0; step < runLength; step++) cornerFlags[(startIndex + step) % count] = false;
+  }
+  return cornerFlags;
+}

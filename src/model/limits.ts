@@ -1,0 +1,19 @@
+export const MAX_NAME_LENGTH = 60;
+export const MAX_TEXT_LENGTH = 200;
+
+/** In metres. Holds any map projection's coordinates, zone prefix included. */
+export const MAX_COORDINATE = 1e8;
+
+/** In metres. Both apply to the magnitude of a height. */
+export const MIN_HEIGHT = 0.001;
+export const MAX_HEIGHT = 1000;
+
+/** In metres. */
+export const MIN_GRID_SPACING = 0.001;
+export const MAX_GRID_SPACING = 100;
+
+export const MIN_SCALE_FACTOR = 0.001;
+export const MAX_SCALE_FACTOR = 1000;
+
+/** The number of elements that one linear array can add. */
+export const MAX_ARRAY_ELEMENT_COUNT = 5000;

@@ -1,0 +1,59 @@
+import type Flatbush from "flatbush";
+
+import type { Bounds, Point2 } from "@/geometry/types";
+
+/** Bits of `ParsedDrawing.vertexFlags`. */
+export const VERTEX_IS_CORNER = 1;
+export const VERTEX_STARTS_STRAIGHT_SEGMENT = 2;
+
+/** A drawing has at most this many colours, so that it merges into few paths on the canvas. */
+export const MAX_DRAWING_COLOR_COUNT = 32;
+
+export interface DrawingLayer {
+  readonly name: string;
+  readonly color: string;
+  /** False for a layer that is off or frozen in the file. */
+  readonly visible: boolean;
+}
+
+export interface DrawingText {
+  /** Plain text. Lines are separated by `\n`. */
+  readonly text: string;
+  readonly position: Point2;
+  /** The height of a capital letter. */
+  readonly height: number;
+  /** Counter-clockwise, in degrees. */
+  readonly rotation: number;
+  readonly horizontalAlign: "left" | "center" | "right";
+  readonly verticalAlign: "top" | "middle" | "baseline";
+  readonly layerIndex: number;
+  readonly colorIndex: number;
+}
+
+/**
+ * A DXF file as flat polylines and texts, in the file's own units and coordinates, with blocks
+ * expanded and curves sampled. A closed path repeats its first vertex at its end.
+ */
+export interface ParsedDrawing {
+  /** The x, y pairs of all vertices. */
+  readonly coordinates: Float64Array;
+  readonly vertexFlags: Uint8Array;
+  /** Path `i` has the vertices from `pathOffsets[i]` up to, but excluding, `pathOffsets[i + 1]`. */
+  readonly pathOffsets: Uint32Array;
+  readonly pathLayerIndices: Uint32Array;
+  readonly pathColorIndices: Uint8Array;
+  readonly pathEntityTypeIndices: Uint8Array;
+  /** The bounds of each path. Null when the drawing has only text. */
+  readonly pathIndex: Flatbush | null;
+  readonly texts: readonly DrawingText[];
+  readonly layers: readonly DrawingLayer[];
+  /** `#RRGGBB`. */
+  readonly colors: readonly string[];
+  readonly entityTypes: readonly string[];
+  /** Of the content on the layers that are visible in the file, or of all content if none is. */
+  readonly bounds: Bounds;
+  /** From the units header. Null when the file states no unit. */
+  readonly headerMetersPerUnit: number | null;
+  /** The number of entities that were not imported, by entity type. */
+  readonly skippedCounts: Readonly<Record<string, number>>;
+}
