@@ -1,0 +1,33 @@
+/** Work that can pause. It yields its progress from 0 to 1 every few milliseconds of work. */
+export type PausableTask<Result> = Generator<number, Result, void>;
+
+export interface TaskOptions {
+  readonly onProgress?: (fraction: number) => void;
+  readonly signal?: AbortSignal;
+}
+
+export class TaskCancelledError extends Error {}
+
+const TIME_SLICE_MS = 30;
+
+/** Runs `task` on the JavaScript thread and lets other events run between slices. */
+export async function runInTimeSlices<Result>(
+  task: PausableTask<Result>,
+  { onProgress, signal }: TaskOptions = {},
+): Promise<Result> {
+  for (;;) {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (signal?.aborted) throw new TaskCancelledError("The task's signal was aborted");
+    const deadline = Date.now() + TIME_SLICE_MS;
+    let step = task.next();
+    while (!step.done && Date.now() < deadline) step = task.next();
+    if (step.done) return step.value;
+    onProgress?.(step.value);
+  }
+}
+
+export function runToCompletion<Result>(task: PausableTask<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
