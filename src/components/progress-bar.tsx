@@ -1,0 +1,27 @@
+import { StyleSheet, View } from "react-native";
+
+import { useColors } from "./color-scheme";
+
+/** `fraction` runs from 0 to 1. */
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
+  const colors = useColors();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.separator }]}
+    >
+      <View
+        style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.selectionOutline }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 6, borderRadius: 3 },
+});

@@ -1,0 +1,64 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { ActiveGradient } from "./active-gradient";
+import { AppText } from "./app-text";
+import type { Option } from "./chip";
+import { useColors } from "./color-scheme";
+import { Touchable } from "./touchable";
+import { useFloatingStyle } from "./use-floating-style";
+
+interface SegmentedControlProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  isCompact,
+  style,
+}: SegmentedControlProps<Value>) {
+  const colors = useColors();
+  const floatingStyle = useFloatingStyle();
+  return (
+    <View style={[styles.track, floatingStyle, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            label={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            hitSlop={{ top: 6, bottom: 6 }}
+            style={[styles.segment, { height: isCompact ? 32 : 40 }]}
+          >
+            {isSelected && <ActiveGradient borderRadius={20} />}
+            <AppText
+              variant={isCompact ? "chip" : "chipStrong"}
+              color={isSelected ? colors.activeForeground : colors.foreground}
+              numberOfLines={1}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", padding: 4, borderRadius: 24 },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 12,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
+
+interface SheetTitleBarProps {
+  title: string;
+  onClose?: () => void;
+  onConfirm?: () => void;
+}
+
+export function SheetTitleBar({ title, onClose, onConfirm }: SheetTitleBarProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.buttonSlot, styles.closeSlot]}>
+        {onClose && (
+          <IconButton label={t("common.close")} icon="close" variant="plain" onPress={onClose} />
+        )}
+      </View>
+      <AppText role="heading" variant="sheetTitle" numberOfLines={1} style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.buttonSlot}>
+        {onConfirm && (
+          <IconButton
+            label={t("common.done")}
+            icon="check"
+            variant="floating"
+            onPress={onConfirm}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 48, flexDirection: "row", alignItems: "center", gap: 8 },
+  buttonSlot: { width: 40 },
+  closeSlot: { left: -8 },
+  title: { flex: 1, textAlign: "center" },
+});

@@ -1,0 +1,17 @@
+export const GUTTER = 16;
+export const MIN_TOUCH_SIZE = 44;
+export const FIELD_HEIGHT = 46;
+export const TILE_RADIUS = 12;
+
+export const PRESSED_OPACITY = 0.7;
+export const DISABLED_OPACITY = 0.3;
+
+/** From this window width, sheets are side panels. */
+export const WIDE_LAYOUT_MIN_WIDTH = 700;
+export const SIDE_PANEL_WIDTH = 380;
+
+export const SHADOWS = {
+  card: "0px 2px 12px rgba(0, 0, 0, 0.06)",
+  floating: "0px 3px 14px rgba(0, 0, 0, 0.12)",
+  sheet: "0px -2px 22px rgba(0, 0, 0, 0.14)",
+} as const;

@@ -1,0 +1,1 @@
+export const dxfErrors = { "dxf-unreadable": "This file is not a DXF drawing" };

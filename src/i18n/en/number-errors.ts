@@ -1,0 +1,10 @@
+import type { NumberErrorCode } from "@/model/number-parsing";
+
+export const numberErrors = {
+  "number-empty": "Type a number",
+  "number-invalid": "That is not a number or a sum of numbers",
+  "number-ambiguous": "{{text}} could mean {{integer}} or {{decimal}}. Type one of those.",
+  "number-unit-unknown": "“{{unit}}” is not a unit. Use mm, cm, m, ft or in.",
+  "number-divided-by-zero": "A number cannot be divided by zero",
+  "number-too-large": "That number is too large",
+} satisfies Record<NumberErrorCode, string>;

@@ -1,0 +1,4 @@
+export const storageErrors = {
+  "package-too-new": "Made with a newer version",
+  "package-unreadable": "Package unreadable",
+};
