@@ -14,7 +14,8 @@ export interface TriangleMesh {
 export type Finish =
   | { readonly kind: "material"; readonly materialId: string }
   | { readonly kind: "imported"; readonly material: ModelMaterial }
-  | { readonly kind: "color"; readonly color: string };
+  /** Runs from `color` where the `u` texture coordinate is 0 to `endColor` where it is 1. */
+  | { readonly kind: "color"; readonly color: string; readonly endColor?: string };
 
 export interface Surface extends TriangleMesh {
   readonly finish: Finish;
