@@ -37,6 +37,8 @@ export interface SheetProps {
   backdrop?: "dimmed" | "clear" | "none";
   /** False leaves only the close and back buttons, for a sheet that holds unsaved input. */
   isDismissible?: boolean;
+  /** False leaves dragging to the handle, for content that has vertical drags of its own. */
+  isContentDraggable?: boolean;
   /** The sheet opens at this height, and a drag expands it to its content. */
   collapsedHeight?: number;
   onCoverageChange?: (coverage: SheetCoverage) => void;
@@ -61,6 +63,7 @@ function SheetPanel({
   closeButton = "close",
   backdrop = "dimmed",
   isDismissible = true,
+  isContentDraggable = true,
   collapsedHeight,
   onCoverageChange,
   children,
@@ -129,6 +132,7 @@ function SheetPanel({
         bottomInset={keyboardHeight}
         maxDynamicContentSize={isCollapsible ? availableHeight * 0.68 : availableHeight}
         enablePanDownToClose={isDismissible}
+        enableContentPanningGesture={isContentDraggable}
         activeOffsetY={[-10, 10]}
         failOffsetX={[-8, 8]}
         onChange={reportCoverage}

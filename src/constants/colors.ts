@@ -16,6 +16,7 @@ export interface Colors {
   /** The outline of a surface that floats over the canvas. */
   readonly surfaceBorder: string;
   readonly sheetHandle: string;
+  readonly swatchOutline: string;
   readonly activeGradient: Gradient;
   readonly activeForeground: string;
   readonly tabBarGradient: Gradient;
@@ -48,6 +49,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     separator: "#E5E5EA",
     surfaceBorder: "#F0F0F2",
     sheetHandle: "#C7C7CC",
+    swatchOutline: "#00000014",
     activeGradient: ["#5E5E5E", "#3E3E3E", "#1F1F1F"],
     activeForeground: "#FFFFFF",
     tabBarGradient: ["#FFFFFF", "#E9E9E9"],
@@ -76,6 +78,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     separator: "#34353B",
     surfaceBorder: "#34353B",
     sheetHandle: "#55565D",
+    swatchOutline: "#FFFFFF33",
     activeGradient: ["#FFFFFF", "#E4E4E7", "#C9C9CE"],
     activeForeground: "#1C1C1E",
     tabBarGradient: ["#2C2D32", "#1C1D20"],

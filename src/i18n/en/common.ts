@@ -1,5 +1,7 @@
 export const common = {
+  appName: "Lintel",
   back: "Back",
+  backToProjects: "Back to Projects",
   cancel: "Cancel",
   close: "Close",
   delete: "Delete",
@@ -16,7 +18,16 @@ export const common = {
   redo: "Redo",
   layerName: "Layer {{number}}",
   units: { mm: "Millimetres", cm: "Centimetres", m: "Metres", in: "Inches", ft: "Feet" },
+  unitWithSymbol: "{{name}} ({{symbol}})",
   backgrounds: { light: "Light", dark: "Dark" },
+  notFound: {
+    title: "Nothing to open here",
+    description: "This link does not lead to a project or a screen in Lintel.",
+  },
+  routeError: {
+    title: "Something went wrong",
+    description: "This screen could not be shown. Your saved projects are not affected.",
+  },
   keypad: {
     entry: "{{label}} entry",
     backspace: "Backspace",
@@ -29,6 +40,8 @@ export const common = {
   colors: {
     title: "Colour",
     custom: "Custom colour",
+    hue: "Hue",
+    shade: "Saturation and brightness",
     graphite: "Graphite",
     grey: "Grey",
     chalk: "Chalk",

@@ -1,1 +1,55 @@
-export const projects = { title: "Projects" };
+export const projects = {
+  title: "Projects",
+  new: "New",
+  newProject: "New project",
+  createProject: "Create project",
+  renameProject: "Rename project",
+  loading: "Loading projects",
+  today: "Today, {{time}}",
+  yesterday: "Yesterday",
+  actions: "Actions for {{name}}",
+  sharePackage: "Share package",
+  copyName: "{{name}} copy",
+  fields: {
+    namePlaceholder: "Flat, house or site",
+    nameInvalid: "Enter a name of 1 to {{maximum}} characters",
+    unit: "Unit",
+    gridSpacing: "Grid spacing",
+    defaultHeight: "Wall height",
+    background: "Background",
+  },
+  search: { open: "Search", field: "Search projects", clear: "Clear search" },
+  empty: {
+    title: "No projects yet",
+    description: "Draw a plan and raise it into 3D,\nor open a package from a colleague.",
+  },
+  noMatch: {
+    title: "No matching projects",
+    description: "No project has “{{query}}” in its name.",
+  },
+  loadError: {
+    title: "Projects could not be loaded",
+    description: "Lintel could not read this device’s storage. Nothing has been changed.",
+  },
+  damaged: {
+    name: "Damaged project",
+    status: "Cannot be opened",
+    description:
+      "This project’s file is damaged. Lintel has left it untouched, so you can share it for repair or delete it.",
+  },
+  deleteConfirmation: {
+    title: "Delete project?",
+    message: "“{{name}}” will be removed from this device. This cannot be undone.",
+  },
+  deleted: "Deleted “{{name}}”",
+  duplicated: "Created “{{name}}”",
+  import: {
+    progress: "Importing…",
+    done: "Imported “{{name}}”",
+    failed: "Import failed",
+    tooNewAdvice: "Update Lintel, then import “{{fileName}}” again.",
+    unreadableAdvice:
+      "“{{fileName}}” is damaged or is not a Lintel package. Ask the sender to share it again.",
+    chooseAnother: "Choose another file",
+  },
+};

@@ -1,0 +1,8 @@
+import { useTranslation } from "react-i18next";
+
+import { TabHeader } from "@/features/app-shell/components/tab-header";
+
+export function ProjectsScreen() {
+  const { t } = useTranslation();
+  return <TabHeader title={t("common.appName")} />;
+}
