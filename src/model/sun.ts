@@ -1,0 +1,93 @@
+import { getPosition, getTimes } from "suncalc";
+
+import { clampNumber, toDegrees, toRadians } from "@/geometry/scalar";
+import type { Point3 } from "@/geometry/types";
+
+import type { Light, SunStudy } from "./schemas/presentation";
+
+export interface SunAngles {
+  /** The sun's bearing, clockwise from the top of the plan (+Y), in the range [0, 360). */
+  readonly azimuthDeg: number;
+  /** Negative below the horizon. */
+  readonly altitudeDeg: number;
+}
+
+export type SunSettings = Pick<Light, "direction" | "intensity" | "color">;
+
+const MILLISECONDS_PER_HOUR = 3_600_000;
+
+/** A leap year, so that 29 February is a date. The sun's path hardly differs between years. */
+const STUDY_YEAR = 2028;
+
+/** The sky is dark at the end of civil twilight and fully lit at `DAY_ALTITUDE_DEG`. */
+const NIGHT_ALTITUDE_DEG = -6;
+const DAY_ALTITUDE_DEG = 24;
+
+/** How far the green and blue channels lie below 255 at a warmth of 1, which is about 2,800 K. */
+const GREEN_RANGE = 80;
+const BLUE_RANGE = 160;
+
+/** Returns the unit vector along which the light travels. */
+export function getSunDirection({ azimuthDeg, altitudeDeg }: SunAngles): Point3 {
+  const azimuth = toRadians(azimuthDeg);
+  const altitude = toRadians(altitudeDeg);
+  return [
+    -Math.sin(azimuth) * Math.cos(altitude),
+    -Math.cos(azimuth) * Math.cos(altitude),
+    -Math.sin(altitude),
+  ];
+}
+
+/** The inverse of `getSunDirection`. `direction` can have any length. */
+export function getSunAngles([x, y, z]: Point3): SunAngles {
+  return {
+    azimuthDeg: (toDegrees(Math.atan2(x, y)) + 180) % 360,
+    altitudeDeg: toDegrees(Math.atan2(-z, Math.hypot(x, y))),
+  };
+}
+
+/** Returns the brightness of the sky, from 0 at night to 1 by day. */
+export function getDaylightFraction(sunDirection: Point3): number {
+  const { altitudeDeg } = getSunAngles(sunDirection);
+  const fraction = (altitudeDeg - NIGHT_ALTITUDE_DEG) / (DAY_ALTITUDE_DEG - NIGHT_ALTITUDE_DEG);
+  return clampNumber(fraction, 0, 1);
+}
+
+/** Returns `#RRGGBB` for a `warmth` from 0 (white) to 1 (amber). */
+export function getWarmthColor(warmth: number): string {
+  const fraction = clampNumber(warmth, 0, 1);
+  const green = Math.round(255 - GREEN_RANGE * fraction);
+  const blue = Math.round(255 - BLUE_RANGE * fraction);
+  return `#FF${green.toString(16)}${blue.toString(16)}`.toUpperCase();
+}
+
+/** The inverse of `getWarmthColor`. Any other colour is rated by its excess of red over blue. */
+export function getColorWarmth(color: string): number {
+  const red = parseInt(color.slice(1, 3), 16);
+  const blue = parseInt(color.slice(5, 7), 16);
+  return clampNumber((red - blue) / BLUE_RANGE, 0, 1);
+}
+
+/** Returns the sun of a clear day, whose light is warmer towards the horizon. */
+function getClearSkySun(angles: SunAngles): SunSettings {
+  const warmth = (1 - Math.sin(toRadians(angles.altitudeDeg))) ** 1.5;
+  return { direction: getSunDirection(angles), intensity: 1, color: getWarmthColor(warmth) };
+}
+
+export const SUN_PRESETS = {
+  morning: getClearSkySun({ azimuthDeg: 110, altitudeDeg: 30 }),
+  noon: getClearSkySun({ azimuthDeg: 205, altitudeDeg: 52 }),
+  evening: getClearSkySun({ azimuthDeg: 255, altitudeDeg: 13 }),
+  night: getClearSkySun({ azimuthDeg: 310, altitudeDeg: -10 }),
+} as const;
+
+export type SunPresetName = keyof typeof SUN_PRESETS;
+
+/** Returns the sun at the date, solar time and latitude of `study`, in the plan's axes. */
+export function getStudySun(study: SunStudy): SunSettings {
+  const date = new Date(Date.UTC(STUDY_YEAR, study.month - 1, study.day, 12));
+  const { solarNoon } = getTimes(date, study.latitudeDeg, 0);
+  const time = new Date(solarNoon.getTime() + (study.solarHour - 12) * MILLISECONDS_PER_HOUR);
+  const { azimuth, altitude } = getPosition(time, study.latitudeDeg, 0);
+  return getClearSkySun({ azimuthDeg: azimuth + study.northAngleDeg, altitudeDeg: altitude });
+}

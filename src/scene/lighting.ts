@@ -1,0 +1,177 @@
+import {
+  Color,
+  DirectionalLight,
+  Group,
+  HemisphereLight,
+  MathUtils,
+  Mesh,
+  PlaneGeometry,
+  PointLight,
+  ShadowMaterial,
+} from "three";
+
+import { getBounds3Center, getBounds3Size, isBounds3Empty } from "@/geometry/bounds3";
+import type { Bounds3, Point3 } from "@/geometry/types";
+import { getLength3, normalizeVector3, Z_AXIS } from "@/geometry/vector3";
+import { MAX_POINT_LIGHT_COUNT } from "@/model/presentation";
+import type { Light } from "@/model/schemas/presentation";
+import type { Background } from "@/model/schemas/project";
+import { getDaylightFraction, SUN_PRESETS, type SunSettings } from "@/model/sun";
+
+import { DEPTH_OFFSETS } from "./depth-offsets";
+import { fitShadowToBounds } from "./shadow-fitting";
+
+export interface LightingState {
+  readonly lights: readonly Light[];
+  /** The bounds of everything that casts a shadow, in the coordinates of `lights`. */
+  readonly bounds: Bounds3;
+  readonly background: Background;
+  readonly mode: "modelling" | "render";
+}
+
+/** The three.js intensity at which a white face that is turned to a white light renders white. */
+const UNIT_INTENSITY = Math.PI;
+
+// Linear colours, as fractions of `UNIT_INTENSITY`.
+const DAY_SKY_COLOR = new Color(0.46, 0.475, 0.51);
+const DAY_GROUND_COLOR = new Color(0.56, 0.54, 0.515);
+const NIGHT_SKY_COLOR = new Color(0.03, 0.042, 0.08);
+const NIGHT_GROUND_COLOR = new Color(0.04, 0.042, 0.055);
+const MODELLING_SKY_COLOR = new Color(0.86, 0.86, 0.87);
+const MODELLING_GROUND_COLOR = new Color(0.3, 0.3, 0.31);
+
+const SUN_INTENSITY = 0.62 * UNIT_INTENSITY;
+const ZENITH_INTENSITY = 0.26 * UNIT_INTENSITY;
+const HORIZON_INTENSITY = 0.3 * UNIT_INTENSITY;
+/** The fraction of the zenith and horizon light that remains at night. */
+const NIGHT_SKY_FRACTION = 0.08;
+/** The sine of the altitude below which direct sunlight fades out. */
+const SUNSET_SINE = 0.06;
+
+/** Spaces the shades of walls that face south, west, east and north evenly. */
+const HORIZON_DIRECTION: Point3 = [-1, -3, 0];
+const ZENITH_DIRECTION: Point3 = [0, 0, -1];
+
+/** An intensity of 1 lights one room. The decay is below 2 to allow for reflected light. */
+const POINT_INTENSITY = 1.1 * UNIT_INTENSITY;
+const POINT_DECAY = 1.3;
+/** In metres. Walls do not block point lights, so the range limits their spill. */
+const POINT_RANGE = 6;
+
+const GROUND_SHADOW_OPACITIES: Record<Background, number> = { light: 0.2, dark: 0.5 };
+const EMPTY_SCENE_BOUNDS: Bounds3 = { min: [-1, -1, 0], max: [1, 1, 1] };
+
+/** three takes the axis from the world position, which must not follow a translated parent. */
+function createHemisphereLight(axis: Point3): HemisphereLight {
+  const light = new HemisphereLight("white", "black", UNIT_INTENSITY);
+  light.matrixWorldAutoUpdate = false;
+  light.matrixWorld.setPosition(...axis);
+  return light;
+}
+
+function createShadowLight(mapSize: number, blurRadius: number): DirectionalLight {
+  const light = new DirectionalLight();
+  light.castShadow = true;
+  light.shadow.mapSize.setScalar(mapSize);
+  light.shadow.radius = blurRadius;
+  return light;
+}
+
+/**
+ * The lights of the 3D scene and the ground that catches their shadows.
+ *
+ * Shaders look shadows up by 32-bit world position. For a model far from the origin, put `group`
+ * and the meshes under one parent whose translation brings them near it.
+ */
+export class SceneLighting {
+  readonly group = new Group();
+
+  private readonly skyLight = createHemisphereLight(Z_AXIS);
+  /** Brightens one side of the sky, so that walls in shade differ by their direction. */
+  private readonly horizonLight = createHemisphereLight(HORIZON_DIRECTION);
+  private readonly renderGroup = new Group();
+  private readonly sunLight = createShadowLight(2048, 2.5);
+  /** Skylight from above. Its coarse shadow darkens the floor under furniture and along walls. */
+  private readonly zenithLight = createShadowLight(256, 3);
+  private readonly pointLights: PointLight[] = [];
+  private readonly ground = new Mesh(
+    new PlaneGeometry(),
+    new ShadowMaterial({ ...DEPTH_OFFSETS.ground, color: "#05070D", depthWrite: false }),
+  );
+
+  constructor() {
+    this.ground.receiveShadow = true;
+    // Transparent fills and lines are blended over the ground's shadow.
+    this.ground.renderOrder = -1;
+    this.renderGroup.add(this.ground);
+    for (const light of [this.sunLight, this.zenithLight])
+      this.renderGroup.add(light, light.target);
+    this.group.add(this.skyLight, this.horizonLight, this.renderGroup);
+  }
+
+  update({ lights, bounds, background, mode }: LightingState): void {
+    this.renderGroup.visible = mode === "render";
+    if (mode === "modelling") {
+      this.skyLight.color.copy(MODELLING_SKY_COLOR);
+      this.skyLight.groundColor.copy(MODELLING_GROUND_COLOR);
+      this.horizonLight.intensity = HORIZON_INTENSITY;
+      return;
+    }
+
+    const sun = lights.find((light) => light.kind === "sun") ?? SUN_PRESETS.noon;
+    const direction = normalizeVector3(sun.direction);
+    this.updateDaylight({ ...sun, direction });
+    this.updateShadows(direction, isBounds3Empty(bounds) ? EMPTY_SCENE_BOUNDS : bounds);
+    this.updatePointLights(lights.filter((light) => light.kind === "point"));
+    const sunFraction = Math.min(this.sunLight.intensity / SUN_INTENSITY, 1);
+    this.ground.material.opacity = GROUND_SHADOW_OPACITIES[background] * sunFraction;
+  }
+
+  dispose(): void {
+    this.sunLight.dispose();
+    this.zenithLight.dispose();
+    this.ground.geometry.dispose();
+    this.ground.material.dispose();
+  }
+
+  private updateDaylight({ direction, intensity, color }: SunSettings): void {
+    const daylight = getDaylightFraction(direction);
+    this.skyLight.color.lerpColors(NIGHT_SKY_COLOR, DAY_SKY_COLOR, daylight);
+    this.skyLight.groundColor.lerpColors(NIGHT_GROUND_COLOR, DAY_GROUND_COLOR, daylight);
+
+    const skyFraction = MathUtils.lerp(NIGHT_SKY_FRACTION, 1, daylight);
+    this.horizonLight.intensity = HORIZON_INTENSITY * skyFraction;
+    this.zenithLight.intensity = ZENITH_INTENSITY * skyFraction;
+
+    const visibleFraction = MathUtils.smoothstep(-direction[2], 0, SUNSET_SINE);
+    this.sunLight.intensity = SUN_INTENSITY * intensity * visibleFraction;
+    this.sunLight.color.set(color);
+  }
+
+  private updateShadows(sunDirection: Point3, bounds: Bounds3): void {
+    const groundZ = Math.min(bounds.min[2], 0);
+    const height = bounds.max[2] - groundZ;
+    const shadowLength = height / Math.max(-sunDirection[2], SUNSET_SINE);
+    fitShadowToBounds(this.sunLight, sunDirection, bounds, shadowLength);
+    fitShadowToBounds(this.zenithLight, ZENITH_DIRECTION, bounds, height);
+
+    const [centerX, centerY] = getBounds3Center(bounds);
+    const groundSize = 2 * (getLength3(getBounds3Size(bounds)) + shadowLength);
+    this.ground.position.set(centerX, centerY, groundZ);
+    this.ground.scale.set(groundSize, groundSize, 1);
+  }
+
+  private updatePointLights(lights: readonly Light[]): void {
+    for (const pointLight of this.pointLights.splice(lights.length)) pointLight.removeFromParent();
+    lights.slice(0, MAX_POINT_LIGHT_COUNT).forEach((light, index) => {
+      if (index === this.pointLights.length) {
+        this.pointLights.push(new PointLight("white", 0, POINT_RANGE, POINT_DECAY));
+        this.renderGroup.add(this.pointLights[index]);
+      }
+      const pointLight = this.pointLights[index];
+      pointLight.position.set(...light.position);
+      pointLight.color.set(light.color);
+      pointLight.intensity = POINT_INTENSITY * light.intensity;
+    });
+  }
+}
