@@ -1,5 +1,7 @@
 import type { Bounds3 } from "@/geometry/types";
 
+import type { ExpectedError } from "./expected-error";
+
 export interface ModelTexture {
   /** The encoded image. */
   readonly bytes: Uint8Array;
@@ -34,4 +36,6 @@ export interface ParsedModel {
   readonly headerMetersPerUnit: number | null;
   /** Material libraries and textures that the file refers to and that could not be read. */
   readonly missingFileNames: readonly string[];
+  /** For each of `missingFileNames` that was supplied, the reason that it was refused. */
+  readonly textureErrors?: ReadonlyMap<string, ExpectedError>;
 }

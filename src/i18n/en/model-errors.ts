@@ -1,1 +1,21 @@
-export const modelErrors = { "model-unreadable": "This 3D model could not be read" };
+import type { ImageErrorCode } from "@/formats/image-info";
+import type { ModelErrorCode } from "@/formats/model-error";
+
+export const modelErrors = {
+  "model-unreadable": "This 3D model could not be read. Export it again as OBJ or USDZ.",
+  "model-empty": "This model has no surfaces. Export it again as a polygon mesh.",
+  "model-file-too-large":
+    "This model is larger than {{maxMegabytes}} MB. Export it with less detail or smaller textures.",
+  "model-unpacked-too-large":
+    "This model unpacks to more than {{maxMegabytes}} MB. Export it with less detail or smaller textures.",
+  "model-too-many-triangles":
+    "This model has more than {{maxCount, number}} triangles. Export it with less detail.",
+  "model-invalid-coordinates":
+    "This model is damaged: some of its points are missing or out of range. Export it again.",
+  "model-nothing-to-export":
+    "There is nothing to export in 3D yet. Draw a wall or extrude a shape first.",
+  "image-unreadable": "This image could not be read. Use a PNG or JPEG.",
+  "image-type-unsupported": "{{type}} images are not supported. Save it as PNG or JPEG.",
+  "image-too-large":
+    "This image is {{width}} × {{height}} pixels. Reduce it to {{maxSide}} or fewer on each side.",
+} satisfies Record<ModelErrorCode | ImageErrorCode, string>;

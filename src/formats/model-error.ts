@@ -1,0 +1,12 @@
+import { ExpectedError } from "@/model/expected-error";
+
+export type ModelErrorCode =
+  | "model-unreadable"
+  | "model-empty"
+  | "model-file-too-large"
+  | "model-unpacked-too-large"
+  | "model-too-many-triangles"
+  | "model-invalid-coordinates"
+  | "model-nothing-to-export";
+
+export class ModelError extends ExpectedError<ModelErrorCode> {}

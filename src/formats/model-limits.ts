@@ -1,0 +1,26 @@
+import { ModelError } from "./model-error";
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+const MAX_FILE_MEGABYTES = 50;
+const MAX_UNPACKED_MEGABYTES = 150;
+const MAX_TRIANGLE_COUNT = 500_000;
+
+/** `size` is in bytes. Call this before reading the file. */
+export function assertModelFileSize(size: number): void {
+  if (size > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
+    throw new ModelError("model-file-too-large", { maxMegabytes: MAX_FILE_MEGABYTES });
+  }
+}
+
+export function assertUnpackedModelSize(size: number): void {
+  if (size > MAX_UNPACKED_MEGABYTES * BYTES_PER_MEGABYTE) {
+    throw new ModelError("model-unpacked-too-large", { maxMegabytes: MAX_UNPACKED_MEGABYTES });
+  }
+}
+
+export function assertTriangleCount(triangleCount: number): void {
+  if (triangleCount === 0) throw new ModelError("model-empty");
+  if (triangleCount > MAX_TRIANGLE_COUNT) {
+    throw new ModelError("model-too-many-triangles", { maxCount: MAX_TRIANGLE_COUNT });
+  }
+}
