@@ -1,0 +1,48 @@
+import { Color } from "three";
+import { strToU8, zlibSync } from "three/examples/jsm/libs/fflate.module.js";
+
+const IMAGE_WIDTH = 256;
+const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
+/** 8 bits per channel, RGB, deflate, adaptive filtering, no interlace. */
+const PNG_FORMAT = [8, 2, 0, 0, 0];
+const PNG_NO_FILTER = 0;
+const CRC_POLYNOMIAL = 0xedb88320;
+
+function encodeUint32(value: number): number[] {
+  return [24, 16, 8, 0].map((shift) => (value >>> shift) & 0xff);
+}
+
+function computeCrc32(bytes: readonly number[]): number {
+  let crc = ~0;
+  for (const byte of bytes) {
+    crc ^= byte;
+    for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? (crc >>> 1) ^ CRC_POLYNOMIAL : crc >>> 1;
+  }
+  return ~crc;
+}
+
+function encodeChunk(type: string, data: readonly number[]): number[] {
+  const body = [...strToU8(type), ...data];
+  return [...encodeUint32(data.length), ...body, ...encodeUint32(computeCrc32(body))];
+}
+
+function getChannels(color: string): number[] {
+  return encodeUint32(new Color(color).getHex()).slice(1);
+}
+
+/** Returns a one-row PNG that runs from `startColor` on the left to `endColor` on the right. */
+export function createGradientImage(startColor: string, endColor: string): Uint8Array {
+  const start = getChannels(startColor);
+  const end = getChannels(endColor);
+  const pixels = Array.from({ length: IMAGE_WIDTH }, (_, x) =>
+    start.map((value, channel) =>
+      Math.round(value + ((end[channel] - value) * x) / (IMAGE_WIDTH - 1)),
+    ),
+  );
+  return Uint8Array.from([
+    ...PNG_SIGNATURE,
+    ...encodeChunk("IHDR", [...encodeUint32(IMAGE_WIDTH), ...encodeUint32(1), ...PNG_FORMAT]),
+    ...encodeChunk("IDAT", [...zlibSync(Uint8Array.from([PNG_NO_FILTER, ...pixels.flat()]))]),
+    ...encodeChunk("IEND", []),
+  ]);
+}
