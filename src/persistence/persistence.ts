@@ -1,9 +1,31 @@
-import type { ProjectFiles } from "./project-files";
-import type { ProjectPackages } from "./project-packages";
+import { createTaskQueue } from "@/services/task-queue";
+
+import { createFileProjectStore } from "./file-project-store";
+import { createProjectFiles, type ProjectFiles } from "./project-files";
+import { createProjectIndex } from "./project-index";
+import { createProjectPackages, type ProjectPackages } from "./project-packages";
 import type { ProjectStore } from "./project-store";
+import { deleteSharedFiles } from "./shared-files";
+import { createStaging } from "./staging";
+import type { StorageContext, StorageServices } from "./storage-context";
 
 export interface Persistence {
   readonly projectStore: ProjectStore;
   readonly projectFiles: ProjectFiles;
   readonly projectPackages: ProjectPackages;
+}
+
+/** Call once per launch: it deletes the temporary files of earlier launches. */
+export function createPersistence(services: StorageServices): Persistence {
+  void deleteSharedFiles(services.fileSystem);
+  const context: StorageContext = {
+    services,
+    index: createProjectIndex(services),
+    enqueueTask: createTaskQueue(),
+    runStaged: createStaging(services),
+  };
+  const projectStore = createFileProjectStore(context);
+  const projectFiles = createProjectFiles(context);
+  const projectPackages = createProjectPackages(context, projectStore, projectFiles);
+  return { projectStore, projectFiles, projectPackages };
 }

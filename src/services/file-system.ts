@@ -2,6 +2,8 @@ export interface FileInfo {
   readonly isDirectory: boolean;
   /** In bytes. 0 for a directory. */
   readonly size: number;
+  /** In milliseconds since the epoch. */
+  readonly modificationTime: number;
 }
 
 /** Files by percent-encoded URI. No operation is atomic. */

@@ -21,6 +21,7 @@ export interface Archiver {
 export interface KeyValueStore {
   getString(key: string): string | null;
   setString(key: string, value: string): void;
+  deleteKey(key: string): void;
 }
 
 export interface PickedFile {

@@ -1,0 +1,22 @@
+import "@expo/metro-runtime";
+import "@/polyfills";
+
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { AppRoot } from "@/app-root";
+
+import { installGlLimits } from "./phone-emulation/gl-limits";
+import { installMouseGestures } from "./phone-emulation/mouse-gestures";
+import { installSafeAreaInsets } from "./phone-emulation/safe-area-insets";
+import { installTextInputState } from "./phone-emulation/text-input-state";
+import { createBrowserServices } from "./services/browser/browser-services";
+
+installGlLimits();
+installMouseGestures();
+installSafeAreaInsets();
+installTextInputState();
+
+void createBrowserServices().then((services) => {
+  registerRootComponent(() => createElement(AppRoot, { services }));
+});

@@ -1,0 +1,86 @@
+import { THUMBNAIL_PATH } from "@/model/project";
+import type { Project } from "@/model/schemas/project";
+import type { FileSystem } from "@/services/file-system";
+import { getParentUri, joinUri } from "@/services/file-uri";
+
+import { isFile } from "./file-operations";
+import {
+  getUnpackedSize,
+  normalizeEntryPath,
+  validateEntries,
+  validateProjectJsonSize,
+} from "./package-entries";
+import { parseProjectJson } from "./project-json";
+import { ASSETS_PATH, getAssetPaths, PROJECT_JSON_PATH } from "./project-paths";
+import type { StorageServices } from "./storage-context";
+import { StorageError, toStorageError } from "./storage-error";
+
+function throwUnreadable(cause: unknown): never {
+  throw new StorageError("package-unreadable", {}, { cause });
+}
+
+async function moveFileIfPresent(
+  fileSystem: FileSystem,
+  sourceUri: string,
+  destinationUri: string,
+) {
+  if (!(await isFile(fileSystem, sourceUri))) return;
+  await fileSystem.createDirectory(getParentUri(destinationUri));
+  await fileSystem.move(sourceUri, destinationUri);
+}
+
+/** Resolves to the prefix of the package's paths within `outputUri`. */
+async function extractArchive(
+  { fileSystem, archiver }: StorageServices,
+  archiveUri: string,
+  outputUri: string,
+): Promise<string> {
+  const entries = await archiver.listEntries(archiveUri).catch(throwUnreadable);
+  const root = validateEntries(entries);
+  if (getUnpackedSize(entries) > (await fileSystem.getFreeSpace())) {
+    throw new StorageError("storage-full");
+  }
+  try {
+    await archiver.unzipArchive(archiveUri, outputUri);
+  } catch (cause) {
+    throw await toStorageError(fileSystem, cause, "package-unreadable");
+  }
+  // Android extracts a path with backslashes as one file name.
+  for (const { path } of entries.filter((entry) => /\\[^\\]+$/.test(entry.path))) {
+    const destinationUri = joinUri(outputUri, normalizeEntryPath(path));
+    await moveFileIfPresent(fileSystem, joinUri(outputUri, path), destinationUri);
+  }
+  return root;
+}
+
+/**
+ * Validates a package inside `stagingUri`. Resolves to its project and to a directory that holds
+ * its thumbnail and the assets that it refers to. A missing asset is not an error.
+ */
+export async function unpackPackage(
+  services: StorageServices,
+  archiveUri: string,
+  stagingUri: string,
+): Promise<{ project: Project; directoryUri: string }> {
+  const { fileSystem } = services;
+  const extractedUri = joinUri(stagingUri, "extracted");
+  const directoryUri = joinUri(stagingUri, "project");
+  const root = await extractArchive(services, archiveUri, extractedUri);
+
+  const jsonUri = joinUri(extractedUri, root + PROJECT_JSON_PATH);
+  // The size in the archive's header can be false.
+  validateProjectJsonSize((await fileSystem.getInfo(jsonUri))?.size ?? 0);
+  const project = parseProjectJson(await fileSystem.readText(jsonUri).catch(throwUnreadable));
+
+  function keepFile(packagePath: string, storedPath: string) {
+    const sourceUri = joinUri(extractedUri, root + packagePath);
+    return moveFileIfPresent(fileSystem, sourceUri, joinUri(directoryUri, storedPath));
+  }
+
+  for (const path of getAssetPaths(project)) {
+    if (!path.startsWith(`${ASSETS_PATH}/`)) throw new StorageError("package-unreadable", { path });
+    await keepFile(path, path);
+  }
+  await keepFile(project.thumbnailPath, THUMBNAIL_PATH);
+  return { project: { ...project, thumbnailPath: THUMBNAIL_PATH }, directoryUri };
+}
