@@ -31,3 +31,17 @@ export function runToCompletion<Result>(task: PausableTask<Result>): Result {
   while (!step.done) step = task.next();
   return step.value;
 }
+
+/** Runs `task` as one phase of a larger task, with its progress mapped from `start` to `end`. */
+export function* scaleProgress<Result>(
+  task: PausableTask<Result>,
+  start: number,
+  end: number,
+): PausableTask<Result> {
+  let step = task.next();
+  while (!step.done) {
+    yield start + (end - start) * step.value;
+    step = task.next();
+  }
+  return step.value;
+}

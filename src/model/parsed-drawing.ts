@@ -57,3 +57,13 @@ export interface ParsedDrawing {
   /** The number of entities that were not imported, by entity type. */
   readonly skippedCounts: Readonly<Record<string, number>>;
 }
+
+/** Returns the vertices of one path, in the file's units and coordinates. */
+export function getDrawingPathPoints(drawing: ParsedDrawing, pathIndex: number): Point2[] {
+  const { coordinates, pathOffsets } = drawing;
+  const points: Point2[] = [];
+  for (let index = pathOffsets[pathIndex]; index < pathOffsets[pathIndex + 1]; index++) {
+    points.push([coordinates[2 * index], coordinates[2 * index + 1]]);
+  }
+  return points;
+}

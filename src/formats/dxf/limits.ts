@@ -1,0 +1,27 @@
+import { MAX_COORDINATE } from "@/model/limits";
+import { METERS_PER_UNIT } from "@/model/units";
+
+import { DxfError } from "./dxf-error";
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** In bytes. */
+export const MAX_DXF_FILE_SIZE = 50 * BYTES_PER_MEGABYTE;
+
+/** In drawing units: the largest project coordinate, expressed in the smallest unit. */
+export const MAX_DRAWING_COORDINATE = MAX_COORDINATE / METERS_PER_UNIT.mm;
+
+export const MAX_BLOCK_DEPTH = 32;
+
+/** With curves sampled and blocks expanded. */
+export const MAX_VERTEX_COUNT = 12_000_000;
+
+/** The sum of paths, texts and block instances, with blocks expanded. */
+export const MAX_ITEM_COUNT = 2_000_000;
+
+/** Call it with the size in bytes before reading the file. */
+export function assertDxfFileSize(size: number): void {
+  if (size > MAX_DXF_FILE_SIZE) {
+    throw new DxfError("dxf-too-large", { maxMegabytes: MAX_DXF_FILE_SIZE / BYTES_PER_MEGABYTE });
+  }
+}

@@ -1,0 +1,107 @@
+import { END_OF_INPUT, type GroupReader } from "./group-reader";
+import { StringDecoder } from "./string-decoder";
+
+export const BINARY_SENTINEL = "AutoCAD Binary DXF\r\n\x1a\0";
+
+type ValueType = "string" | "chunk" | "boolean" | "int16" | "int32" | "int64" | "float64";
+
+/** A code outside these ranges has a null-terminated string. */
+const VALUE_TYPE_RANGES: readonly [firstCode: number, lastCode: number, type: ValueType][] = [
+  [10, 59, "float64"],
+  [60, 79, "int16"],
+  [90, 99, "int32"],
+  [110, 149, "float64"],
+  [160, 169, "int64"],
+  [170, 179, "int16"],
+  [210, 239, "float64"],
+  [270, 289, "int16"],
+  [290, 299, "boolean"],
+  [310, 319, "chunk"],
+  [370, 389, "int16"],
+  [400, 409, "int16"],
+  [420, 429, "int32"],
+  [440, 459, "int32"],
+  [460, 469, "float64"],
+  [1004, 1004, "chunk"],
+  [1010, 1059, "float64"],
+  [1060, 1070, "int16"],
+  [1071, 1071, "int32"],
+];
+const MAX_CODE = 1071;
+const VALUE_TYPES_BY_CODE = new Array<ValueType>(MAX_CODE + 1).fill("string");
+for (const [firstCode, lastCode, type] of VALUE_TYPE_RANGES) {
+  VALUE_TYPES_BY_CODE.fill(type, firstCode, lastCode + 1);
+}
+
+const VALUE_SIZES = { boolean: 1, int16: 2, int32: 4, int64: 8, float64: 8 };
+
+/** In a file with one-byte codes, this byte precedes a two-byte code. */
+const EXTENDED_CODE_MARKER = 255;
+
+export class BinaryGroupReader implements GroupReader {
+  readonly decoder: StringDecoder;
+  private readonly bytes: Uint8Array;
+  private readonly view: DataView;
+  private readonly hasTwoByteCodes: boolean;
+  private valueType: ValueType = "string";
+  private valueStart = 0;
+  private valueEnd = BINARY_SENTINEL.length;
+
+  constructor(bytes: Uint8Array) {
+    this.bytes = bytes;
+    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    this.decoder = new StringDecoder(bytes);
+    // The first code is 0. R12 writes it as one byte, and later versions as two.
+    this.hasTwoByteCodes = bytes[BINARY_SENTINEL.length + 1] === 0;
+  }
+
+  readCode(): number {
+    const bytes = this.bytes;
+    let position = this.valueEnd;
+    let code = bytes[position++];
+    if (this.hasTwoByteCodes) {
+      code |= bytes[position++] << 8;
+    } else if (code === EXTENDED_CODE_MARKER) {
+      code = bytes[position] | (bytes[position + 1] << 8);
+      position += 2;
+    }
+    if (position >= bytes.length) return END_OF_INPUT;
+    this.valueType = code <= MAX_CODE ? VALUE_TYPES_BY_CODE[code] : "string";
+    this.valueStart = position;
+    this.valueEnd = this.findValueEnd();
+    return this.valueEnd > bytes.length ? END_OF_INPUT : code;
+  }
+
+  readNumber(): number {
+    switch (this.valueType) {
+      case "float64":
+        return this.view.getFloat64(this.valueStart, true);
+      case "int16":
+        return this.view.getInt16(this.valueStart, true);
+      case "int32":
+        return this.view.getInt32(this.valueStart, true);
+      default:
+        return NaN;
+    }
+  }
+
+  readString(): string {
+    return this.decoder.decodeString(this.valueStart, this.valueEnd - 1);
+  }
+
+  readName(): string {
+    return this.decoder.decodeName(this.valueStart, this.valueEnd - 1);
+  }
+
+  getProgress(): number {
+    return this.valueStart / this.bytes.length;
+  }
+
+  private findValueEnd(): number {
+    const start = this.valueStart;
+    if (this.valueType === "chunk") return start + 1 + this.bytes[start];
+    if (this.valueType !== "string") return start + VALUE_SIZES[this.valueType];
+    const terminatorOffset = this.bytes.indexOf(0, start);
+    return terminatorOffset < 0 ? Infinity : terminatorOffset + 1;
+  }
+}

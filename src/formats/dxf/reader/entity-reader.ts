@@ -1,0 +1,147 @@
+import { addSkippedCount, type Block, type DxfDocument, type TextEntity } from "./document";
+import { readDimension, readInsert } from "./entities/block-references";
+import {
+  addLightweightPolyline,
+  addPolyline,
+  addPolylineVertex,
+  type Polyline,
+  readPolylineHeader,
+} from "./entities/polylines";
+import { addArc, addCircle, addEllipse, addLine, addSolidOutline } from "./entities/shapes";
+import { addSpline } from "./entities/splines";
+import { readAttribute, readMultilineText, readText } from "./entities/texts";
+import type { LayerTable, Style } from "./layer-table";
+import type { PathBuffer } from "./path-buffer";
+import type { RecordReader } from "./record-reader";
+
+const EMBEDDED_OBJECT = "Embedded Object";
+const ATTRIBUTE_IS_INVISIBLE = 1;
+const ATTRIBUTE_IS_CONSTANT = 2;
+
+/** The entities that are one record and at most one path. */
+const PATH_PARSERS = new Map<string, (paths: PathBuffer, record: RecordReader) => void>([
+  ["LINE", addLine],
+  ["LWPOLYLINE", addLightweightPolyline],
+  ["ARC", addArc],
+  ["CIRCLE", addCircle],
+  ["ELLIPSE", addEllipse],
+]);
+
+/** Reads the entities of one block, a record at a time. */
+export class EntityReader {
+  private readonly record: RecordReader;
+  private readonly layerTable: LayerTable;
+  private readonly block: Block;
+  private readonly isModelSpace: boolean;
+  /** Of the entity that owns the VERTEX or ATTRIB records that follow. Null if it is not shown. */
+  private ownerStyle: Style | null = null;
+  private pendingPolyline: Polyline | null = null;
+
+  constructor(record: RecordReader, document: DxfDocument, block: Block) {
+    this.record = record;
+    this.layerTable = document.layerTable;
+    this.block = block;
+    this.isModelSpace = block === document.modelSpace;
+  }
+
+  readEntity(type: string): void {
+    const record = this.record;
+    record.readRecord();
+    if (type === "VERTEX") this.addVertex();
+    else if (type === "ATTRIB") this.addInsertAttribute();
+    else if (type !== "SEQEND" && type !== EMBEDDED_OBJECT) {
+      this.ownerStyle = this.isShown() ? this.layerTable.readStyle(record) : null;
+      if (this.ownerStyle) this.addEntity(type, this.ownerStyle);
+    }
+  }
+
+  private isShown(): boolean {
+    const isInPaperSpace = this.isModelSpace && this.record.getNumber(67, 0) === 1;
+    return !isInPaperSpace && this.record.getNumber(60, 0) !== 1;
+  }
+
+  private addEntity(type: string, style: Style): void {
+    const { record, block } = this;
+    const addPath = PATH_PARSERS.get(type);
+    if (addPath) {
+      addPath(block.paths, record);
+      this.endPath(style, type);
+      return;
+    }
+    switch (type) {
+      case "TEXT":
+        this.addText(readText(record, style));
+        break;
+      case "MTEXT":
+        this.addText(readMultilineText(record, style));
+        break;
+      case "INSERT":
+        block.references.push(readInsert(record, style));
+        break;
+      case "DIMENSION":
+        block.references.push(readDimension(record, style));
+        break;
+      case "POLYLINE":
+        this.pendingPolyline = readPolylineHeader(record);
+        if (!this.pendingPolyline) addSkippedCount(block, type, 1);
+        break;
+      case "SPLINE":
+        if (addSpline(block.paths, record)) this.endPath(style, type);
+        else addSkippedCount(block, type, 1);
+        break;
+      case "ATTDEF":
+        // A definition that is not constant is shown through the ATTRIB of each INSERT.
+        if (this.isModelSpace) addSkippedCount(block, type, 1);
+        else if (record.getNumber(70, 0) & ATTRIBUTE_IS_CONSTANT) this.addAttribute(style);
+        break;
+      case "SOLID":
+        addSkippedCount(block, type, 1);
+        if (!this.isModelSpace) this.addArrowhead(style);
+        break;
+      default:
+        addSkippedCount(block, type, 1);
+    }
+  }
+
+  /** Block expansion keeps a path of type DIMENSION only where a dimension uses the block. */
+  private addArrowhead(style: Style): void {
+    addSolidOutline(this.block.paths, this.record);
+    this.endPath(style, "DIMENSION");
+  }
+
+  private addVertex(): void {
+    if (!this.pendingPolyline || !this.ownerStyle) return;
+    addPolylineVertex(this.pendingPolyline, this.record);
+    if (this.record.nextType === "VERTEX") return;
+    addPolyline(this.block.paths, this.pendingPolyline);
+    this.endPath(this.ownerStyle, "POLYLINE");
+    this.pendingPolyline = null;
+  }
+
+  private addInsertAttribute(): void {
+    if (!this.ownerStyle || !this.isShown()) return;
+    const style = this.layerTable.readStyle(this.record);
+    this.addAttribute(this.layerTable.inheritStyle(style, this.ownerStyle));
+  }
+
+  private addAttribute(style: Style): void {
+    const record = this.record;
+    if (record.getNumber(70, 0) & ATTRIBUTE_IS_INVISIBLE) return;
+    if (record.nextType === EMBEDDED_OBJECT) {
+      record.readRecord();
+      this.addText(readMultilineText(record, style));
+    } else {
+      this.addText(readAttribute(record, style));
+    }
+  }
+
+  private addText(entity: TextEntity): void {
+    if (entity.text.trim() !== "") this.block.texts.push(entity);
+  }
+
+  private endPath(style: Style, entityType: string): void {
+    const block = this.block;
+    block.paths.endPath(style, entityType);
+    block.endPathIndex = block.paths.pathCount;
+  }
+}

@@ -1,0 +1,139 @@
+import type { Matrix4 } from "@/geometry/types";
+
+import { DxfError } from "../dxf-error";
+import { MAX_VERTEX_COUNT } from "../limits";
+import type { Style } from "./layer-table";
+
+const INITIAL_VERTEX_CAPACITY = 1024;
+const GROWTH_FACTOR = 1.5;
+
+/** The same sampling as a circle that is drawn in the app. */
+const SEGMENTS_PER_RADIAN = 96 / (2 * Math.PI);
+const SEGMENT_COUNT_TOLERANCE = 1e-6;
+
+function copyInto<Values extends Float64Array | Uint8Array>(
+  target: Values,
+  source: Values,
+): Values {
+  target.set(source);
+  return target;
+}
+
+/** Polylines in flat arrays. Vertices are added to the pending path until `endPath`. */
+export class PathBuffer {
+  /** The x, y pairs. */
+  coordinates = new Float64Array(2 * INITIAL_VERTEX_CAPACITY);
+  vertexFlags = new Uint8Array(INITIAL_VERTEX_CAPACITY);
+  vertexCount = 0;
+  pathCount = 0;
+  readonly pathOffsets = [0];
+  readonly pathStyles: Style[] = [];
+  readonly pathEntityTypes: string[] = [];
+  private zCoordinates: Float64Array | null;
+  private vertexCapacity = INITIAL_VERTEX_CAPACITY;
+
+  /** A block needs z, because an INSERT can tilt it. The finished plan does not. */
+  constructor({ storesZ }: { storesZ: boolean }) {
+    this.zCoordinates = storesZ ? new Float64Array(INITIAL_VERTEX_CAPACITY) : null;
+  }
+
+  /** Makes room for `additionalCount` more vertices. */
+  reserveVertices(additionalCount: number): void {
+    const vertexCount = this.vertexCount + additionalCount;
+    if (vertexCount <= this.vertexCapacity) return;
+    if (vertexCount > MAX_VERTEX_COUNT) {
+      throw new DxfError("dxf-expansion-too-large", { vertexCount });
+    }
+    const grownCapacity = Math.ceil(this.vertexCapacity * GROWTH_FACTOR);
+    const capacity = Math.min(Math.max(vertexCount, grownCapacity), MAX_VERTEX_COUNT);
+    this.vertexCapacity = capacity;
+    this.coordinates = copyInto(new Float64Array(2 * capacity), this.coordinates);
+    this.vertexFlags = copyInto(new Uint8Array(capacity), this.vertexFlags);
+    this.zCoordinates &&= copyInto(new Float64Array(capacity), this.zCoordinates);
+  }
+
+  addVertex(x: number, y: number, z: number, flags: number): void {
+    if (this.vertexCount === this.vertexCapacity) this.reserveVertices(1);
+    const index = this.vertexCount++;
+    this.coordinates[2 * index] = x;
+    this.coordinates[2 * index + 1] = y;
+    this.vertexFlags[index] = flags;
+    if (this.zCoordinates) this.zCoordinates[index] = z;
+  }
+
+  /**
+   * Adds the samples of an arc that starts at the last vertex and turns counter-clockwise by
+   * `sweepRadians`. The caller adds the end point, which it knows without rounding error.
+   */
+  addArcSamples(centerX: number, centerY: number, sweepRadians: number): void {
+    const segmentCount = Math.ceil(
+      Math.abs(sweepRadians) * SEGMENTS_PER_RADIAN - SEGMENT_COUNT_TOLERANCE,
+    );
+    const sampleCount = segmentCount > 1 ? segmentCount - 1 : 1;
+    this.reserveVertices(sampleCount);
+    const coordinates = this.coordinates;
+    const start = this.vertexCount;
+    const end = start + sampleCount;
+    const cosine = Math.cos(sweepRadians / (sampleCount + 1));
+    const sine = Math.sin(sweepRadians / (sampleCount + 1));
+    let radialX = coordinates[2 * start - 2] - centerX;
+    let radialY = coordinates[2 * start - 1] - centerY;
+    for (let offset = 2 * start; offset < 2 * end; offset += 2) {
+      const rotatedX = radialX * cosine - radialY * sine;
+      radialY = radialX * sine + radialY * cosine;
+      radialX = rotatedX;
+      coordinates[offset] = centerX + radialX;
+      coordinates[offset + 1] = centerY + radialY;
+    }
+    this.zCoordinates?.fill(this.zCoordinates[start - 1], start, end);
+    this.vertexCount = end;
+  }
+
+  /** Adds the vertices of a path of `source`, transformed by `matrix`. */
+  addTransformedPath(source: PathBuffer, pathIndex: number, matrix: Matrix4): void {
+    const offsets = source.pathOffsets;
+    this.addTransformedVertices(source, offsets[pathIndex], offsets[pathIndex + 1], matrix);
+  }
+
+  /** Applies `matrix` to the pending path, whose vertices have z = 0. */
+  transformPendingPath(matrix: Matrix4): void {
+    const start = this.pathOffsets[this.pathCount];
+    const end = this.vertexCount;
+    this.vertexCount = start;
+    this.addTransformedVertices(this, start, end, matrix);
+  }
+
+  /** Does nothing when no vertex is pending. */
+  endPath(style: Style, entityType: string): void {
+    if (this.vertexCount === this.pathOffsets[this.pathCount]) return;
+    const pathIndex = this.pathCount++;
+    this.pathOffsets[pathIndex + 1] = this.vertexCount;
+    this.pathStyles[pathIndex] = style;
+    this.pathEntityTypes[pathIndex] = entityType;
+  }
+
+  private addTransformedVertices(
+    source: PathBuffer,
+    start: number,
+    end: number,
+    matrix: Matrix4,
+  ): void {
+    this.reserveVertices(end - start);
+    const sourceCoordinates = source.coordinates;
+    const coordinates = this.coordinates;
+    let targetIndex = this.vertexCount;
+    for (let index = start; index < end; index++, targetIndex++) {
+      const x = sourceCoordinates[2 * index];
+      const y = sourceCoordinates[2 * index + 1];
+      const z = source.zCoordinates ? source.zCoordinates[index] : 0;
+      coordinates[2 * targetIndex] = matrix[0] * x + matrix[4] * y + matrix[8] * z + matrix[12];
+      coordinates[2 * targetIndex + 1] = matrix[1] * x + matrix[5] * y + matrix[9] * z + matrix[13];
+      if (this.zCoordinates) {
+        this.zCoordinates[targetIndex] =
+          matrix[2] * x + matrix[6] * y + matrix[10] * z + matrix[14];
+      }
+      this.vertexFlags[targetIndex] = source.vertexFlags[index];
+    }
+    this.vertexCount = targetIndex;
+  }
+}

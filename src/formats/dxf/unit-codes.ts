@@ -1,0 +1,24 @@
+import { METERS_PER_UNIT } from "@/model/units";
+
+const US_SURVEY_FOOT = 1200 / 3937;
+
+/** The values of `$INSUNITS` from the micrometre to the mile. Any other counts as no unit. */
+export const METERS_PER_UNIT_BY_CODE: ReadonlyMap<number, number> = new Map([
+  [1, METERS_PER_UNIT.in],
+  [2, METERS_PER_UNIT.ft],
+  [3, 1609.344],
+  [4, METERS_PER_UNIT.mm],
+  [5, METERS_PER_UNIT.cm],
+  [6, METERS_PER_UNIT.m],
+  [7, 1000],
+  [9, 0.0000254],
+  [10, 0.9144],
+  [13, 0.000001],
+  [14, 0.1],
+  [15, 10],
+  [16, 100],
+  [21, US_SURVEY_FOOT],
+  [22, US_SURVEY_FOOT / 12],
+  [23, US_SURVEY_FOOT * 3],
+  [24, US_SURVEY_FOOT * 5280],
+]);
