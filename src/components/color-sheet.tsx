@@ -35,7 +35,7 @@ export function ColorSheet({ title, value, onChange, onClose, children }: ColorS
       title={title}
       closeButton="done"
       backdrop="clear"
-      isContentDraggable={!isPickerOpen}
+      isContentDraggable={false}
       onClose={onClose}
     >
       <View style={styles.grid}>

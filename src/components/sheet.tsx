@@ -6,7 +6,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SHADOWS, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { BACKDROP_OPACITY, SHADOWS, SIDE_PANEL_WIDTH } from "@/constants/layout";
 
 import { useColors } from "./color-scheme";
 import { SheetTitleBar } from "./sheet-title-bar";
@@ -15,7 +15,6 @@ import { useIsWideLayout } from "./use-is-wide-layout";
 
 const SPRING_CONFIG = { damping: 40, stiffness: 380, mass: 0.6, overshootClamping: true };
 const CLOSE_DURATION_MS = 150;
-const BACKDROP_OPACITY = 0.36;
 const SIDE_PANEL_MARGIN = 12;
 
 export const SHEET_PADDING = 20;

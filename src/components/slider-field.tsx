@@ -44,7 +44,8 @@ export function SliderTrack({
       }}
       minimumTrackTintColor={colors.selectionOutline}
       maximumTrackTintColor={colors.separator}
-      thumbTintColor={colors.selectionOutline}
+      thumbImage={require("../../assets/branding/slider-thumb.png")}
+      thumbSize={24}
       style={[styles.track, style]}
     />
   );

@@ -1,6 +1,6 @@
-import { useState } from "react";
+import { type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInputProps } from "react-native";
+import type { TextInput, TextInputProps } from "react-native";
 
 import { describeError } from "@/i18n/describe-error";
 
@@ -8,6 +8,7 @@ import { FieldBox, FieldGroup, FieldInput } from "./field";
 import { useUnmountEffect } from "./use-unmount-effect";
 
 interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   error?: string | null;

@@ -1,14 +1,19 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler } from "react-native";
 
-/** Handles Android's back button while mounted. The component that mounted last receives it. */
+/**
+ * Handles Android's back button while mounted on the focused route. The component that mounted last
+ * receives it.
+ */
 export function useBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(onPress);
+  const isFocused = useIsFocused();
+  const handlePress = useEffectEvent(() => {
+    if (isFocused) onPress();
+    return isFocused;
+  });
   useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handlePress();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handlePress());
     return () => subscription.remove();
   }, []);
 }

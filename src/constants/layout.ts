@@ -2,6 +2,7 @@ export const GUTTER = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const FIELD_HEIGHT = 46;
 export const TILE_RADIUS = 12;
+export const CARD_RADIUS = 24;
 
 /** Both exclude the status bar. */
 export const HEADER_HEIGHT = 56;
@@ -9,6 +10,7 @@ export const EDITOR_BAR_HEIGHT = 100;
 
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.3;
+export const BACKDROP_OPACITY = 0.36;
 
 /** From this window width, sheets are side panels. */
 export const WIDE_LAYOUT_MIN_WIDTH = 700;

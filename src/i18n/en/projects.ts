@@ -1,6 +1,7 @@
 export const projects = {
   title: "Projects",
   new: "New",
+  open: "Open",
   newProject: "New project",
   createProject: "Create project",
   renameProject: "Rename project",
@@ -9,7 +10,7 @@ export const projects = {
   yesterday: "Yesterday",
   actions: "Actions for {{name}}",
   sharePackage: "Share package",
-  copyName: "{{name}} copy",
+  copySuffix: "copy",
   fields: {
     namePlaceholder: "Flat, house or site",
     nameInvalid: "Enter a name of 1 to {{maximum}} characters",
@@ -43,13 +44,20 @@ export const projects = {
   },
   deleted: "Deleted “{{name}}”",
   duplicated: "Created “{{name}}”",
+  progress: {
+    importing: "Importing…",
+    duplicating: "Duplicating…",
+    packing: "Preparing package…",
+    deleting: "Deleting…",
+  },
   import: {
-    progress: "Importing…",
     done: "Imported “{{name}}”",
     failed: "Import failed",
-    tooNewAdvice: "Update Lintel, then import “{{fileName}}” again.",
-    unreadableAdvice:
-      "“{{fileName}}” is damaged or is not a Lintel package. Ask the sender to share it again.",
+    advice: {
+      "package-too-new": "Update Lintel, then import this package again.",
+      "package-unreadable":
+        "This file is damaged or is not a Lintel package. Ask the sender to share it again.",
+    },
     chooseAnother: "Choose another file",
   },
 };

@@ -5,8 +5,8 @@ import { useColors } from "@/components/color-scheme";
 import type { IconName } from "@/components/icon";
 import { SHADOWS } from "@/constants/layout";
 
-import { TAB_BAR_HEIGHT, useTabBarLayout } from "../hooks/use-tab-bar-layout";
 import { TabButton } from "./tab-button";
+import { TAB_BAR_HEIGHT, useTabBarLayout } from "../hooks/use-tab-bar-layout";
 
 interface FloatingTabBarProps {
   tabs: readonly { routeName: string; label: string; icon: IconName }[];

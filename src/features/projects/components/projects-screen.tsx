@@ -1,8 +1,101 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ActionButton } from "@/components/action-button";
+import { BusyOverlay } from "@/components/busy-overlay";
+import { IconButton } from "@/components/icon-button";
+import { showToast } from "@/components/toast";
 import { TabHeader } from "@/features/app-shell/components/tab-header";
+import type { ProjectSummary } from "@/persistence/project-store";
+
+import { useFileImport } from "../hooks/use-file-import";
+import { useProjectActions } from "../hooks/use-project-actions";
+import { useProjectList } from "../hooks/use-project-list";
+import { openProject } from "../open-project";
+import { getDisplayName, matchesQuery } from "../project-names";
+import { ImportErrorSheet } from "./import-error-sheet";
+import { EmptyListView, LoadErrorView, NoMatchView } from "./list-status-views";
+import { NewProjectSheet } from "./new-project-sheet";
+import { ProjectGrid, ProjectGridPlaceholder } from "./project-grid";
+import { ProjectMenu } from "./project-menu";
+import { SearchHeader } from "./search-header";
 
 export function ProjectsScreen() {
   const { t } = useTranslation();
-  return <TabHeader title={t("common.appName")} />;
+  const { list, reloadList } = useProjectList();
+  /** Null while the search field is closed. */
+  const [query, setQuery] = useState<string | null>(null);
+  const [isCreating, setIsCreating] = useState(false);
+  const [menuSummary, setMenuSummary] = useState<ProjectSummary | null>(null);
+  const actions = useProjectActions(reloadList);
+  const { importState, pickFile, resetImport } = useFileImport(async ({ id, name }) => {
+    await reloadList();
+    showToast(t("projects.import.done", { name }), "success", {
+      label: t("projects.open"),
+      onPress: () => openProject(id),
+    });
+  });
+  const isEmpty = list.status === "loaded" && list.summaries.length === 0;
+
+  function renderHeader() {
+    if (query !== null) {
+      return <SearchHeader query={query} onChange={setQuery} onClose={() => setQuery(null)} />;
+    }
+    if (isEmpty) return <TabHeader title={t("common.appName")} />;
+    return (
+      <TabHeader title={t("common.appName")}>
+        <IconButton label={t("projects.search.open")} icon="magnify" onPress={() => setQuery("")} />
+        <IconButton label={t("common.import")} icon="tray-arrow-down" onPress={pickFile} />
+        <ActionButton
+          label={t("projects.new")}
+          icon="plus"
+          isCompact
+          onPress={() => setIsCreating(true)}
+        />
+      </TabHeader>
+    );
+  }
+
+  function renderContent() {
+    if (list.status === "failed") return <LoadErrorView onRetry={reloadList} />;
+    if (list.status !== "loaded") return <ProjectGridPlaceholder />;
+    if (isEmpty) return <EmptyListView onCreate={() => setIsCreating(true)} onImport={pickFile} />;
+    const summaries = query
+      ? list.summaries.filter((summary) => matchesQuery(getDisplayName(summary, t), query))
+      : list.summaries;
+    if (query && summaries.length === 0) {
+      return <NoMatchView query={query} onClear={() => setQuery("")} />;
+    }
+    return <ProjectGrid summaries={summaries} onOpenMenu={setMenuSummary} />;
+  }
+
+  return (
+    <>
+      {renderHeader()}
+      {renderContent()}
+      {isCreating && <NewProjectSheet onClose={() => setIsCreating(false)} />}
+      {menuSummary && (
+        <ProjectMenu
+          summary={menuSummary}
+          onRenamed={reloadList}
+          onDuplicate={actions.duplicateProject}
+          onShare={actions.shareProject}
+          onDelete={actions.deleteProject}
+          onClose={() => setMenuSummary(null)}
+        />
+      )}
+      {importState.status === "failed" && (
+        <ImportErrorSheet
+          error={importState.error}
+          fileName={importState.fileName}
+          onPickFile={pickFile}
+          onClose={resetImport}
+        />
+      )}
+      {importState.status === "importing" && (
+        <BusyOverlay label={t("projects.progress.importing")} />
+      )}
+      {actions.busyLabel !== null && <BusyOverlay label={actions.busyLabel} />}
+    </>
+  );
 }

@@ -1,0 +1,53 @@
+/** Writes assets/licenses.json from the installed production dependencies, transitive ones too. */
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+
+import type { LicenseFile } from "@/features/settings/read-licenses";
+
+interface LockEntry {
+  license?: string;
+  dev?: boolean;
+  optional?: boolean;
+  devOptional?: boolean;
+}
+
+const OUTPUT_PATH = "assets/licenses.json";
+
+function readLicenseParagraphs(packageDirectory: string): string[] {
+  return readdirSync(packageDirectory, { withFileTypes: true })
+    .filter((entry) => entry.isFile() && /^(licen[cs]e|notice|copying)/i.test(entry.name))
+    .flatMap((entry) => readFileSync(join(packageDirectory, entry.name), "utf8").split(/\n\s*\n/))
+    .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
+    .filter((paragraph) => paragraph !== "");
+}
+
+/** Returns one entry per package name, sorted. Optional packages are platform build tools. */
+function listProductionPackages() {
+  const lockEntries: Record<string, LockEntry> = JSON.parse(
+    readFileSync("package-lock.json", "utf8"),
+  ).packages;
+  const packagesByName = new Map<string, { directory: string; licenseName: string }>();
+  for (const [directory, entry] of Object.entries(lockEntries)) {
+    if (directory === "" || entry.dev || entry.optional || entry.devOptional) continue;
+    const name = directory.replace(/^.*node_modules\//, "");
+    packagesByName.set(name, { directory, licenseName: entry.license ?? "" });
+  }
+  return [...packagesByName].sort(([first], [second]) => first.localeCompare(second, "en"));
+}
+
+const paragraphIndices = new Map<string, number>();
+
+function internParagraph(paragraph: string): number {
+  const index = paragraphIndices.get(paragraph) ?? paragraphIndices.size;
+  paragraphIndices.set(paragraph, index);
+  return index;
+}
+
+const packages = listProductionPackages().map(([name, { directory, licenseName }]) => {
+  const paragraphs = readLicenseParagraphs(directory);
+  if (paragraphs.length === 0) paragraphs.push(`SPDX-License-Identifier: ${licenseName}`);
+  return [name, licenseName, paragraphs.map(internParagraph)] as const;
+});
+const file: LicenseFile = { paragraphs: [...paragraphIndices.keys()], packages };
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(file)}\n`);
+console.log(`Wrote the licences of ${packages.length} packages to ${OUTPUT_PATH}`);
