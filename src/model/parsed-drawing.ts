@@ -25,6 +25,7 @@ export interface DrawingText {
   /** Counter-clockwise, in degrees. */
   readonly rotation: number;
   readonly horizontalAlign: "left" | "center" | "right";
+  /** `baseline` is that of the last line. */
   readonly verticalAlign: "top" | "middle" | "baseline";
   readonly layerIndex: number;
   readonly colorIndex: number;
@@ -46,12 +47,18 @@ export interface ParsedDrawing {
   /** The bounds of each path. Null when the drawing has only text. */
   readonly pathIndex: Flatbush | null;
   readonly texts: readonly DrawingText[];
+  /** The layers that have content, in the order of the file's layer table. */
   readonly layers: readonly DrawingLayer[];
   /** `#RRGGBB`. */
   readonly colors: readonly string[];
   readonly entityTypes: readonly string[];
-  /** Of the content on the layers that are visible in the file, or of all content if none is. */
+  /**
+   * The size of what is drawn: the paths on the layers that are visible in the file, without
+   * dimensions or texts. Equal to `contentBounds` when there is no such path.
+   */
   readonly bounds: Bounds;
+  /** Of every path and text position, on all layers. */
+  readonly contentBounds: Bounds;
   /** From the units header. Null when the file states no unit. */
   readonly headerMetersPerUnit: number | null;
   /** The number of entities that were not imported, by entity type. */

@@ -3,13 +3,13 @@ import type { Point2 } from "@/geometry/types";
 import type { ParsedDrawing } from "@/model/parsed-drawing";
 import { LENGTH_UNITS, type LengthUnit, METERS_PER_UNIT } from "@/model/units";
 
-/** The longer side of a plan, in metres: from a small bathroom to a large site. */
-const MIN_PLAN_SIZE = 2;
+/** The longer side of a plan, in metres: from one room to a large site. */
+const MIN_PLAN_SIZE = 3;
 const TYPICAL_PLAN_SIZE = 20;
 const MAX_PLAN_SIZE = 500;
 
 /** A higher penalty needs a size closer to the typical one. 1 equals a factor of e in size. */
-const UNIT_PENALTIES: Record<LengthUnit, number> = { mm: 0, cm: 0, m: 0, in: 0.6, ft: 1.5 };
+const UNIT_PENALTIES: Record<LengthUnit, number> = { mm: 0, cm: 1, m: 0, in: 1.6, ft: 2.5 };
 const IMPERIAL_UNIT_PENALTIES: Record<LengthUnit, number> = { mm: 2, cm: 2, m: 2, in: 0, ft: 0.5 };
 const FEET_AND_INCHES = /\d['’][ -]{0,3}\d[\d /]{0,8}["”]/;
 

@@ -1,7 +1,7 @@
 import Flatbush from "flatbush";
 
 import type { PausableTask } from "@/formats/time-slices";
-import { EMPTY_BOUNDS, isBoundsEmpty } from "@/geometry/bounds";
+import { EMPTY_BOUNDS, isBoundsEmpty, mergeBounds } from "@/geometry/bounds";
 import { normalizeDegrees, toDegrees } from "@/geometry/scalar";
 import type { Bounds } from "@/geometry/types";
 import { getLength3 } from "@/geometry/vector3";
@@ -99,8 +99,8 @@ export function* buildDrawing(document: DxfDocument): PausableTask<ParsedDrawing
   const { pathCount, vertexCount } = paths;
   const itemCount = pathCount + modelSpace.texts.length;
   const { layers, colors, styles } = resolveStyles(document);
-  const visibleBounds = { ...EMPTY_BOUNDS };
-  const hiddenBounds = { ...EMPTY_BOUNDS };
+  const geometryBounds = { ...EMPTY_BOUNDS };
+  const otherBounds = { ...EMPTY_BOUNDS };
 
   const pathIndex = pathCount > 0 ? new Flatbush(pathCount) : null;
   const pathLayerIndices = new Uint32Array(pathCount);
@@ -116,7 +116,8 @@ export function* buildDrawing(document: DxfDocument): PausableTask<ParsedDrawing
     pathLayerIndices[index] = style.layerIndex;
     pathColorIndices[index] = style.colorIndex;
     pathEntityTypeIndices[index] = entityTypeIndex;
-    addPathBounds(paths, index, pathIndex, style.isVisible ? visibleBounds : hiddenBounds);
+    const isVisibleGeometry = style.isVisible && entityType !== "DIMENSION";
+    addPathBounds(paths, index, pathIndex, isVisibleGeometry ? geometryBounds : otherBounds);
   }
 
   const texts: DrawingText[] = [];
@@ -126,7 +127,7 @@ export function* buildDrawing(document: DxfDocument): PausableTask<ParsedDrawing
     const style = styles[entity.style.index];
     const x = entity.position[0];
     const y = entity.position[1];
-    extendBounds(style.isVisible ? visibleBounds : hiddenBounds, x, y, x, y);
+    extendBounds(otherBounds, x, y, x, y);
     texts.push(projectText(entity, style));
   }
 
@@ -144,7 +145,8 @@ export function* buildDrawing(document: DxfDocument): PausableTask<ParsedDrawing
     layers,
     colors,
     entityTypes,
-    bounds: isBoundsEmpty(visibleBounds) ? hiddenBounds : visibleBounds,
+    bounds: isBoundsEmpty(geometryBounds) ? otherBounds : geometryBounds,
+    contentBounds: mergeBounds(geometryBounds, otherBounds),
     headerMetersPerUnit: document.headerMetersPerUnit,
     skippedCounts: Object.fromEntries(modelSpace.skippedCounts),
   };

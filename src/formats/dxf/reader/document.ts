@@ -17,6 +17,12 @@ export interface TextEntity extends Pick<
   readonly style: Style;
 }
 
+/** The text of a dimension that has no graphics block, before its height is known. */
+export interface DimensionLabel extends Pick<TextEntity, "text" | "direction" | "style"> {
+  readonly midpoint: Point3;
+  readonly length: number;
+}
+
 /** An INSERT, or a DIMENSION's reference to the block that holds its graphics. */
 export interface BlockReference {
   readonly entityType: "INSERT" | "DIMENSION";

@@ -1,5 +1,12 @@
-import { addSkippedCount, type Block, type DxfDocument, type TextEntity } from "./document";
+import {
+  addSkippedCount,
+  type Block,
+  type DimensionLabel,
+  type DxfDocument,
+  type TextEntity,
+} from "./document";
 import { readDimension, readInsert } from "./entities/block-references";
+import { addLinearDimension, createDimensionTexts } from "./entities/linear-dimensions";
 import {
   addLightweightPolyline,
   addPolyline,
@@ -33,6 +40,7 @@ export class EntityReader {
   private readonly layerTable: LayerTable;
   private readonly block: Block;
   private readonly isModelSpace: boolean;
+  private readonly dimensionLabels: DimensionLabel[] = [];
   /** Of the entity that owns the VERTEX or ATTRIB records that follow. Null if it is not shown. */
   private ownerStyle: Style | null = null;
   private pendingPolyline: Polyline | null = null;
@@ -53,6 +61,12 @@ export class EntityReader {
       this.ownerStyle = this.isShown() ? this.layerTable.readStyle(record) : null;
       if (this.ownerStyle) this.addEntity(type, this.ownerStyle);
     }
+  }
+
+  /** Call it after the last entity. */
+  finishBlock(): void {
+    if (this.dimensionLabels.length === 0) return;
+    for (const entity of createDimensionTexts(this.dimensionLabels)) this.addText(entity);
   }
 
   private isShown(): boolean {
@@ -79,7 +93,8 @@ export class EntityReader {
         block.references.push(readInsert(record, style));
         break;
       case "DIMENSION":
-        block.references.push(readDimension(record, style));
+        if (record.name) block.references.push(readDimension(record, style));
+        else this.addDimensionWithoutBlock(style);
         break;
       case "POLYLINE":
         this.pendingPolyline = readPolylineHeader(record);
@@ -103,10 +118,17 @@ export class EntityReader {
     }
   }
 
-  /** Block expansion keeps a path of type DIMENSION only where a dimension uses the block. */
+  private addDimensionWithoutBlock(style: Style): void {
+    const label = addLinearDimension(this.block.paths, this.record, style);
+    if (label) this.dimensionLabels.push(label);
+    else addSkippedCount(this.block, "DIMENSION", 1);
+    this.endPath(style, "DIMENSION");
+  }
+
+  /** Block expansion keeps a path of type SOLID only where a dimension uses the block. */
   private addArrowhead(style: Style): void {
     addSolidOutline(this.block.paths, this.record);
-    this.endPath(style, "DIMENSION");
+    this.endPath(style, "SOLID");
   }
 
   private addVertex(): void {

@@ -38,7 +38,7 @@ function getCellMatrix(reference: BlockReference, block: Block, cellIndex: numbe
 function copyPath(document: DxfDocument, instance: BlockInstance, pathIndex: number): void {
   const source = instance.block.paths;
   const entityType = source.pathEntityTypes[pathIndex];
-  if (entityType === "DIMENSION" && !instance.isInDimension) return;
+  if (entityType === "SOLID" && !instance.isInDimension) return;
   const style = document.layerTable.inheritStyle(source.pathStyles[pathIndex], instance.style);
   const target = document.modelSpace.paths;
   target.addTransformedPath(source, pathIndex, instance.matrix);

@@ -40,7 +40,7 @@ class DocumentReader {
     for (let count = 0; count < maxCount && !this.isFinished; count++) {
       const type = this.record.nextType;
       if (type === null) this.endInput();
-      else if (type === "EOF") this.isFinished = true;
+      else if (type === "EOF") this.endFile();
       else if (type === "SECTION") this.startSection();
       else if (type === "ENDSEC") this.endSection();
       else if (type === "BLOCK") this.startBlock();
@@ -82,6 +82,7 @@ class DocumentReader {
 
   /** The sections that follow the entities and their blocks hold no geometry, and are not read. */
   private endSection(): void {
+    this.entityReader?.finishBlock();
     const finishedNames = this.finishedSectionNames.add(this.sectionName);
     const needsBlocks = this.document.modelSpace.references.length > 0;
     this.isFinished =
@@ -110,8 +111,14 @@ class DocumentReader {
   }
 
   private endBlock(): void {
+    this.entityReader?.finishBlock();
     this.record.skipRecord();
     this.entityReader = this.sectionName === "ENTITIES" ? this.createModelSpaceReader() : null;
+  }
+
+  private endFile(): void {
+    this.entityReader?.finishBlock();
+    this.isFinished = true;
   }
 
   /** A file that lacks only its EOF marker has lost no geometry. */
