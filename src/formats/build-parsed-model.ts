@@ -128,6 +128,7 @@ export function buildParsedModel(
 ): ParsedModel {
   assertTriangleCount(countVertices(parts.flatMap((part) => part.ranges)) / 3);
   const meshes = parts.filter((part) => countVertices(part.ranges) > 0).map(buildModelMesh);
+  if (meshes.length === 0) throw new ModelError("model-empty");
   return {
     meshes,
     bounds: meshes

@@ -6,6 +6,8 @@ export type ModelErrorCode =
   | "model-file-too-large"
   | "model-unpacked-too-large"
   | "model-too-many-triangles"
+  | "model-too-many-objects"
+  | "model-layer-missing"
   | "model-invalid-coordinates"
   | "model-nothing-to-export";
 

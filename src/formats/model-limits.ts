@@ -4,6 +4,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_FILE_MEGABYTES = 50;
 const MAX_UNPACKED_MEGABYTES = 150;
 const MAX_TRIANGLE_COUNT = 500_000;
+const MAX_OBJECT_COUNT = 100_000;
 
 /** `size` is in bytes. Call this before reading the file. */
 export function assertModelFileSize(size: number): void {
@@ -18,8 +19,13 @@ export function assertUnpackedModelSize(size: number): void {
   }
 }
 
+export function assertObjectCount(objectCount: number): void {
+  if (objectCount > MAX_OBJECT_COUNT) {
+    throw new ModelError("model-too-many-objects", { maxCount: MAX_OBJECT_COUNT });
+  }
+}
+
 export function assertTriangleCount(triangleCount: number): void {
-  if (triangleCount === 0) throw new ModelError("model-empty");
   if (triangleCount > MAX_TRIANGLE_COUNT) {
     throw new ModelError("model-too-many-triangles", { maxCount: MAX_TRIANGLE_COUNT });
   }

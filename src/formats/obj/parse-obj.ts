@@ -1,3 +1,4 @@
+import type { Group } from "three";
 import { OBJLoader } from "three/examples/jsm/loaders/OBJLoader.js";
 
 import type { ParsedModel } from "@/model/parsed-model";
@@ -22,17 +23,27 @@ export function isObjFile(bytes: Uint8Array): boolean {
   return vertexOffset >= 0 && !text.slice(0, vertexOffset).includes("\0");
 }
 
+/** Refuses an oversized model before parsing, or else at the face that exceeds the limit. */
+function loadObjects(text: string, faceCount: number): Group {
+  let triangleCount = faceCount;
+  assertTriangleCount(triangleCount);
+  const countAndTriangulate: typeof triangulateFace = (corners, vertices) => {
+    triangleCount += corners.length - 3;
+    assertTriangleCount(triangleCount);
+    return triangulateFace(corners, vertices);
+  };
+  return Object.assign(new OBJLoader(), { triangulateFace: countAndTriangulate }).parse(text);
+}
+
 /** Throws a `ModelError`. A missing or unusable companion is reported in the result instead. */
 export function parseObj(objBytes: Uint8Array, companions: readonly CompanionFile[]): ParsedModel {
   assertModelFileSize(objBytes.length);
   if (!isObjFile(objBytes)) throw new ModelError("model-unreadable");
   const { text, faceCount, libraryLists } = readObjText(objBytes);
-  // A face has at least one triangle, so most oversized models are refused before parsing.
-  assertTriangleCount(faceCount);
+  const root = loadObjects(text, faceCount);
 
   const resources = new ModelResources();
   const readMaterial = createMaterialReader(libraryLists, companions, resources);
-  const root = Object.assign(new OBJLoader(), { triangulateFace }).parse(text);
   const parts = root.children.filter(isMesh).flatMap((mesh) =>
     [...groupRangesByMaterial(mesh)].map(([material, ranges]): MeshPart => ({
       ...readMaterial(material?.name ?? ""),

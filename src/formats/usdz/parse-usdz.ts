@@ -9,6 +9,7 @@ import { groupRangesByMaterial, isMesh, type MeshPart } from "../mesh-parts";
 import { ModelError } from "../model-error";
 import { assertModelFileSize, assertUnpackedModelSize } from "../model-limits";
 import { ModelResources } from "../model-resources";
+import { flattenStage } from "./flatten-stage";
 import { readUsdMaterial } from "./usd-materials";
 
 const ZIP_SIGNATURE = "PK\x03\x04";
@@ -42,22 +43,13 @@ function getUnpackedSize(bytes: Uint8Array): number {
 function loadStage(bytes: Uint8Array): Object3D {
   try {
     assertUnpackedModelSize(getUnpackedSize(bytes));
-    // `keepEncodedImages` is an option of the patched USDLoader.
+    // `keepEncodedImages` and `flattenStage` are options of the patched USDLoader.
     const manager = Object.assign(new LoadingManager(), { keepEncodedImages: true });
-    return new USDLoader(manager).parse(new Uint8Array(bytes).buffer);
+    const loader = Object.assign(new USDLoader(manager), { flattenStage });
+    return loader.parse(new Uint8Array(bytes).buffer);
   } catch (cause) {
     throw cause instanceof ModelError ? cause : new ModelError("model-unreadable", {}, { cause });
   }
-}
-
-/** The patched USDLoader puts a prim's metadata and attributes in `userData`. */
-function isRendered({ userData }: Object3D): boolean {
-  return (
-    userData.active !== false &&
-    userData.visibility !== "invisible" &&
-    userData.purpose !== "guide" &&
-    userData.purpose !== "proxy"
-  );
 }
 
 function collectParts(
@@ -65,7 +57,6 @@ function collectParts(
   parentMatrix: Matrix4,
   resources: ModelResources,
 ): MeshPart[] {
-  if (!isRendered(object)) return [];
   // Where USDLoader has set `matrix`, rebuilding it from its decomposition would lose any shear.
   if (object.matrix.equals(IDENTITY_MATRIX)) object.updateMatrix();
   const matrix = parentMatrix.clone().multiply(object.matrix);

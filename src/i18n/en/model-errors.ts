@@ -10,6 +10,10 @@ export const modelErrors = {
     "This model unpacks to more than {{maxMegabytes}} MB. Export it with less detail or smaller textures.",
   "model-too-many-triangles":
     "This model has more than {{maxCount, number}} triangles. Export it with less detail.",
+  "model-too-many-objects":
+    "This model has more than {{maxCount, number}} parts. Merge some and export it again.",
+  "model-layer-missing":
+    "This model needs “{{fileName}}”, which is not inside it. Export it again as one USDZ file.",
   "model-invalid-coordinates":
     "This model is damaged: some of its points are missing or out of range. Export it again.",
   "model-nothing-to-export":

@@ -1,0 +1,117 @@
+import { strToU8 } from "fflate";
+
+import { buildUsdz, getAreaVectors, roundValues } from "@test/model-files";
+
+import { isObjFile, parseObj } from "./parse-obj";
+
+const VERTICES = "v 0 0 0\nv 2.5 0 0\nv 0 4 0\n";
+const TRIANGLE = `${VERTICES}f 1 2 3\n`;
+const Z_UP_POSITIONS = [0, 0, 0, 2.5, 0, 0, 0, 0, 4];
+
+function parseText(text: string) {
+  return parseObj(strToU8(text), []);
+}
+
+describe("geometry", () => {
+  test("turns Y up into Z up", () => {
+    expect(roundValues(parseText(TRIANGLE).meshes[0].positions)).toEqual(Z_UP_POSITIONS);
+  });
+
+  test("keeps all faces of an object that also has line and point records", () => {
+    const { meshes } = parseText(`${TRIANGLE}l 1 2\np 3\nf 3 2 1\n`);
+
+    expect(getAreaVectors(meshes[0])).toEqual([
+      [0, -5, 0],
+      [0, 5, 0],
+    ]);
+  });
+
+  test("makes one mesh per object and material", () => {
+    const face = "f 1 2 3\n";
+    const { meshes } = parseText(
+      `${VERTICES}o Seat\nusemtl A\n${face}usemtl B\n${face}usemtl A\n${face}o Leg\n${face}`,
+    );
+
+    expect(meshes.map((mesh) => mesh.indices.length / 3)).toEqual([2, 1, 1]);
+  });
+
+  test("keeps faces before the first object apart from it", () => {
+    expect(parseText(`${TRIANGLE}o Leg\nf 1 2 3\n`).meshes).toHaveLength(2);
+  });
+
+  test.each([
+    ["1 2 3 4", -1],
+    ["-4 -1 -2 -3", 1],
+  ])("triangulates the concave face %s inside its outline", (corners, signedArea) => {
+    const { meshes } = parseText(`v 0 0 0\nv 2 1 0\nv 4 0 0\nv 2 2 0\nf ${corners}\n`);
+
+    expect(getAreaVectors(meshes[0])).toEqual([
+      [0, signedArea, 0],
+      [0, signedArea, 0],
+    ]);
+  });
+
+  test("replaces a zero normal with the normal of its face", () => {
+    const { meshes } = parseText(`${VERTICES}vn 0 0 0\nf 1//1 2//1 3//1\n`);
+
+    expect(roundValues(meshes[0].normals)).toEqual([0, -1, 0, 0, -1, 0, 0, -1, 0]);
+  });
+
+  test("keeps the millimetres of a model in map coordinates", () => {
+    const { bounds } = parseText(
+      "v 500000.001 0 -5400000\nv 500002.503 0 -5400000\nv 500000.001 4 -5400000.007\nf 1 2 3\n",
+    );
+
+    expect(roundValues(bounds.max)).toEqual([2.502, 0.007, 4]);
+  });
+});
+
+describe("files as other programs write them", () => {
+  test.each([
+    ["CRLF line ends", TRIANGLE.replaceAll("\n", "\r\n")],
+    ["CR line ends", TRIANGLE.replaceAll("\n", "\r")],
+    ["a byte order mark", `\uFEFF${TRIANGLE}`],
+    ["tabs", TRIANGLE.replaceAll(" ", "\t")],
+    ["indentation", TRIANGLE.replace(/^/gm, "  ")],
+    ["a line continuation", `${VERTICES}f 1 2\\\r\n3\n`],
+    ["negative indices", `${VERTICES}f -3 -2 -1\n`],
+    ["a trailing comment", `${VERTICES}f 1 2 3 # 1 face\n`],
+    ["a comment that ends in a backslash", `# C:\\Models\\\n${TRIANGLE}`],
+    ["decimal commas", TRIANGLE.replace(".", ",")],
+    ["free-form curves", `${TRIANGLE}cstype bspline\ncurv 0 1 1 2\nparm u 0 0 1 1\nend\n`],
+  ])("reads a file with %s like a clean one", (_description, text) => {
+    expect(roundValues(parseText(text).meshes[0].positions)).toEqual(Z_UP_POSITIONS);
+  });
+});
+
+describe("refusals", () => {
+  test.each([
+    ["text that is not OBJ", "Dear client,\n", "model-unreadable"],
+    ["a file with no faces", `${VERTICES}l 1 2 3\n`, "model-empty"],
+    ["a face with a missing vertex", `${VERTICES}f 1 2 9\n`, "model-invalid-coordinates"],
+    ["a NaN coordinate", `${VERTICES}v nan 0 0\nf 1 2 4\n`, "model-invalid-coordinates"],
+    ["an enormous coordinate", `${VERTICES}v 1e30 0 0\nf 1 2 4\n`, "model-invalid-coordinates"],
+    ["500,001 faces", VERTICES + "f 1 2 3\n".repeat(500_001), "model-too-many-triangles"],
+    [
+      "one face of 600,000 corners",
+      `${VERTICES}f${" 1 2 3".repeat(200_000)}`,
+      "model-too-many-triangles",
+    ],
+  ])("refuses %s", (_description, text, code) => {
+    expect(() => parseText(text)).toThrow(code);
+  });
+
+  test("refuses a file over 50 MB", () => {
+    expect(() => parseObj(new Uint8Array(50 * 2 ** 20 + 1), [])).toThrow("model-file-too-large");
+  });
+});
+
+describe("isObjFile", () => {
+  test("accepts vertices after a comment", () => {
+    expect(isObjFile(strToU8(`# Chair\n${TRIANGLE}`))).toBe(true);
+  });
+
+  test("rejects a zip archive that stores an OBJ file", () => {
+    expect(isObjFile(buildUsdz({ "chair.obj": TRIANGLE }))).toBe(false);
+  });
+});

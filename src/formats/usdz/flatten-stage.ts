@@ -1,0 +1,164 @@
+import { assertObjectCount, assertTriangleCount } from "../model-limits";
+import {
+  createLayerStackReader,
+  type Layer,
+  type LayerData,
+  type PackageAssets,
+  resolveAssetPath,
+  type Spec,
+  SPEC_TYPES,
+  type SpecFields,
+} from "./usd-layers";
+
+const DEFAULT_METERS_PER_UNIT = 0.01;
+/** Values of USD's SdfSpecifier. */
+const SPECIFIERS = { def: 0, over: 1 };
+const REFERENCE_ITEM = /(?=[@<])(?:@([^@]*)@)?(?:<([^>]*)>)?/g;
+
+/** A prim of one layer that contributes to a prim of the stage. */
+interface Site {
+  readonly layer: Layer;
+  readonly path: string;
+  /** The layers in which a reference with no asset path is looked up. */
+  readonly layerStack: readonly Layer[];
+  /** Converts a path as written in `layer` to its path on the stage. */
+  readonly toStagePath: (path: string) => string;
+}
+
+function getFields({ layer, path }: Site): SpecFields {
+  return layer.specsByPath[path].fields;
+}
+
+/** Returns the fields of a property with their prim and asset paths valid on the stage. */
+function relocateFields(fields: SpecFields, { layer, toStagePath }: Site): SpecFields {
+  const { targetPaths, connectionPaths, typeName, default: value } = fields;
+  if (targetPaths) return { ...fields, targetPaths: targetPaths.map(toStagePath) };
+  if (connectionPaths) return { ...fields, connectionPaths: connectionPaths.map(toStagePath) };
+  if (typeName === "asset" && value) {
+    return { ...fields, default: resolveAssetPath(layer, String(value)) };
+  }
+  return fields;
+}
+
+function mergeProperties(sites: readonly Site[]): Map<string, Spec> {
+  const properties = new Map<string, Spec>();
+  for (const site of sites) {
+    for (const name of site.layer.propertyNames.get(site.path) ?? []) {
+      const { specType, fields } = site.layer.specsByPath[`${site.path}.${name}`];
+      const strongerFields = properties.get(name)?.fields;
+      properties.set(name, {
+        specType,
+        fields: { ...relocateFields(fields, site), ...strongerFields },
+      });
+    }
+  }
+  return properties;
+}
+
+function mergePrim(opinions: readonly SpecFields[]): Spec {
+  const fields = {
+    ...opinions.reduce((merged, weaker) => ({ ...weaker, ...merged })),
+    typeName: opinions.find(({ typeName }) => typeName)?.typeName,
+    references: null,
+    payload: null,
+  };
+  return { specType: SPEC_TYPES.prim, fields };
+}
+
+function isRendered(opinions: readonly SpecFields[], properties: Map<string, Spec>): boolean {
+  const purpose = properties.get("purpose")?.fields.default;
+  return (
+    opinions.find(({ specifier }) => specifier !== SPECIFIERS.over)?.specifier === SPECIFIERS.def &&
+    opinions.find(({ active }) => active !== undefined)?.active !== false &&
+    properties.get("visibility")?.fields.default !== "invisible" &&
+    purpose !== "guide" &&
+    purpose !== "proxy"
+  );
+}
+
+function countTriangles(properties: Map<string, Spec>): number {
+  const getLength = (name: string) =>
+    (properties.get(name)?.fields.default as ArrayLike<number> | undefined)?.length ?? 0;
+  return Math.max(0, getLength("faceVertexIndices") - 2 * getLength("faceVertexCounts"));
+}
+
+/**
+ * Resolves sublayers, variants, references and payloads into one layer of the prims that are
+ * rendered. The patched USDLoader calls this; by itself it drops or misplaces instanced parts.
+ */
+export function flattenStage(assets: PackageAssets, rootFileName: string): LayerData {
+  const readLayerStack = createLayerStackReader(assets);
+  const specsByPath: Record<string, Spec> = {};
+  let siteCount = 0;
+  let triangleCount = 0;
+
+  function getReferencedSites(site: Site, stagePath: string): Site[] {
+    const { references, payload } = getFields(site);
+    const items = [...[references, payload].join().matchAll(REFERENCE_ITEM)];
+    return items.flatMap(([, assetPath, primPath]) => {
+      // A MaterialX document holds no geometry, and USDLoader does not read it.
+      if (assetPath?.endsWith(".mtlx")) return [];
+      const layerStack = assetPath
+        ? readLayerStack(resolveAssetPath(site.layer, assetPath))
+        : site.layerStack;
+      const path = primPath || `/${layerStack[0].specsByPath["/"].fields.defaultPrim}`;
+      const toStagePath = (target: string) =>
+        target === path || target.startsWith(`${path}/`) || target.startsWith(`${path}.`)
+          ? stagePath + target.slice(path.length)
+          : site.toStagePath(target);
+      return layerStack.map((layer) => ({ layer, path, layerStack, toStagePath }));
+    });
+  }
+
+  /** Returns the `sites` that exist, each followed by those it brings in: strongest first. */
+  function expandSites(
+    sites: readonly Site[],
+    stagePath: string,
+    strongerSelection: SpecFields["variantSelection"],
+  ): Site[] {
+    const existingSites = sites.filter(({ layer, path }) => path in layer.specsByPath);
+    siteCount += existingSites.length;
+    assertObjectCount(siteCount);
+    const selection = existingSites.reduce(
+      (merged, site) => ({ ...getFields(site).variantSelection, ...merged }),
+      { ...strongerSelection },
+    );
+    return existingSites.flatMap((site) => {
+      const variantSites = Object.entries(selection).map(([setName, variantName]) => ({
+        ...site,
+        path: `${site.path}/{${setName}=${variantName}}`,
+      }));
+      const weakerSites = [...variantSites, ...getReferencedSites(site, stagePath)];
+      return [site, ...expandSites(weakerSites, stagePath, selection)];
+    });
+  }
+
+  function addChildren(parentSites: readonly Site[], parentPath: string): void {
+    const names = parentSites.flatMap(({ layer, path }) => layer.childNames.get(path) ?? []);
+    for (const name of new Set(names)) {
+      const stagePath = `${parentPath}/${name}`;
+      const childSites = parentSites.map((site) => ({ ...site, path: `${site.path}/${name}` }));
+      const sites = expandSites(childSites, stagePath, {});
+      const opinions = sites.map(getFields);
+      const properties = mergeProperties(sites);
+      if (!isRendered(opinions, properties)) continue;
+
+      triangleCount += countTriangles(properties);
+      assertTriangleCount(triangleCount);
+      specsByPath[stagePath] = mergePrim(opinions);
+      properties.forEach((spec, propertyName) => {
+        specsByPath[`${stagePath}.${propertyName}`] = spec;
+      });
+      addChildren(sites, stagePath);
+    }
+  }
+
+  const layerStack = readLayerStack(rootFileName);
+  const { specType, fields } = layerStack[0].specsByPath["/"];
+  specsByPath["/"] = { specType, fields: { metersPerUnit: DEFAULT_METERS_PER_UNIT, ...fields } };
+  addChildren(
+    layerStack.map((layer) => ({ layer, path: "", layerStack, toStagePath: (path) => path })),
+    "",
+  );
+  return { specsByPath };
+}

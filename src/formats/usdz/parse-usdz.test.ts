@@ -1,0 +1,199 @@
+import { readFileSync } from "node:fs";
+
+import { buildUsdz, getAreaVectors, PNG_BYTES, roundValues } from "@test/model-files";
+
+import { isUsdzFile, parseUsdz } from "./parse-usdz";
+
+const TEXTURED_MESH = `
+  ${writeMesh("Seat", "rel material:binding = </Oak>\ntexCoord2f[] primvars:st = [(0, 0), (1, 0), (0, 1)]")}
+  def Material "Oak" {
+    def Shader "Surface" {
+      uniform token info:id = "UsdPreviewSurface"
+      color3f inputs:diffuseColor.connect = </Oak/Image.outputs:rgb>
+    }
+    def Shader "Image" {
+      uniform token info:id = "UsdUVTexture"
+      asset inputs:file = @./maps/oak.png@
+      float2 inputs:st.connect = </Oak/Tiling.outputs:result>
+    }
+    def Shader "Tiling" {
+      uniform token info:id = "UsdTransform2d"
+      float2 inputs:scale = (2, 3)
+      float inputs:rotation = 90
+    }
+  }`;
+
+function writeLayer(prims: string, metadata = "metersPerUnit = 1") {
+  return `#usda 1.0\n(\n${metadata}\n)\n${prims}\n`;
+}
+
+function writePrim(heading: string, body: string, metadata = "") {
+  return `${heading} (\n${metadata}\n)\n{\n${body}\n}\n`;
+}
+
+/** A right triangle in the XY plane, 2 wide and 3 high. */
+function writeMesh(name: string, attributes = "") {
+  return writePrim(
+    `def Mesh "${name}"`,
+    `int[] faceVertexCounts = [3]
+     int[] faceVertexIndices = [0, 1, 2]
+     point3f[] points = [(0, 0, 0), (2, 0, 0), (0, 3, 0)]
+     ${attributes}`,
+  );
+}
+
+function writeTransform(operation: string, value: string) {
+  return `double3 xformOp:${operation} = ${value}
+    uniform token[] xformOpOrder = ["xformOp:${operation}"]`;
+}
+
+function parseLayer(prims: string, metadata?: string, entries = {}) {
+  return parseUsdz(buildUsdz({ "root.usda": writeLayer(prims, metadata), ...entries }));
+}
+
+describe("geometry", () => {
+  test.each([
+    ["metres, Y up", "metersPerUnit = 1", [2, 0, 3]],
+    ["metres, Z up", 'metersPerUnit = 1\nupAxis = "Z"', [2, 3, 0]],
+    ["no unit, which means centimetres", "", [0.02, 0, 0.03]],
+  ])("converts a stage in %s", (_description, metadata, size) => {
+    expect(roundValues(parseLayer(writeMesh("Seat"), metadata).bounds.max)).toEqual(size);
+  });
+
+  test("keeps the front face of a mirrored mesh", () => {
+    const { meshes } = parseLayer(writeMesh("Seat", writeTransform("scale", "(-1, 1, 1)")));
+
+    expect(getAreaVectors(meshes[0])).toEqual([[0, -3, 0]]);
+  });
+
+  test("winds a left-handed mesh counter-clockwise", () => {
+    const { meshes } = parseLayer(writeMesh("Seat", 'uniform token orientation = "leftHanded"'));
+
+    expect(getAreaVectors(meshes[0])).toEqual([[0, 3, 0]]);
+  });
+
+  test("applies a transform operation that has a suffix", () => {
+    const model = parseLayer(writeMesh("Seat", writeTransform("translate:world", "(5, 0, 0)")));
+
+    expect(roundValues(model.bounds.min)).toEqual([5, 0, 0]);
+  });
+
+  test("reads a cube primitive", () => {
+    const { meshes } = parseLayer(writePrim('def Cube "Box"', "double size = 1"));
+
+    expect(meshes[0].indices).toHaveLength(36);
+  });
+
+  test.each(['token visibility = "invisible"', 'uniform token purpose = "guide"'])(
+    "leaves out a mesh with %s",
+    (attribute) => {
+      expect(parseLayer(writeMesh("Seat") + writeMesh("Rig", attribute)).meshes).toHaveLength(1);
+    },
+  );
+});
+
+describe("composition", () => {
+  test.each(["usda", "usdc"])("places and colours each instance in a %s layer", (extension) => {
+    const layer = readFileSync(`test/fixtures/instances.${extension}`);
+
+    const { meshes } = parseUsdz(buildUsdz({ [`root.${extension}`]: layer }));
+
+    expect(meshes.map((mesh) => [mesh.positions[0], mesh.material.baseColor])).toEqual([
+      [5, "#FF0000"],
+      [10, "#FF0000"],
+    ]);
+  });
+
+  test.each(["references", "payload"])("combines transforms across %s to a file", (arc) => {
+    const seat = writeMesh("Seat", writeTransform("translate", "(1, 0, 0)"));
+    const chair = writeLayer(writePrim('def Xform "Chair"', seat), 'defaultPrim = "Chair"');
+    const instance = writePrim(
+      'def "Instance"',
+      writeTransform("translate", "(5, 0, 0)"),
+      `prepend ${arc} = @./parts/chair.usda@`,
+    );
+
+    const { bounds } = parseLayer(instance, undefined, { "parts/chair.usda": chair });
+
+    expect(roundValues(bounds.min)).toEqual([6, 0, 0]);
+  });
+
+  test("includes sublayers", () => {
+    const entries = { "legs.usda": writeLayer(writeMesh("Leg")) };
+
+    expect(parseLayer(writeMesh("Seat"), "subLayers = [@legs.usda@]", entries).meshes).toHaveLength(
+      2,
+    );
+  });
+
+  test("includes only the selected variant", () => {
+    const variants = `"one" {\n${writeMesh("A")}}\n"two" {\n${writeMesh("B")}${writeMesh("C")}}`;
+    const sofa = writePrim(
+      'def Xform "Sofa"',
+      `variantSet "seats" = {\n${variants}\n}`,
+      'variants = {\nstring seats = "two"\n}',
+    );
+
+    expect(parseLayer(sofa).meshes).toHaveLength(2);
+  });
+});
+
+describe("textures", () => {
+  test("keeps the encoded image", () => {
+    const { meshes } = parseLayer(TEXTURED_MESH, undefined, { "maps/oak.png": PNG_BYTES });
+
+    expect(meshes[0].material.texture).toEqual({ bytes: PNG_BYTES, mimeType: "image/png" });
+  });
+
+  test("bakes the texture transform into the texture coordinates", () => {
+    const { meshes } = parseLayer(TEXTURED_MESH, undefined, { "maps/oak.png": PNG_BYTES });
+
+    expect(roundValues(meshes[0].uvs)).toEqual([0, 0, 0, 2, -3, 0]);
+  });
+
+  test("reports an image that the archive lacks", () => {
+    expect(parseLayer(TEXTURED_MESH).missingFileNames).toEqual(["oak.png"]);
+  });
+});
+
+describe("refusals", () => {
+  const usdzBytes = buildUsdz({ "root.usda": writeLayer(writeMesh("Seat")) });
+
+  test.each([
+    ["a stage with no meshes", writePrim('def Xform "Room"', ""), "model-empty"],
+    ["a missing point", writeMesh("Seat").replace("1, 2]", "1, 9]"), "model-invalid-coordinates"],
+    ["a reference to itself", writePrim('def "A"', "", "references = </A>"), "model-unreadable"],
+    ["a missing layer", writePrim('def "A"', "", "references = @b.usda@"), "model-layer-missing"],
+  ])("refuses %s", (_description, prims, code) => {
+    expect(() => parseLayer(prims)).toThrow(code);
+  });
+
+  test("refuses references that double thirty times", () => {
+    const levels = Array.from({ length: 30 }, (_, level) => {
+      const reference = `references = </Level${level + 1}>`;
+      const children = writePrim('def "A"', "", reference) + writePrim('def "B"', "", reference);
+      return writePrim(`def "Level${level}"`, children);
+    });
+
+    expect(() => parseLayer(levels.join(""))).toThrow("model-too-many-objects");
+  });
+
+  test("refuses a truncated archive", () => {
+    expect(() => parseUsdz(usdzBytes.slice(0, 100))).toThrow("model-unreadable");
+  });
+
+  test("refuses an archive that declares more than 150 MB of content", () => {
+    const bytes = Buffer.from(usdzBytes);
+    const unpackedSizeOffset = bytes.indexOf("PK\x01\x02") + 24;
+    bytes.writeUInt32LE(150 * 2 ** 20 + 1, unpackedSizeOffset);
+
+    expect(() => parseUsdz(bytes)).toThrow("model-unpacked-too-large");
+  });
+});
+
+test.each([
+  ["Scan.USDC", true],
+  ["project.json", false],
+])("isUsdzFile for an archive that starts with %s is %s", (entryName, expected) => {
+  expect(isUsdzFile(buildUsdz({ [entryName]: "" }))).toBe(expected);
+});

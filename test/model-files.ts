@@ -1,0 +1,42 @@
+import { strToU8, zipSync } from "fflate";
+
+import { createGradientImage } from "@/formats/usdz/gradient-image";
+import { getCrossProduct3, readPoint3, scaleVector3, subtractVectors3 } from "@/geometry/vector3";
+import type { ModelMesh } from "@/model/parsed-model";
+
+/** 256 × 1 pixels. */
+export const PNG_BYTES = createGradientImage("#FF0000", "#0000FF");
+
+/** The header of a JPEG of 3 × 2 pixels. */
+export const JPEG_BYTES = Uint8Array.from(
+  Buffer.from("ffd8ffe000104a46494600010100000100010000ffc0000b080002000301011100ffd9", "hex"),
+);
+
+/** The header of a GIF of 1 × 1 pixels. */
+export const GIF_BYTES = strToU8("GIF89a\x01\x00\x01\x00");
+
+/** Returns a USDZ file whose first entry is the root layer. */
+export function buildUsdz(entries: Record<string, string | Uint8Array>): Uint8Array {
+  const files = Object.entries(entries).map(([name, content]) => [
+    name,
+    typeof content === "string" ? strToU8(content) : content,
+  ]);
+  return zipSync(Object.fromEntries(files), { level: 0 });
+}
+
+/** Rounds to four decimals and turns -0 into 0, so that `toEqual` can compare with literals. */
+export function roundValues(values: ArrayLike<number>): number[] {
+  return Array.from(values, (value) => Math.round(value * 1e4) / 1e4 + 0);
+}
+
+/** Returns each triangle's area multiplied by the normal that its winding gives. */
+export function getAreaVectors({ positions, indices }: ModelMesh): number[][] {
+  return Array.from({ length: indices.length / 3 }, (_, triangleIndex) => {
+    const [a, b, c] = [0, 1, 2].map((corner) =>
+      readPoint3(positions, indices[triangleIndex * 3 + corner]),
+    );
+    return roundValues(
+      scaleVector3(getCrossProduct3(subtractVectors3(b, a), subtractVectors3(c, a)), 0.5),
+    );
+  });
+}
