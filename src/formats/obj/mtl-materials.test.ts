@@ -62,6 +62,25 @@ test.each(["Material #25", "Küche 厨房"])("finds the material named %s", (nam
   expect(model.meshes[0].material.baseColor).toBe("#FF0000");
 });
 
+test("uses the only library picked although it was renamed", () => {
+  const library = { fileName: "chair.mtl", bytes: strToU8("newmtl Oak\nKd 1 0 0") };
+
+  const model = parseObj(strToU8(`mtllib untitled.mtl\nusemtl Oak\n${GEOMETRY}`), [library]);
+
+  expect(model.meshes[0].material.baseColor).toBe("#FF0000");
+});
+
+test("chooses among several libraries by base name", () => {
+  const libraries = [
+    { fileName: "table.mtl", bytes: strToU8("newmtl Oak\nd 0.2") },
+    { fileName: "CHAIR.mtl", bytes: strToU8("newmtl Oak\nd 0.7") },
+  ];
+
+  const model = parseObj(strToU8(`mtllib ./chair.mtl\nusemtl Oak\n${GEOMETRY}`), libraries);
+
+  expect(model.meshes[0].material.opacity).toBe(0.7);
+});
+
 test("reports each missing library", () => {
   const model = parseObj(strToU8(`mtllib wood.mtl soft fabrics.mtl\n${GEOMETRY}`), []);
 

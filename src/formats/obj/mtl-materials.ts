@@ -87,11 +87,17 @@ export function createMaterialReader(
     return bytes;
   }
 
+  function findLibraries(paths: readonly string[]): Uint8Array[] {
+    const libraries = companions.filter((file) => getMatchKey(file.fileName).endsWith(".mtl"));
+    // People rename an OBJ and its only library together, and `mtllib` keeps the old name.
+    if (paths.length === 1 && libraries.length === 1) return [libraries[0].bytes];
+    return paths.flatMap((path) => findCompanion(path) ?? []);
+  }
+
   const libraryPaths = libraryLists.flatMap(
     (list) => list.replaceAll('"', "").match(LIBRARY_PATH) ?? [],
   );
-  const libraryText = [...new Set(libraryPaths)]
-    .flatMap((path) => findCompanion(path) ?? [])
+  const libraryText = findLibraries([...new Set(libraryPaths)])
     .map(decodeLines)
     .join("\n");
   const { materialsInfo } = new MTLLoader().parse(libraryText.replaceAll("\t", " "), "");
