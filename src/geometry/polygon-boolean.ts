@@ -1,11 +1,10 @@
 import polygonClipping, { type MultiPolygon, type Pair } from "polygon-clipping";
 
 import { getPolygonContours } from "./polygon";
+import { GRID_STEPS_PER_METER } from "./tolerances";
 import type { Polygon } from "./types";
 
-/** polygon-clipping throws on edges that coincide only up to rounding error: use a 0.01 mm grid. */
-const GRID_STEPS_PER_METER = 1e5;
-
+/** polygon-clipping throws on edges that coincide only up to rounding error, so round to the grid. */
 function toGridPolygons(polygons: readonly Polygon[]): MultiPolygon {
   return polygons.map((polygon) =>
     getPolygonContours(polygon).map((contour) =>

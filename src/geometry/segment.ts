@@ -32,6 +32,11 @@ export function getSegmentBounds({ start, end }: Segment): Bounds {
   };
 }
 
+/** Returns the distance of `point` to the left of the segment's line, times the segment's length. */
+export function getOrientation({ start, end }: Segment, point: Point2): number {
+  return (end[0] - start[0]) * (point[1] - start[1]) - (end[1] - start[1]) * (point[0] - start[0]);
+}
+
 /** Projects `point` on to the segment's line: 0 is its start and 1 is its end. */
 export function getProjectionFraction(point: Point2, { start, end }: Segment): number {
   const deltaX = end[0] - start[0];

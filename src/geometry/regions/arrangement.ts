@@ -1,0 +1,140 @@
+import { expandBounds } from "../bounds";
+import { clampNumber } from "../scalar";
+import { getDistanceToSegment, getOrientation, getSegmentBounds } from "../segment";
+import { GRID_STEPS_PER_METER } from "../tolerances";
+import type { Point2, Segment } from "../types";
+import { getDistance, interpolatePoints } from "../vector2";
+import { createBridges, MAX_BRIDGE_STEPS } from "./gap-bridges";
+import { createGridEdge, findJunctions, type GridEdge, type Junction } from "./grid-edge";
+import type { SegmentSource } from "./segment-source";
+
+/** In metres. Reaches the start of any bridge that crosses an edge, rounding included. */
+const QUERY_MARGIN = (MAX_BRIDGE_STEPS + 2) / GRID_STEPS_PER_METER;
+
+/** A long diagonal is queried in parts this many metres wide, as its bounds may hold a whole plan. */
+const QUERY_WIDTH = 2;
+const MAX_QUERY_COUNT = 64;
+
+/**
+ * The planar graph of a source's segments and of the bridges over their gaps. It is built on
+ * demand: an edge is intersected with its neighbours when a traversal first reaches it.
+ */
+export class Arrangement {
+  readonly source: SegmentSource;
+  private readonly originX: number;
+  private readonly originY: number;
+  private readonly edgesByKey = new Map<string, GridEdge>();
+  private readonly bridgesByVertexKey = new Map<string, GridEdge[]>();
+  private readonly junctionsByEdge = new Map<GridEdge, Junction[]>();
+
+  /** Grid coordinates are relative to `origin`, so that they stay small in a distant survey. */
+  constructor(source: SegmentSource, origin: Point2) {
+    this.source = source;
+    this.originX = Math.round(origin[0] * GRID_STEPS_PER_METER);
+    this.originY = Math.round(origin[1] * GRID_STEPS_PER_METER);
+  }
+
+  toGridPoint(point: Point2): Point2 {
+    return [
+      Math.round(point[0] * GRID_STEPS_PER_METER) - this.originX,
+      Math.round(point[1] * GRID_STEPS_PER_METER) - this.originY,
+    ];
+  }
+
+  fromGridPoint(gridPoint: Point2): Point2 {
+    return [
+      (gridPoint[0] + this.originX) / GRID_STEPS_PER_METER,
+      (gridPoint[1] + this.originY) / GRID_STEPS_PER_METER,
+    ];
+  }
+
+  /** Returns an edge between two grid points that has junctions but is no part of the graph. */
+  createProbe(start: Point2, end: Point2): GridEdge {
+    const exactSegment = { start: this.fromGridPoint(start), end: this.fromGridPoint(end) };
+    return createGridEdge(Infinity, { start, end }, exactSegment);
+  }
+
+  /** An edge of the graph meets itself, so both of its ends are junctions. */
+  getJunctions(edge: GridEdge): readonly Junction[] {
+    let junctions = this.junctionsByEdge.get(edge);
+    if (!junctions) {
+      junctions = findJunctions(edge, this.findCrossingCandidates(edge));
+      this.junctionsByEdge.set(edge, junctions);
+    }
+    return junctions;
+  }
+
+  /** Returns the same object for all segments that round alike, and null for zero length. */
+  getEdge(segment: Segment): GridEdge | null {
+    return this.internEdge(this.toGridPoint(segment.start), this.toGridPoint(segment.end), segment);
+  }
+
+  /** An interned edge starts at its lower x, or at its lower y when it is vertical. */
+  private internEdge(start: Point2, end: Point2, exactSegment: Segment): GridEdge | null {
+    const order = end[0] - start[0] || end[1] - start[1];
+    if (order === 0) return null;
+    if (order < 0) {
+      return this.internEdge(end, start, { start: exactSegment.end, end: exactSegment.start });
+    }
+    const key = `${start[0]},${start[1]},${end[0]},${end[1]}`;
+    let edge = this.edgesByKey.get(key);
+    if (!edge) {
+      edge = createGridEdge(this.edgesByKey.size, { start, end }, exactSegment);
+      this.edgesByKey.set(key, edge);
+    }
+    return edge;
+  }
+
+  private findCrossingCandidates(edge: GridEdge): Set<GridEdge> {
+    const nearbyEdges = this.findNearbyEdges(edge.exactSegment);
+    const candidates = new Set(nearbyEdges);
+    const addBridges = (vertex: Point2) => {
+      if (getDistanceToSegment(vertex, edge) > MAX_BRIDGE_STEPS) return;
+      for (const bridge of this.getBridges(vertex)) candidates.add(bridge);
+    };
+    for (let index = 0; index < nearbyEdges.length; index++) {
+      addBridges(nearbyEdges[index].start);
+      addBridges(nearbyEdges[index].end);
+    }
+    return candidates;
+  }
+
+  private getBridges(vertex: Point2): GridEdge[] {
+    const key = `${vertex[0]},${vertex[1]}`;
+    let bridges = this.bridgesByVertexKey.get(key);
+    if (!bridges) {
+      const point = this.fromGridPoint(vertex);
+      bridges = createBridges(vertex, this.findNearbyEdges({ start: point, end: point })).flatMap(
+        ({ gridSegment, exactSegment }) =>
+          this.internEdge(gridSegment.start, gridSegment.end, exactSegment) ?? [],
+      );
+      this.bridgesByVertexKey.set(key, bridges);
+    }
+    return bridges;
+  }
+
+  /** Returns at least the source's edges within QUERY_MARGIN of `segment`, possibly repeated. */
+  private findNearbyEdges(segment: Segment): GridEdge[] {
+    const { start, end } = segment;
+    const width = Math.min(Math.abs(end[0] - start[0]), Math.abs(end[1] - start[1]));
+    const queryCount = clampNumber(Math.ceil(width / QUERY_WIDTH), 1, MAX_QUERY_COUNT);
+    const maxSide = QUERY_MARGIN * getDistance(start, end);
+    const edges: GridEdge[] = [];
+    for (let queryIndex = 0; queryIndex < queryCount; queryIndex++) {
+      const bounds = getSegmentBounds({
+        start: interpolatePoints(start, end, queryIndex / queryCount),
+        end: interpolatePoints(start, end, (queryIndex + 1) / queryCount),
+      });
+      const neighbors = this.source.findSegments(expandBounds(bounds, QUERY_MARGIN));
+      for (let index = 0; index < neighbors.length; index++) {
+        const startSide = getOrientation(segment, neighbors[index].start);
+        const endSide = getOrientation(segment, neighbors[index].end);
+        if (startSide > maxSide && endSide > maxSide) continue;
+        if (startSide < -maxSide && endSide < -maxSide) continue;
+        const edge = this.getEdge(neighbors[index]);
+        if (edge) edges.push(edge);
+      }
+    }
+    return edges;
+  }
+}

@@ -1,0 +1,134 @@
+import { getPerimeter, getPolygonArea, getSignedArea } from "../polygon";
+import { subtractPolygons } from "../polygon-boolean";
+import { getDistanceToSegment, getNearestPointOnSegment, intersectLines } from "../segment";
+import { GAP_TOLERANCE, POINT_TOLERANCE } from "../tolerances";
+import type { Contour, Point2, Polygon } from "../types";
+import {
+  addScaledVector,
+  addVectors,
+  arePointsEqual,
+  getDirection,
+  getPerpendicular,
+  normalizeVector,
+  roundPoint,
+} from "../vector2";
+import type { Arrangement } from "./arrangement";
+import type { Corner, Loop } from "./trace-loop";
+import { VertexWelder, WELD_TOLERANCE } from "./vertex-welder";
+
+/** In metres. A profile's holes may touch nothing, so a shared vertex moves this far into its hole. */
+const HOLE_CLEARANCE = 1e-4;
+
+/** Returns the position of `corner` on the unrounded segments. */
+function getExactPoint(arrangement: Arrangement, corner: Corner): Point2 {
+  const roundedPoint = arrangement.fromGridPoint(corner.gridPoint);
+  const incoming = corner.incomingEdge.exactSegment;
+  const outgoing = corner.outgoingEdge.exactSegment;
+  const findEndpoint = (point: Point2, tolerance: number) =>
+    [incoming.start, incoming.end, outgoing.start, outgoing.end].find((endpoint) =>
+      arePointsEqual(endpoint, point, tolerance),
+    );
+
+  const intersection = intersectLines(incoming, outgoing);
+  if (intersection && arePointsEqual(intersection, roundedPoint, GAP_TOLERANCE)) {
+    return findEndpoint(intersection, POINT_TOLERANCE) ?? roundPoint(intersection);
+  }
+  return (
+    findEndpoint(roundedPoint, WELD_TOLERANCE) ?? getNearestPointOnSegment(roundedPoint, incoming)
+  );
+}
+
+/** Splits a welded contour at each vertex that it visits twice. A dangling line leaves no ring. */
+function splitIntoRings(contour: Contour): Contour[] {
+  const rings: Contour[] = [];
+  const path: Point2[] = [];
+  const pathIndices = new Map<Point2, number>();
+  for (const vertex of contour) {
+    const index = pathIndices.get(vertex);
+    if (index !== undefined && path[index] === vertex) rings.push(path.splice(index));
+    pathIndices.set(vertex, path.length);
+    path.push(vertex);
+  }
+  rings.push(path);
+  return rings.filter(
+    (ring) => Math.abs(getSignedArea(ring)) > HOLE_CLEARANCE * getPerimeter(ring),
+  );
+}
+
+function removeCollinearVertices(ring: Contour): Contour {
+  const isBetween = (vertex: Point2, start: Point2, end: Point2) =>
+    getDistanceToSegment(vertex, { start, end }) <= POINT_TOLERANCE;
+  const corners: Point2[] = [];
+  const removeCornersBefore = (next: Point2) => {
+    while (
+      corners.length > 1 &&
+      isBetween(corners[corners.length - 1], corners[corners.length - 2], next)
+    ) {
+      corners.pop();
+    }
+  };
+  for (const vertex of ring) {
+    removeCornersBefore(vertex);
+    corners.push(vertex);
+  }
+  removeCornersBefore(corners[0]);
+  return isBetween(corners[0], corners[corners.length - 1], corners[1])
+    ? corners.slice(1)
+    : corners;
+}
+
+/** Moves each vertex that a clockwise hole shares with an earlier ring into that hole. */
+function separateHoles(boundary: Contour, holes: readonly Contour[]): Contour[] {
+  const usedVertices = new Set(boundary);
+  return holes.map((hole) =>
+    hole.map((vertex, index) => {
+      if (!usedVertices.has(vertex)) {
+        usedVertices.add(vertex);
+        return vertex;
+      }
+      const tangent = addVectors(
+        getDirection(hole[(index + hole.length - 1) % hole.length], vertex),
+        getDirection(vertex, hole[(index + 1) % hole.length]),
+      );
+      return addScaledVector(vertex, getPerpendicular(normalizeVector(tangent)), -HOLE_CLEARANCE);
+    }),
+  );
+}
+
+/** Starts `ring` at its lowest x, then y, so that a region is the same from any point in it. */
+function normalizeRingStart(ring: Contour): Contour {
+  const first = ring.reduce((a, b) => ((b[0] - a[0] || b[1] - a[1]) < 0 ? b : a));
+  const firstIndex = ring.indexOf(first);
+  return ring.slice(firstIndex).concat(ring.slice(0, firstIndex));
+}
+
+/** Converts the loops around one face to a valid profile. Returns null for a face with no area. */
+export function buildRegionPolygon(
+  arrangement: Arrangement,
+  loops: readonly Loop[],
+): Polygon | null {
+  const contours = loops.map((loop) =>
+    loop.corners.map((corner) => getExactPoint(arrangement, corner)),
+  );
+  const welder = new VertexWelder(contours.flat());
+  const rings = contours.flatMap((contour) => splitIntoRings(welder.weldContour(contour)));
+
+  const [outerRing] = rings
+    .filter((ring) => getSignedArea(ring) > 0)
+    .sort((a, b) => getSignedArea(b) - getSignedArea(a));
+  if (!outerRing) return null;
+  const outline = { boundary: normalizeRingStart(removeCollinearVertices(outerRing)), holes: [] };
+  const islands = separateHoles(
+    outerRing,
+    rings.filter((ring) => getSignedArea(ring) < 0),
+  ).map((hole) => ({ boundary: removeCollinearVertices(hole), holes: [] }));
+  if (islands.length === 0) return outline;
+
+  const [region] = subtractPolygons([outline], islands).sort(
+    (a, b) => getPolygonArea(b) - getPolygonArea(a),
+  );
+  if (!region) return null;
+  // The subtraction rounds to the grid, and welding restores the exact vertices.
+  const restoreRing = (ring: Contour) => ring.map((point) => welder.weldPoint(point));
+  return { boundary: restoreRing(region.boundary), holes: region.holes.map(restoreRing) };
+}

@@ -1,0 +1,18 @@
+import { buildHatch, type HatchOptions } from "@/geometry/hatch/build-hatch";
+import { composeMatrix2 } from "@/geometry/matrix2";
+import { getPattern } from "@/model/patterns";
+import type { Fill } from "@/model/schemas/elements";
+
+/**
+ * Returns x1, y1, x2, y2 for each line of the fill's pattern, in its plane's coordinates, or null
+ * when there would be more than `maxSegmentCount`.
+ */
+export function buildFillHatch(fill: Fill, options: HatchOptions): Float64Array | null {
+  const patternMatrix = composeMatrix2(fill.patternOrigin, fill.rotation, fill.patternScale);
+  return buildHatch(fill, getPattern(fill.patternId, fill.moduleSize), patternMatrix, options);
+}
+
+/** Returns the typical distance between the lines of the fill's pattern, in metres. */
+export function getHatchSpacing(fill: Fill): number {
+  return getPattern(fill.patternId, fill.moduleSize).spacing * fill.patternScale;
+}
