@@ -3,6 +3,12 @@ import { composeMatrix2 } from "@/geometry/matrix2";
 import { getPattern } from "@/model/patterns";
 import type { Fill } from "@/model/schemas/elements";
 
+/** In points. */
+export const HATCH_WIDTH = 0.7;
+
+/** A pattern with more segments than this is drawn as a tint. */
+export const MAX_HATCH_SEGMENT_COUNT = 10_000;
+
 /**
  * Returns x1, y1, x2, y2 for each line of the fill's pattern, in its plane's coordinates, or null
  * when there would be more than `maxSegmentCount`.

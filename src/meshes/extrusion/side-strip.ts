@@ -14,7 +14,7 @@ import type { Prism, PrismRing } from "./prism";
 import type { SurfaceWriter } from "./surface-writer";
 
 /** A multiple of the usual texture sizes, at which 32-bit floats still resolve 0.01 mm. */
-const TEXTURE_ORIGIN_STEP_METERS = 120;
+export const TEXTURE_ORIGIN_STEP_METERS = 120;
 
 /** The side faces of one ring, unrolled. Arrays of vertices repeat the first vertex at the end. */
 export interface SideStrip {
