@@ -41,6 +41,18 @@ export async function isFile(fileSystem: FileSystem, uri: string): Promise<boole
   return (await fileSystem.getInfo(uri))?.isDirectory === false;
 }
 
+/** Replaces the destination, and creates its directory. Does nothing without a source file. */
+export async function moveFileIfPresent(
+  fileSystem: FileSystem,
+  sourceUri: string,
+  destinationUri: string,
+): Promise<void> {
+  if (!(await isFile(fileSystem, sourceUri))) return;
+  await fileSystem.createDirectory(getParentUri(destinationUri));
+  await fileSystem.delete(destinationUri);
+  await fileSystem.move(sourceUri, destinationUri);
+}
+
 /** Never rejects: whatever remains at `uri` is deleted on the next launch. */
 export async function deleteTemporaryEntry(fileSystem: FileSystem, uri: string): Promise<void> {
   await Promise.allSettled([fileSystem.delete(uri)]);

@@ -73,7 +73,10 @@ export function createProjectFiles(context: StorageContext): ProjectFiles {
         const path = `${ASSETS_PATH}/${createId()}.${safeExtension}`;
         await writeVerifiedFile(fileSystem, joinUri(stagingUri, path), bytes);
         await fileSystem.createDirectory(getFileUri(projectId, ASSETS_PATH));
-        await fileSystem.move(joinUri(stagingUri, path), getFileUri(projectId, path));
+        // Queued, so that a `removeUnusedAssets` in progress does not find the file.
+        await enqueueTask(() =>
+          fileSystem.move(joinUri(stagingUri, path), getFileUri(projectId, path)),
+        );
         return path;
       }),
 
@@ -93,9 +96,10 @@ export function createProjectFiles(context: StorageContext): ProjectFiles {
       enqueueTask(async () => {
         if (!(await fileSystem.getInfo(pngUri))?.size)
           throw new Error(`${pngUri} is missing or empty`);
-        index.invalidateEntry(projectId);
-        await fileSystem.delete(getFileUri(projectId, THUMBNAIL_PATH));
-        await fileSystem.move(pngUri, getFileUri(projectId, THUMBNAIL_PATH));
+        await index.updateThumbnail(projectId, async () => {
+          await fileSystem.delete(getFileUri(projectId, THUMBNAIL_PATH));
+          await fileSystem.move(pngUri, getFileUri(projectId, THUMBNAIL_PATH));
+        });
       }),
 
     removeUnusedAssets: (projectId) =>

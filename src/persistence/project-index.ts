@@ -29,6 +29,8 @@ export interface ProjectIndex {
   /** Call before changing a project's files, so that an interruption leaves the entry stale. */
   invalidateEntry(projectId: string): void;
   updateEntry(project: Project): Promise<void>;
+  /** Runs `replaceFile` and records the new thumbnail, without reading the project's file. */
+  updateThumbnail(projectId: string, replaceFile: () => Promise<void>): Promise<void>;
   deleteEntry(projectId: string): void;
 }
 
@@ -53,8 +55,17 @@ export function createProjectIndex({
     keyValueStore.setString(getEntryKey(projectId), JSON.stringify(entry));
   }
 
+  function invalidateEntry(projectId: string): void {
+    const entry = readEntry(projectId);
+    if (entry) writeEntry(projectId, { ...entry, fileVersion: null });
+  }
+
+  function getFileInfo(projectId: string, path: string) {
+    return fileSystem.getInfo(joinUri(getProjectUri(fileSystem, projectId), path));
+  }
+
   async function getFileVersion(projectId: string, path: string): Promise<string | null> {
-    const info = await fileSystem.getInfo(joinUri(getProjectUri(fileSystem, projectId), path));
+    const info = await getFileInfo(projectId, path);
     return info && `${info.modificationTime}-${info.size}`;
   }
 
@@ -77,10 +88,10 @@ export function createProjectIndex({
   }
 
   async function createUnnamedSummary(projectId: string): Promise<IndexEntry["summary"]> {
-    const info = await fileSystem.getInfo(getProjectUri(fileSystem, projectId));
+    const info = await getFileInfo(projectId, PROJECT_JSON_PATH);
     return {
       name: "",
-      modifiedAt: new Date(info?.modificationTime ?? 0).toISOString(),
+      modifiedAt: new Date(info?.modificationTime ?? Date.now()).toISOString(),
       background: "light",
       thumbnailVersion: await getFileVersion(projectId, THUMBNAIL_PATH),
     };
@@ -96,16 +107,21 @@ export function createProjectIndex({
       }
     },
 
-    invalidateEntry(projectId) {
-      const entry = readEntry(projectId);
-      if (entry) writeEntry(projectId, { ...entry, fileVersion: null });
-    },
-
     async updateEntry(project) {
       // A failure leaves the entry stale, and does not undo the save that preceded it.
       await Promise.allSettled([rebuildEntry(project.id, project)]);
     },
 
+    async updateThumbnail(projectId, replaceFile) {
+      const entry = readEntry(projectId);
+      invalidateEntry(projectId);
+      await replaceFile();
+      const thumbnailVersion = await getFileVersion(projectId, THUMBNAIL_PATH);
+      if (entry)
+        writeEntry(projectId, { ...entry, summary: { ...entry.summary, thumbnailVersion } });
+    },
+
+    invalidateEntry,
     deleteEntry: (projectId) => keyValueStore.deleteKey(getEntryKey(projectId)),
   };
 }

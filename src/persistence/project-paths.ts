@@ -8,6 +8,7 @@ import { StorageError } from "./storage-error";
 export const PROJECT_JSON_PATH = "project.json";
 export const TEMPORARY_JSON_PATH = "project.json.tmp";
 export const BACKUP_JSON_PATH = "project.json.bak";
+export const DAMAGED_JSON_PATH = "project.json.damaged";
 export const ASSETS_PATH = "assets";
 
 export function getProjectsUri(fileSystem: FileSystem): string {

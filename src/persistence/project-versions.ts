@@ -2,9 +2,19 @@ import type { Project } from "@/model/schemas/project";
 import type { FileSystem } from "@/services/file-system";
 import { joinUri } from "@/services/file-uri";
 
-import { deleteTemporaryEntry, isFile, writeVerifiedFile } from "./file-operations";
+import {
+  deleteTemporaryEntry,
+  isFile,
+  moveFileIfPresent,
+  writeVerifiedFile,
+} from "./file-operations";
 import { encodeProjectJson, parseProjectJson } from "./project-json";
-import { BACKUP_JSON_PATH, PROJECT_JSON_PATH, TEMPORARY_JSON_PATH } from "./project-paths";
+import {
+  BACKUP_JSON_PATH,
+  DAMAGED_JSON_PATH,
+  PROJECT_JSON_PATH,
+  TEMPORARY_JSON_PATH,
+} from "./project-paths";
 import type { LoadedProject } from "./project-store";
 import { StorageError } from "./storage-error";
 
@@ -17,12 +27,14 @@ function getVersionUris(directoryUri: string) {
 }
 
 /**
- * Resolves to null for a missing or invalid file. A file of a newer format rejects, because
- * opening an older version in its place would overwrite it.
+ * Resolves to null for a missing or invalid file. A failed read or a newer format rejects, because
+ * opening an older version instead would overwrite a good file.
  */
 export async function readVersion(fileSystem: FileSystem, uri: string): Promise<Project | null> {
+  if (!(await isFile(fileSystem, uri))) return null;
+  const text = await fileSystem.readText(uri);
   try {
-    return parseProjectJson(await fileSystem.readText(uri));
+    return parseProjectJson(text);
   } catch (error) {
     if (error instanceof StorageError && error.code === "package-too-new") throw error;
     return null;
@@ -45,15 +57,15 @@ export async function readLatestVersion(
   const temporaryProject = await readVersion(fileSystem, temporaryUri);
   if (temporaryProject) {
     // Completes the interrupted save, because the next one truncates the temporary file.
-    await fileSystem.delete(currentUri);
-    await fileSystem.move(temporaryUri, currentUri);
+    await moveFileIfPresent(fileSystem, temporaryUri, currentUri);
     return { project: temporaryProject, isRecovered: false };
   }
 
   const backupProject = await readVersion(fileSystem, backupUri);
-  if (backupProject) return { project: backupProject, isRecovered: true };
-
-  throw new StorageError("project-damaged", { directoryUri });
+  if (!backupProject) throw new StorageError("project-damaged", { directoryUri });
+  // The next save would otherwise replace the only valid file with the invalid one.
+  await moveFileIfPresent(fileSystem, currentUri, joinUri(directoryUri, DAMAGED_JSON_PATH));
+  return { project: backupProject, isRecovered: true };
 }
 
 /** There is no atomic replace, so these steps are ordered to leave a valid file after each. */
@@ -64,9 +76,6 @@ export async function writeVersion(
 ): Promise<void> {
   const { currentUri, temporaryUri, backupUri } = getVersionUris(directoryUri);
   await writeVerifiedFile(fileSystem, temporaryUri, encodeProjectJson(project));
-  if (await isFile(fileSystem, currentUri)) {
-    await fileSystem.delete(backupUri);
-    await fileSystem.move(currentUri, backupUri);
-  }
+  await moveFileIfPresent(fileSystem, currentUri, backupUri);
   await fileSystem.move(temporaryUri, currentUri);
 }

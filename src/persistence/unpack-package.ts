@@ -1,9 +1,8 @@
 import { THUMBNAIL_PATH } from "@/model/project";
 import type { Project } from "@/model/schemas/project";
-import type { FileSystem } from "@/services/file-system";
-import { getParentUri, joinUri } from "@/services/file-uri";
+import { joinUri } from "@/services/file-uri";
 
-import { isFile } from "./file-operations";
+import { moveFileIfPresent } from "./file-operations";
 import {
   getUnpackedSize,
   normalizeEntryPath,
@@ -17,16 +16,6 @@ import { StorageError, toStorageError } from "./storage-error";
 
 function throwUnreadable(cause: unknown): never {
   throw new StorageError("package-unreadable", {}, { cause });
-}
-
-async function moveFileIfPresent(
-  fileSystem: FileSystem,
-  sourceUri: string,
-  destinationUri: string,
-) {
-  if (!(await isFile(fileSystem, sourceUri))) return;
-  await fileSystem.createDirectory(getParentUri(destinationUri));
-  await fileSystem.move(sourceUri, destinationUri);
 }
 
 /** Resolves to the prefix of the package's paths within `outputUri`. */

@@ -2,7 +2,7 @@ export interface FileInfo {
   readonly isDirectory: boolean;
   /** In bytes. 0 for a directory. */
   readonly size: number;
-  /** In milliseconds since the epoch. */
+  /** In milliseconds since the epoch. Meaningful for a file only. */
   readonly modificationTime: number;
 }
 
@@ -15,6 +15,7 @@ export interface FileSystem {
   /** Resolves to null when nothing exists at `uri`. */
   getInfo(uri: string): Promise<FileInfo | null>;
   readBytes(uri: string): Promise<Uint8Array>;
+  /** Decodes UTF-8. Invalid bytes become U+FFFD, so only a failed read rejects. */
   readText(uri: string): Promise<string>;
   /** Creates or truncates the file. Its directory must exist. */
   writeBytes(uri: string, bytes: Uint8Array): Promise<void>;

@@ -24,6 +24,7 @@ export function createFakeFileSystem(): FakeFileSystem {
   const operations: FakeFileSystem["operations"] = [];
   let fault: { operationIndex: number; kind: FaultKind } | null = null;
   let capacity = Infinity;
+  let addedFileCount = 0;
 
   function listFileUris() {
     return [...entries.keys()].filter((uri) => entries.get(uri)?.bytes).sort();
@@ -95,7 +96,7 @@ export function createFakeFileSystem(): FakeFileSystem {
       capacity = getUsedSpace() + byteCount;
     },
     addFile(uri, bytes) {
-      entries.set(uri, { bytes: new Uint8Array(bytes), modificationTime: Date.now() });
+      entries.set(uri, { bytes: new Uint8Array(bytes), modificationTime: ++addedFileCount });
     },
   };
 }
