@@ -6,6 +6,7 @@ import type { LicenseFile } from "@/features/settings/read-licenses";
 
 interface LockEntry {
   license?: string;
+  dependencies?: Record<string, string>;
   dev?: boolean;
   optional?: boolean;
   devOptional?: boolean;
@@ -21,7 +22,7 @@ function readLicenseParagraphs(packageDirectory: string): string[] {
     .filter((paragraph) => paragraph !== "");
 }
 
-/** Returns one entry per package name, sorted. Optional packages are platform build tools. */
+/** Returns one entry per name, direct dependencies first. Optional packages are build tools. */
 function listProductionPackages() {
   const lockEntries: Record<string, LockEntry> = JSON.parse(
     readFileSync("package-lock.json", "utf8"),
@@ -32,7 +33,10 @@ function listProductionPackages() {
     const name = directory.replace(/^.*node_modules\//, "");
     packagesByName.set(name, { directory, licenseName: entry.license ?? "" });
   }
-  return [...packagesByName].sort(([first], [second]) => first.localeCompare(second, "en"));
+  const getRank = (name: string) => (lockEntries[""].dependencies?.[name] ? 0 : 1);
+  return [...packagesByName].sort(
+    ([first], [second]) => getRank(first) - getRank(second) || first.localeCompare(second, "en"),
+  );
 }
 
 const paragraphIndices = new Map<string, number>();

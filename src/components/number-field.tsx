@@ -64,7 +64,11 @@ export function NumberField({ prefix, style, ...controlProps }: NumberFieldProps
   return (
     <FieldGroup label={prefix === undefined ? label : undefined} style={[styles.field, style]}>
       <Pressable accessible={false} focusable={false} onPress={openKeypad}>
-        <FieldBox prefix={prefix} suffix={entry.format.symbol} isFocused={isOpen}>
+        <FieldBox
+          prefix={prefix}
+          suffix={entry.isEdited ? undefined : entry.format.symbol}
+          isFocused={isOpen}
+        >
           <FieldInput
             aria-label={label}
             value={entry.text}

@@ -37,7 +37,14 @@ export function SheetTitleBar({ title, onClose, onConfirm }: SheetTitleBarProps)
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 48, flexDirection: "row", alignItems: "center", gap: 8 },
+  bar: {
+    height: 52,
+    paddingHorizontal: 20,
+    paddingBottom: 2,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+  },
   buttonSlot: { width: 40 },
   closeSlot: { left: -8 },
   title: { flex: 1, textAlign: "center" },

@@ -1,17 +1,27 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { BACKDROP_OPACITY, SHADOWS, SIDE_PANEL_WIDTH } from "@/constants/layout";
 
 import { useColors } from "./color-scheme";
+import { SheetHandle, SheetHandleContext } from "./sheet-handle";
 import { SheetTitleBar } from "./sheet-title-bar";
 import { useBackButton } from "./use-back-button";
 import { useIsWideLayout } from "./use-is-wide-layout";
+import { useSheetGestureHandlers } from "./use-sheet-gesture-handlers";
 
 const SPRING_CONFIG = { damping: 40, stiffness: 380, mass: 0.6, overshootClamping: true };
 const CLOSE_DURATION_MS = 150;
@@ -67,7 +77,6 @@ function SheetPanel({
   onCoverageChange,
   children,
 }: SheetProps) {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const isSidePanel = useIsWideLayout();
@@ -75,7 +84,7 @@ function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
   const [isClosing, setIsClosing] = useState(false);
 
-  const animatedIndex = useSharedValue(-1);
+  const { animatedIndex, animatedPosition, snappedTop } = useSheetPosition();
   const maxOpacity = backdrop === "dimmed" ? BACKDROP_OPACITY : 0;
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, animatedIndex.get() + 1) * maxOpacity,
@@ -101,11 +110,20 @@ function SheetPanel({
   const topInset = insets.top + SIDE_PANEL_MARGIN;
   const availableHeight = windowSize.height - topInset - keyboardHeight;
 
-  function reportCoverage(index: number, position: number) {
-    if (index < 0) return;
-    const bottom = windowSize.height - topInset - position;
-    onCoverageChange?.(isSidePanel ? { bottom: 0, right: panelOffset } : { bottom, right: 0 });
-  }
+  const reportCoverage = useEffectEvent((coverage: SheetCoverage) => onCoverageChange?.(coverage));
+  useEffect(() => {
+    if (snappedTop === null) return;
+    const bottom = windowSize.height - snappedTop;
+    reportCoverage(isSidePanel ? { bottom: 0, right: panelOffset } : { bottom, right: 0 });
+  }, [snappedTop, windowSize.height, isSidePanel, panelOffset]);
+
+  const titleBar = title !== undefined && (
+    <SheetTitleBar
+      title={title}
+      onClose={closeButton === "close" ? closeSheet : undefined}
+      onConfirm={closeButton === "done" ? closeSheet : undefined}
+    />
+  );
 
   return (
     <View style={styles.overlay} accessibilityViewIsModal={backdrop === "dimmed"}>
@@ -119,62 +137,79 @@ function SheetPanel({
           <Animated.View style={[styles.backdrop, backdropStyle]} />
         </Pressable>
       )}
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animatedIndex={animatedIndex}
-        animationConfigs={SPRING_CONFIG}
-        snapPoints={snapPoints}
-        topInset={topInset}
-        bottomInset={keyboardHeight}
-        maxDynamicContentSize={isCollapsible ? availableHeight * 0.68 : availableHeight}
-        enablePanDownToClose={isDismissible}
-        enableContentPanningGesture={isContentDraggable}
-        activeOffsetY={[-10, 10]}
-        failOffsetX={[-8, 8]}
-        onChange={reportCoverage}
-        onClose={isClosing ? undefined : onClose}
-        style={
-          isSidePanel && { width: SIDE_PANEL_WIDTH, marginLeft: windowSize.width - panelOffset }
-        }
-        backgroundStyle={[styles.background, { backgroundColor: colors.surfaceBackground }]}
-        handleStyle={styles.handle}
-        handleIndicatorStyle={[styles.handleIndicator, { backgroundColor: colors.sheetHandle }]}
-      >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: keyboardHeight > 0 ? 16 : Math.max(insets.bottom, 16) },
-          ]}
+      <SheetHandleContext value={titleBar}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          animatedPosition={animatedPosition}
+          animationConfigs={SPRING_CONFIG}
+          snapPoints={snapPoints}
+          topInset={topInset}
+          bottomInset={keyboardHeight}
+          maxDynamicContentSize={isCollapsible ? availableHeight * 0.68 : availableHeight}
+          enablePanDownToClose={isDismissible}
+          enableContentPanningGesture={isContentDraggable}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          activeOffsetY={[-10, 10]}
+          failOffsetX={[-8, 8]}
+          gestureEventsHandlersHook={useSheetGestureHandlers}
+          onClose={isClosing ? undefined : onClose}
+          style={
+            isSidePanel && { width: SIDE_PANEL_WIDTH, marginLeft: windowSize.width - panelOffset }
+          }
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
         >
-          {title !== undefined && (
-            <SheetTitleBar
-              title={title}
-              onClose={closeButton === "close" ? closeSheet : undefined}
-              onConfirm={closeButton === "done" ? closeSheet : undefined}
-            />
-          )}
-          {children}
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: keyboardHeight > 0 ? 16 : Math.max(insets.bottom, 16) },
+            ]}
+          >
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetHandleContext>
     </View>
   );
+}
+
+/** `snappedTop` is the window Y of the sheet's top at its latest snap point, once it has opened. */
+function useSheetPosition() {
+  const animatedIndex = useSharedValue(-1);
+  const animatedPosition = useSharedValue(0);
+  const [snappedTop, setSnappedTop] = useState<number | null>(null);
+  useAnimatedReaction(
+    () => {
+      const index = animatedIndex.get();
+      return index >= 0 && Number.isInteger(index) ? Math.round(animatedPosition.get()) : null;
+    },
+    (top, previousTop) => {
+      if (top !== null && top !== previousTop) scheduleOnRN(setSnappedTop, top);
+    },
+  );
+  return { animatedIndex, animatedPosition, snappedTop };
+}
+
+/** Replaces the library's background, which screen readers announce as a slider. */
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const { surfaceBackground: backgroundColor, surfaceBorder } = useColors();
+  const boxShadow = `0px 0px 0px 1px ${surfaceBorder}, ${SHADOWS.sheet}`;
+  return <View style={[style, styles.background, { backgroundColor, boxShadow }]} />;
 }
 
 const styles = StyleSheet.create({
   overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   backdrop: { flex: 1, backgroundColor: "black" },
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: 26,
     borderTopRightRadius: 26,
-    boxShadow: SHADOWS.sheet,
   },
-  handle: { paddingTop: 8, paddingBottom: 4 },
-  handleIndicator: { width: 44, height: 4 },
-  content: { paddingHorizontal: SHEET_PADDING, paddingTop: 2, gap: 12 },
+  content: { paddingHorizontal: SHEET_PADDING, paddingTop: 6, gap: 12 },
 });

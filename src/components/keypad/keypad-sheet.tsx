@@ -65,7 +65,7 @@ export function KeypadSheet({ label, entry, onCommit, onClose, children }: Keypa
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 6, gap: 10 },
+  content: { paddingTop: 2, gap: 10 },
   header: { alignItems: "flex-start" },
   display: { flex: 1 },
   doneButton: { marginTop: 4 },

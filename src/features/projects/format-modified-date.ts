@@ -1,12 +1,12 @@
 import type { TFunction } from "i18next";
 
 const FORMAT_OPTIONS = {
-  time: { hour: "numeric", minute: "2-digit" },
+  time: { timeStyle: "short" },
   dayAndMonth: { day: "numeric", month: "short" },
   fullDate: { day: "numeric", month: "short", year: "numeric" },
 } as const;
 
-/** Returns "Today, 9:38", "Yesterday", "4 Jan" or "28 Dec 2026", by the local calendar. */
+/** Returns "Today, 09:38", "Yesterday", "4 Jan" or "28 Dec 2026", by the local calendar. */
 export function formatModifiedDate(date: Date, now: Date, locale: string, t: TFunction): string {
   if (date.toDateString() === now.toDateString()) {
     return t("projects.today", { time: date.toLocaleTimeString(locale, FORMAT_OPTIONS.time) });

@@ -36,7 +36,7 @@ export const projects = {
     name: "Damaged project",
     status: "Cannot be opened",
     description:
-      "This project’s file is damaged. Lintel has left it untouched, so you can share it for repair or delete it.",
+      "This project’s file is damaged, and Lintel has left it untouched. Share it to keep a copy for repair, or delete it from this device.",
   },
   deleteConfirmation: {
     title: "Delete project?",

@@ -54,7 +54,7 @@ export function BackgroundPicker({ value, onChange }: BackgroundPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  options: { gap: 12 },
+  options: { gap: 12, marginTop: 2 },
   option: { flex: 1 },
   swatch: {
     height: 78,

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { ConfirmationSheet } from "@/components/confirmation-sheet";
@@ -56,7 +56,11 @@ export function ProjectMenu({
   }
   return (
     <Sheet title={name} onClose={onClose}>
-      {summary.isDamaged && <AppText isMuted>{t("projects.damaged.description")}</AppText>}
+      {summary.isDamaged && (
+        <AppText isMuted style={styles.notice}>
+          {t("projects.damaged.description")}
+        </AppText>
+      )}
       <View>
         {!summary.isDamaged && (
           <>
@@ -87,3 +91,7 @@ export function ProjectMenu({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { textAlign: "center" },
+});
