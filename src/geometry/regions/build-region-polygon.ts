@@ -1,4 +1,4 @@
-import { getPerimeter, getPolygonArea, getSignedArea } from "../polygon";
+import { getPolygonArea, getSignedArea } from "../polygon";
 import { subtractPolygons } from "../polygon-boolean";
 import { getDistanceToSegment, getNearestPointOnSegment, intersectLines } from "../segment";
 import { GAP_TOLERANCE, POINT_TOLERANCE } from "../tolerances";
@@ -13,8 +13,8 @@ import {
   roundPoint,
 } from "../vector2";
 import type { Arrangement } from "./arrangement";
+import { extractRings, WELD_TOLERANCE } from "./extract-rings";
 import type { Corner, Loop } from "./trace-loop";
-import { VertexWelder, WELD_TOLERANCE } from "./vertex-welder";
 
 /** In metres. A profile's holes may touch nothing, so a shared vertex moves this far into its hole. */
 const HOLE_CLEARANCE = 1e-4;
@@ -35,23 +35,6 @@ function getExactPoint(arrangement: Arrangement, corner: Corner): Point2 {
   }
   return (
     findEndpoint(roundedPoint, WELD_TOLERANCE) ?? getNearestPointOnSegment(roundedPoint, incoming)
-  );
-}
-
-/** Splits a welded contour at each vertex that it visits twice. A dangling line leaves no ring. */
-function splitIntoRings(contour: Contour): Contour[] {
-  const rings: Contour[] = [];
-  const path: Point2[] = [];
-  const pathIndices = new Map<Point2, number>();
-  for (const vertex of contour) {
-    const index = pathIndices.get(vertex);
-    if (index !== undefined && path[index] === vertex) rings.push(path.splice(index));
-    pathIndices.set(vertex, path.length);
-    path.push(vertex);
-  }
-  rings.push(path);
-  return rings.filter(
-    (ring) => Math.abs(getSignedArea(ring)) > HOLE_CLEARANCE * getPerimeter(ring),
   );
 }
 
@@ -102,33 +85,39 @@ function normalizeRingStart(ring: Contour): Contour {
   return ring.slice(firstIndex).concat(ring.slice(0, firstIndex));
 }
 
+/** The subtraction rounds to the grid, so its vertices are mapped back to the exact ones. */
+function subtractHoles(
+  arrangement: Arrangement,
+  boundary: Contour,
+  holes: Contour[],
+): Polygon | null {
+  const toPolygon = (ring: Contour): Polygon => ({ boundary: ring, holes: [] });
+  const [region] = subtractPolygons([toPolygon(boundary)], holes.map(toPolygon)).sort(
+    (a, b) => getPolygonArea(b) - getPolygonArea(a),
+  );
+  if (!region) return null;
+  const getKey = (point: Point2) => arrangement.toGridPoint(point).join();
+  const exactPoints = new Map(boundary.concat(holes.flat()).map((point) => [getKey(point), point]));
+  const restoreRing = (ring: Contour) =>
+    removeCollinearVertices(ring.map((point) => exactPoints.get(getKey(point)) ?? point));
+  return { boundary: restoreRing(region.boundary), holes: region.holes.map(restoreRing) };
+}
+
 /** Converts the loops around one face to a valid profile. Returns null for a face with no area. */
 export function buildRegionPolygon(
   arrangement: Arrangement,
   loops: readonly Loop[],
 ): Polygon | null {
-  const contours = loops.map((loop) =>
-    loop.corners.map((corner) => getExactPoint(arrangement, corner)),
+  const rings = extractRings(
+    loops.map((loop) => loop.corners.map((corner) => getExactPoint(arrangement, corner))),
   );
-  const welder = new VertexWelder(contours.flat());
-  const rings = contours.flatMap((contour) => splitIntoRings(welder.weldContour(contour)));
-
   const [outerRing] = rings
     .filter((ring) => getSignedArea(ring) > 0)
     .sort((a, b) => getSignedArea(b) - getSignedArea(a));
   if (!outerRing) return null;
-  const outline = { boundary: normalizeRingStart(removeCollinearVertices(outerRing)), holes: [] };
-  const islands = separateHoles(
-    outerRing,
-    rings.filter((ring) => getSignedArea(ring) < 0),
-  ).map((hole) => ({ boundary: removeCollinearVertices(hole), holes: [] }));
-  if (islands.length === 0) return outline;
+  const innerRings = rings.filter((ring) => getSignedArea(ring) < 0);
 
-  const [region] = subtractPolygons([outline], islands).sort(
-    (a, b) => getPolygonArea(b) - getPolygonArea(a),
-  );
-  if (!region) return null;
-  // The subtraction rounds to the grid, and welding restores the exact vertices.
-  const restoreRing = (ring: Contour) => ring.map((point) => welder.weldPoint(point));
-  return { boundary: restoreRing(region.boundary), holes: region.holes.map(restoreRing) };
+  const boundary = normalizeRingStart(removeCollinearVertices(outerRing));
+  const holes = separateHoles(outerRing, innerRings).map(removeCollinearVertices);
+  return holes.length === 0 ? { boundary, holes } : subtractHoles(arrangement, boundary, holes);
 }

@@ -1,5 +1,6 @@
-import { getOrientation, getProjectionFraction } from "../segment";
+import { getOrientation } from "../segment";
 import type { Point2, Segment } from "../types";
+import { compareFractions, createFraction, type Fraction } from "./fraction";
 
 /**
  * A segment whose `start` and `end` are in whole grid steps. Cross products of integers are exact,
@@ -14,21 +15,18 @@ export interface GridEdge extends Segment {
   readonly angle: number;
 }
 
-/** A point that an edge shares with `otherEdge`. A fraction is 0 at a start and 1 at an end. */
+/** A point that an edge shares with `otherEdge`. */
 interface Crossing {
-  readonly fraction: number;
+  readonly fraction: Fraction;
   readonly otherEdge: GridEdge;
-  readonly otherFraction: number;
+  readonly otherFraction: Fraction;
 }
 
 /** All crossings at one point of an edge. */
 export interface Junction {
-  readonly fraction: number;
+  readonly fraction: Fraction;
   readonly crossings: Crossing[];
 }
-
-/** Absorbs the rounding of cross products above 2⁵³, between edges about a kilometre long. */
-export const FRACTION_TOLERANCE = 1e-14;
 
 export function createGridEdge(
   id: number,
@@ -41,18 +39,29 @@ export function createGridEdge(
   return { id, start, end, exactSegment, angle };
 }
 
+/** `point` is on the edge's line. Returns null when it is beyond either end. */
+function locateCollinearPoint({ start, end }: GridEdge, point: Point2): Fraction | null {
+  const axis = start[0] === end[0] ? 1 : 0;
+  const offset = point[axis] - start[axis];
+  if (offset * (point[axis] - end[axis]) > 0) return null;
+  return createFraction(Math.abs(offset), Math.abs(end[axis] - start[axis]));
+}
+
+/** The arguments are the orientations of an edge's ends about a line that crosses it. */
+function locateCrossing(startSide: number, endSide: number): Fraction {
+  // Probes lie half a step off the grid, and doubling makes their orientations whole.
+  return createFraction(2 * Math.abs(startSide), 2 * Math.abs(startSide - endSide));
+}
+
 function appendCollinearCrossings(
   crossings: Crossing[],
   edge: GridEdge,
   otherEdge: GridEdge,
 ): void {
-  const points = [edge.start, edge.end, otherEdge.start, otherEdge.end];
-  for (let index = 0; index < points.length; index++) {
-    const fraction = getProjectionFraction(points[index], edge);
-    if (fraction < 0 || fraction > 1) continue;
-    const otherFraction = getProjectionFraction(points[index], otherEdge);
-    if (otherFraction < 0 || otherFraction > 1) continue;
-    crossings.push({ fraction, otherEdge, otherFraction });
+  for (const point of [edge.start, edge.end, otherEdge.start, otherEdge.end]) {
+    const fraction = locateCollinearPoint(edge, point);
+    const otherFraction = locateCollinearPoint(otherEdge, point);
+    if (fraction && otherFraction) crossings.push({ fraction, otherEdge, otherFraction });
   }
 }
 
@@ -66,9 +75,9 @@ function appendCrossings(crossings: Crossing[], edge: GridEdge, otherEdge: GridE
   const endSide = getOrientation(otherEdge, edge.end);
   if (startSide * endSide > 0) return;
   crossings.push({
-    fraction: startSide / (startSide - endSide),
+    fraction: locateCrossing(startSide, endSide),
     otherEdge,
-    otherFraction: otherStartSide / (otherStartSide - otherEndSide),
+    otherFraction: locateCrossing(otherStartSide, otherEndSide),
   });
 }
 
@@ -76,12 +85,12 @@ function appendCrossings(crossings: Crossing[], edge: GridEdge, otherEdge: GridE
 export function findJunctions(edge: GridEdge, otherEdges: ReadonlySet<GridEdge>): Junction[] {
   const crossings: Crossing[] = [];
   otherEdges.forEach((otherEdge) => appendCrossings(crossings, edge, otherEdge));
-  crossings.sort((a, b) => a.fraction - b.fraction);
+  crossings.sort((a, b) => compareFractions(a.fraction, b.fraction));
 
   const junctions: Junction[] = [];
   for (let index = 0; index < crossings.length; index++) {
     const crossing = crossings[index];
-    if (index > 0 && crossing.fraction - crossings[index - 1].fraction <= FRACTION_TOLERANCE) {
+    if (index > 0 && compareFractions(crossing.fraction, crossings[index - 1].fraction) === 0) {
       junctions[junctions.length - 1].crossings.push(crossing);
     } else {
       junctions.push({ fraction: crossing.fraction, crossings: [crossing] });

@@ -1,7 +1,8 @@
 import type { Point2 } from "../types";
 import { interpolatePoints } from "../vector2";
 import type { Arrangement } from "./arrangement";
-import { FRACTION_TOLERANCE, type GridEdge, type Junction } from "./grid-edge";
+import { compareFractions, type Fraction } from "./fraction";
+import type { GridEdge, Junction } from "./grid-edge";
 
 /** A point where a traversal changes edge or reverses. */
 export interface Corner {
@@ -22,7 +23,7 @@ export interface Loop {
 /** A way to leave a junction, which lies at `fraction` of `edge`. */
 interface Exit {
   readonly edge: GridEdge;
-  readonly fraction: number;
+  readonly fraction: Fraction;
   readonly isForward: boolean;
   /** Radians clockwise from the way back: π is straight on, and 2π reverses. */
   readonly sweep: number;
@@ -42,8 +43,8 @@ function findLeftmostExit(incomingEdge: GridEdge, isForward: boolean, junction: 
     isForward: !isForward,
     sweep: FULL_TURN,
   };
-  const testExit = (edge: GridEdge, fraction: number, isExitForward: boolean) => {
-    if (fraction === (isExitForward ? 1 : 0)) return;
+  const testExit = (edge: GridEdge, fraction: Fraction, isExitForward: boolean) => {
+    if (fraction.value === (isExitForward ? 1 : 0)) return;
     const sweep =
       (backHeading - getHeading(edge, isExitForward) + FULL_TURN) % FULL_TURN || FULL_TURN;
     if (sweep < leftmost.sweep || (sweep === leftmost.sweep && edge.id < leftmost.edge.id)) {
@@ -60,12 +61,12 @@ function findLeftmostExit(incomingEdge: GridEdge, isForward: boolean, junction: 
 }
 
 function findNextJunction(junctions: readonly Junction[], exit: Exit): Junction {
-  const threshold = exit.fraction + (exit.isForward ? FRACTION_TOLERANCE : -FRACTION_TOLERANCE);
   let lowIndex = 0;
   let highIndex = junctions.length - 1;
   while (highIndex - lowIndex > 1) {
     const middleIndex = (lowIndex + highIndex) >> 1;
-    if (junctions[middleIndex].fraction < threshold) lowIndex = middleIndex;
+    const order = compareFractions(junctions[middleIndex].fraction, exit.fraction);
+    if (order < 0 || (order === 0 && exit.isForward)) lowIndex = middleIndex;
     else highIndex = middleIndex;
   }
   return junctions[exit.isForward ? highIndex : lowIndex];
@@ -103,7 +104,7 @@ export function traceLoop(
     const exit = findLeftmostExit(edge, isForward, junction);
     const isDanglingEnd = exit.sweep === FULL_TURN;
     if (exit.edge !== edge || isDanglingEnd) {
-      const gridPoint = interpolatePoints(edge.start, edge.end, junction.fraction);
+      const gridPoint = interpolatePoints(edge.start, edge.end, junction.fraction.value);
       corners.push({ gridPoint, incomingEdge: edge, outgoingEdge: exit.edge, isDanglingEnd });
       totalTurn += Math.PI - exit.sweep;
     }
