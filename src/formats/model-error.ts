@@ -8,6 +8,7 @@ export type ModelErrorCode =
   | "model-too-many-triangles"
   | "model-too-many-objects"
   | "model-layer-missing"
+  | "model-point-instancer"
   | "model-invalid-coordinates"
   | "model-nothing-to-export";
 

@@ -1,3 +1,4 @@
+import { ModelError } from "../model-error";
 import { assertObjectCount, assertTriangleCount } from "../model-limits";
 import {
   createLayerStackReader,
@@ -14,6 +15,9 @@ const DEFAULT_METERS_PER_UNIT = 0.01;
 /** Values of USD's SdfSpecifier. */
 const SPECIFIERS = { def: 0, over: 1 };
 const REFERENCE_ITEM = /(?=[@<])(?:@([^@]*)@)?(?:<([^>]*)>)?/g;
+
+/** For a mesh that inherits no binding, USDLoader searches the whole stage for a material. */
+const EMPTY_BINDING: Spec = { specType: SPEC_TYPES.relationship, fields: { targetPaths: ["/"] } };
 
 /** A prim of one layer that contributes to a prim of the stage. */
 interface Site {
@@ -62,6 +66,8 @@ function mergePrim(opinions: readonly SpecFields[]): Spec {
     references: null,
     payload: null,
   };
+  // USDLoader would draw each prototype once, in the wrong position.
+  if (fields.typeName === "PointInstancer") throw new ModelError("model-point-instancer");
   return { specType: SPEC_TYPES.prim, fields };
 }
 
@@ -146,6 +152,7 @@ export function flattenStage(assets: PackageAssets, rootFileName: string): Layer
       triangleCount += countTriangles(properties);
       assertTriangleCount(triangleCount);
       specsByPath[stagePath] = mergePrim(opinions);
+      if (!parentPath) specsByPath[`${stagePath}.material:binding`] = EMPTY_BINDING;
       properties.forEach((spec, propertyName) => {
         specsByPath[`${stagePath}.${propertyName}`] = spec;
       });

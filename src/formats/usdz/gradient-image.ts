@@ -1,3 +1,4 @@
+import { crc32 } from "@exodus/bytes/crc.js";
 import { Color } from "three";
 import { strToU8, zlibSync } from "three/examples/jsm/libs/fflate.module.js";
 
@@ -6,24 +7,14 @@ const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 /** 8 bits per channel, RGB, deflate, adaptive filtering, no interlace. */
 const PNG_FORMAT = [8, 2, 0, 0, 0];
 const PNG_NO_FILTER = 0;
-const CRC_POLYNOMIAL = 0xedb88320;
 
 function encodeUint32(value: number): number[] {
   return [24, 16, 8, 0].map((shift) => (value >>> shift) & 0xff);
 }
 
-function computeCrc32(bytes: readonly number[]): number {
-  let crc = ~0;
-  for (const byte of bytes) {
-    crc ^= byte;
-    for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? (crc >>> 1) ^ CRC_POLYNOMIAL : crc >>> 1;
-  }
-  return ~crc;
-}
-
 function encodeChunk(type: string, data: readonly number[]): number[] {
   const body = [...strToU8(type), ...data];
-  return [...encodeUint32(data.length), ...body, ...encodeUint32(computeCrc32(body))];
+  return [...encodeUint32(data.length), ...body, ...encodeUint32(crc32(Uint8Array.from(body)))];
 }
 
 function getChannels(color: string): number[] {

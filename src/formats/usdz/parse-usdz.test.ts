@@ -127,7 +127,7 @@ describe("composition", () => {
   });
 
   test("includes only the selected variant", () => {
-    const variants = `"one" {\n${writeMesh("A")}}\n"two" {\n${writeMesh("B")}${writeMesh("C")}}`;
+    const variants = `"one" {\n${writeMesh("A")}}\n"two" (\nkind = "group"\n) {\n${writeMesh("B")}${writeMesh("C")}}`;
     const sofa = writePrim(
       'def Xform "Sofa"',
       `variantSet "seats" = {\n${variants}\n}`,
@@ -163,6 +163,7 @@ describe("refusals", () => {
     ["a stage with no meshes", writePrim('def Xform "Room"', ""), "model-empty"],
     ["a missing point", writeMesh("Seat").replace("1, 2]", "1, 9]"), "model-invalid-coordinates"],
     ["a reference to itself", writePrim('def "A"', "", "references = </A>"), "model-unreadable"],
+    ["a point instancer", writePrim('def PointInstancer "Trees"', ""), "model-point-instancer"],
     ["a missing layer", writePrim('def "A"', "", "references = @b.usda@"), "model-layer-missing"],
   ])("refuses %s", (_description, prims, code) => {
     expect(() => parseLayer(prims)).toThrow(code);
@@ -176,6 +177,13 @@ describe("refusals", () => {
     });
 
     expect(() => parseLayer(levels.join(""))).toThrow("model-too-many-objects");
+  });
+
+  test("refuses an archive in which one byte of a layer has changed", () => {
+    const bytes = Buffer.from(usdzBytes);
+    bytes.write("7", bytes.indexOf("2, 0, 0"));
+
+    expect(() => parseUsdz(bytes)).toThrow("model-unreadable");
   });
 
   test("refuses a truncated archive", () => {

@@ -1,5 +1,5 @@
 import { LoadingManager, Matrix4, type Object3D } from "three";
-import { strFromU8, unzipSync } from "three/examples/jsm/libs/fflate.module.js";
+import { strFromU8 } from "three/examples/jsm/libs/fflate.module.js";
 import { USDLoader } from "three/examples/jsm/loaders/USDLoader.js";
 
 import type { ParsedModel } from "@/model/parsed-model";
@@ -7,10 +7,11 @@ import type { ParsedModel } from "@/model/parsed-model";
 import { buildParsedModel } from "../build-parsed-model";
 import { groupRangesByMaterial, isMesh, type MeshPart } from "../mesh-parts";
 import { ModelError } from "../model-error";
-import { assertModelFileSize, assertUnpackedModelSize } from "../model-limits";
+import { assertModelFileSize } from "../model-limits";
 import { ModelResources } from "../model-resources";
 import { flattenStage } from "./flatten-stage";
 import { readUsdMaterial } from "./usd-materials";
+import { LAYER_EXTENSION, validateArchive } from "./usdz-archive";
 
 const ZIP_SIGNATURE = "PK\x03\x04";
 const ZIP_NAME_LENGTH_OFFSET = 26;
@@ -24,25 +25,13 @@ export function isUsdzFile(bytes: Uint8Array): boolean {
   const nameLength = bytes[ZIP_NAME_LENGTH_OFFSET] | (bytes[ZIP_NAME_LENGTH_OFFSET + 1] << 8);
   return (
     readText(0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE &&
-    /\.usd[ac]?$/i.test(readText(ZIP_NAME_OFFSET, nameLength))
+    LAYER_EXTENSION.test(readText(ZIP_NAME_OFFSET, nameLength))
   );
-}
-
-/** Reads the archive's directory and unpacks nothing. */
-function getUnpackedSize(bytes: Uint8Array): number {
-  let unpackedSize = 0;
-  unzipSync(bytes, {
-    filter: (entry) => {
-      unpackedSize += Math.max(entry.size, entry.originalSize);
-      return false;
-    },
-  });
-  return unpackedSize;
 }
 
 function loadStage(bytes: Uint8Array): Object3D {
   try {
-    assertUnpackedModelSize(getUnpackedSize(bytes));
+    validateArchive(bytes);
     // `keepEncodedImages` and `flattenStage` are options of the patched USDLoader.
     const manager = Object.assign(new LoadingManager(), { keepEncodedImages: true });
     const loader = Object.assign(new USDLoader(manager), { flattenStage });

@@ -14,6 +14,8 @@ export const modelErrors = {
     "This model has more than {{maxCount, number}} parts. Merge some and export it again.",
   "model-layer-missing":
     "This model needs “{{fileName}}”, which is not inside it. Export it again as one USDZ file.",
+  "model-point-instancer":
+    "This model has scattered copies (point instances), which Lintel cannot read. Export it again with instancing off.",
   "model-invalid-coordinates":
     "This model is damaged: some of its points are missing or out of range. Export it again.",
   "model-nothing-to-export":
