@@ -7,8 +7,8 @@ export const LIBRARY_TEXTURE_DIRECTORY = "assets/library/";
 export const LIBRARY_TEXTURE_SIZES = {
   veneer: 0.8,
   planks: 2.5,
-  herringbone: 1.6,
-  brick: 0.9,
+  herringbone: 2.5,
+  brick: 1.35,
   concrete: 2,
   marble: 1.25,
   terrazzo: 0.625,
