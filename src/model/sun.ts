@@ -21,10 +21,10 @@ const STUDY_YEAR = 2028;
 
 /** The sky is dark at the end of civil twilight and fully lit at `DAY_ALTITUDE_DEG`. */
 const NIGHT_ALTITUDE_DEG = -6;
-const DAY_ALTITUDE_DEG = 24;
+const DAY_ALTITUDE_DEG = 18;
 
-/** How far the green and blue channels lie below 255 at a warmth of 1, which is about 2,800 K. */
-const GREEN_RANGE = 80;
+/** How far the green and blue channels lie below 255 at a warmth of 1. */
+const GREEN_RANGE = 70;
 const BLUE_RANGE = 160;
 
 /** Returns the unit vector along which the light travels. */
@@ -70,14 +70,14 @@ export function getColorWarmth(color: string): number {
 
 /** Returns the sun of a clear day, whose light is warmer towards the horizon. */
 function getClearSkySun(angles: SunAngles): SunSettings {
-  const warmth = (1 - Math.sin(toRadians(angles.altitudeDeg))) ** 1.5;
+  const warmth = Math.cos(toRadians(angles.altitudeDeg)) ** 6;
   return { direction: getSunDirection(angles), intensity: 1, color: getWarmthColor(warmth) };
 }
 
 export const SUN_PRESETS = {
   morning: getClearSkySun({ azimuthDeg: 110, altitudeDeg: 30 }),
   noon: getClearSkySun({ azimuthDeg: 205, altitudeDeg: 52 }),
-  evening: getClearSkySun({ azimuthDeg: 255, altitudeDeg: 13 }),
+  evening: getClearSkySun({ azimuthDeg: 238, altitudeDeg: 17 }),
   night: getClearSkySun({ azimuthDeg: 310, altitudeDeg: -10 }),
 } as const;
 

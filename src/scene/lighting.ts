@@ -1,4 +1,5 @@
 import {
+  AmbientLight,
   Color,
   DirectionalLight,
   Group,
@@ -33,14 +34,18 @@ export interface LightingState {
 const UNIT_INTENSITY = Math.PI;
 
 // Linear colours, as fractions of `UNIT_INTENSITY`.
-const DAY_SKY_COLOR = new Color(0.46, 0.475, 0.51);
-const DAY_GROUND_COLOR = new Color(0.56, 0.54, 0.515);
+const DAY_SKY_COLOR = new Color(0.44, 0.45, 0.475);
+const DAY_GROUND_COLOR = new Color(0.62, 0.6, 0.575);
 const NIGHT_SKY_COLOR = new Color(0.03, 0.042, 0.08);
 const NIGHT_GROUND_COLOR = new Color(0.04, 0.042, 0.055);
 const MODELLING_SKY_COLOR = new Color(0.86, 0.86, 0.87);
 const MODELLING_GROUND_COLOR = new Color(0.3, 0.3, 0.31);
 
-const SUN_INTENSITY = 0.62 * UNIT_INTENSITY;
+const SUN_INTENSITY = 0.56 * UNIT_INTENSITY;
+/** A sun on the horizon is this much stronger, as a camera's exposure would make it. */
+const LOW_SUN_GAIN = 0.8;
+/** The fraction of the sun's colour that the sky takes on. */
+const SKY_TINT_FRACTION = 0.5;
 const ZENITH_INTENSITY = 0.26 * UNIT_INTENSITY;
 const HORIZON_INTENSITY = 0.3 * UNIT_INTENSITY;
 /** The fraction of the zenith and horizon light that remains at night. */
@@ -53,12 +58,15 @@ const HORIZON_DIRECTION: Point3 = [-1, -3, 0];
 const ZENITH_DIRECTION: Point3 = [0, 0, -1];
 
 /** An intensity of 1 lights one room. The decay is below 2 to allow for reflected light. */
-const POINT_INTENSITY = 1.1 * UNIT_INTENSITY;
+const POINT_INTENSITY = 1.7 * UNIT_INTENSITY;
 const POINT_DECAY = 1.3;
 /** In metres. Walls do not block point lights, so the range limits their spill. */
 const POINT_RANGE = 6;
+const BOUNCE_INTENSITY = 0.04 * UNIT_INTENSITY;
+/** The total intensity of point lights above which their reflected light stops growing. */
+const MAX_BOUNCE_TOTAL = 3;
 
-const GROUND_SHADOW_OPACITIES: Record<Background, number> = { light: 0.2, dark: 0.5 };
+const GROUND_SHADOW_OPACITIES: Record<Background, number> = { light: 0.17, dark: 0.5 };
 const EMPTY_SCENE_BOUNDS: Bounds3 = { min: [-1, -1, 0], max: [1, 1, 1] };
 
 /** three takes the axis from the world position, which must not follow a translated parent. */
@@ -81,7 +89,7 @@ function createShadowLight(mapSize: number, blurRadius: number): DirectionalLigh
  * The lights of the 3D scene and the ground that catches their shadows.
  *
  * Shaders look shadows up by 32-bit world position. For a model far from the origin, put `group`
- * and the meshes under one parent whose translation brings them near it.
+ * and the meshes under one parent whose horizontal translation brings them near it.
  */
 export class SceneLighting {
   readonly group = new Group();
@@ -94,6 +102,8 @@ export class SceneLighting {
   /** Skylight from above. Its coarse shadow darkens the floor under furniture and along walls. */
   private readonly zenithLight = createShadowLight(256, 3);
   private readonly pointLights: PointLight[] = [];
+  /** Stands for the point lights' reflections, so that faces turned from them are not black. */
+  private readonly bounceLight = new AmbientLight();
   private readonly ground = new Mesh(
     new PlaneGeometry(),
     new ShadowMaterial({ ...DEPTH_OFFSETS.ground, color: "#05070D", depthWrite: false }),
@@ -103,7 +113,7 @@ export class SceneLighting {
     this.ground.receiveShadow = true;
     // Transparent fills and lines are blended over the ground's shadow.
     this.ground.renderOrder = -1;
-    this.renderGroup.add(this.ground);
+    this.renderGroup.add(this.ground, this.bounceLight);
     for (const light of [this.sunLight, this.zenithLight])
       this.renderGroup.add(light, light.target);
     this.group.add(this.skyLight, this.horizonLight, this.renderGroup);
@@ -114,6 +124,7 @@ export class SceneLighting {
     if (mode === "modelling") {
       this.skyLight.color.copy(MODELLING_SKY_COLOR);
       this.skyLight.groundColor.copy(MODELLING_GROUND_COLOR);
+      this.horizonLight.color.set("white");
       this.horizonLight.intensity = HORIZON_INTENSITY;
       return;
     }
@@ -122,9 +133,14 @@ export class SceneLighting {
     const direction = normalizeVector3(sun.direction);
     this.updateDaylight({ ...sun, direction });
     this.updateShadows(direction, isBounds3Empty(bounds) ? EMPTY_SCENE_BOUNDS : bounds);
-    this.updatePointLights(lights.filter((light) => light.kind === "point"));
     const sunFraction = Math.min(this.sunLight.intensity / SUN_INTENSITY, 1);
     this.ground.material.opacity = GROUND_SHADOW_OPACITIES[background] * sunFraction;
+
+    const pointLights = lights
+      .filter(({ kind }) => kind === "point")
+      .slice(0, MAX_POINT_LIGHT_COUNT);
+    this.updatePointLights(pointLights);
+    this.updateBounceLight(pointLights);
   }
 
   dispose(): void {
@@ -144,8 +160,11 @@ export class SceneLighting {
     this.zenithLight.intensity = ZENITH_INTENSITY * skyFraction;
 
     const visibleFraction = MathUtils.smoothstep(-direction[2], 0, SUNSET_SINE);
-    this.sunLight.intensity = SUN_INTENSITY * intensity * visibleFraction;
+    const exposure = 1 + LOW_SUN_GAIN * (1 + direction[2]) ** 2;
+    this.sunLight.intensity = SUN_INTENSITY * intensity * exposure * visibleFraction;
     this.sunLight.color.set(color);
+    this.horizonLight.color.set("white").lerp(this.sunLight.color, SKY_TINT_FRACTION * daylight);
+    this.zenithLight.color.copy(this.horizonLight.color);
   }
 
   private updateShadows(sunDirection: Point3, bounds: Bounds3): void {
@@ -163,7 +182,7 @@ export class SceneLighting {
 
   private updatePointLights(lights: readonly Light[]): void {
     for (const pointLight of this.pointLights.splice(lights.length)) pointLight.removeFromParent();
-    lights.slice(0, MAX_POINT_LIGHT_COUNT).forEach((light, index) => {
+    lights.forEach((light, index) => {
       if (index === this.pointLights.length) {
         this.pointLights.push(new PointLight("white", 0, POINT_RANGE, POINT_DECAY));
         this.renderGroup.add(this.pointLights[index]);
@@ -173,5 +192,13 @@ export class SceneLighting {
       pointLight.color.set(light.color);
       pointLight.intensity = POINT_INTENSITY * light.intensity;
     });
+  }
+
+  private updateBounceLight(lights: readonly Light[]): void {
+    const total = this.bounceLight.color.set("black");
+    for (const { color, intensity } of lights)
+      total.add(new Color(color).multiplyScalar(intensity));
+    const peak = Math.max(total.r, total.g, total.b);
+    this.bounceLight.intensity = BOUNCE_INTENSITY * Math.min(MAX_BOUNCE_TOTAL / peak, 1);
   }
 }
