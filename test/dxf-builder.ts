@@ -34,10 +34,13 @@ export function buildDxfLine(start: Point2, end: Point2, values: DxfValues = {})
   return buildDxfRecord("LINE", { 10: start, 11: end, ...values });
 }
 
-/** An LWPOLYLINE. `{ 70: 1 }` closes it. */
-export function buildDxfPolyline(points: readonly Point2[], values: DxfValues = {}): DxfRecord {
-  const vertices = points.map((point) => ({ 10: point }));
-  return buildDxfRecord("LWPOLYLINE", { 90: points.length, ...values }, ...vertices);
+/** An LWPOLYLINE from x, y pairs. `{ 70: 1 }` closes it. */
+export function buildDxfPolyline(
+  coordinates: readonly number[],
+  values: DxfValues = {},
+): DxfRecord {
+  const vertices = coordinates.map((value, index) => ({ [index % 2 === 0 ? 10 : 20]: value }));
+  return buildDxfRecord("LWPOLYLINE", { 90: coordinates.length / 2, ...values }, ...vertices);
 }
 
 export function buildDxfText(text: string, values: DxfValues = {}): DxfRecord {
@@ -96,6 +99,25 @@ export function buildDxfFile(content: DxfContent): Uint8Array {
   return new TextEncoder().encode(buildDxfSource(content));
 }
 
+function encodeBinaryValue([code, value]: DxfGroup): Uint8Array {
+  if (typeof value === "string") return new TextEncoder().encode(`${value}\0`);
+  if (code >= 60 && code <= 79) return new Uint8Array(Int16Array.of(value).buffer);
+  if (code === 90 || code === 420) return new Uint8Array(Int32Array.of(value).buffer);
+  return new Uint8Array(Float64Array.of(value).buffer);
+}
+
+/** `codeSize` is the bytes per group code: 1 in R12, and 2 in later versions. */
+export function buildBinaryDxfFile(content: DxfContent, codeSize: number): Uint8Array {
+  const groupBytes = buildDxfGroups(content).flatMap((group) => [
+    ...[group[0] & 0xff, group[0] >> 8].slice(0, codeSize),
+    ...encodeBinaryValue(group),
+  ]);
+  return Uint8Array.from([
+    ...new TextEncoder().encode("AutoCAD Binary DXF\r\n\x1a\0"),
+    ...groupBytes,
+  ]);
+}
+
 export function parseDxfBytes(bytes: Uint8Array): ParsedDrawing {
   return runToCompletion(parseDxf(bytes));
 }
@@ -117,3 +139,36 @@ export function formatDrawingPaths(drawing: ParsedDrawing, flags = 0): string[] 
       .join(" "),
   );
 }
+
+/** One of each entity that the importer reads, and one that it skips. */
+export const SAMPLE_DXF_CONTENT: DxfContent = {
+  header: { $ACADVER: { 1: "AC1015" }, $DWGCODEPAGE: { 3: "ANSI_1252" }, $INSUNITS: { 70: 4 } },
+  layers: [buildDxfLayer("Walls", { 62: 1 })],
+  blocks: [
+    buildDxfBlock("Door", [buildDxfRecord("ARC", { 40: 900, 50: 0, 51: 90 }), buildDxfText("D1")]),
+  ],
+  entities: [
+    buildDxfLine([0, -0.25], [4000.5, 0], { 8: "Walls" }),
+    buildDxfPolyline([0, 0, 4000.5, 0, 4000.5, 3000], { 70: 1 }),
+    buildDxfRecord("POLYLINE", { 70: 0 }),
+    buildDxfRecord("VERTEX", { 10: [0, 0], 42: 0.5 }),
+    buildDxfRecord("VERTEX", { 10: [500, 0] }),
+    buildDxfRecord("SEQEND"),
+    buildDxfRecord("CIRCLE", { 10: [-900, 900], 40: 200, 210: [0, 0, -1] }),
+    buildDxfRecord("ELLIPSE", { 10: [900, 900], 11: [300, 0], 40: 0.5 }),
+    buildDxfRecord(
+      "SPLINE",
+      { 71: 1 },
+      ...[0, 0, 1, 1].map((knot) => ({ 40: knot })),
+      { 10: [0, 0] },
+      { 10: [50, 50] },
+    ),
+    buildDxfRecord("SPLINE", { 11: [0, 0] }, { 11: [50, 50] }, { 11: [90, 0] }),
+    buildDxfRecord("MTEXT", { 1: "{\\H2x;Living room}\\P\\U+5BA2", 40: 100, 41: 900, 71: 5 }),
+    buildDxfInsert("Door", { 10: [3000, 1000], 41: -1, 44: 1000, 70: 2 }),
+    buildDxfRecord("ATTRIB", { 1: "Oak", 40: 100 }),
+    buildDxfRecord("SEQEND"),
+    buildDxfRecord("HATCH"),
+    buildDxfRecord("DIMENSION", { 10: [0, -500], 13: [0, 0], 14: [4000.5, 0], 70: 1 }),
+  ],
+};

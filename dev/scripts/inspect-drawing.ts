@@ -26,7 +26,10 @@ export function inspectDrawing(filePath: string): object {
   const drawing = runToCompletion(parseDxf(readFileSync(filePath)));
   return {
     geometryByType: Object.fromEntries(
-      drawing.entityTypes.map((type, index) => [type, summarizeEntityType(drawing, index)]),
+      Array.from(new Set(drawing.pathEntityTypeIndices), (index) => [
+        drawing.entityTypes[index],
+        summarizeEntityType(drawing, index),
+      ]),
     ),
     texts: drawing.texts.map(({ text }) => text),
     skippedCounts: drawing.skippedCounts,

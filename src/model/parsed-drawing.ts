@@ -51,6 +51,7 @@ export interface ParsedDrawing {
   readonly layers: readonly DrawingLayer[];
   /** `#RRGGBB`. */
   readonly colors: readonly string[];
+  /** Indexed by `pathEntityTypeIndices`. It can list types that no path has. */
   readonly entityTypes: readonly string[];
   /**
    * The size of what is drawn: the paths on the layers that are visible in the file, without

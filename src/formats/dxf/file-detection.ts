@@ -1,9 +1,9 @@
 import { DxfError } from "./dxf-error";
 import { createGroupReader } from "./reader/create-group-reader";
+import { NumericGroups } from "./reader/numeric-groups";
 
 const DWG_SIGNATURE = /^AC(10\d\d|[12]\.\d)/;
 const DWG_SIGNATURE_LENGTH = 6;
-const COMMENT_CODE = 999;
 
 export function isDwgFile(bytes: Uint8Array): boolean {
   return DWG_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, DWG_SIGNATURE_LENGTH)));
@@ -13,9 +13,7 @@ export function isDwgFile(bytes: Uint8Array): boolean {
 export function isDxfFile(bytes: Uint8Array): boolean {
   const groups = createGroupReader(bytes);
   try {
-    let code = groups.readCode();
-    while (code === COMMENT_CODE) code = groups.readCode();
-    return code === 0 && groups.readName() === "SECTION";
+    return groups.readToNextString(new NumericGroups()) === 0 && groups.getName() === "SECTION";
   } catch (error) {
     if (error instanceof DxfError) return false;
     throw error;

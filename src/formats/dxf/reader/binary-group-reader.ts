@@ -1,4 +1,11 @@
-import { END_OF_INPUT, type GroupReader } from "./group-reader";
+import {
+  END_OF_INPUT,
+  GROUP_KINDS,
+  type GroupReader,
+  NUMERIC_GROUP,
+  STRING_GROUP,
+} from "./group-reader";
+import type { NumericGroups } from "./numeric-groups";
 import { StringDecoder } from "./string-decoder";
 
 export const BINARY_SENTINEL = "AutoCAD Binary DXF\r\n\x1a\0";
@@ -55,7 +62,28 @@ export class BinaryGroupReader implements GroupReader {
     this.hasTwoByteCodes = bytes[BINARY_SENTINEL.length + 1] === 0;
   }
 
-  readCode(): number {
+  readToNextString(numbers: NumericGroups): number {
+    for (;;) {
+      const code = this.readGroup();
+      if (code === END_OF_INPUT || GROUP_KINDS[code] === STRING_GROUP) return code;
+      if (GROUP_KINDS[code] === NUMERIC_GROUP) numbers.addNumber(code, this.getNumber());
+    }
+  }
+
+  getString(): string {
+    return this.decoder.decodeString(this.valueStart, this.valueEnd - 1);
+  }
+
+  getName(): string {
+    return this.decoder.decodeName(this.valueStart, this.valueEnd - 1);
+  }
+
+  getProgress(): number {
+    return this.valueStart / this.bytes.length;
+  }
+
+  /** Moves past one group and returns its code. */
+  private readGroup(): number {
     const bytes = this.bytes;
     let position = this.valueEnd;
     let code = bytes[position++];
@@ -72,29 +100,10 @@ export class BinaryGroupReader implements GroupReader {
     return this.valueEnd > bytes.length ? END_OF_INPUT : code;
   }
 
-  readNumber(): number {
-    switch (this.valueType) {
-      case "float64":
-        return this.view.getFloat64(this.valueStart, true);
-      case "int16":
-        return this.view.getInt16(this.valueStart, true);
-      case "int32":
-        return this.view.getInt32(this.valueStart, true);
-      default:
-        return NaN;
-    }
-  }
-
-  readString(): string {
-    return this.decoder.decodeString(this.valueStart, this.valueEnd - 1);
-  }
-
-  readName(): string {
-    return this.decoder.decodeName(this.valueStart, this.valueEnd - 1);
-  }
-
-  getProgress(): number {
-    return this.valueStart / this.bytes.length;
+  private getNumber(): number {
+    if (this.valueType === "int16") return this.view.getInt16(this.valueStart, true);
+    if (this.valueType === "int32") return this.view.getInt32(this.valueStart, true);
+    return this.view.getFloat64(this.valueStart, true);
   }
 
   private findValueEnd(): number {

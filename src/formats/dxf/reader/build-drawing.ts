@@ -10,7 +10,7 @@ import type { DrawingText, ParsedDrawing } from "@/model/parsed-drawing";
 import { DxfError } from "../dxf-error";
 import { MAX_DRAWING_COORDINATE } from "../limits";
 import type { Block, DxfDocument, TextEntity } from "./document";
-import type { PathBuffer } from "./path-buffer";
+import { PATH_TYPES, type PathBuffer } from "./path-buffer";
 import { type ResolvedStyle, resolveStyles } from "./resolve-styles";
 
 const ITEMS_PER_STEP = 256;
@@ -105,18 +105,12 @@ export function* buildDrawing(document: DxfDocument): PausableTask<ParsedDrawing
   const pathIndex = pathCount > 0 ? new Flatbush(pathCount) : null;
   const pathLayerIndices = new Uint32Array(pathCount);
   const pathColorIndices = new Uint8Array(pathCount);
-  const pathEntityTypeIndices = new Uint8Array(pathCount);
-  const entityTypes: string[] = [];
   for (let index = 0; pathIndex && index < pathCount; index++) {
     if (index % ITEMS_PER_STEP === 0) yield index / itemCount;
-    const style = styles[paths.pathStyles[index].index];
-    const entityType = paths.pathEntityTypes[index];
-    let entityTypeIndex = entityTypes.indexOf(entityType);
-    if (entityTypeIndex < 0) entityTypeIndex = entityTypes.push(entityType) - 1;
+    const style = styles[paths.pathStyleIndices[index]];
     pathLayerIndices[index] = style.layerIndex;
     pathColorIndices[index] = style.colorIndex;
-    pathEntityTypeIndices[index] = entityTypeIndex;
-    const isVisibleGeometry = style.isVisible && entityType !== "DIMENSION";
+    const isVisibleGeometry = style.isVisible && paths.pathTypes[index] !== PATH_TYPES.DIMENSION;
     addPathBounds(paths, index, pathIndex, isVisibleGeometry ? geometryBounds : otherBounds);
   }
 
@@ -136,15 +130,15 @@ export function* buildDrawing(document: DxfDocument): PausableTask<ParsedDrawing
   return {
     coordinates: paths.coordinates.subarray(0, 2 * vertexCount),
     vertexFlags: paths.vertexFlags.subarray(0, vertexCount),
-    pathOffsets: new Uint32Array(paths.pathOffsets),
+    pathOffsets: paths.pathOffsets.subarray(0, pathCount + 1),
     pathLayerIndices,
     pathColorIndices,
-    pathEntityTypeIndices,
+    pathEntityTypeIndices: paths.pathTypes.subarray(0, pathCount),
     pathIndex,
     texts,
     layers,
     colors,
-    entityTypes,
+    entityTypes: Object.keys(PATH_TYPES),
     bounds: isBoundsEmpty(geometryBounds) ? otherBounds : geometryBounds,
     contentBounds: mergeBounds(geometryBounds, otherBounds),
     headerMetersPerUnit: document.headerMetersPerUnit,

@@ -1,7 +1,8 @@
 import { MAX_DRAWING_COLOR_COUNT } from "@/model/parsed-drawing";
 
 import { findNearestColorIndex, FOREGROUND_COLOR, INDEXED_COLORS } from "../color-index";
-import { type RecordReader, TRUE_COLOR_CODE } from "./record-reader";
+import { TRUE_COLOR_CODE } from "./group-reader";
+import type { RecordReader } from "./record-reader";
 
 /** An entity's colour is `0xRRGGBB` or one of these two. */
 const BY_LAYER = -1;

@@ -18,20 +18,25 @@ import { addArc, addCircle, addEllipse, addLine, addSolidOutline } from "./entit
 import { addSpline } from "./entities/splines";
 import { readAttribute, readMultilineText, readText } from "./entities/texts";
 import type { LayerTable, Style } from "./layer-table";
-import type { PathBuffer } from "./path-buffer";
+import { PATH_TYPES, type PathBuffer } from "./path-buffer";
 import type { RecordReader } from "./record-reader";
 
 const EMBEDDED_OBJECT = "Embedded Object";
 const ATTRIBUTE_IS_INVISIBLE = 1;
 const ATTRIBUTE_IS_CONSTANT = 2;
 
+interface PathParser {
+  readonly addPath: (paths: PathBuffer, record: RecordReader) => void;
+  readonly pathType: number;
+}
+
 /** The entities that are one record and at most one path. */
-const PATH_PARSERS = new Map<string, (paths: PathBuffer, record: RecordReader) => void>([
-  ["LINE", addLine],
-  ["LWPOLYLINE", addLightweightPolyline],
-  ["ARC", addArc],
-  ["CIRCLE", addCircle],
-  ["ELLIPSE", addEllipse],
+const PATH_PARSERS = new Map<string, PathParser>([
+  ["LINE", { addPath: addLine, pathType: PATH_TYPES.LINE }],
+  ["LWPOLYLINE", { addPath: addLightweightPolyline, pathType: PATH_TYPES.LWPOLYLINE }],
+  ["ARC", { addPath: addArc, pathType: PATH_TYPES.ARC }],
+  ["CIRCLE", { addPath: addCircle, pathType: PATH_TYPES.CIRCLE }],
+  ["ELLIPSE", { addPath: addEllipse, pathType: PATH_TYPES.ELLIPSE }],
 ]);
 
 /** Reads the entities of one block, a record at a time. */
@@ -76,10 +81,10 @@ export class EntityReader {
 
   private addEntity(type: string, style: Style): void {
     const { record, block } = this;
-    const addPath = PATH_PARSERS.get(type);
-    if (addPath) {
-      addPath(block.paths, record);
-      this.endPath(style, type);
+    const parser = PATH_PARSERS.get(type);
+    if (parser) {
+      parser.addPath(block.paths, record);
+      this.endPath(style, parser.pathType);
       return;
     }
     switch (type) {
@@ -101,7 +106,7 @@ export class EntityReader {
         if (!this.pendingPolyline) addSkippedCount(block, type, 1);
         break;
       case "SPLINE":
-        if (addSpline(block.paths, record)) this.endPath(style, type);
+        if (addSpline(block.paths, record)) this.endPath(style, PATH_TYPES.SPLINE);
         else addSkippedCount(block, type, 1);
         break;
       case "ATTDEF":
@@ -122,13 +127,13 @@ export class EntityReader {
     const label = addLinearDimension(this.block.paths, this.record, style);
     if (label) this.dimensionLabels.push(label);
     else addSkippedCount(this.block, "DIMENSION", 1);
-    this.endPath(style, "DIMENSION");
+    this.endPath(style, PATH_TYPES.DIMENSION);
   }
 
   /** Block expansion keeps a path of type SOLID only where a dimension uses the block. */
   private addArrowhead(style: Style): void {
     addSolidOutline(this.block.paths, this.record);
-    this.endPath(style, "SOLID");
+    this.endPath(style, PATH_TYPES.SOLID);
   }
 
   private addVertex(): void {
@@ -136,7 +141,7 @@ export class EntityReader {
     addPolylineVertex(this.pendingPolyline, this.record);
     if (this.record.nextType === "VERTEX") return;
     addPolyline(this.block.paths, this.pendingPolyline);
-    this.endPath(this.ownerStyle, "POLYLINE");
+    this.endPath(this.ownerStyle, PATH_TYPES.POLYLINE);
     this.pendingPolyline = null;
   }
 
@@ -161,9 +166,9 @@ export class EntityReader {
     if (entity.text.trim() !== "") this.block.texts.push(entity);
   }
 
-  private endPath(style: Style, entityType: string): void {
+  private endPath(style: Style, pathType: number): void {
     const block = this.block;
-    block.paths.endPath(style, entityType);
+    block.paths.endPath(style, pathType);
     block.endPathIndex = block.paths.pathCount;
   }
 }

@@ -11,6 +11,7 @@ import {
 } from "./document";
 import type { Style } from "./layer-table";
 import { measureExpansion } from "./measure-expansion";
+import { PATH_TYPES } from "./path-buffer";
 
 const ITEMS_PER_STEP = 128;
 const TRANSLATION_OFFSET = 12;
@@ -37,12 +38,13 @@ function getCellMatrix(reference: BlockReference, block: Block, cellIndex: numbe
 
 function copyPath(document: DxfDocument, instance: BlockInstance, pathIndex: number): void {
   const source = instance.block.paths;
-  const entityType = source.pathEntityTypes[pathIndex];
-  if (entityType === "SOLID" && !instance.isInDimension) return;
-  const style = document.layerTable.inheritStyle(source.pathStyles[pathIndex], instance.style);
+  const pathType = source.pathTypes[pathIndex];
+  if (pathType === PATH_TYPES.SOLID && !instance.isInDimension) return;
+  const sourceStyle = document.layerTable.styles[source.pathStyleIndices[pathIndex]];
+  const style = document.layerTable.inheritStyle(sourceStyle, instance.style);
   const target = document.modelSpace.paths;
   target.addTransformedPath(source, pathIndex, instance.matrix);
-  target.endPath(style, instance.isInDimension ? "DIMENSION" : entityType);
+  target.endPath(style, instance.isInDimension ? PATH_TYPES.DIMENSION : pathType);
 }
 
 function copyText(document: DxfDocument, instance: BlockInstance, entity: TextEntity): void {

@@ -4,14 +4,28 @@ import { DxfError } from "../dxf-error";
 import { MAX_VERTEX_COUNT } from "../limits";
 import type { Style } from "./layer-table";
 
+/** The entity type of a path, as its index in `ParsedDrawing.entityTypes`. */
+export const PATH_TYPES = {
+  LINE: 0,
+  LWPOLYLINE: 1,
+  POLYLINE: 2,
+  ARC: 3,
+  CIRCLE: 4,
+  ELLIPSE: 5,
+  SPLINE: 6,
+  DIMENSION: 7,
+  SOLID: 8,
+};
+
 const INITIAL_VERTEX_CAPACITY = 1024;
+const INITIAL_PATH_CAPACITY = 256;
 const GROWTH_FACTOR = 1.5;
 
 /** The same sampling as a circle that is drawn in the app. */
 const SEGMENTS_PER_RADIAN = 96 / (2 * Math.PI);
 const SEGMENT_COUNT_TOLERANCE = 1e-6;
 
-function copyInto<Values extends Float64Array | Uint8Array>(
+function copyInto<Values extends Float64Array | Uint32Array | Uint8Array>(
   target: Values,
   source: Values,
 ): Values {
@@ -26,9 +40,10 @@ export class PathBuffer {
   vertexFlags = new Uint8Array(INITIAL_VERTEX_CAPACITY);
   vertexCount = 0;
   pathCount = 0;
-  readonly pathOffsets = [0];
-  readonly pathStyles: Style[] = [];
-  readonly pathEntityTypes: string[] = [];
+  pathOffsets = new Uint32Array(INITIAL_PATH_CAPACITY + 1);
+  pathStyleIndices = new Uint32Array(INITIAL_PATH_CAPACITY);
+  pathTypes = new Uint8Array(INITIAL_PATH_CAPACITY);
+  private pathCapacity = INITIAL_PATH_CAPACITY;
   private zCoordinates: Float64Array | null;
   private vertexCapacity = INITIAL_VERTEX_CAPACITY;
 
@@ -104,12 +119,18 @@ export class PathBuffer {
   }
 
   /** Does nothing when no vertex is pending. */
-  endPath(style: Style, entityType: string): void {
+  endPath(style: Style, pathType: number): void {
     if (this.vertexCount === this.pathOffsets[this.pathCount]) return;
+    if (this.pathCount === this.pathCapacity) {
+      this.pathCapacity = Math.ceil(this.pathCapacity * GROWTH_FACTOR);
+      this.pathOffsets = copyInto(new Uint32Array(this.pathCapacity + 1), this.pathOffsets);
+      this.pathStyleIndices = copyInto(new Uint32Array(this.pathCapacity), this.pathStyleIndices);
+      this.pathTypes = copyInto(new Uint8Array(this.pathCapacity), this.pathTypes);
+    }
     const pathIndex = this.pathCount++;
     this.pathOffsets[pathIndex + 1] = this.vertexCount;
-    this.pathStyles[pathIndex] = style;
-    this.pathEntityTypes[pathIndex] = entityType;
+    this.pathStyleIndices[pathIndex] = style.index;
+    this.pathTypes[pathIndex] = pathType;
   }
 
   private addTransformedVertices(

@@ -20,9 +20,9 @@ interface ResolvedStyles {
 
 /** Builds the drawing's layer list and palette from the styles that model space uses. */
 export function resolveStyles({ layerTable, modelSpace }: DxfDocument): ResolvedStyles {
-  const useCounts = layerTable.styles.map(() => 0);
-  const { pathStyles } = modelSpace.paths;
-  for (let index = 0; index < pathStyles.length; index++) useCounts[pathStyles[index].index]++;
+  const useCounts = new Uint32Array(layerTable.styles.length);
+  const { pathCount, pathStyleIndices } = modelSpace.paths;
+  for (let index = 0; index < pathCount; index++) useCounts[pathStyleIndices[index]]++;
   for (const text of modelSpace.texts) useCounts[text.style.index]++;
   const usedStyles = layerTable.styles.filter((style) => useCounts[style.index] > 0);
 

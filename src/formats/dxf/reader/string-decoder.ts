@@ -1,4 +1,5 @@
 import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
+import { utf8toStringLoose } from "@exodus/bytes/utf8.js";
 
 import { decodeCharacterEscapes, DEFAULT_ENCODING, getCodePageEncoding } from "./code-pages";
 
@@ -16,27 +17,28 @@ export class StringDecoder {
   readonly hasByteOrderMark: boolean;
   private readonly bytes: Uint8Array;
   private readonly nameCache = new Array<CachedName | null>(NAME_CACHE_SIZE).fill(null);
-  private textDecoder: InstanceType<typeof TextDecoder>;
+  private isUtf8: boolean;
+  private codePageDecoder = new TextDecoder(DEFAULT_ENCODING);
 
   constructor(bytes: Uint8Array) {
     this.bytes = bytes;
     this.hasByteOrderMark = getBOMEncoding(bytes) === "utf-8";
-    this.textDecoder = new TextDecoder(this.hasByteOrderMark ? "utf-8" : DEFAULT_ENCODING);
+    this.isUtf8 = this.hasByteOrderMark;
   }
 
   /** `version` is the value of `$ACADVER`. */
   setVersion(version: string): void {
-    if (version >= FIRST_UTF8_VERSION) this.textDecoder = new TextDecoder("utf-8");
+    if (version >= FIRST_UTF8_VERSION) this.isUtf8 = true;
   }
 
   /** `codePage` is the value of `$DWGCODEPAGE`, which a UTF-8 file declares but does not use. */
   setCodePage(codePage: string): void {
-    if (this.textDecoder.encoding === "utf-8") return;
-    this.textDecoder = new TextDecoder(getCodePageEncoding(codePage));
+    this.codePageDecoder = new TextDecoder(getCodePageEncoding(codePage));
   }
 
   decodeString(start: number, end: number): string {
-    return this.textDecoder.decode(this.bytes.subarray(start, end));
+    const bytes = this.bytes.subarray(start, end);
+    return this.isUtf8 ? utf8toStringLoose(bytes) : this.codePageDecoder.decode(bytes);
   }
 
   /** Allocates nothing for a name that is in the cache. A hash collision replaces the entry. */

@@ -1,5 +1,12 @@
 import { DxfError } from "../dxf-error";
-import { END_OF_INPUT, type GroupReader } from "./group-reader";
+import {
+  END_OF_INPUT,
+  GROUP_KINDS,
+  type GroupReader,
+  NUMERIC_GROUP,
+  STRING_GROUP,
+} from "./group-reader";
+import type { NumericGroups } from "./numeric-groups";
 import { StringDecoder } from "./string-decoder";
 
 const LINE_FEED = 10;
@@ -8,7 +15,6 @@ const SPACE = 32;
 const MINUS = 45;
 const PERIOD = 46;
 const DIGIT_0 = 48;
-const DIGIT_9 = 57;
 const BYTE_ORDER_MARK_LENGTH = 3;
 const LINE_ENDING_SAMPLE_LENGTH = 4096;
 
@@ -16,105 +22,89 @@ const LINE_ENDING_SAMPLE_LENGTH = 4096;
 export class TextGroupReader implements GroupReader {
   readonly decoder: StringDecoder;
   private readonly bytes: Uint8Array;
-  private readonly byteCount: number;
   private readonly lineTerminator: number;
-  private position: number;
-  private isValueUnread = false;
+  /** The offset of the byte before the next unread line. */
+  private lineEnd: number;
+  private valueStart = 0;
+  private valueEnd = 0;
 
   constructor(bytes: Uint8Array) {
     this.bytes = bytes;
-    this.byteCount = bytes.length;
     this.decoder = new StringDecoder(bytes);
-    this.position = this.decoder.hasByteOrderMark ? BYTE_ORDER_MARK_LENGTH : 0;
+    this.lineEnd = (this.decoder.hasByteOrderMark ? BYTE_ORDER_MARK_LENGTH : 0) - 1;
     const hasLineFeed = bytes.subarray(0, LINE_ENDING_SAMPLE_LENGTH).includes(LINE_FEED);
     this.lineTerminator = hasLineFeed ? LINE_FEED : CARRIAGE_RETURN;
   }
 
-  // An index past the end reads `undefined`, which fails every range comparison below.
-  readCode(): number {
-    const bytes = this.bytes;
-    let position = this.isValueUnread ? this.findLineEnd(this.position) + 1 : this.position;
-    let byte = bytes[position];
-    while (byte <= SPACE) byte = bytes[++position];
-    const isNegative = byte === MINUS;
-    if (isNegative) byte = bytes[++position];
-    let code = 0;
-    while (byte >= DIGIT_0 && byte <= DIGIT_9) {
-      code = code * 10 + byte - DIGIT_0;
-      byte = bytes[++position];
-    }
-    const lineTerminator = this.lineTerminator;
-    while (byte !== lineTerminator && byte <= SPACE) byte = bytes[++position];
-    if (position >= this.byteCount) return END_OF_INPUT;
-    if (byte !== lineTerminator) throw new DxfError("dxf-malformed", { byteOffset: position });
-    this.position = position + 1;
-    this.isValueUnread = true;
-    return isNegative ? -code : code;
-  }
-
-  /** Converts plain decimals while scanning them, because a string per number dominates the time. */
-  readNumber(): number {
-    const bytes = this.bytes;
-    let position = this.position;
-    let byte = bytes[position];
-    while (byte === SPACE) byte = bytes[++position];
-    let divisor = 1;
-    if (byte === MINUS) {
-      divisor = -1;
-      byte = bytes[++position];
-    }
-    let mantissa = 0;
-    while (byte >= DIGIT_0 && byte <= DIGIT_9) {
-      mantissa = mantissa * 10 + (byte - DIGIT_0);
-      byte = bytes[++position];
-    }
-    if (byte === PERIOD) {
-      byte = bytes[++position];
-      while (byte >= DIGIT_0 && byte <= DIGIT_9) {
-        mantissa = mantissa * 10 + (byte - DIGIT_0);
-        divisor *= 10;
-        byte = bytes[++position];
+  /**
+   * One loop over local variables, which converts plain decimals while it scans them: on Hermes,
+   * a method call or a string per line costs more than the scan. An index past the end reads
+   * `undefined`, which fails every range comparison.
+   */
+  readToNextString(numbers: NumericGroups): number {
+    const { bytes, lineTerminator } = this;
+    let position = this.lineEnd;
+    for (;;) {
+      let digit: number;
+      let code = 0;
+      while ((digit = bytes[++position] - DIGIT_0) <= SPACE - DIGIT_0);
+      for (; digit >= 0 && digit <= 9; digit = bytes[++position] - DIGIT_0)
+        code = code * 10 + digit;
+      if (digit + DIGIT_0 !== lineTerminator) {
+        while (bytes[position] <= SPACE && bytes[++position] !== lineTerminator);
+        if (position >= bytes.length) return END_OF_INPUT;
+        if (bytes[position] !== lineTerminator)
+          throw new DxfError("dxf-malformed", { byteOffset: position });
       }
+
+      const kind = GROUP_KINDS[code];
+      const valueStart = position + 1;
+      if (kind === NUMERIC_GROUP) {
+        let mantissa = 0;
+        let divisor = 1;
+        let byte: number;
+        while ((byte = bytes[++position]) === SPACE);
+        if (byte === MINUS) divisor = -1;
+        else position--;
+        while ((digit = bytes[++position] - DIGIT_0) >= 0 && digit <= 9)
+          mantissa = mantissa * 10 + digit;
+        if (digit + DIGIT_0 === PERIOD) {
+          while ((digit = bytes[++position] - DIGIT_0) >= 0 && digit <= 9) {
+            mantissa = mantissa * 10 + digit;
+            divisor *= 10;
+          }
+        }
+        byte = digit + DIGIT_0;
+        while (byte !== lineTerminator && byte <= SPACE) byte = bytes[++position];
+        if (byte === lineTerminator) {
+          numbers.addNumber(code, mantissa / divisor);
+          continue;
+        }
+      }
+
+      do {
+        while (bytes[++position] > lineTerminator);
+      } while (bytes[position] < lineTerminator);
+      if (!kind) continue;
+      this.valueStart = valueStart;
+      this.valueEnd = this.lineEnd = position;
+      while (this.valueEnd > valueStart && bytes[this.valueEnd - 1] === CARRIAGE_RETURN)
+        this.valueEnd--;
+      if (kind === STRING_GROUP) return code;
+      // The value has an exponent, a plus sign or a locale's decimal comma, or is not a number.
+      numbers.addNumber(code, Number(this.getString().replace(",", ".")));
     }
-    const lineTerminator = this.lineTerminator;
-    while (byte !== lineTerminator && byte <= SPACE) byte = bytes[++position];
-    // What remains is an exponent, a plus sign, a locale's decimal comma or not a number.
-    if (byte !== lineTerminator) return Number(this.readString().replace(",", "."));
-    this.position = position + 1;
-    this.isValueUnread = false;
-    return mantissa / divisor;
   }
 
-  readString(): string {
-    const start = this.position;
-    return this.decoder.decodeString(start, this.consumeValue());
+  getString(): string {
+    return this.decoder.decodeString(this.valueStart, this.valueEnd);
   }
 
-  readName(): string {
-    const start = this.position;
-    return this.decoder.decodeName(start, this.consumeValue());
+  getName(): string {
+    return this.decoder.decodeName(this.valueStart, this.valueEnd);
   }
 
   getProgress(): number {
-    return Math.min(this.position / this.byteCount, 1);
-  }
-
-  /** Moves to the next line and returns the offset at which the value ends. */
-  private consumeValue(): number {
-    const start = this.position;
-    let end = this.findLineEnd(start);
-    this.position = end + 1;
-    this.isValueUnread = false;
-    while (end > start && this.bytes[end - 1] === CARRIAGE_RETURN) end--;
-    return end;
-  }
-
-  private findLineEnd(start: number): number {
-    const bytes = this.bytes;
-    const byteCount = this.byteCount;
-    const lineTerminator = this.lineTerminator;
-    let position = start;
-    while (position < byteCount && bytes[position] !== lineTerminator) position++;
-    return position;
+    return Math.min(this.lineEnd / this.bytes.length, 1);
   }
 }

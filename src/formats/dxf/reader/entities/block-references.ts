@@ -1,4 +1,4 @@
-import { createBasisMatrix, getMatrixColumn } from "@/geometry/matrix4";
+import { createBasisMatrix } from "@/geometry/matrix4";
 import { scaleVector3, WORLD_ORIGIN } from "@/geometry/vector3";
 
 import type { BlockReference } from "../document";

@@ -30,16 +30,17 @@ export interface Polyline {
 }
 
 export function addLightweightPolyline(paths: PathBuffer, record: RecordReader): void {
-  const { codes, values, numberCount } = record;
+  const { sequence, sequenceLength } = record;
   const vertices: PolylineVertex[] = [];
   let vertex: PolylineVertex | null = null;
-  for (let index = 0; index < numberCount; index++) {
-    const code = codes[index];
+  for (let offset = 0; offset < sequenceLength; offset += 2) {
+    const code = sequence[offset];
+    const value = sequence[offset + 1];
     if (code === 10) {
-      vertex = { x: values[index], y: 0, z: 0, bulge: 0 };
+      vertex = { x: value, y: 0, z: 0, bulge: 0 };
       vertices.push(vertex);
-    } else if (vertex && code === 20) vertex.y = values[index];
-    else if (vertex && code === 42) vertex.bulge = values[index];
+    } else if (vertex && code === 20) vertex.y = value;
+    else if (vertex && code === 42) vertex.bulge = value;
   }
   const matrix = readObjectMatrix(record, record.getNumber(38, 0));
   addPolyline(paths, { vertices, flags: record.getNumber(70, 0), matrix });
