@@ -67,6 +67,7 @@ const BOUNCE_INTENSITY = 0.04 * UNIT_INTENSITY;
 const MAX_BOUNCE_TOTAL = 3;
 
 const GROUND_SHADOW_OPACITIES: Record<Background, number> = { light: 0.17, dark: 0.5 };
+const SRGB_GAMMA = 2.2;
 const EMPTY_SCENE_BOUNDS: Bounds3 = { min: [-1, -1, 0], max: [1, 1, 1] };
 
 /** three takes the axis from the world position, which must not follow a translated parent. */
@@ -108,11 +109,17 @@ export class SceneLighting {
     new PlaneGeometry(),
     new ShadowMaterial({ ...DEPTH_OFFSETS.ground, color: "#05070D", depthWrite: false }),
   );
+  private groundShadowOpacity = 0;
 
   constructor() {
     this.ground.receiveShadow = true;
     // Transparent fills and lines are blended over the ground's shadow.
     this.ground.renderOrder = -1;
+    // A render target blends in linear light, so the same shadow needs more opacity than on screen.
+    this.ground.onBeforeRender = (renderer) => {
+      const exponent = renderer.getRenderTarget() ? SRGB_GAMMA : 1;
+      this.ground.material.opacity = 1 - (1 - this.groundShadowOpacity) ** exponent;
+    };
     this.renderGroup.add(this.ground, this.bounceLight);
     for (const light of [this.sunLight, this.zenithLight])
       this.renderGroup.add(light, light.target);
@@ -134,7 +141,7 @@ export class SceneLighting {
     this.updateDaylight({ ...sun, direction });
     this.updateShadows(direction, isBounds3Empty(bounds) ? EMPTY_SCENE_BOUNDS : bounds);
     const sunFraction = Math.min(this.sunLight.intensity / SUN_INTENSITY, 1);
-    this.ground.material.opacity = GROUND_SHADOW_OPACITIES[background] * sunFraction;
+    this.groundShadowOpacity = GROUND_SHADOW_OPACITIES[background] * sunFraction;
 
     const pointLights = lights
       .filter(({ kind }) => kind === "point")
