@@ -132,7 +132,7 @@ function getStartVertices(side: Side, distance: number): Point2[] {
 function removeLoops({ points, closed }: Polyline, winding: number): Point2[] {
   const distinctPoints = removeRepeatedPoints({ points, closed });
   const contact = findSelfIntersection({ points: distinctPoints, closed });
-  if (!contact) return distinctPoints;
+  if (!contact) return removeCollinearPoints({ points: distinctPoints, closed });
   const loopStart = contact.firstSegmentIndex + 1;
   const loopEnd = contact.secondSegmentIndex + 1;
   const loop = [contact.point].concat(distinctPoints.slice(loopStart, loopEnd));
@@ -143,15 +143,16 @@ function removeLoops({ points, closed }: Polyline, winding: number): Point2[] {
   return removeLoops({ points: keepsLoop ? loop : remainder, closed }, winding);
 }
 
-function keepsClearance(points: readonly Point2[], source: Polyline, clearance: number): boolean {
+/** Returns how many of `points` are at least `clearance` from `source`. */
+function countClearPoints(points: readonly Point2[], source: Polyline, clearance: number): number {
   const segmentIndex = new RBush<Bounds & Segment>().load(
     getSegments(source).map((segment) => ({ ...segment, ...getSegmentBounds(segment) })),
   );
-  return points.every((point) =>
+  return points.filter((point) =>
     segmentIndex
       .search(expandBounds(getBounds([point]), clearance))
       .every((segment) => getDistanceToSegment(point, segment) >= clearance),
-  );
+  ).length;
 }
 
 /**
@@ -161,7 +162,7 @@ function keepsClearance(points: readonly Point2[], source: Polyline, clearance: 
  */
 export function offsetPolyline(polyline: Polyline, distance: number): Point2[] | null {
   const { closed } = polyline;
-  const minPointCount = closed ? 3 : 2;
+
   const source = {
     points: removeCollinearPoints({ points: removeRepeatedPoints(polyline), closed }),
     closed,
@@ -177,10 +178,10 @@ export function offsetPolyline(polyline: Polyline, distance: number): Point2[] |
   if (findSelfIntersection(source)) return vertices.map(roundPoint);
 
   const points = removeLoops({ points: vertices, closed }, winding).map(roundPoint);
-  if (points.length < minPointCount) return null;
-  if (!closed) return points;
-  const isValid =
-    getSignedArea(points) * winding > 0 &&
-    keepsClearance(points, source, Math.abs(distance) - PLANE_TOLERANCE);
+  const clearPointCount = countClearPoints(points, source, Math.abs(distance) - PLANE_TOLERANCE);
+  // The end of an open stroke may stop close to another part of it, as beside a doorway.
+  const isValid = closed
+    ? clearPointCount === points.length && getSignedArea(points) * winding > 0
+    : clearPointCount > 0 && points.length >= 2;
   return isValid ? points : null;
 }

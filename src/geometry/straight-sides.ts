@@ -1,6 +1,7 @@
+import { getSignedArea } from "./polygon";
 import { getSimplifiedIndices } from "./polyline-sampling";
 import { normalizeDegrees, roundToStep } from "./scalar";
-import { getDistanceToSegment, getProjectionFraction, intersectLines } from "./segment";
+import { getProjectionFraction, intersectLines } from "./segment";
 import type { Point2, Polyline, Segment } from "./types";
 import {
   addVectors,
@@ -25,14 +26,16 @@ const MAX_AXIS_SNAP_DEGREES = 10;
 const MAX_RIGHT_ANGLE_SNAP_DEGREES = 18;
 const MIN_CORNER_DEGREES = 24;
 
+/** Favours the axes, so that the slopes of a gable over a level base are not squared to each other. */
+const AXIS_GRID_WEIGHT = 2.5;
+
 // Fractions of the stroke's size.
 const MAX_WOBBLE = 0.025;
-const MAX_HOOK_LENGTH = 0.07;
-const MAX_ROUNDING_LENGTH = 0.14;
-const MAX_ROUNDING_DEPTH = 0.06;
+
+const MAX_ROUNDING_SIZE = 0.07;
 
 /** This fraction of a side at each end bends into the corner, and is left out of its fit. */
-const CORNER_FRACTION = 0.15;
+const CORNER_FRACTION = 0.18;
 
 function getMeanPoint(points: readonly Point2[]): Point2 {
   return scaleVector(points.reduce(addVectors), 1 / points.length);
@@ -84,30 +87,32 @@ function mergeStraightestPair(
     .map((side) => (side === first ? mergedSide : side));
 }
 
-/** Removes the shortest side that is only a rounded corner or a hook at an end, or returns null. */
-function removeShortestRounding(
+/** Returns the square root of the area that `side` cuts off the corner of its neighbours. */
+function getRoundingSize(previous: StraightSide, side: StraightSide, next: StraightSide): number {
+  const start = intersectLines(getLine(previous), getLine(side));
+  const end = intersectLines(getLine(side), getLine(next));
+  const corner = intersectLines(getLine(previous), getLine(next));
+  return start && end && corner
+    ? Math.sqrt(Math.abs(getSignedArea([start, end, corner])))
+    : Infinity;
+}
+
+/** Removes the smallest side that is only a rounded corner or a hook at an end, or returns null. */
+function removeRounding(
   sides: readonly StraightSide[],
   closed: boolean,
   size: number,
 ): StraightSide[] | null {
   const count = sides.length;
   if (count <= (closed ? 3 : 1)) return null;
-  const roundings = sides.filter((side, index) => {
-    if (!closed && (index === 0 || index === count - 1))
-      return side.length < MAX_HOOK_LENGTH * size;
-    const corner = intersectLines(
-      getLine(sides[(index + count - 1) % count]),
-      getLine(sides[(index + 1) % count]),
-    );
-    return (
-      corner !== null &&
-      side.length < MAX_ROUNDING_LENGTH * size &&
-      getDistanceToSegment(corner, getChord(side.samples)) < MAX_ROUNDING_DEPTH * size
-    );
-  });
-  if (roundings.length === 0) return null;
-  const shortest = roundings.reduce((a, b) => (b.length < a.length ? b : a));
-  return sides.filter((side) => side !== shortest);
+  const roundingSizes = sides.map((side, index) =>
+    !closed && (index === 0 || index === count - 1)
+      ? side.length
+      : getRoundingSize(sides[(index + count - 1) % count], side, sides[(index + 1) % count]),
+  );
+  const minSize = roundingSizes.reduce((a, b) => Math.min(a, b));
+  if (minSize > MAX_ROUNDING_SIZE * size) return null;
+  return sides.filter((_, index) => index !== roundingSizes.indexOf(minSize));
 }
 
 /** Splits the evenly spaced points of `stroke`, whose bounds have the diagonal `size`, at its corners. */
@@ -118,8 +123,7 @@ export function findStraightSides({ points, closed }: Polyline, size: number): S
     .slice(1)
     .map((end, position) => fitSide(samples.slice(indices[position], end + 1)));
   for (;;) {
-    const fewerSides =
-      mergeStraightestPair(sides, closed) ?? removeShortestRounding(sides, closed, size);
+    const fewerSides = mergeStraightestPair(sides, closed) ?? removeRounding(sides, closed, size);
     if (!fewerSides) return sides;
     sides = fewerSides;
   }
@@ -147,11 +151,10 @@ export function findGridAngle(sides: readonly StraightSide[]): number {
       alignedLength += side.length;
       weightedDeviation += side.length * deviation;
     }
-    return { alignedLength, angle: angle + weightedDeviation / alignedLength };
+    const gridAngle = snapAngleToAxis(angle + weightedDeviation / alignedLength);
+    return { gridAngle, score: alignedLength * (gridAngle % 90 === 0 ? AXIS_GRID_WEIGHT : 1) };
   });
-  return snapAngleToAxis(
-    candidates.reduce((a, b) => (b.alignedLength > a.alignedLength ? b : a)).angle,
-  );
+  return candidates.reduce((a, b) => (b.score > a.score ? b : a)).gridAngle;
 }
 
 function snapSide(side: StraightSide, gridAngle: number): StraightSide {

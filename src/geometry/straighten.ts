@@ -4,7 +4,7 @@ import { composeMatrix2, invertMatrix2, transformPoints2 } from "./matrix2";
 import { getSignedArea, removeRepeatedPoints } from "./polygon";
 import { resamplePoints } from "./polyline-sampling";
 import { getDistanceToSegment, getSegments } from "./segment";
-import { createCircle, createRectangle, sampleEllipse } from "./shapes";
+import { createCircle, createRectangle, detectEllipse, sampleEllipse } from "./shapes";
 import {
   findGridAngle,
   findStraightSides,
@@ -33,6 +33,7 @@ export interface StraightenedStroke {
 }
 
 const SAMPLE_COUNT = 160;
+const ERROR_SAMPLE_COUNT = 50;
 const MAX_CIRCLE_ASPECT_RATIO = 1.22;
 
 // Fractions of the stroke's size.
@@ -40,7 +41,11 @@ const MAX_CLOSING_GAP = 0.1;
 const MAX_LINE_DEVIATION = 0.055;
 
 /** Any stroke fits a polygon of enough vertices, so each one multiplies its error by this much more. */
-const ERROR_WEIGHT_PER_VERTEX = 0.4;
+const ERROR_WEIGHT_PER_VERTEX = 0.33;
+
+/** A loop narrower than this is more often a wall than an ellipse. */
+const THIN_ASPECT_RATIO = 5;
+const THIN_ELLIPSE_ERROR_WEIGHT = 3;
 
 function createResult(
   shape: StraightenedStroke["shape"],
@@ -129,8 +134,16 @@ function fitEllipse(samples: Contour): StraightenedStroke | null {
   return createResult("ellipse", sampleEllipse({ center: centroid, firstAxis, secondAxis }), true);
 }
 
-/** Returns the root of the summed squared distances from `samples` to a candidate, weighted. */
-function getFitError(samples: Contour, { shape, polyline }: StraightenedStroke): number {
+function getErrorWeight({ shape, polyline }: StraightenedStroke): number {
+  if (shape === "polyline") return polyline.points.length * ERROR_WEIGHT_PER_VERTEX;
+  const ellipse = detectEllipse(polyline.points);
+  const isThin =
+    ellipse && getLength(ellipse.firstAxis) > THIN_ASPECT_RATIO * getLength(ellipse.secondAxis);
+  return isThin ? THIN_ELLIPSE_ERROR_WEIGHT : 1;
+}
+
+/** Returns the root of the summed squared distances from `samples` to `polyline`. */
+function getFitError(samples: Contour, polyline: Polyline): number {
   const segments = getSegments(polyline);
   const squaredError = samples.reduce((sum, sample) => {
     const distance = segments.reduce(
@@ -139,12 +152,13 @@ function getFitError(samples: Contour, { shape, polyline }: StraightenedStroke):
     );
     return sum + distance * distance;
   }, 0);
-  const weight = shape === "polyline" ? polyline.points.length * ERROR_WEIGHT_PER_VERTEX : 1;
-  return Math.sqrt(squaredError) * weight;
+  return Math.sqrt(squaredError);
 }
 
 function straightenContour(contour: Contour, size: number): StraightenedStroke {
-  const samples = resamplePoints(contour.concat([contour[0]]), SAMPLE_COUNT).slice(0, -1);
+  const ring = contour.concat([contour[0]]);
+  const samples = resamplePoints(ring, SAMPLE_COUNT).slice(0, -1);
+  const errorSamples = resamplePoints(ring, ERROR_SAMPLE_COUNT);
   const sides = findStraightSides({ points: samples, closed: true }, size);
   const candidates = [
     fitRectangle(samples, findGridAngle(sides)),
@@ -155,7 +169,7 @@ function straightenContour(contour: Contour, size: number): StraightenedStroke {
   let minError = Infinity;
   for (const candidate of candidates) {
     if (!candidate || candidate.polyline.points.length < 3) continue;
-    const error = getFitError(samples, candidate);
+    const error = getFitError(errorSamples, candidate.polyline) * getErrorWeight(candidate);
     if (error < minError) {
       minError = error;
       bestCandidate = candidate;
