@@ -1,6 +1,8 @@
 import type { Point2, Point3 } from "@/geometry/types";
+import { getDistance } from "@/geometry/vector2";
 import {
   getCrossProduct3,
+  getDistance3,
   getDotProduct3,
   readPoint3,
   scaleVector3,
@@ -43,4 +45,17 @@ export function getEdges({ edges }: ElementMesh) {
     start: readPoint3(edges, index * 2),
     end: readPoint3(edges, index * 2 + 1),
   }));
+}
+
+/** Returns the largest relative difference between a side's length in texture space and in metres. */
+export function getMaxTextureStretch(mesh: ElementMesh): number {
+  const stretches = getTriangles(mesh).flatMap(({ points, uvs }) =>
+    [0, 1, 2].map((index) => {
+      const next = (index + 1) % 3;
+      return Math.abs(
+        getDistance(uvs[index], uvs[next]) / getDistance3(points[index], points[next]) - 1,
+      );
+    }),
+  );
+  return Math.max(...stretches);
 }

@@ -1,5 +1,7 @@
 import { doBoundsIntersect, getBounds, mergeBounds } from "@/geometry/bounds";
+import { getPositionBounds } from "@/geometry/bounds3";
 import { removeCollinearPoints } from "@/geometry/collinear-points";
+import { getPolygonContours } from "@/geometry/polygon";
 import { assemblePolygons } from "@/geometry/polygon-assembly";
 import { unitePolygons } from "@/geometry/polygon-boolean";
 import type { Bounds, Plane, Point2, Polygon, Segment } from "@/geometry/types";
@@ -7,6 +9,7 @@ import { arePointsEqual } from "@/geometry/vector2";
 import { transformPositions } from "@/meshes/mesh-transform";
 import type { ElementMesh, Surface } from "@/meshes/types";
 
+import { type ProjectedEdge, removeCoincidentEdges } from "./coincident-edges";
 import { findSilhouettes, isTriangleSmooth } from "./silhouettes";
 import {
   getCutPoint,
@@ -21,17 +24,19 @@ export interface MeshProjection {
   readonly cutPolygons: readonly Polygon[];
   /** Empty when nothing shows. */
   readonly bounds: Bounds;
-  /** Before hidden-line removal. Six numbers per edge: the x, y, z of each end. */
-  readonly edges: readonly number[];
+  /** Before hidden-line removal. */
+  readonly edges: readonly ProjectedEdge[];
   /** Nine numbers per counter-clockwise triangle. A triangle that the plane cuts is whole. */
   readonly frontTriangles: readonly number[];
+  /** The greatest z of `frontTriangles`, or Infinity when the mesh is cut. */
+  readonly nearestZ: number;
   readonly cutDistance: number;
 }
 
 /** The output so far. */
 interface ProjectionBuild {
   readonly cutDistance: number;
-  readonly edges: number[];
+  readonly edges: ProjectedEdge[];
   readonly frontTriangles: number[];
   /** Each has the body on its left. */
   readonly cutSegments: Segment[];
@@ -52,7 +57,7 @@ function addEdges({ edges, cutDistance }: ProjectionBuild, segments: Float64Arra
       ? getCutPoint(segments, far, near, cutDistance)
       : [segments[near], segments[near + 1]];
     if (arePointsEqual(start, end)) continue;
-    edges.push(start[0], start[1], farZ, end[0], end[1], isCut ? cutDistance : segments[near + 2]);
+    edges.push({ start, end, startZ: farZ, endZ: isCut ? cutDistance : segments[near + 2] });
   }
 }
 
@@ -126,11 +131,20 @@ function uniteOverlapping(polygons: readonly Polygon[]): readonly Polygon[] {
     .concat(polygons.filter((_, index) => !mayOverlap[index]));
 }
 
-/** Returns the x, y bounds of the x, y, z triples in `positions` whose z is at most `maxZ`. */
-function getKeptBounds(positions: readonly number[], maxZ: number): Bounds {
-  const points: Point2[] = [];
-  for (let offset = 0; offset < positions.length; offset += 3) {
-    if (positions[offset + 2] <= maxZ) points.push([positions[offset], positions[offset + 1]]);
+/** Returns the bounds of the edges, the cut and the triangle vertices that are not cut away. */
+function getKeptBounds({
+  edges,
+  cutSegments,
+  frontTriangles,
+  cutDistance,
+}: ProjectionBuild): Bounds {
+  const points = cutSegments.map((segment) => segment.start);
+  for (let index = 0; index < edges.length; index++)
+    points.push(edges[index].start, edges[index].end);
+  const maxZ = getMaxKeptZ(cutDistance);
+  for (let offset = 0; offset < frontTriangles.length; offset += 3) {
+    if (frontTriangles[offset + 2] <= maxZ)
+      points.push([frontTriangles[offset], frontTriangles[offset + 1]]);
   }
   return getBounds(points);
 }
@@ -153,13 +167,15 @@ export function projectMesh(mesh: ElementMesh, plane: Plane, cutDistance: number
   const { polygons, openSegments } = assemblePolygons(build.cutSegments);
   // A sheet, such as a ceiling, has no thickness, so its section is a line.
   for (const { start, end } of openSegments) {
-    edges.push(start[0], start[1], cutDistance, end[0], end[1], cutDistance);
+    edges.push({ start, end, startZ: cutDistance, endZ: cutDistance });
   }
   const cutPolygons = uniteOverlapping(polygons);
-  const maxZ = getMaxKeptZ(cutDistance);
-  const bounds = cutPolygons.reduce(
-    (merged, polygon) => mergeBounds(merged, getBounds(polygon.boundary)),
-    mergeBounds(getKeptBounds(edges, maxZ), getKeptBounds(frontTriangles, maxZ)),
-  );
-  return { cutPolygons, bounds, edges, frontTriangles, cutDistance };
+  return {
+    cutPolygons,
+    bounds: getKeptBounds(build),
+    edges: removeCoincidentEdges(edges, cutPolygons.flatMap(getPolygonContours)),
+    frontTriangles,
+    nearestZ: cutPolygons.length > 0 ? Infinity : getPositionBounds(frontTriangles).max[2],
+    cutDistance,
+  };
 }

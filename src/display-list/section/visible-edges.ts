@@ -12,14 +12,10 @@ import {
   interpolatePoints,
 } from "@/geometry/vector2";
 
+import type { ProjectedEdge } from "./coincident-edges";
 import { evaluateField, findOccludingFaces, type OccludingFace } from "./occluding-faces";
 import type { MeshProjection } from "./project-mesh";
 import { OUTLINE_TOLERANCE } from "./view-space";
-
-interface Edge extends Segment {
-  readonly startZ: number;
-  readonly endZ: number;
-}
 
 /** The part of an edge behind one face, as fractions of the edge's length. */
 interface HiddenRange {
@@ -39,7 +35,7 @@ function narrowRange(range: HiddenRange, startValue: number, endValue: number): 
   return range.from < range.to;
 }
 
-function findHiddenRange(edge: Edge, face: OccludingFace): HiddenRange | null {
+function findHiddenRange(edge: ProjectedEdge, face: OccludingFace): HiddenRange | null {
   const startX = edge.start[0];
   const startY = edge.start[1];
   const endX = edge.end[0];
@@ -76,7 +72,7 @@ function isPointCovered(projection: MeshProjection, point: Point2): boolean {
 }
 
 /** 1 when `projection` lies only to the left of `edge`, −1 when only to its right, otherwise 0. */
-function getBodySide({ start, end }: Edge, projection: MeshProjection): number {
+function getBodySide({ start, end }: ProjectedEdge, projection: MeshProjection): number {
   const midpoint = getMidpoint(start, end);
   const left = getPerpendicular(getDirection(start, end));
   const isOnLeft = isPointCovered(projection, addScaledVector(midpoint, left, PLANE_TOLERANCE));
@@ -85,7 +81,7 @@ function getBodySide({ start, end }: Edge, projection: MeshProjection): number {
 }
 
 function findHiddenRanges(
-  edge: Edge,
+  edge: ProjectedEdge,
   projection: MeshProjection,
   occluders: readonly MeshProjection[],
 ): HiddenRange[] {
@@ -94,6 +90,7 @@ function findHiddenRanges(
   let bodySide: number | undefined;
   for (let occluderIndex = 0; occluderIndex < occluders.length; occluderIndex++) {
     const occluder = occluders[occluderIndex];
+    if (occluder.nearestZ <= edge.startZ + PLANE_TOLERANCE) continue;
     if (!doBoundsIntersect(bounds, occluder.bounds)) continue;
     const faces = findOccludingFaces(occluder, bounds);
     for (let faceIndex = 0; faceIndex < faces.length; faceIndex++) {
@@ -113,7 +110,7 @@ function findHiddenRanges(
 
 function appendVisibleParts(
   parts: Segment[],
-  { start, end }: Edge,
+  { start, end }: ProjectedEdge,
   hiddenRanges: HiddenRange[],
 ): void {
   const minFraction = PLANE_TOLERANCE / getDistance(start, end);
@@ -140,15 +137,9 @@ export function findVisibleEdges(
 ): Polyline[] {
   // A mesh hides most of its own back edges, so testing it first saves the other tests.
   const orderedOccluders = [projection].concat(occluders.filter((other) => other !== projection));
-  const { edges } = projection;
+
   const visibleParts: Segment[] = [];
-  for (let offset = 0; offset < edges.length; offset += 6) {
-    const edge: Edge = {
-      start: [edges[offset], edges[offset + 1]],
-      end: [edges[offset + 3], edges[offset + 4]],
-      startZ: edges[offset + 2],
-      endZ: edges[offset + 5],
-    };
+  for (const edge of projection.edges) {
     appendVisibleParts(visibleParts, edge, findHiddenRanges(edge, projection, orderedOccluders));
   }
   return chainSegments(visibleParts);
