@@ -1,7 +1,7 @@
 import { containsBounds, expandBounds, getBounds } from "./bounds";
 import { isPointBetween, removeCollinearPoints } from "./collinear-points";
 import { PointWelder } from "./point-welder";
-import { getSignedArea, isPointInContour, orientContour } from "./polygon";
+import { getPolygonContours, getSignedArea, isPointInContour, orientContour } from "./polygon";
 import { getSegments } from "./segment";
 import { POINT_TOLERANCE } from "./tolerances";
 import type { Contour, Polygon, Segment } from "./types";
@@ -43,12 +43,7 @@ function nestLoops(loops: readonly Contour[]): Polygon[] {
   return polygons;
 }
 
-/**
- * Joins directed segments, each with the interior on its left, into polygons without collinear
- * vertices. Where several segments leave one point the earliest is taken, so outlines that touch
- * stay apart when `segments` lists them one after the other.
- */
-export function assemblePolygons(segments: readonly Segment[]): PolygonAssembly {
+function traceLoops(segments: readonly Segment[]): { loops: Contour[]; openSegments: Segment[] } {
   const welder = new PointWelder();
   const successorIds: number[][] = [];
   for (let index = 0; index < segments.length; index++) {
@@ -86,13 +81,42 @@ export function assemblePolygons(segments: readonly Segment[]): PolygonAssembly 
       path.push(nextId);
     }
   }
+  return { loops, openSegments };
+}
+
+/**
+ * Joins directed segments, each with the interior on its left, into polygons without collinear
+ * vertices. Where several segments leave one point the earliest is taken, so outlines that touch
+ * stay apart when `segments` lists them one after the other.
+ */
+export function assemblePolygons(segments: readonly Segment[]): PolygonAssembly {
+  const { loops, openSegments } = traceLoops(segments);
   return { polygons: nestLoops(loops), openSegments };
 }
 
-function getHoleSegments(holes: readonly Contour[]): Segment[] {
-  return holes.flatMap((hole) =>
-    getSegments({ points: orientContour(hole, "clockwise"), closed: true }),
-  );
+/** Returns the index of the segment of `outline` that `side` lies on, or −1. */
+function findContainingSegment(outline: readonly Segment[], side: Segment): number {
+  for (let index = 0; index < outline.length; index++) {
+    const { start, end } = outline[index];
+    if (isPointBetween(side.start, start, end) && isPointBetween(side.end, start, end))
+      return index;
+  }
+  return -1;
+}
+
+/** Appends what is left of `segment` without `overlaps`, which lie on it and run against it. */
+function appendRemainder(
+  remainders: Segment[],
+  { start, end }: Segment,
+  overlaps: Segment[],
+): void {
+  overlaps.sort((a, b) => getDistance(start, a.end) - getDistance(start, b.end));
+  let resumePoint = start;
+  for (const overlap of overlaps) {
+    remainders.push({ start: resumePoint, end: overlap.end });
+    resumePoint = overlap.start;
+  }
+  remainders.push({ start: resumePoint, end });
 }
 
 /**
@@ -100,28 +124,26 @@ function getHoleSegments(holes: readonly Contour[]): Segment[] {
  * outline makes a notch or splits it. Unlike `subtractPolygons`, this rounds no coordinate.
  */
 export function subtractInnerContours(polygon: Polygon, contours: readonly Contour[]): Polygon[] {
-  if (contours.length === 0) return [polygon];
-  const boundary = orientContour(polygon.boundary, "counter-clockwise");
-  const outline = getSegments({ points: boundary, closed: true }).concat(
-    getHoleSegments(polygon.holes),
+  const outline = getPolygonContours(polygon).flatMap((ring, index) =>
+    getSegments({
+      points: orientContour(ring, index === 0 ? "counter-clockwise" : "clockwise"),
+      closed: true,
+    }),
   );
-  const keptSegments: Segment[] = [];
-  let innerSegments = getHoleSegments(contours);
-  for (const { start, end } of outline) {
-    const overlaps = innerSegments
-      .filter(
-        (inner) => isPointBetween(inner.start, start, end) && isPointBetween(inner.end, start, end),
-      )
-      .sort((a, b) => getDistance(start, a.end) - getDistance(start, b.end));
-    // An overlap runs against the outline, so the outline stops at its end and resumes at its start.
-    let resumePoint = start;
-    for (const overlap of overlaps) {
-      keptSegments.push({ start: resumePoint, end: overlap.end });
-      resumePoint = overlap.start;
-    }
-    keptSegments.push({ start: resumePoint, end });
-    if (overlaps.length > 0)
-      innerSegments = innerSegments.filter((inner) => !overlaps.includes(inner));
+  const overlapsBySegment = outline.map((): Segment[] => []);
+  const holes: Contour[] = [];
+  const segments: Segment[] = [];
+  for (const contour of contours) {
+    const hole = orientContour(contour, "clockwise");
+    const sides = getSegments({ points: hole, closed: true });
+    const outlineIndices = sides.map((side) => findContainingSegment(outline, side));
+    if (outlineIndices.every((index) => index < 0)) holes.push(hole);
+    else
+      sides.forEach((side, index) => {
+        if (outlineIndices[index] < 0) segments.push(side);
+        else overlapsBySegment[outlineIndices[index]].push(side);
+      });
   }
-  return assemblePolygons(keptSegments.concat(innerSegments)).polygons;
+  outline.forEach((segment, index) => appendRemainder(segments, segment, overlapsBySegment[index]));
+  return nestLoops(traceLoops(segments).loops.concat(holes));
 }

@@ -13,10 +13,12 @@ export interface Triangulation {
 export function triangulatePolygon(polygon: Polygon): Triangulation {
   const coordinates: number[] = [];
   const holeIndices: number[] = [];
+  let offset = 0;
   for (const contour of getPolygonContours(polygon)) {
-    if (coordinates.length > 0) holeIndices.push(coordinates.length / 2);
+    if (offset > 0) holeIndices.push(offset / 2);
     for (let index = 0; index < contour.length; index++) {
-      coordinates.push(contour[index][0], contour[index][1]);
+      coordinates[offset++] = contour[index][0];
+      coordinates[offset++] = contour[index][1];
     }
   }
   return { coordinates, indices: earcut(coordinates, holeIndices) };

@@ -1,12 +1,16 @@
 import { containsBounds, doBoundsIntersect, expandBounds, getBounds } from "@/geometry/bounds";
 import { findContourContact } from "@/geometry/contour-intersection";
-import { invertMatrix2, multiplyMatrices2, transformPoints2 } from "@/geometry/matrix2";
+import {
+  invertMatrix2,
+  multiplyMatrices2,
+  transformPoint2,
+  transformPoints2,
+} from "@/geometry/matrix2";
 import { isPointInContour } from "@/geometry/polygon";
 import { clampNumber } from "@/geometry/scalar";
 import { clipSegmentToBounds } from "@/geometry/segment";
-import { createRectangle } from "@/geometry/shapes";
 import { PLANE_TOLERANCE, POINT_TOLERANCE } from "@/geometry/tolerances";
-import type { Bounds, Contour, Point2, Segment } from "@/geometry/types";
+import type { Bounds, Contour, Point2 } from "@/geometry/types";
 
 import {
   getSideFaceLayout,
@@ -28,36 +32,66 @@ export interface SideCut extends SideFace {
 export type CutFailure =
   "no-parallel-face" | "outside-face" | "outside-opposite-face" | "overlaps-cut";
 
-export interface FittedCut extends SideCut {
+export interface PlacedCut extends SideCut {
   readonly layout: SideFaceLayout;
+}
+
+export interface FittedCut extends PlacedCut {
   /** Of `contour`. */
   readonly bounds: Bounds;
   /** The same opening on the parallel face, in that face's coordinates. */
-  readonly opposite: SideCut;
-  /** The distance between the two faces, in metres. */
+  readonly opposite: PlacedCut;
+  /** The mean distance between the two faces, in metres. */
   readonly depth: number;
   /** The rectangle of the profile that the cut passes through. */
   readonly footprint: Contour;
+  /** Of `footprint`, with a margin so that those of two touching cuts intersect. */
+  readonly footprintBounds: Bounds;
 }
 
 export type CutFit =
   | { readonly fits: true; readonly cut: FittedCut }
   | { readonly fits: false; readonly reason: CutFailure };
 
-/** The part of a face behind a cut, as (distance along the cut's face, distance outward from it). */
-interface FaceBehind extends SideFace, Segment {
+/** The part of a face that lies behind a cut. Lengths are in the axes of the cut's own face. */
+interface FaceBehind extends SideFace {
+  readonly width: number;
   readonly minDepth: number;
   readonly maxDepth: number;
 }
 
-/** Returns the rectangle of the profile behind the part of a face from `start` to `end`. */
+/** Faces count as parallel up to this slope, because a surveyed or rounded wall is not exact. */
+const MAX_FACE_SLOPE = 0.01;
+
+/** Returns the part of the profile that a cut passes through between two of its vertices. */
 export function getFootprint(
-  layout: SideFaceLayout,
-  start: number,
-  end: number,
-  depth: number,
+  front: PlacedCut,
+  back: PlacedCut,
+  startIndex: number,
+  endIndex: number,
 ): Contour {
-  return transformPoints2(layout.profileMatrix, createRectangle([start, 0], [end, -depth]));
+  const getCorner = ({ layout, contour }: PlacedCut, index: number) =>
+    transformPoint2(layout.profileMatrix, [contour[index][0], 0]);
+  return [
+    getCorner(front, startIndex),
+    getCorner(front, endIndex),
+    getCorner(back, endIndex),
+    getCorner(back, startIndex),
+  ];
+}
+
+/** Projects `cut` along the normal of its own face on to `face`. */
+function projectCut(prism: Prism, cut: PlacedCut, face: SideFace): PlacedCut {
+  const layout = getSideFaceLayout(prism, face);
+  const toCutFace = multiplyMatrices2(
+    invertMatrix2(cut.layout.profileMatrix),
+    layout.profileMatrix,
+  );
+  const contour = cut.contour.map((point): Point2 => [
+    (point[0] - toCutFace[4]) / toCutFace[0],
+    point[1],
+  ]);
+  return { ringIndex: face.ringIndex, segmentIndex: face.segmentIndex, contour, layout };
 }
 
 /** Returns the parts of the prism's faces that lie behind `bounds` on a face, nearest first. */
@@ -77,7 +111,13 @@ function findFacesBehind(prism: Prism, layout: SideFaceLayout, bounds: Bounds): 
       if (!part) continue;
       const minDepth = -Math.max(part.start[1], part.end[1]);
       const maxDepth = -Math.min(part.start[1], part.end[1]);
-      faces.push({ ringIndex, segmentIndex, start: part.start, end: part.end, minDepth, maxDepth });
+      faces.push({
+        ringIndex,
+        segmentIndex,
+        width: Math.abs(part.end[0] - part.start[0]),
+        minDepth,
+        maxDepth,
+      });
     }
   });
   return faces.sort((a, b) => a.minDepth - b.minDepth);
@@ -100,37 +140,45 @@ function fitCut(prism: Prism, cut: SideCut): FittedCut | CutFailure {
   const faces = findFacesBehind(prism, layout, bounds);
   const parallelFace = faces.find(
     (face) =>
-      face.maxDepth - face.minDepth <= POINT_TOLERANCE &&
-      Math.abs(face.end[0] - face.start[0]) > PLANE_TOLERANCE,
+      face.width > PLANE_TOLERANCE && face.maxDepth - face.minDepth <= MAX_FACE_SLOPE * face.width,
   );
   if (!parallelFace) return "no-parallel-face";
   const depth = (parallelFace.minDepth + parallelFace.maxDepth) / 2;
-  const coveredWidth = Math.abs(parallelFace.end[0] - parallelFace.start[0]);
-  const isObstructed = faces[0].minDepth < depth - PLANE_TOLERANCE;
-  if (isObstructed || coveredWidth < bounds.maxX - bounds.minX) return "outside-opposite-face";
+  const isObstructed = faces[0].minDepth < parallelFace.minDepth - PLANE_TOLERANCE;
+  if (isObstructed || parallelFace.width < bounds.maxX - bounds.minX)
+    return "outside-opposite-face";
 
-  const toOpposite = multiplyMatrices2(
-    invertMatrix2(getSideFaceLayout(prism, parallelFace).profileMatrix),
-    layout.profileMatrix,
+  const front = { ringIndex, segmentIndex, contour, layout };
+  const opposite = projectCut(prism, front, parallelFace);
+  const findVertexAt = (distance: number) => contour.findIndex((point) => point[0] === distance);
+  const footprint = getFootprint(
+    front,
+    opposite,
+    findVertexAt(bounds.minX),
+    findVertexAt(bounds.maxX),
   );
-  const oppositeOffset = toOpposite[4] - toOpposite[2] * depth;
-  const opposite = {
-    ringIndex: parallelFace.ringIndex,
-    segmentIndex: parallelFace.segmentIndex,
-    contour: transformPoints2([toOpposite[0], 0, 0, 1, oppositeOffset, 0], contour),
+  const footprintBounds = expandBounds(getBounds(footprint), POINT_TOLERANCE);
+  return {
+    ringIndex,
+    segmentIndex,
+    contour,
+    layout,
+    bounds,
+    opposite,
+    depth,
+    footprint,
+    footprintBounds,
   };
-  const footprint = getFootprint(layout, bounds.minX, bounds.maxX, depth);
-  return { ringIndex, segmentIndex, contour, layout, bounds, opposite, depth, footprint };
 }
 
 function doContoursMeet(a: Contour, b: Contour): boolean {
-  if (!doBoundsIntersect(expandBounds(getBounds(a), POINT_TOLERANCE), getBounds(b))) return false;
   return (
     isPointInContour(a[0], b) || isPointInContour(b[0], a) || findContourContact(a, b) !== null
   );
 }
 
 function doCutsMeet(a: FittedCut, b: FittedCut): boolean {
+  if (!doBoundsIntersect(a.footprintBounds, b.footprintBounds)) return false;
   if (isSameFace(a, b)) return doContoursMeet(a.contour, b.contour);
   if (isSameFace(a, b.opposite)) return doContoursMeet(a.contour, b.opposite.contour);
   const doHeightsOverlap = a.bounds.minY <= b.bounds.maxY && b.bounds.minY <= a.bounds.maxY;

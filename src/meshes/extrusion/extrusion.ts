@@ -2,11 +2,10 @@ import { getPositionBounds } from "@/geometry/bounds3";
 import { createBasisMatrix, getMatrixColumn, transformPoint3 } from "@/geometry/matrix4";
 import { getPolygonContours } from "@/geometry/polygon";
 import { subtractInnerContours } from "@/geometry/polygon-assembly";
-import { getSegments } from "@/geometry/segment";
 import { createRectangle } from "@/geometry/shapes";
 import { POINT_TOLERANCE } from "@/geometry/tolerances";
 import { triangulatePolygon } from "@/geometry/triangulation";
-import type { Matrix2, Point3, Segment } from "@/geometry/types";
+import type { Contour, Matrix2, Point3 } from "@/geometry/types";
 import {
   addScaledVector3,
   getDotProduct3,
@@ -15,15 +14,8 @@ import {
 } from "@/geometry/vector3";
 
 import type { ElementMesh, Finish } from "../types";
-import { fitCuts, type FittedCut, getFootprint, type SideCut } from "./cuts";
-import {
-  createPrism,
-  createRing,
-  type ExtrusionShape,
-  getSideFaceLayout,
-  type Prism,
-  type SideFace,
-} from "./prism";
+import { fitCuts, type FittedCut, getFootprint, type PlacedCut, type SideCut } from "./cuts";
+import { createPrism, createRing, type ExtrusionShape, type Prism, type SideFace } from "./prism";
 import {
   createSideStrip,
   getSideUvMatrix,
@@ -31,7 +23,7 @@ import {
   type SideStrip,
   writeSideQuads,
 } from "./side-strip";
-import { createFlatPart, type SurfacePart, writeSurfaces } from "./surface-writer";
+import { createFlatPart, type FlatFace, type SurfacePart, writeSurfaces } from "./surface-writer";
 
 export interface SideFinish extends SideFace {
   readonly finish: Finish;
@@ -48,31 +40,36 @@ export interface Extrusion extends ExtrusionShape {
 /** The inputs that every face shares, and the output so far. */
 interface ExtrusionBuild {
   readonly prism: Prism;
+  /** One for each ring of `prism`. */
+  readonly strips: readonly SideStrip[];
   readonly cuts: readonly FittedCut[];
   readonly finish: Finish;
   readonly sideFinishes: readonly SideFinish[];
   readonly textureOrigin: Point3;
   readonly parts: SurfacePart[];
-  /** The start and the end of each edge. */
-  readonly edgePoints: Point3[];
+  /** Each is an open polyline of edges. */
+  readonly edgePaths: (readonly Point3[])[];
 }
 
-function isSegmentAtHeight({ start, end }: Segment, height: number): boolean {
+function isSideAtHeight(contour: Contour, sideIndex: number, height: number): boolean {
   return (
-    Math.abs(start[1] - height) < POINT_TOLERANCE && Math.abs(end[1] - height) < POINT_TOLERANCE
+    Math.abs(contour[sideIndex][1] - height) < POINT_TOLERANCE &&
+    Math.abs(contour[(sideIndex + 1) % contour.length][1] - height) < POINT_TOLERANCE
   );
 }
 
-/** Adds the top cap when `facing` is 1 and the bottom cap when it is −1. */
-function addCap(build: ExtrusionBuild, facing: 1 | -1): void {
-  const { prism, edgePoints } = build;
-  const height = facing > 0 ? prism.top : prism.bottom;
+/** Returns the placement of the top cap when `facing` is 1, and of the bottom cap when it is −1. */
+function getCapPlacement(
+  { prism, textureOrigin }: ExtrusionBuild,
+  height: number,
+  facing: number,
+): Omit<FlatFace, "triangulation"> {
   const xAxis = getMatrixColumn(prism.frame, 0);
   const yAxis = getMatrixColumn(prism.frame, 1);
   const outward = scaleVector3(getMatrixColumn(prism.frame, 2), facing);
   const origin = transformPoint3(prism.frame, [0, 0, height]);
   const frame = createBasisMatrix(xAxis, yAxis, outward, origin);
-  const offset = subtractVectors3(origin, build.textureOrigin);
+  const offset = subtractVectors3(origin, textureOrigin);
   const uvMatrix: Matrix2 = [
     facing,
     0,
@@ -82,27 +79,47 @@ function addCap(build: ExtrusionBuild, facing: 1 | -1): void {
     getDotProduct3(offset, yAxis),
   ];
 
+  return { frame, uvMatrix };
+}
+
+/** Returns the rectangles of the cap at `height` that cuts remove, such as a door's threshold. */
+function findCapGaps(cuts: readonly FittedCut[], height: number): Contour[] {
+  const gaps: Contour[] = [];
+  for (const cut of cuts) {
+    const { contour, opposite } = cut;
+    for (let index = 0; index < contour.length; index++) {
+      if (!isSideAtHeight(contour, index, height)) continue;
+      gaps.push(getFootprint(cut, opposite, index, (index + 1) % contour.length));
+    }
+  }
+  return gaps;
+}
+
+function addCaps(build: ExtrusionBuild): void {
+  const { prism, parts, edgePaths, finish } = build;
   const contours = prism.rings.map((ring) => ring.points);
-  const gaps = build.cuts.flatMap(({ contour, layout, depth }) =>
-    getSegments({ points: contour, closed: true })
-      .filter((segment) => isSegmentAtHeight(segment, height))
-      .map(({ start, end }) => getFootprint(layout, start[0], end[0], depth)),
-  );
   const profile = { boundary: contours[0], holes: contours.slice(1) };
-  for (const polygon of subtractInnerContours(profile, gaps)) {
-    const triangulation = triangulatePolygon(polygon);
-    build.parts.push(createFlatPart({ triangulation, frame, uvMatrix }, build.finish));
-    for (const contour of getPolygonContours(polygon)) {
-      const points = contour.map((point) => transformPoint3(frame, [point[0], point[1], 0]));
-      for (let index = 0; index < points.length; index++) {
-        edgePoints.push(points[index], points[(index + 1) % points.length]);
+  const triangulation = triangulatePolygon(profile);
+  for (const facing of [1, -1]) {
+    const height = facing > 0 ? prism.top : prism.bottom;
+    const { frame, uvMatrix } = getCapPlacement(build, height, facing);
+    const gaps = findCapGaps(build.cuts, height);
+    if (gaps.length === 0) {
+      parts.push(createFlatPart({ triangulation, frame, uvMatrix }, finish));
+      for (const strip of build.strips)
+        edgePaths.push(facing > 0 ? strip.topPoints : strip.bottomPoints);
+      continue;
+    }
+    for (const piece of subtractInnerContours(profile, gaps)) {
+      parts.push(
+        createFlatPart({ triangulation: triangulatePolygon(piece), frame, uvMatrix }, finish),
+      );
+      for (const contour of getPolygonContours(piece)) {
+        const points = contour.map((point) => transformPoint3(frame, [point[0], point[1], 0]));
+        edgePaths.push(points.concat([points[0]]));
       }
     }
   }
-}
-
-function getTopPoint(strip: SideStrip, vertexIndex: number): Point3 {
-  return addScaledVector3(strip.bottomPoints[vertexIndex], strip.direction, strip.height);
 }
 
 function createQuadsPart(
@@ -122,11 +139,11 @@ function createQuadsPart(
 function addCutFace(
   build: ExtrusionBuild,
   strip: SideStrip,
-  faceCuts: readonly SideCut[],
+  faceCuts: readonly PlacedCut[],
   finish: Finish,
 ): void {
   const { bottom, top } = build.prism;
-  const { length, frame } = getSideFaceLayout(build.prism, faceCuts[0]);
+  const { length, frame } = faceCuts[0].layout;
   const uvMatrix = getSideUvMatrix(strip, faceCuts[0].segmentIndex, bottom);
   const face = { boundary: createRectangle([0, bottom], [length, top]), holes: [] };
   const contours = faceCuts.map((cut) => cut.contour);
@@ -149,7 +166,7 @@ function groupBySegment<Face extends SideFace>(
 }
 
 function addSides(build: ExtrusionBuild, ringIndex: number): void {
-  const strip = createSideStrip(build.prism, build.prism.rings[ringIndex], build.textureOrigin);
+  const strip = build.strips[ringIndex];
   const cutsBySegment = groupBySegment(
     build.cuts.flatMap((cut) => [cut, cut.opposite]),
     ringIndex,
@@ -163,45 +180,60 @@ function addSides(build: ExtrusionBuild, ringIndex: number): void {
     else if (ownFinish) build.parts.push(createQuadsPart(strip, [index], ownFinish));
     else plainIndices.push(index);
     if (strip.cornerFlags[index]) {
-      build.edgePoints.push(strip.bottomPoints[index], getTopPoint(strip, index));
+      build.edgePaths.push([strip.bottomPoints[index], strip.topPoints[index]]);
     }
   }
   build.parts.push(createQuadsPart(strip, plainIndices, build.finish));
 }
 
 /** The reveals are the sides of the cut's contour, extruded through the body and facing inward. */
-function addReveals(build: ExtrusionBuild, { contour, layout, depth }: FittedCut): void {
-  const { prism, edgePoints } = build;
-  const profile = { boundary: contour, holes: [] };
-  const cutPrism = createPrism({ profile, height: -depth, frame: layout.frame });
-  const ring = createRing(cutPrism.rings[0].points, "hole");
-  const strip = createSideStrip(cutPrism, ring, build.textureOrigin);
-  const isOnCap = getSegments({ points: contour, closed: true }).map(
-    (segment) => isSegmentAtHeight(segment, prism.bottom) || isSegmentAtHeight(segment, prism.top),
+function addReveals(build: ExtrusionBuild, cut: FittedCut): void {
+  const { ringIndex, contour, layout, depth, opposite } = cut;
+  const { prism, edgePaths } = build;
+  // A face's frame is left-handed on a ring of negative winding, which swaps inside and outside.
+  const ring = createRing(contour, prism.rings[ringIndex].winding > 0 ? "hole" : "boundary");
+  const backPoints = opposite.contour.map((point) =>
+    transformPoint3(opposite.layout.frame, [point[0], point[1], 0]),
+  );
+  const strip = {
+    ...createSideStrip({ frame: layout.frame, bottom: -depth, top: 0 }, ring, build.textureOrigin),
+    // The opposite face may be slightly out of parallel, and the reveals have to end exactly on it.
+    bottomPoints: backPoints.concat([backPoints[0]]),
+  };
+  const isOnCap = contour.map(
+    (_, index) =>
+      isSideAtHeight(contour, index, prism.bottom) || isSideAtHeight(contour, index, prism.top),
   );
   const revealIndices: number[] = [];
   for (let index = 0; index < contour.length; index++) {
     if (isOnCap[index]) continue;
     revealIndices.push(index);
     const backPoint = strip.bottomPoints[index];
-    const frontPoint = getTopPoint(strip, index);
-    edgePoints.push(backPoint, strip.bottomPoints[index + 1]);
-    edgePoints.push(frontPoint, getTopPoint(strip, index + 1));
+    const frontPoint = strip.topPoints[index];
+    edgePaths.push(
+      [backPoint, strip.bottomPoints[index + 1]],
+      [frontPoint, strip.topPoints[index + 1]],
+    );
     const startsOnCap = isOnCap[(index + contour.length - 1) % contour.length];
-    if (strip.cornerFlags[index] && !startsOnCap) edgePoints.push(backPoint, frontPoint);
+    if (strip.cornerFlags[index] && !startsOnCap) edgePaths.push([backPoint, frontPoint]);
   }
   build.parts.push(createQuadsPart(strip, revealIndices, build.finish));
 }
 
-function flattenPoints(points: readonly Point3[]): Float64Array {
-  const coordinates = new Float64Array(points.length * 3);
-  for (let index = 0; index < points.length; index++) {
-    const point = points[index];
-    coordinates[index * 3] = point[0];
-    coordinates[index * 3 + 1] = point[1];
-    coordinates[index * 3 + 2] = point[2];
+function flattenEdgePaths(paths: readonly (readonly Point3[])[]): Float64Array {
+  const edges = new Float64Array(paths.reduce((sum, path) => sum + (path.length - 1) * 6, 0));
+  let offset = 0;
+  for (const path of paths) {
+    for (let index = 1; index < path.length; index++, offset += 6) {
+      const start = path[index - 1];
+      const end = path[index];
+      for (let axis = 0; axis < 3; axis++) {
+        edges[offset + axis] = start[axis];
+        edges[offset + axis + 3] = end[axis];
+      }
+    }
   }
-  return coordinates;
+  return edges;
 }
 
 /**
@@ -210,21 +242,22 @@ function flattenPoints(points: readonly Point3[]): Float64Array {
  */
 export function buildExtrusion(extrusion: Extrusion): ElementMesh {
   const prism = createPrism(extrusion);
+  const textureOrigin = getTextureOrigin(prism);
   const build: ExtrusionBuild = {
     prism,
+    strips: prism.rings.map((ring) => createSideStrip(prism, ring, textureOrigin)),
     cuts: fitCuts(prism, extrusion.cuts ?? []).flatMap((fit) => (fit.fits ? [fit.cut] : [])),
     finish: extrusion.finish,
     sideFinishes: extrusion.sideFinishes ?? [],
-    textureOrigin: getTextureOrigin(prism),
+    textureOrigin,
     parts: [],
-    edgePoints: [],
+    edgePaths: [],
   };
-  addCap(build, 1);
-  addCap(build, -1);
+  addCaps(build);
   prism.rings.forEach((_, ringIndex) => addSides(build, ringIndex));
   for (const cut of build.cuts) addReveals(build, cut);
 
-  const edges = flattenPoints(build.edgePoints);
+  const edges = flattenEdgePaths(build.edgePaths);
   return {
     surfaces: writeSurfaces(build.parts),
     edges,

@@ -1,5 +1,10 @@
 import { transformPoints2 } from "@/geometry/matrix2";
-import { createBasisMatrix, getMatrixColumn, multiplyMatrices4 } from "@/geometry/matrix4";
+import {
+  createBasisMatrix,
+  getMatrixColumn,
+  transformPoint3,
+  transformVector3,
+} from "@/geometry/matrix4";
 import { getPolygonContours, getSignedArea } from "@/geometry/polygon";
 import type { Contour, Matrix2, Matrix4, Polygon } from "@/geometry/types";
 import { getDirection, getDistance } from "@/geometry/vector2";
@@ -9,7 +14,6 @@ import {
   getLength3,
   normalizeVector3,
   scaleVector3,
-  Z_AXIS,
 } from "@/geometry/vector3";
 
 export interface ExtrusionShape {
@@ -89,16 +93,16 @@ export function getSideFaceLayout(prism: Prism, face: SideFace): SideFaceLayout 
   const tangent = getDirection(start, end);
   const outwardX = tangent[1] * winding;
   const outwardY = -tangent[0] * winding;
-  const localFrame = createBasisMatrix(
-    [tangent[0], tangent[1], 0],
-    Z_AXIS,
-    [outwardX, outwardY, 0],
-    [start[0], start[1], 0],
-  );
+
   return {
     length: getDistance(start, end),
     profileMatrix: [tangent[0], tangent[1], outwardX, outwardY, start[0], start[1]],
-    frame: multiplyMatrices4(prism.frame, localFrame),
+    frame: createBasisMatrix(
+      transformVector3(prism.frame, [tangent[0], tangent[1], 0]),
+      getMatrixColumn(prism.frame, 2),
+      transformVector3(prism.frame, [outwardX, outwardY, 0]),
+      transformPoint3(prism.frame, [start[0], start[1], 0]),
+    ),
   };
 }
 

@@ -6,7 +6,6 @@ import {
   getCrossProduct3,
   getDistance3,
   getDotProduct3,
-  normalizeVector3,
   subtractVectors3,
 } from "@/geometry/vector3";
 
@@ -20,8 +19,7 @@ export const TEXTURE_ORIGIN_STEP_METERS = 120;
 export interface SideStrip {
   readonly winding: number;
   readonly bottomPoints: readonly Point3[];
-  /** The unit vector from the bottom to the top. */
-  readonly direction: Point3;
+  readonly topPoints: readonly Point3[];
   readonly height: number;
   /** The texture coordinates of `bottomPoints`. */
   readonly us: readonly number[];
@@ -45,15 +43,31 @@ function getContourCornerFlags(points: Contour): boolean[] {
   return flags.includes(true) && detectEllipse(points) ? flags.fill(false) : flags;
 }
 
-export function createSideStrip(prism: Prism, ring: PrismRing, textureOrigin: Point3): SideStrip {
+export function createSideStrip(
+  prism: Omit<Prism, "rings">,
+  ring: PrismRing,
+  textureOrigin: Point3,
+): SideStrip {
   const { points, winding } = ring;
-  const { frame, bottom } = prism;
+  const { frame, bottom, top } = prism;
   const direction = getMatrixColumn(frame, 2);
   const directionX = direction[0];
   const directionY = direction[1];
   const directionZ = direction[2];
-  const bottomPoints = points.map((point) => transformPoint3(frame, [point[0], point[1], bottom]));
-  bottomPoints.push(bottomPoints[0]);
+  const bottomPoints: Point3[] = [];
+  const topPoints: Point3[] = [];
+  for (let index = 0, count = points.length; index <= count; index++) {
+    const point = points[index % count];
+    const x = frame[0] * point[0] + frame[4] * point[1] + frame[12];
+    const y = frame[1] * point[0] + frame[5] * point[1] + frame[13];
+    const z = frame[2] * point[0] + frame[6] * point[1] + frame[14];
+    bottomPoints[index] = [
+      x + directionX * bottom,
+      y + directionY * bottom,
+      z + directionZ * bottom,
+    ];
+    topPoints[index] = [x + directionX * top, y + directionY * top, z + directionZ * top];
+  }
 
   const firstOffset = subtractVectors3(bottomPoints[0], textureOrigin);
   const normals: Point3[] = [];
@@ -76,8 +90,7 @@ export function createSideStrip(prism: Prism, ring: PrismRing, textureOrigin: Po
     vs[index + 1] = vs[index] + deltaX * directionX + deltaY * directionY + deltaZ * directionZ;
   }
   const cornerFlags = getContourCornerFlags(points);
-  const height = prism.top - bottom;
-  return { winding, bottomPoints, direction, height, us, vs, normals, cornerFlags };
+  return { winding, bottomPoints, topPoints, height: top - bottom, us, vs, normals, cornerFlags };
 }
 
 /** Weighted by width, so that a long flat face stays flat where it runs into a curve. */
@@ -86,34 +99,11 @@ function blendNormals({ normals, us, winding }: SideStrip, a: number, b: number)
   const weightB = (us[b + 1] - us[b]) * winding;
   const normalA = normals[a];
   const normalB = normals[b];
-  return normalizeVector3([
-    normalA[0] * weightA + normalB[0] * weightB,
-    normalA[1] * weightA + normalB[1] * weightB,
-    normalA[2] * weightA + normalB[2] * weightB,
-  ]);
-}
-
-/** Adds a bottom vertex and then the top vertex above it, and returns the index of the first. */
-function addVertexPair(
-  writer: SurfaceWriter,
-  strip: SideStrip,
-  index: number,
-  normal: Point3,
-): number {
-  const { direction, height } = strip;
-  const point = strip.bottomPoints[index];
-  const u = strip.us[index];
-  const v = strip.vs[index];
-  const bottomIndex = writer.addVertex(point[0], point[1], point[2], normal, u, v);
-  writer.addVertex(
-    point[0] + direction[0] * height,
-    point[1] + direction[1] * height,
-    point[2] + direction[2] * height,
-    normal,
-    u,
-    v + height,
-  );
-  return bottomIndex;
+  const x = normalA[0] * weightA + normalB[0] * weightB;
+  const y = normalA[1] * weightA + normalB[1] * weightB;
+  const z = normalA[2] * weightA + normalB[2] * weightB;
+  const length = Math.sqrt(x * x + y * y + z * z);
+  return [x / length, y / length, z / length];
 }
 
 /** Writes a quad for each of the ascending `segmentIndices`. Quads on a curve share vertices. */
@@ -122,7 +112,16 @@ export function writeSideQuads(
   strip: SideStrip,
   segmentIndices: readonly number[],
 ): void {
-  const { normals, cornerFlags, winding } = strip;
+  const { bottomPoints, topPoints, us, vs, height, normals, cornerFlags, winding } = strip;
+  const addVertexPair = (index: number, normal: Point3) =>
+    writer.addVertexPair(
+      bottomPoints[index],
+      topPoints[index],
+      normal,
+      us[index],
+      vs[index],
+      height,
+    );
   const count = normals.length;
   let end = 0;
   for (let position = 0; position < segmentIndices.length; position++) {
@@ -130,17 +129,17 @@ export function writeSideQuads(
     const nextIndex = (index + 1) % count;
     let start = end;
     if (cornerFlags[index]) {
-      start = addVertexPair(writer, strip, index, normals[index]);
+      start = addVertexPair(index, normals[index]);
     } else if (position === 0 || segmentIndices[position - 1] !== index - 1) {
       const startNormal = blendNormals(strip, (index + count - 1) % count, index);
-      start = addVertexPair(writer, strip, index, startNormal);
+      start = addVertexPair(index, startNormal);
     }
     const endNormal = cornerFlags[nextIndex]
       ? normals[index]
       : blendNormals(strip, index, nextIndex);
-    end = addVertexPair(writer, strip, index + 1, endNormal);
-    writer.addTriangle(start, end, end + 1, winding);
-    writer.addTriangle(start, end + 1, start + 1, winding);
+    end = addVertexPair(index + 1, endNormal);
+    if (winding > 0) writer.addQuad(start, end);
+    else writer.addQuad(end, start);
   }
 }
 

@@ -1,7 +1,12 @@
 import { getMatrixColumn } from "@/geometry/matrix4";
 import type { Triangulation } from "@/geometry/triangulation";
-import type { Matrix2, Matrix4 } from "@/geometry/types";
-import { getCrossProduct3, getDotProduct3, normalizeVector3 } from "@/geometry/vector3";
+import type { Matrix2, Matrix4, Point3 } from "@/geometry/types";
+import {
+  getCrossProduct3,
+  getDotProduct3,
+  normalizeVector3,
+  scaleVector3,
+} from "@/geometry/vector3";
 
 import type { Finish, Surface, TriangleMesh } from "../types";
 
@@ -29,67 +34,69 @@ export class SurfaceWriter {
     this.indices = new Uint32Array(maxIndexCount);
   }
 
-  /** Returns the index of the new vertex. */
-  addVertex(
-    x: number,
-    y: number,
-    z: number,
-    normal: readonly number[],
+  /** Adds a vertex at `bottom` and the next at `top`, `height` further along `v`. Returns the first's index. */
+  addVertexPair(
+    bottom: Point3,
+    top: Point3,
+    normal: Point3,
     u: number,
     v: number,
+    height: number,
   ): number {
-    const { positions, normals, uvs } = this;
-    const index = this.vertexCount++;
-    const offset = index * 3;
-    positions[offset] = x;
-    positions[offset + 1] = y;
-    positions[offset + 2] = z;
-    normals[offset] = normal[0];
-    normals[offset + 1] = normal[1];
-    normals[offset + 2] = normal[2];
-    uvs[index * 2] = u;
-    uvs[index * 2 + 1] = v;
-    return index;
+    const { positions, normals, uvs, vertexCount } = this;
+    const offset = vertexCount * 3;
+    for (let axis = 0; axis < 3; axis++) {
+      positions[offset + axis] = bottom[axis];
+      positions[offset + axis + 3] = top[axis];
+      normals[offset + axis] = normals[offset + axis + 3] = normal[axis];
+    }
+    const uvOffset = vertexCount * 2;
+    uvs[uvOffset] = uvs[uvOffset + 2] = u;
+    uvs[uvOffset + 1] = v;
+    uvs[uvOffset + 3] = v + height;
+    this.vertexCount = vertexCount + 2;
+    return vertexCount;
   }
 
-  /** A negative `winding` reverses the triangle. */
-  addTriangle(a: number, b: number, c: number, winding: number): void {
+  /** Joins two vertex pairs, of which `left` is on the left when seen from outside. */
+  addQuad(left: number, right: number): void {
     const { indices, indexCount } = this;
-    indices[indexCount] = a;
-    indices[indexCount + 1] = winding > 0 ? b : c;
-    indices[indexCount + 2] = winding > 0 ? c : b;
-    this.indexCount = indexCount + 3;
+    indices[indexCount] = left;
+    indices[indexCount + 1] = right;
+    indices[indexCount + 2] = right + 1;
+    indices[indexCount + 3] = left;
+    indices[indexCount + 4] = right + 1;
+    indices[indexCount + 5] = left + 1;
+    this.indexCount = indexCount + 6;
   }
 
-  addFlatFace({ triangulation: { coordinates, indices }, frame, uvMatrix }: FlatFace): void {
+  addFlatFace({ triangulation, frame, uvMatrix }: FlatFace): void {
     const xyNormal = getCrossProduct3(getMatrixColumn(frame, 0), getMatrixColumn(frame, 1));
     const winding = Math.sign(getDotProduct3(xyNormal, getMatrixColumn(frame, 2)));
-    const normal = normalizeVector3([
-      xyNormal[0] * winding,
-      xyNormal[1] * winding,
-      xyNormal[2] * winding,
-    ]);
-    const first = this.vertexCount;
-    for (let offset = 0; offset < coordinates.length; offset += 2) {
-      const x = coordinates[offset];
-      const y = coordinates[offset + 1];
-      this.addVertex(
-        frame[0] * x + frame[4] * y + frame[12],
-        frame[1] * x + frame[5] * y + frame[13],
-        frame[2] * x + frame[6] * y + frame[14],
-        normal,
-        uvMatrix[0] * x + uvMatrix[2] * y + uvMatrix[4],
-        uvMatrix[1] * x + uvMatrix[3] * y + uvMatrix[5],
-      );
+    const normal = scaleVector3(normalizeVector3(xyNormal), winding);
+    const { positions, normals, uvs, indices, vertexCount, indexCount } = this;
+    const { coordinates, indices: faceIndices } = triangulation;
+    for (let index = 0, count = coordinates.length / 2; index < count; index++) {
+      const x = coordinates[index * 2];
+      const y = coordinates[index * 2 + 1];
+      const offset = (vertexCount + index) * 3;
+      const uvOffset = (vertexCount + index) * 2;
+      positions[offset] = frame[0] * x + frame[4] * y + frame[12];
+      positions[offset + 1] = frame[1] * x + frame[5] * y + frame[13];
+      positions[offset + 2] = frame[2] * x + frame[6] * y + frame[14];
+      normals[offset] = normal[0];
+      normals[offset + 1] = normal[1];
+      normals[offset + 2] = normal[2];
+      uvs[uvOffset] = uvMatrix[0] * x + uvMatrix[2] * y + uvMatrix[4];
+      uvs[uvOffset + 1] = uvMatrix[1] * x + uvMatrix[3] * y + uvMatrix[5];
     }
-    for (let offset = 0; offset < indices.length; offset += 3) {
-      this.addTriangle(
-        first + indices[offset],
-        first + indices[offset + 1],
-        first + indices[offset + 2],
-        winding,
-      );
+    // Reading the indices backward reverses every triangle.
+    for (let index = 0, count = faceIndices.length; index < count; index++) {
+      indices[indexCount + index] =
+        vertexCount + faceIndices[winding > 0 ? index : count - 1 - index];
     }
+    this.vertexCount += coordinates.length / 2;
+    this.indexCount += faceIndices.length;
   }
 
   getMesh(): TriangleMesh {
