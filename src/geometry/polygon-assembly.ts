@@ -46,10 +46,12 @@ function nestLoops(loops: readonly Contour[]): Polygon[] {
 function traceLoops(segments: readonly Segment[]): { loops: Contour[]; openSegments: Segment[] } {
   const welder = new PointWelder();
   const successorIds: number[][] = [];
+  let endId = 0;
   for (let index = 0; index < segments.length; index++) {
     const { start, end } = segments[index];
-    const startId = welder.getId(start[0], start[1]);
-    const endId = welder.getId(end[0], end[1]);
+    const continuesPrevious = index > 0 && segments[index - 1].end === start;
+    const startId = continuesPrevious ? endId : welder.getId(start[0], start[1]);
+    endId = welder.getId(end[0], end[1]);
     successorIds[startId] ??= [];
     successorIds[endId] ??= [];
     if (startId !== endId) successorIds[startId].push(endId);

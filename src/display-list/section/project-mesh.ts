@@ -1,4 +1,4 @@
-import { doBoundsIntersect, getBounds, mergeBounds } from "@/geometry/bounds";
+import { doBoundsIntersect, getBounds } from "@/geometry/bounds";
 import { getPositionBounds } from "@/geometry/bounds3";
 import { removeCollinearPoints } from "@/geometry/collinear-points";
 import { getPolygonContours } from "@/geometry/polygon";

@@ -6,12 +6,7 @@ import { createRectangle } from "@/geometry/shapes";
 import { POINT_TOLERANCE } from "@/geometry/tolerances";
 import { triangulatePolygon } from "@/geometry/triangulation";
 import type { Contour, Matrix2, Point3 } from "@/geometry/types";
-import {
-  addScaledVector3,
-  getDotProduct3,
-  scaleVector3,
-  subtractVectors3,
-} from "@/geometry/vector3";
+import { getDotProduct3, scaleVector3, subtractVectors3 } from "@/geometry/vector3";
 
 import type { ElementMesh, Finish } from "../types";
 import { fitCuts, type FittedCut, getFootprint, type PlacedCut, type SideCut } from "./cuts";
