@@ -34,7 +34,39 @@ export class SurfaceWriter {
     this.indices = new Uint32Array(maxIndexCount);
   }
 
-  /** Adds a vertex at `bottom` and the next at `top`, `height` further along `v`. Returns the first's index. */
+  /** Returns the index of the new vertex. */
+  addVertex(
+    x: number,
+    y: number,
+    z: number,
+    normal: readonly number[],
+    u: number,
+    v: number,
+  ): number {
+    const { positions, normals, uvs } = this;
+    const index = this.vertexCount++;
+    const offset = index * 3;
+    positions[offset] = x;
+    positions[offset + 1] = y;
+    positions[offset + 2] = z;
+    normals[offset] = normal[0];
+    normals[offset + 1] = normal[1];
+    normals[offset + 2] = normal[2];
+    uvs[index * 2] = u;
+    uvs[index * 2 + 1] = v;
+    return index;
+  }
+
+  /** A negative `winding` reverses the triangle. */
+  addTriangle(a: number, b: number, c: number, winding: number): void {
+    const { indices, indexCount } = this;
+    indices[indexCount] = a;
+    indices[indexCount + 1] = winding > 0 ? b : c;
+    indices[indexCount + 2] = winding > 0 ? c : b;
+    this.indexCount = indexCount + 3;
+  }
+
+  /** Adds `bottom`, and then `top` at `v + height`. Returns the index of `bottom`. */
   addVertexPair(
     bottom: Point3,
     top: Point3,
