@@ -1,3 +1,5 @@
+import polygonClipping from "polygon-clipping";
+
 import { isBoundsEmpty } from "@/geometry/bounds";
 import { GROUND_PLANE } from "@/geometry/plane";
 import { getPolygonArea } from "@/geometry/polygon";
@@ -38,6 +40,16 @@ test("unites overlapping shells that share a corner", () => {
   ]);
 
   expect(summarizeCut(mesh)).toEqual([{ area: 6, vertexCounts: [6] }]);
+});
+
+test("keeps the cut of overlapping shells that polygon-clipping cannot unite", () => {
+  jest.spyOn(polygonClipping, "union").mockImplementationOnce(() => {
+    throw new Error("Unable to find segment");
+  });
+
+  const cut = summarizeCut(combineMeshes([BOX, buildBoxMesh([3, 2, 0], [5, 4, 2])]));
+
+  expect(cut.map(({ area }) => area)).toEqual([4, 12]);
 });
 
 test("joins a shell that is split over two surfaces", () => {

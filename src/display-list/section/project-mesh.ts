@@ -113,6 +113,16 @@ function addSurface(build: ProjectionBuild, surface: Surface, positions: Float64
   if (showsCurve) addEdges(build, findSilhouettes({ positions, indices }));
 }
 
+/** Where the union fails, the overlapping `polygons` are returned: they fill the same area. */
+function tryUnitePolygons(polygons: readonly Polygon[]): readonly Polygon[] {
+  try {
+    return unitePolygons(polygons);
+  } catch {
+    // polygon-clipping can still throw when many rotated outlines run along one another.
+    return polygons;
+  }
+}
+
 /** Unites only the polygons that may overlap, because a union is slow and rounds coordinates. */
 function uniteOverlapping(polygons: readonly Polygon[]): readonly Polygon[] {
   if (polygons.length < 2) return polygons;
@@ -123,7 +133,7 @@ function uniteOverlapping(polygons: readonly Polygon[]): readonly Polygon[] {
   if (!mayOverlap.includes(true)) return polygons;
   const simplify = (points: readonly Point2[]) =>
     removeCollinearPoints({ points, closed: true }, OUTLINE_TOLERANCE);
-  return unitePolygons(polygons.filter((_, index) => mayOverlap[index]))
+  return tryUnitePolygons(polygons.filter((_, index) => mayOverlap[index]))
     .map(({ boundary, holes }): Polygon => ({
       boundary: simplify(boundary),
       holes: holes.map(simplify),
