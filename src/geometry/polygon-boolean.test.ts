@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { composeMatrix2, transformPolygon } from "./matrix2";
-import { getPolygonArea } from "./polygon";
+import { getPolygonArea, getPolygonContours } from "./polygon";
 import { subtractPolygons, unitePolygons } from "./polygon-boolean";
 import { createRectangle } from "./shapes";
 
@@ -30,14 +30,21 @@ test("subtracting a strip across a rectangle leaves two polygons", () => {
 test.each([[[0, 0]], [[500_000, 5_400_000.123]]])(
   "unites walls at %j whose edges coincide up to rounding error, at any angle",
   (position) => {
-    const walls = [buildBox([0, 0], [4, 0.2]), buildBox([0, 2.8], [4, 3]), buildBox([0, 0], [0.2, 3]), buildBox([3.8, 0], [4, 3]), buildBox([2, 0.2], [2.1, 2.8])];
+    const walls = [
+      buildBox([0, 0], [4, 0.2]),
+      buildBox([0, 2.8], [4, 3]),
+      buildBox([0, 0], [0.2, 3]),
+      buildBox([3.8, 0], [4, 3]),
+      buildBox([2, 0.2], [2.1, 2.8]),
+    ];
     fc.assert(
       fc.property(fc.nat(359_999), (millidegrees) => {
         const matrix = composeMatrix2(position, millidegrees / 1000);
 
         const union = unitePolygons(walls.map((wall) => transformPolygon(matrix, wall)));
 
-        expect(union.reduce((sum, part) => sum + getPolygonArea(part), 0)).toBeCloseTo(2.9, 3);
+        expect(union.map(getPolygonArea)).toEqual([expect.closeTo(2.9, 6)]);
+        expect(getPolygonContours(union[0]).map((contour) => contour.length)).toEqual([4, 4, 4]);
       }),
     );
   },

@@ -12,6 +12,7 @@ export const GAP_TOLERANCE = 0.002;
 
 /** Boolean operations and region search round their input to a grid of 0.01 mm. */
 export const GRID_STEPS_PER_METER = 1e5;
+export const GRID_STEP = 1 / GRID_STEPS_PER_METER;
 
 /** Stored coordinates are rounded to a nanometre, so that 0.1 + 0.2 is stored as 0.3. */
 const COORDINATE_STEPS_PER_METER = 1e9;

@@ -15,11 +15,15 @@ function getUvs(mesh) {
 }
 
 test("a solid fill is one decal in its first colour", () => {
-  expect(buildMesh({ mode: "solid" }).surfaces).toMatchObject([{ isDecal: true, finish: { kind: "color", color: "#000000" } }]);
+  expect(buildMesh({ mode: "solid" }).surfaces).toMatchObject([
+    { isDecal: true, finish: { kind: "color", color: "#000000" } },
+  ]);
 });
 
 test("a fill with a rectangular hole has eight triangles", () => {
-  expect(buildMesh({ holes: [createRectangle([1, 1], [2, 2])] }).surfaces[0].indices).toHaveLength(24);
+  expect(buildMesh({ holes: [createRectangle([1, 1], [2, 2])] }).surfaces[0].indices).toHaveLength(
+    24,
+  );
 });
 
 test("a fill on an elevation stands upright", () => {
@@ -35,7 +39,13 @@ test("a gradient at 90° runs from u = 0 at the bottom to u = 1 at the top", () 
 });
 
 test("a pattern's lines lie on the fill's plane", () => {
-  const { lines } = buildMesh({ mode: "pattern", patternId: "square-tile", moduleSize: [10, 10], patternOrigin: [-1, 1], plane: createGroundPlane(2) });
+  const { lines } = buildMesh({
+    mode: "pattern",
+    patternId: "square-tile",
+    moduleSize: [10, 10],
+    patternOrigin: [-1, 1],
+    plane: createGroundPlane(2),
+  });
 
   expect(Array.from(lines[0].segments)).toEqual([0, 1, 2, 4, 1, 2]);
 });
@@ -47,7 +57,10 @@ test("a pattern of more than 10,000 segments becomes a tint", () => {
 });
 
 test("a material replaces the pattern", () => {
-  expect(buildMesh({ mode: "pattern", materialId: "oak" })).toMatchObject({ lines: [], surfaces: [{ finish: { kind: "material", materialId: "oak" } }] });
+  expect(buildMesh({ mode: "pattern", materialId: "oak" })).toMatchObject({
+    lines: [],
+    surfaces: [{ finish: { kind: "material", materialId: "oak" } }],
+  });
 });
 
 test("a material's coordinates are metres along the rotated axes from the origin", () => {
@@ -59,5 +72,7 @@ test("a material's coordinates are metres along the rotated axes from the origin
 test("a material's coordinates keep millimetres 5,400 km from the origin", () => {
   const boundary = createRectangle([0, 5_400_000.123], [4, 5_400_003.123]);
 
-  expect(getUvs(buildMesh({ materialId: "oak", boundary }))).toEqual([0, 0.123, 4, 0.123, 4, 3.123, 0, 3.123]);
+  expect(getUvs(buildMesh({ materialId: "oak", boundary }))).toEqual([
+    0, 0.123, 4, 0.123, 4, 3.123, 0, 3.123,
+  ]);
 });

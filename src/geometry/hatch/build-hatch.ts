@@ -100,6 +100,7 @@ export function buildHatch(
 
   const [width, height] = getBoundsSize(bounds);
   const area = Math.min(width * height, getPolygonArea(polygon)) / getDeterminant2(patternMatrix);
+  if (area === 0) return new Float64Array(0);
   let estimatedCount = 0;
   for (const pass of passes) {
     estimatedCount += pass.estimateSegmentCount(
@@ -107,8 +108,7 @@ export function buildHatch(
       area,
     );
   }
-  // The negation also refuses NaN, which a scale that underflows produces.
-  if (!(estimatedCount <= maxSegmentCount)) return null;
+  if (!Number.isFinite(estimatedCount) || estimatedCount > maxSegmentCount) return null;
 
   const coordinates: number[] = [];
   for (const pass of passes) {

@@ -15,6 +15,15 @@ const QUERY_MARGIN = (MAX_BRIDGE_STEPS + 2) / GRID_STEPS_PER_METER;
 const QUERY_WIDTH = 2;
 const MAX_QUERY_COUNT = 64;
 
+/** Scanning this many of an edge's neighbours is faster than a query for a vertex on the edge. */
+const MAX_REUSED_EDGE_COUNT = 24;
+
+interface Vertex {
+  readonly startingEdges: GridEdge[];
+  /** Null until an edge near the vertex is intersected. */
+  bridges: GridEdge[] | null;
+}
+
 /**
  * The planar graph of a source's segments and of the bridges over their gaps. It is built on
  * demand: an edge is intersected with its neighbours when a traversal first reaches it.
@@ -23,9 +32,9 @@ export class Arrangement {
   readonly source: SegmentSource;
   private readonly originX: number;
   private readonly originY: number;
-  private readonly edgesByKey = new Map<string, GridEdge>();
-  private readonly bridgesByVertexKey = new Map<string, GridEdge[]>();
+  private readonly verticesByX = new Map<number, Map<number, Vertex>>();
   private readonly junctionsByEdge = new Map<GridEdge, Junction[]>();
+  private edgeCount = 0;
 
   /** Grid coordinates are relative to `origin`, so that they stay small in a distant survey. */
   constructor(source: SegmentSource, origin: Point2) {
@@ -76,41 +85,57 @@ export class Arrangement {
     if (order < 0) {
       return this.internEdge(end, start, { start: exactSegment.end, end: exactSegment.start });
     }
-    const key = `${start[0]},${start[1]},${end[0]},${end[1]}`;
-    let edge = this.edgesByKey.get(key);
-    if (!edge) {
-      edge = createGridEdge(this.edgesByKey.size, { start, end }, exactSegment);
-      this.edgesByKey.set(key, edge);
+    const { startingEdges } = this.getVertex(start);
+    for (let index = 0; index < startingEdges.length; index++) {
+      const otherEnd = startingEdges[index].end;
+      if (otherEnd[0] === end[0] && otherEnd[1] === end[1]) return startingEdges[index];
     }
+    const edge = createGridEdge(this.edgeCount++, { start, end }, exactSegment);
+    startingEdges.push(edge);
     return edge;
+  }
+
+  private getVertex(gridPoint: Point2): Vertex {
+    let verticesByY = this.verticesByX.get(gridPoint[0]);
+    if (!verticesByY) {
+      verticesByY = new Map();
+      this.verticesByX.set(gridPoint[0], verticesByY);
+    }
+    let vertex = verticesByY.get(gridPoint[1]);
+    if (!vertex) {
+      vertex = { startingEdges: [], bridges: null };
+      verticesByY.set(gridPoint[1], vertex);
+    }
+    return vertex;
   }
 
   private findCrossingCandidates(edge: GridEdge): Set<GridEdge> {
     const nearbyEdges = this.findNearbyEdges(edge.exactSegment);
-    const candidates = new Set(nearbyEdges);
-    const addBridges = (vertex: Point2) => {
-      if (getDistanceToSegment(vertex, edge) > MAX_BRIDGE_STEPS) return;
-      for (const bridge of this.getBridges(vertex)) candidates.add(bridge);
+    const candidates = new Set<GridEdge>();
+    const addBridges = (gridPoint: Point2) => {
+      const distance = getDistanceToSegment(gridPoint, edge);
+      if (distance > MAX_BRIDGE_STEPS) return;
+      const vertex = this.getVertex(gridPoint);
+      if (!vertex.bridges) {
+        const canReuseQuery = distance <= 1 && nearbyEdges.length <= MAX_REUSED_EDGE_COUNT;
+        const point = this.fromGridPoint(gridPoint);
+        const edges = canReuseQuery
+          ? nearbyEdges
+          : this.findNearbyEdges({ start: point, end: point });
+        vertex.bridges = createBridges(gridPoint, edges).flatMap(
+          ({ gridSegment, exactSegment }) =>
+            this.internEdge(gridSegment.start, gridSegment.end, exactSegment) ?? [],
+        );
+      }
+      for (let index = 0; index < vertex.bridges.length; index++)
+        candidates.add(vertex.bridges[index]);
     };
     for (let index = 0; index < nearbyEdges.length; index++) {
+      candidates.add(nearbyEdges[index]);
       addBridges(nearbyEdges[index].start);
       addBridges(nearbyEdges[index].end);
     }
     return candidates;
-  }
-
-  private getBridges(vertex: Point2): GridEdge[] {
-    const key = `${vertex[0]},${vertex[1]}`;
-    let bridges = this.bridgesByVertexKey.get(key);
-    if (!bridges) {
-      const point = this.fromGridPoint(vertex);
-      bridges = createBridges(vertex, this.findNearbyEdges({ start: point, end: point })).flatMap(
-        ({ gridSegment, exactSegment }) =>
-          this.internEdge(gridSegment.start, gridSegment.end, exactSegment) ?? [],
-      );
-      this.bridgesByVertexKey.set(key, bridges);
-    }
-    return bridges;
   }
 
   /** Returns at least the source's edges within QUERY_MARGIN of `segment`, possibly repeated. */

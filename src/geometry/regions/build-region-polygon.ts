@@ -1,7 +1,8 @@
+import { removeCollinearPoints } from "../collinear-points";
 import { getPolygonArea, getSignedArea } from "../polygon";
 import { subtractPolygons } from "../polygon-boolean";
-import { getDistanceToSegment, getNearestPointOnSegment, intersectLines } from "../segment";
-import { GAP_TOLERANCE, POINT_TOLERANCE } from "../tolerances";
+import { getNearestPointOnSegment, intersectLines } from "../segment";
+import { GAP_TOLERANCE, GRID_STEP, POINT_TOLERANCE } from "../tolerances";
 import type { Contour, Point2, Polygon } from "../types";
 import {
   addScaledVector,
@@ -17,7 +18,7 @@ import { extractRings, WELD_TOLERANCE } from "./extract-rings";
 import type { Corner, Loop } from "./trace-loop";
 
 /** In metres. A profile's holes may touch nothing, so a shared vertex moves this far into its hole. */
-const HOLE_CLEARANCE = 1e-4;
+const HOLE_CLEARANCE = 2e-4;
 
 /** Returns the position of `corner` on the unrounded segments. */
 function getExactPoint(arrangement: Arrangement, corner: Corner): Point2 {
@@ -36,28 +37,6 @@ function getExactPoint(arrangement: Arrangement, corner: Corner): Point2 {
   return (
     findEndpoint(roundedPoint, WELD_TOLERANCE) ?? getNearestPointOnSegment(roundedPoint, incoming)
   );
-}
-
-function removeCollinearVertices(ring: Contour): Contour {
-  const isBetween = (vertex: Point2, start: Point2, end: Point2) =>
-    getDistanceToSegment(vertex, { start, end }) <= POINT_TOLERANCE;
-  const corners: Point2[] = [];
-  const removeCornersBefore = (next: Point2) => {
-    while (
-      corners.length > 1 &&
-      isBetween(corners[corners.length - 1], corners[corners.length - 2], next)
-    ) {
-      corners.pop();
-    }
-  };
-  for (const vertex of ring) {
-    removeCornersBefore(vertex);
-    corners.push(vertex);
-  }
-  removeCornersBefore(corners[0]);
-  return isBetween(corners[0], corners[corners.length - 1], corners[1])
-    ? corners.slice(1)
-    : corners;
 }
 
 /** Moves each vertex that a clockwise hole shares with an earlier ring into that hole. */
@@ -85,24 +64,6 @@ function normalizeRingStart(ring: Contour): Contour {
   return ring.slice(firstIndex).concat(ring.slice(0, firstIndex));
 }
 
-/** The subtraction rounds to the grid, so its vertices are mapped back to the exact ones. */
-function subtractHoles(
-  arrangement: Arrangement,
-  boundary: Contour,
-  holes: Contour[],
-): Polygon | null {
-  const toPolygon = (ring: Contour): Polygon => ({ boundary: ring, holes: [] });
-  const [region] = subtractPolygons([toPolygon(boundary)], holes.map(toPolygon)).sort(
-    (a, b) => getPolygonArea(b) - getPolygonArea(a),
-  );
-  if (!region) return null;
-  const getKey = (point: Point2) => arrangement.toGridPoint(point).join();
-  const exactPoints = new Map(boundary.concat(holes.flat()).map((point) => [getKey(point), point]));
-  const restoreRing = (ring: Contour) =>
-    removeCollinearVertices(ring.map((point) => exactPoints.get(getKey(point)) ?? point));
-  return { boundary: restoreRing(region.boundary), holes: region.holes.map(restoreRing) };
-}
-
 /** Converts the loops around one face to a valid profile. Returns null for a face with no area. */
 export function buildRegionPolygon(
   arrangement: Arrangement,
@@ -117,7 +78,14 @@ export function buildRegionPolygon(
   if (!outerRing) return null;
   const innerRings = rings.filter((ring) => getSignedArea(ring) < 0);
 
-  const boundary = normalizeRingStart(removeCollinearVertices(outerRing));
-  const holes = separateHoles(outerRing, innerRings).map(removeCollinearVertices);
-  return holes.length === 0 ? { boundary, holes } : subtractHoles(arrangement, boundary, holes);
+  const corners = removeCollinearPoints({ points: outerRing, closed: true }, GRID_STEP);
+  const outline = { boundary: normalizeRingStart(corners), holes: [] };
+  if (innerRings.length === 0) return outline;
+
+  const islands = separateHoles(outerRing, innerRings).map((hole) => ({
+    boundary: hole,
+    holes: [],
+  }));
+  const parts = subtractPolygons([outline], islands);
+  return parts.sort((a, b) => getPolygonArea(b) - getPolygonArea(a))[0] ?? null;
 }
