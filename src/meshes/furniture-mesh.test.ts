@@ -8,7 +8,7 @@ import {
   FURNITURE_CATALOG,
   getFurnitureExtents,
 } from "@/model/furniture/catalog";
-import { getAreaVector, getSignedVolume, getTriangles } from "@test/mesh-measures";
+import { getAreaVector, getEdges, getSignedVolume, getTriangles } from "@test/mesh-measures";
 
 import { buildFurnitureMesh } from "./furniture-mesh";
 import { buildLoftMesh } from "./loft-mesh";
@@ -71,6 +71,14 @@ test("replaces the main material and keeps the others", () => {
     { kind: "material", materialId: "walnut" },
     { kind: "material", materialId: "custom" },
   ]);
+});
+
+test("draws no edge between the coplanar faces of a rug's border", () => {
+  const diagonalEdges = getEdges(buildPiece("rug")).filter(
+    ({ start, end }) => start[0] !== end[0] && start[1] !== end[1],
+  );
+
+  expect(diagonalEdges).toEqual([]);
 });
 
 test("places a piece by its matrix", () => {

@@ -62,6 +62,12 @@ describe("a door", () => {
     expect(handles.bounds.min[0]).toBeCloseTo(expectedMinX, 6);
   });
 
+  test("that is round has a handle where the leaf narrows", () => {
+    const mesh = buildDoorMesh(createJoinery("round", 3, 3), IDENTITY_MATRIX4);
+
+    expect(filterByMaterial(mesh, "brass").surfaces).toHaveLength(1);
+  });
+
   test("that swings to the back hangs at the back face", () => {
     const handles = filterByMaterial(
       buildDoorMesh({ ...door, swing: "back" }, IDENTITY_MATRIX4),

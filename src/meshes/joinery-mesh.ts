@@ -8,11 +8,11 @@ import {
 } from "@/geometry/interval";
 import { createBasisMatrix, createTranslation } from "@/geometry/matrix4";
 import { offsetPolyline } from "@/geometry/offset";
-import { isPointInPolygon } from "@/geometry/polygon";
 import { subtractPolygons } from "@/geometry/polygon-boolean";
+import { getSegments, intersectSegments } from "@/geometry/segment";
 import { createRectangle } from "@/geometry/shapes";
 import { POINT_TOLERANCE } from "@/geometry/tolerances";
-import type { Contour, Matrix4, Point2, Polygon } from "@/geometry/types";
+import type { Contour, Matrix4, Point2, Polygon, Segment } from "@/geometry/types";
 import { X_AXIS, Y_AXIS } from "@/geometry/vector3";
 import { createCylinder } from "@/model/furniture/primitives";
 import { memoizeByValue } from "@/model/memoize-by-value";
@@ -42,6 +42,7 @@ const ARCHITRAVE_THICKNESS = 0.022;
 const STILE_WIDTH = 0.11;
 const PANEL_RECESS = 0.011;
 const HANDLE_HEIGHT = 1;
+const LEVER_LENGTH = 0.12;
 const SASH_WIDTH = 0.035;
 const SILL_THICKNESS = 0.022;
 const GLASS_THICKNESS = 0.006;
@@ -120,9 +121,15 @@ const getLocalDoorMesh = memoizeByValue((door: Joinery & DoorOperation) => {
   const leafStart = swing === "front" ? 0 : wallThickness - DOOR_LEAF_THICKNESS;
   const leafDepth: Interval = [leafStart, leafStart + DOOR_LEAF_THICKNESS];
 
-  const stileCenters = insetInterval([minX, maxX], frameWidth + STILE_WIDTH / 2);
+  const handleLine: Segment = { start: [minX, handleY], end: [maxX, handleY] };
+  const leafEdges = leaf.flatMap(({ boundary }) => getSegments({ points: boundary, closed: true }));
+  const leafSpan = getBounds(
+    leafEdges.map((edge) => intersectSegments(edge, handleLine)).filter((point) => point !== null),
+  );
+  const stileCenters = insetInterval([leafSpan.minX, leafSpan.maxX], STILE_WIDTH / 2);
   const handle: Point2 = [stileCenters[hingeSide === "left" ? 1 : 0], handleY];
-  const hasHandle = leaf.some((polygon) => isPointInPolygon(handle, polygon));
+  const hasHandle = getIntervalLength(stileCenters) > LEVER_LENGTH;
+  const leverLength = hingeSide === "left" ? -LEVER_LENGTH : LEVER_LENGTH;
   const mesh = mergeShellMeshes([
     ...extrudePolygons(lining, [0, wallThickness], materialId),
     ...extrudePolygons(architrave, [-ARCHITRAVE_THICKNESS, 0], materialId),
@@ -133,7 +140,7 @@ const getLocalDoorMesh = memoizeByValue((door: Joinery & DoorOperation) => {
     ),
     ...extrudePolygons(subtractPolygons(leaf, panels), leafDepth, materialId),
     ...extrudePolygons(panels, insetInterval(leafDepth, PANEL_RECESS), materialId),
-    ...(hasHandle ? [buildHandles(handle, leafDepth, hingeSide === "left" ? -0.12 : 0.12)] : []),
+    ...(hasHandle ? [buildHandles(handle, leafDepth, leverLength)] : []),
   ]);
   return { ...mesh, surfaces: mesh.surfaces.map(swapTextureAxes) };
 });

@@ -3,7 +3,7 @@ import { getAreaNormal, getLoftCaps, getLoftQuads, type Loft } from "@/geometry/
 import { getSignedArea } from "@/geometry/polygon";
 import { triangulatePolygon } from "@/geometry/triangulation";
 import type { Point2, Point3 } from "@/geometry/types";
-import { addVectors3, normalizeVector3 } from "@/geometry/vector3";
+import { addVectors3, areVectorsParallel3, normalizeVector3 } from "@/geometry/vector3";
 
 import { type SurfacePart, type SurfaceWriter, writeSurfaces } from "./extrusion/surface-writer";
 import { createShellMesh, writeTriangles } from "./mesh-assembly";
@@ -24,8 +24,10 @@ const COLUMN_STEPS = [0, 1, 1, 0];
 
 /** Returns the two of `axes` that remain without the one nearest to `normal`. */
 function getProjectionAxes(axes: readonly number[], normal: Point3): number[] {
-  const magnitudes = normal.map(Math.abs);
-  const normalAxis = magnitudes.indexOf(Math.max(...magnitudes));
+  let normalAxis = 0;
+  for (let axis = 1; axis < 3; axis++) {
+    if (Math.abs(normal[axis]) > Math.abs(normal[normalAxis])) normalAxis = axis;
+  }
   return axes.filter((axis) => axis !== normalAxis);
 }
 
@@ -33,8 +35,8 @@ function writeCap(writer: SurfaceWriter, cap: readonly Point3[], axes: readonly 
   const normal = normalizeVector3(getAreaNormal(cap));
   const [uAxis, vAxis] = getProjectionAxes(axes, normal);
   const boundary = cap.map((point): Point2 => [point[uAxis], point[vAxis]]);
-  const vertices = cap.map((point, index) =>
-    writer.addVertex(...point, normal, ...boundary[index]),
+  const vertices = cap.map((point) =>
+    writer.addVertex(point[0], point[1], point[2], normal, point[uAxis], point[vAxis]),
   );
   const { indices } = triangulatePolygon({ boundary, holes: [] });
   writeTriangles(writer, vertices, indices, getSignedArea(boundary));
@@ -104,14 +106,27 @@ function createLoftPart(loft: FinishedLoft): SurfacePart {
 
 function getSharpEdges({ rings, closed, sharpRings, sharpColumns }: Loft): number[] {
   const coordinates: number[] = [];
+  const columnCount = sharpColumns.length;
+  function addEdge(start: Point3, end: Point3): void {
+    coordinates.push(start[0], start[1], start[2], end[0], end[1], end[2]);
+  }
+
   rings.forEach((ring, ringIndex) => {
-    const isRingDrawn = sharpRings[ringIndex] && !(closed && ringIndex === 0);
-    ring.forEach((point, column) => {
-      if (isRingDrawn) coordinates.push(...point, ...ring[(column + 1) % ring.length]);
-      if (ringIndex > 0 && sharpColumns[column])
-        coordinates.push(...rings[ringIndex - 1][column], ...point);
-    });
+    if (!sharpRings[ringIndex] || (closed && ringIndex === 0)) return;
+    ring.forEach((point, column) => addEdge(point, ring[(column + 1) % columnCount]));
   });
+  if (!sharpColumns.includes(true)) return coordinates;
+
+  for (const row of getLoftQuads({ rings })) {
+    const normals = row.map((quad) => normalizeVector3(getAreaNormal(quad)));
+    row.forEach((quad, column) => {
+      const isCoplanar = areVectorsParallel3(
+        normals[column],
+        normals[(column + columnCount - 1) % columnCount],
+      );
+      if (sharpColumns[column] && !isCoplanar) addEdge(quad[0], quad[3]);
+    });
+  }
   return coordinates;
 }
 

@@ -30,7 +30,9 @@ function createCopyPart({ finish, positions, normals, uvs, indices }: Surface): 
     write: (writer) => {
       const vertices = Array.from({ length: vertexCount }, (_, index) =>
         writer.addVertex(
-          ...readPoint3(positions, index),
+          positions[index * 3],
+          positions[index * 3 + 1],
+          positions[index * 3 + 2],
           readPoint3(normals, index),
           uvs[index * 2],
           uvs[index * 2 + 1],

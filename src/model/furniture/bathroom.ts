@@ -23,14 +23,18 @@ import {
 } from "./primitives";
 import type { FurnitureDefinition } from "./types";
 
-const CISTERN_DEPTH = 0.18;
-
-export const WC: FurnitureDefinition = {
-  defaultSize: { width: 0.4, depth: 0.68, height: 0.8 },
-  minSize: { width: 0.3, depth: 0.48, height: 0.55 },
+const CERAMIC_FIXTURE = {
   defaultElevation: 0,
   defaultMaterialId: "ceramic",
   isWallAligned: true,
+} as const;
+
+const CISTERN_DEPTH = 0.18;
+
+export const WC: FurnitureDefinition = {
+  ...CERAMIC_FIXTURE,
+  defaultSize: { width: 0.4, depth: 0.68, height: 0.8 },
+  minSize: { width: 0.3, depth: 0.48, height: 0.55 },
   createParts: ({ x, front, back, height }) => {
     const rim = 0.39;
     const cisternY: Interval = [back - CISTERN_DEPTH, back];
@@ -88,7 +92,7 @@ export const BASIN: FurnitureDefinition = {
 };
 
 export const BATH: FurnitureDefinition = {
-  ...WC,
+  ...CERAMIC_FIXTURE,
   defaultSize: { width: 1.7, depth: 0.75, height: 0.56 },
   minSize: { width: 0.9, depth: 0.55, height: 0.35 },
   createParts: ({ x, y, front, back, height }) => {
@@ -111,7 +115,7 @@ const TRAY_HEIGHT = 0.06;
 const TRAY_RIM_WIDTH = 0.05;
 
 export const SHOWER: FurnitureDefinition = {
-  ...WC,
+  ...CERAMIC_FIXTURE,
   defaultSize: { width: 0.9, depth: 0.9, height: 2.05 },
   minSize: { width: 0.6, depth: 0.6, height: 1.5 },
   createParts: ({ x, y, left, right, front, back, height }) => {

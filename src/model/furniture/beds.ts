@@ -13,7 +13,7 @@ function createBedParts({ x, front, back, height }: Extents, cover: PartMaterial
   const head = back - HEADBOARD_THICKNESS;
   const top = Math.min(0.52, height - 0.2);
   const base = top - 0.2;
-  const pillows = divideInterval(insetInterval(x, 0.12), 0.7, 0.06).map((pillowX) =>
+  const pillows = divideInterval(insetInterval(x, 0.12), 0.73, 0.06).map((pillowX) =>
     createRoundedBox(
       "paint-white",
       [pillowX, [head - 0.45, head - 0.04], [top - 0.01, top + 0.13]],

@@ -28,6 +28,10 @@ test("hides the legs under a table top", () => {
   expect(getSymbol("dining-table").details).toEqual([]);
 });
 
+test("draws only the rim between the middle of a bath and its end", () => {
+  expect(countCrossings(getSymbol("bath"), { start: [0.2, -0.1], end: [1, -0.1] })).toBe(1);
+});
+
 test("shows the cut-out, bowl and drain of a sink through its worktop", () => {
   expect(countCrossings(getSymbol("sink"), { start: [0, -0.049], end: [1, -0.049] })).toBe(3);
 });
