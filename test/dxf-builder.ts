@@ -3,7 +3,7 @@ import { runToCompletion } from "@/formats/time-slices";
 import type { Point2, Point3 } from "@/geometry/types";
 import { getDrawingPathPoints, type ParsedDrawing } from "@/model/parsed-drawing";
 
-export type DxfGroup = readonly [code: number, value: string | number];
+type DxfGroup = readonly [code: number, value: string | number];
 export type DxfRecord = readonly DxfGroup[];
 
 /** Values by group code, such as `{ 8: "Walls", 62: 1 }`. A point is keyed by its x code. */
@@ -68,7 +68,7 @@ function buildSection(name: string, records: readonly DxfRecord[]): DxfRecord {
   return [buildDxfRecord("SECTION", { 2: name }), ...records, buildDxfRecord("ENDSEC")].flat();
 }
 
-export function buildDxfGroups({
+function buildDxfGroups({
   header = {},
   layers = [],
   blocks = [],

@@ -1,6 +1,5 @@
 import { DxfError } from "./dxf-error";
 import { createGroupReader } from "./reader/create-group-reader";
-import { NumericGroups } from "./reader/numeric-groups";
 
 const DWG_SIGNATURE = /^AC(10\d\d|[12]\.\d)/;
 const DWG_SIGNATURE_LENGTH = 6;
@@ -13,7 +12,7 @@ export function isDwgFile(bytes: Uint8Array): boolean {
 export function isDxfFile(bytes: Uint8Array): boolean {
   const groups = createGroupReader(bytes);
   try {
-    return groups.readToNextString(new NumericGroups()) === 0 && groups.getName() === "SECTION";
+    return groups.readToNextString(null) === 0 && groups.getName() === "SECTION";
   } catch (error) {
     if (error instanceof DxfError) return false;
     throw error;

@@ -16,6 +16,9 @@ export const MAX_BLOCK_DEPTH = 32;
 /** With curves sampled and blocks expanded. */
 export const MAX_VERTEX_COUNT = 12_000_000;
 
+/** With blocks expanded. */
+export const MAX_TEXT_COUNT = 300_000;
+
 /** The sum of paths, texts and block instances, with blocks expanded. */
 export const MAX_ITEM_COUNT = 2_000_000;
 

@@ -130,6 +130,13 @@ describe("refusals", () => {
     expectRefusal(() => parseDxfContent(buildNestedContent(20, 10)), "dxf-expansion-too-large");
   });
 
+  test("refuses more than 300,000 texts", () => {
+    const blocks = [buildDxfBlock("A", [buildDxfText("Seat")])];
+    const entities = [buildDxfInsert("A", { 70: 1000, 71: 301 })];
+
+    expectRefusal(() => parseDxfContent({ blocks, entities }), "dxf-expansion-too-large");
+  });
+
   test("refuses an enormous array, even of an empty block", () => {
     const entities = [buildDxfInsert("A", { 70: 30_000, 71: 30_000 })];
 

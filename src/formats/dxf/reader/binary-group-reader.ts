@@ -62,11 +62,11 @@ export class BinaryGroupReader implements GroupReader {
     this.hasTwoByteCodes = bytes[BINARY_SENTINEL.length + 1] === 0;
   }
 
-  readToNextString(numbers: NumericGroups): number {
+  readToNextString(numbers: NumericGroups | null): number {
     for (;;) {
       const code = this.readGroup();
       if (code === END_OF_INPUT || GROUP_KINDS[code] === STRING_GROUP) return code;
-      if (GROUP_KINDS[code] === NUMERIC_GROUP) numbers.addNumber(code, this.getNumber());
+      if (GROUP_KINDS[code] === NUMERIC_GROUP) numbers?.addNumber(code, this.getNumber());
     }
   }
 

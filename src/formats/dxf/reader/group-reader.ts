@@ -20,8 +20,9 @@ export interface GroupReader {
   /**
    * Advances to the next string group and returns its code, or `END_OF_INPUT`. On the way it adds
    * the numeric groups to `numbers`, with NaN for an unreadable value, and skips the others.
+   * When `numbers` is null it skips the numeric groups too.
    */
-  readToNextString(numbers: NumericGroups): number;
+  readToNextString(numbers: NumericGroups | null): number;
   /** Decodes the value of that string group, with its spaces and escapes. */
   getString(): string;
   /** As `getString`, but trimmed, unescaped and cached, for entity types and other names. */

@@ -52,20 +52,25 @@ class DocumentReader {
 
   private readDefinition(type: string): void {
     const { record, document } = this;
-    record.readRecord();
     switch (type) {
       case "$ACADVER":
+        record.readRecord();
         this.groups.decoder.setVersion(record.text.trim());
         break;
       case "$DWGCODEPAGE":
+        record.readRecord();
         this.groups.decoder.setCodePage(record.additionalText.trim());
         break;
       case "$INSUNITS":
+        record.readRecord();
         document.headerMetersPerUnit = METERS_PER_UNIT_BY_CODE.get(record.getNumber(70, 0)) ?? null;
         break;
       case "LAYER":
+        record.readRecord();
         document.layerTable.defineLayer(record);
         break;
+      default:
+        record.skipRecord();
     }
   }
 
@@ -84,7 +89,7 @@ class DocumentReader {
       finishedNames.has("ENTITIES") && (finishedNames.has("BLOCKS") || !needsBlocks);
     this.sectionName = "";
     this.entityReader = null;
-    if (!this.isFinished) this.record.readRecord();
+    if (!this.isFinished) this.record.skipRecord();
   }
 
   private startBlock(): void {

@@ -21,7 +21,7 @@ export class RecordReader extends NumericGroups {
   constructor(groups: GroupReader) {
     super();
     this.groups = groups;
-    this.readRecord();
+    this.skipRecord();
   }
 
   readRecord(): void {
@@ -29,14 +29,26 @@ export class RecordReader extends NumericGroups {
     this.name = this.text = this.additionalText = "";
     this.layerName = "0";
     this.clearNumbers(this.nextType === "LWPOLYLINE" || this.nextType === "SPLINE");
-    let code = groups.readToNextString(this);
-    while (code !== 0 && code !== 9 && code !== 101 && code !== END_OF_INPUT) {
+    for (;;) {
+      const code = groups.readToNextString(this);
       if (code === 8) this.layerName = groups.getName() || "0";
+      else if (this.readBoundary(code)) return;
       else if (code === 2) this.name = groups.getName();
       else if (code === 1) this.text = groups.getString();
       else this.additionalText += groups.getString();
-      code = groups.readToNextString(this);
     }
-    this.nextType = code === END_OF_INPUT ? null : groups.getName();
+  }
+
+  /** Moves to the next record without decoding any value. */
+  skipRecord(): void {
+    while (!this.readBoundary(this.groups.readToNextString(null)));
+  }
+
+  /** Returns true, and sets `nextType`, when `code` ends the current record. */
+  private readBoundary(code: number): boolean {
+    if (code === 0 || code === 9 || code === 101) this.nextType = this.groups.getName();
+    else if (code === END_OF_INPUT) this.nextType = null;
+    else return false;
+    return true;
   }
 }

@@ -41,33 +41,38 @@ export class TextGroupReader implements GroupReader {
    * a method call or a string per line costs more than the scan. An index past the end reads
    * `undefined`, which fails every range comparison.
    */
-  readToNextString(numbers: NumericGroups): number {
+  readToNextString(numbers: NumericGroups | null): number {
     const { bytes, lineTerminator } = this;
     let position = this.lineEnd;
     for (;;) {
+      // The code line, after any blank lines and padding.
       let digit: number;
       let code = 0;
       while ((digit = bytes[++position] - DIGIT_0) <= SPACE - DIGIT_0);
-      for (; digit >= 0 && digit <= 9; digit = bytes[++position] - DIGIT_0)
+      for (; digit >= 0 && digit <= 9; digit = bytes[++position] - DIGIT_0) {
         code = code * 10 + digit;
+      }
       if (digit + DIGIT_0 !== lineTerminator) {
         while (bytes[position] <= SPACE && bytes[++position] !== lineTerminator);
         if (position >= bytes.length) return END_OF_INPUT;
-        if (bytes[position] !== lineTerminator)
+        if (bytes[position] !== lineTerminator) {
           throw new DxfError("dxf-malformed", { byteOffset: position });
+        }
       }
 
+      // The value line, where it is a plain decimal.
       const kind = GROUP_KINDS[code];
       const valueStart = position + 1;
-      if (kind === NUMERIC_GROUP) {
+      if (numbers && kind === NUMERIC_GROUP) {
         let mantissa = 0;
         let divisor = 1;
         let byte: number;
         while ((byte = bytes[++position]) === SPACE);
         if (byte === MINUS) divisor = -1;
         else position--;
-        while ((digit = bytes[++position] - DIGIT_0) >= 0 && digit <= 9)
+        while ((digit = bytes[++position] - DIGIT_0) >= 0 && digit <= 9) {
           mantissa = mantissa * 10 + digit;
+        }
         if (digit + DIGIT_0 === PERIOD) {
           while ((digit = bytes[++position] - DIGIT_0) >= 0 && digit <= 9) {
             mantissa = mantissa * 10 + digit;
@@ -82,17 +87,19 @@ export class TextGroupReader implements GroupReader {
         }
       }
 
+      // Any other value line. The loop stops at the terminator or at the end of the file.
       do {
         while (bytes[++position] > lineTerminator);
       } while (bytes[position] < lineTerminator);
-      if (!kind) continue;
+      if (!kind || (!numbers && kind === NUMERIC_GROUP)) continue;
       this.valueStart = valueStart;
       this.valueEnd = this.lineEnd = position;
-      while (this.valueEnd > valueStart && bytes[this.valueEnd - 1] === CARRIAGE_RETURN)
+      while (this.valueEnd > valueStart && bytes[this.valueEnd - 1] === CARRIAGE_RETURN) {
         this.valueEnd--;
+      }
       if (kind === STRING_GROUP) return code;
       // The value has an exponent, a plus sign or a locale's decimal comma, or is not a number.
-      numbers.addNumber(code, Number(this.getString().replace(",", ".")));
+      numbers?.addNumber(code, Number(this.getString().replace(",", ".")));
     }
   }
 

@@ -13,8 +13,12 @@ const TARGET_SEGMENT_COUNT = 128;
 const MIN_SEGMENTS_PER_SPAN = 6;
 const MAX_SEGMENTS_PER_SPAN = 24;
 
-/** Returns false, and adds nothing, when the record defines no curve. */
+/** About 10,000 control points. Sampling cannot pause inside one spline. */
+const MAX_GROUP_COUNT = 50_000;
+
+/** Returns false, and adds nothing, when the record defines no curve or is too large. */
 export function addSpline(paths: PathBuffer, record: RecordReader): boolean {
+  if (record.sequenceLength / 2 > MAX_GROUP_COUNT) return false;
   const curve = readControlPointCurve(record) ?? readFitPointCurve(record);
   if (curve) addCurveSamples(paths, curve);
   return curve !== null;

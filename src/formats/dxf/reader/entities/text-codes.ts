@@ -24,7 +24,7 @@ const INITIAL_HEIGHT_CODE = /^(?:\{|\\[ACcFfQTWp][^;\\]*;|\\[LOK]){0,16}\\H([\d.
 
 /** Returns the plain text of a TEXT or ATTRIB value. */
 export function decodeText(source: string): string {
-  return decodeCharacterEscapes(decodeSymbolCodes(source));
+  return decodeCharacterEscapes(decodeSymbolCodes(source)).trimEnd();
 }
 
 /** Returns the plain text of an MTEXT value, with `\n` between paragraphs. */
@@ -39,7 +39,7 @@ export function decodeMultilineText(source: string): string {
     if (stack) text += formatStack(stack, text.slice(-1));
     else if (escapedCharacter) text += ESCAPED_CHARACTERS[escapedCharacter] ?? escapedCharacter;
   }
-  return decodeText(text + source.slice(offset)).trimEnd();
+  return decodeText(text + source.slice(offset));
 }
 
 /** Applies a height code that precedes the first character of the MTEXT value `source`. */
