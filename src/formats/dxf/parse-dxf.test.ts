@@ -8,6 +8,7 @@ import {
   buildDxfLine,
   buildDxfRecord,
   buildDxfSource,
+  buildDxfText,
   formatDrawingPaths,
   parseDxfBytes,
   parseDxfContent,
