@@ -1,10 +1,10 @@
-import { createBasisMatrix, getMatrixColumn } from "./matrix4";
+import { getFrameNormal, getFrameOrigin } from "./frame";
+import { createBasisMatrix, getDeterminant4 } from "./matrix4";
 import { PARALLEL_TOLERANCE, PLANE_TOLERANCE } from "./tolerances";
 import type { Matrix2, Matrix4, Plane, Point2, Point3, Ray } from "./types";
 import {
   addScaledVector3,
   areVectorsParallel3,
-  getCrossProduct3,
   getDotProduct3,
   normalizeVector3,
   roundPoint3,
@@ -38,10 +38,10 @@ export function createPlane(point: Point3, normal: Point3): Plane | null {
   return Math.abs(normal[2]) < PARALLEL_TOLERANCE ? createElevationPlane(point, normal) : null;
 }
 
-/** Returns the plane that holds the XY plane of `frame`, or null when that is tilted. */
+/** Returns the XY plane of `frame`, facing its Z axis if vertical, or null when it is tilted. */
 export function getFramePlane(frame: Matrix4): Plane | null {
-  const normal = getCrossProduct3(getMatrixColumn(frame, 0), getMatrixColumn(frame, 1));
-  return createPlane(getMatrixColumn(frame, 3), normalizeVector3(normal));
+  const normal = scaleVector3(getFrameNormal(frame), Math.sign(getDeterminant4(frame)));
+  return createPlane(getFrameOrigin(frame), normal);
 }
 
 export function getPlaneAxes(plane: Plane): { u: Point3; v: Point3 } {

@@ -1,0 +1,21 @@
+import { getMatrixColumn, transformPoint3 } from "./matrix4";
+import type { Matrix4, Plane, Point2, Point3 } from "./types";
+import { areVectorsParallel3, getCrossProduct3, normalizeVector3 } from "./vector3";
+
+// A frame is a matrix whose XY plane carries 2D content into the world.
+
+export function transformFramePoint(frame: Matrix4, point: Point2): Point3 {
+  return transformPoint3(frame, [point[0], point[1], 0]);
+}
+
+export function getFrameOrigin(frame: Matrix4): Point3 {
+  return getMatrixColumn(frame, 3);
+}
+
+export function getFrameNormal(frame: Matrix4): Point3 {
+  return normalizeVector3(getCrossProduct3(getMatrixColumn(frame, 0), getMatrixColumn(frame, 1)));
+}
+
+export function isFrameParallel(frame: Matrix4, plane: Plane): boolean {
+  return areVectorsParallel3(getFrameNormal(frame), plane.normal);
+}

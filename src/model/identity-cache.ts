@@ -1,0 +1,42 @@
+/**
+ * Caches the result of `build` for as long as its first argument lives, and rebuilds it when the
+ * identity of any other argument changes.
+ */
+export function memoizeByIdentity<Key extends object, Dependencies extends unknown[], Value>(
+  build: (key: Key, ...dependencies: Dependencies) => Value,
+): (key: Key, ...dependencies: Dependencies) => Value {
+  const entries = new WeakMap<Key, { dependencies: Dependencies; value: Value }>();
+  return (key, ...dependencies) => {
+    const entry = entries.get(key);
+    if (entry && areItemsIdentical(entry.dependencies, dependencies)) return entry.value;
+    const value = build(key, ...dependencies);
+    entries.set(key, { dependencies, value });
+    return value;
+  };
+}
+
+export function areItemsIdentical(a: readonly unknown[], b: readonly unknown[]): boolean {
+  return a.length === b.length && a.every((item, index) => item === b[index]);
+}
+
+/** Compares by identity. Items that keep their index from either end cost one comparison each. */
+export function diffByIdentity<Item>(
+  previous: readonly Item[],
+  next: readonly Item[],
+): { removed: Item[]; added: Item[] } {
+  let previousEnd = previous.length;
+  let nextEnd = next.length;
+  while (previousEnd > 0 && nextEnd > 0 && previous[previousEnd - 1] === next[nextEnd - 1]) {
+    previousEnd--;
+    nextEnd--;
+  }
+  const removed = new Set<Item>();
+  const candidates: Item[] = [];
+  for (let index = 0, end = Math.max(previousEnd, nextEnd); index < end; index++) {
+    if (previous[index] === next[index]) continue;
+    if (index < previousEnd) removed.add(previous[index]);
+    if (index < nextEnd) candidates.push(next[index]);
+  }
+  const added = candidates.filter((item) => !removed.delete(item));
+  return { removed: Array.from(removed), added };
+}

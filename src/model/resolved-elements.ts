@@ -1,0 +1,82 @@
+import { createUniformScale, multiplyMatrices4 } from "@/geometry/matrix4";
+import type { Matrix4 } from "@/geometry/types";
+import { WORLD_ORIGIN } from "@/geometry/vector3";
+
+import { ELEMENT_TYPES } from "./elements";
+import { memoizeByIdentity } from "./identity-cache";
+import type { ParsedDrawing } from "./parsed-drawing";
+import type { ParsedModel } from "./parsed-model";
+import type { ImportedAsset } from "./schemas/elements";
+import {
+  COLLECTION_NAMES,
+  type Element,
+  type ElementType,
+  type Layer,
+  type Project,
+} from "./schemas/project";
+
+export type AssetContent =
+  | { readonly kind: "drawing"; readonly drawing: ParsedDrawing }
+  | { readonly kind: "model"; readonly model: ParsedModel }
+  | { readonly kind: "loading" }
+  | { readonly kind: "missing" };
+
+/** The parsed form of each imported file, by its `storedPath`. */
+export type AssetContents = ReadonlyMap<string, AssetContent>;
+
+export type ResolvedAsset = ImportedAsset & { readonly content: AssetContent };
+
+/**
+ * An element together with everything that its geometry depends on. Its identity changes exactly
+ * when that geometry does, so builders cache their results on it.
+ */
+export type ResolvedElement = Exclude<Element, ImportedAsset> | ResolvedAsset;
+
+const LOADING_CONTENT: AssetContent = { kind: "loading" };
+
+/** Returns the matrix from the coordinates of the imported file to the world. */
+export function getAssetMatrix(asset: ImportedAsset): Matrix4 {
+  return multiplyMatrices4(asset.transform, createUniformScale(WORLD_ORIGIN, asset.unitScale));
+}
+
+/** For each of the drawing's own layers, whether `asset` shows it. */
+export function getLayerVisibility(asset: ImportedAsset, drawing: ParsedDrawing): boolean[] {
+  const hiddenNames = new Set(asset.hiddenLayerNames);
+  return drawing.layers.map((layer) => !hiddenNames.has(layer.name));
+}
+
+const resolveAsset = memoizeByIdentity(
+  (asset: ImportedAsset, content: AssetContent): ResolvedAsset => ({ ...asset, content }),
+);
+
+const resolveAssets = memoizeByIdentity((assets: readonly ImportedAsset[], contents: AssetContents) =>
+  assets.map((asset) => resolveAsset(asset, contents.get(asset.storedPath) ?? LOADING_CONTENT)),
+);
+
+function resolveCollection(
+  project: Project,
+  elementType: ElementType,
+  assetContents: AssetContents,
+): readonly ResolvedElement[] {
+  if (elementType === "importedAsset") return resolveAssets(project.importedAssets, assetContents);
+  return project[COLLECTION_NAMES[elementType]];
+}
+
+const removeHiddenElements = memoizeByIdentity(
+  (elements: readonly ResolvedElement[], layers: readonly Layer[]) => {
+    const hiddenIds = new Set(layers.filter((layer) => !layer.visible).map((layer) => layer.id));
+    return hiddenIds.size === 0
+      ? elements
+      : elements.filter((element) => !hiddenIds.has(element.layerId));
+  },
+);
+
+/** Returns the elements of the visible layers: the input of every canvas and exporter. */
+export const resolveVisibleElements = memoizeByIdentity(
+  (project: Project, assetContents: AssetContents): readonly ResolvedElement[] => {
+    const [firstCollection, ...otherCollections] = ELEMENT_TYPES.map((elementType) =>
+      removeHiddenElements(resolveCollection(project, elementType, assetContents), project.layers),
+    );
+    return firstCollection.concat(...otherCollections);
+  },
+);
