@@ -1,0 +1,88 @@
+import { getBounds, mergeBounds, transformBounds } from "@/geometry/bounds";
+import { getBounds3Corners } from "@/geometry/bounds3";
+import { transformPoints2 } from "@/geometry/matrix2";
+import { getSignedDistance } from "@/geometry/plane";
+import { createRectangle } from "@/geometry/shapes";
+import { getElementMesh } from "@/meshes/element-mesh";
+import type { ParsedDrawing } from "@/model/parsed-drawing";
+import { getAssetMatrix, getLayerVisibility, type ResolvedAsset } from "@/model/resolved-elements";
+import type { ReferenceImage } from "@/model/schemas/elements";
+
+import { getFramePlacement } from "../drawing-view";
+import { getSurfaceOutlines } from "../section/surface-outlines";
+import type { DrawingView, ElementDrawing } from "../types";
+import { buildSectionDrawing } from "./section-drawing";
+
+function buildImportedDrawing(
+  asset: ResolvedAsset,
+  drawing: ParsedDrawing,
+  view: DrawingView,
+): ElementDrawing | null {
+  const placement = getFramePlacement(getAssetMatrix(asset), view);
+  if (!placement) return null;
+  const { matrix, isBehindPlane } = placement;
+  const layerVisibility = getLayerVisibility(asset, drawing);
+  const showsFurtherLayers = drawing.layers.some(
+    (layer, index) => layerVisibility[index] && !layer.visible,
+  );
+  const bounds =
+    showsFurtherLayers && drawing.pathIndex
+      ? mergeBounds(drawing.bounds, drawing.pathIndex)
+      : drawing.bounds;
+  return {
+    element: asset,
+    bounds: transformBounds(matrix, bounds),
+    items: [{ kind: "imported-drawing", drawing, layerVisibility, matrix, isFaint: isBehindPlane }],
+    isRegionBoundary: !isBehindPlane,
+  };
+}
+
+function buildModelDrawing(asset: ResolvedAsset, view: DrawingView): ElementDrawing {
+  const mesh = getElementMesh(asset);
+  const hulls = getSurfaceOutlines(mesh, view.plane, view.cutDistance);
+  const polygons = hulls.map((boundary) => ({ boundary, holes: [] }));
+  const depths = getBounds3Corners(mesh.bounds).map((point) => getSignedDistance(view.plane, point));
+  return {
+    element: asset,
+    bounds: getBounds(hulls.flat()),
+    items: [
+      {
+        kind: "shape",
+        pass: "symbol",
+        polygons,
+        fill: "paper",
+        fillOpacity: 0.85,
+        stroke: "muted",
+        strokeWidth: 1,
+      },
+    ],
+    outlines: hulls.map((points) => ({ points, closed: true })),
+    areas: polygons,
+    stackingOrder: Math.max(...depths),
+  };
+}
+
+export function buildAssetDrawing(asset: ResolvedAsset, view: DrawingView): ElementDrawing | null {
+  switch (asset.content.kind) {
+    case "drawing":
+      return buildImportedDrawing(asset, asset.content.drawing, view);
+    case "model":
+      return buildModelDrawing(asset, view);
+    case "missing":
+      return buildSectionDrawing(asset, view);
+    case "loading":
+      return null;
+  }
+}
+
+export function buildImageDrawing(image: ReferenceImage, view: DrawingView): ElementDrawing | null {
+  const matrix = getFramePlacement(image.transform, view)?.matrix;
+  if (!matrix) return null;
+  const boundary = transformPoints2(matrix, createRectangle([0, 0], [image.width, image.height]));
+  return {
+    element: image,
+    bounds: getBounds(boundary),
+    items: [{ kind: "image", image, matrix }],
+    areas: [{ boundary, holes: [] }],
+  };
+}

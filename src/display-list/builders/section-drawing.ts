@@ -1,0 +1,41 @@
+import { getPerimeter, getPolygonArea, getPolygonContours } from "@/geometry/polygon";
+import type { Polygon } from "@/geometry/types";
+import { getElementMesh } from "@/meshes/element-mesh";
+import { toClosedPolylines } from "@/model/element-shape";
+import type { ResolvedElement } from "@/model/resolved-elements";
+
+import { projectMesh } from "../section/project-mesh";
+import type { DrawingView, ElementDrawing, ShapeItem } from "../types";
+
+/** A cut thicker than this many metres is a mass: a tone, so that the plan under it stays legible. */
+const MAX_OPAQUE_CUT_THICKNESS = 0.7;
+const MASS_OPACITY = 0.3;
+
+function buildCutItem(polygon: Polygon): ShapeItem {
+  const perimeter = getPolygonContours(polygon).reduce((sum, ring) => sum + getPerimeter(ring), 0);
+  const isMass = (2 * getPolygonArea(polygon)) / perimeter > MAX_OPAQUE_CUT_THICKNESS;
+  return {
+    kind: "shape",
+    pass: "cut",
+    polygons: [polygon],
+    fill: "layer",
+    fillOpacity: isMass ? MASS_OPACITY : 1,
+    stroke: "layer",
+    strokeWidth: isMass ? 2 : 0.5,
+  };
+}
+
+/** Draws an element as an architect's section: solid where it is cut, and outlined beyond. */
+export function buildSectionDrawing(element: ResolvedElement, view: DrawingView): ElementDrawing {
+  const mesh = getElementMesh(element);
+  const projection = projectMesh(mesh, view.plane, view.cutDistance);
+  return {
+    element,
+    bounds: projection.bounds,
+    items: projection.cutPolygons.map(buildCutItem),
+    outlines: projection.cutPolygons.flatMap(toClosedPolylines),
+    isRegionBoundary: mesh.surfaces.length > 0,
+    areas: projection.cutPolygons,
+    projection,
+  };
+}

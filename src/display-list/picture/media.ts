@@ -1,0 +1,38 @@
+import type { PictureOptions } from "./types";
+
+/** What stays legible on a medium. Lengths are in points. */
+export interface MediumLimits {
+  /** Coordinates are rounded to this many steps per point. */
+  readonly stepsPerPoint: number;
+  /** Smaller detail is dropped. */
+  readonly minFeatureSize: number;
+  /** A denser hatch becomes a tint. */
+  readonly minHatchSpacing: number;
+  readonly minFontSize: number;
+  readonly annotationFontSize: number;
+  /** Only this many of the largest texts are drawn. */
+  readonly maxTextCount: number;
+  /** Multiplies every line weight. */
+  readonly lineWidthScale: number;
+}
+
+export const MEDIUM_LIMITS: Record<PictureOptions["medium"], MediumLimits> = {
+  screen: {
+    stepsPerPoint: 10,
+    minFeatureSize: 0.5,
+    minHatchSpacing: 2.5,
+    minFontSize: 3.5,
+    annotationFontSize: 12,
+    maxTextCount: 300,
+    lineWidthScale: 1,
+  },
+  paper: {
+    stepsPerPoint: 100,
+    minFeatureSize: 0.05,
+    minHatchSpacing: 1.2,
+    minFontSize: 1,
+    annotationFontSize: 8,
+    maxTextCount: Infinity,
+    lineWidthScale: 0.5,
+  },
+};

@@ -1,0 +1,31 @@
+import { getLuminance, mixColors } from "@/model/color";
+
+import type { Paint } from "../types";
+import type { Palette } from "./types";
+
+/** A line with a lower contrast ratio against the paper is hard to see. */
+const MIN_LINE_CONTRAST = 1.9;
+
+function getContrastRatio(a: string, b: string): number {
+  const ratio = (getLuminance(a) + 0.05) / (getLuminance(b) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}
+
+function isNeutralColor(color: string): boolean {
+  const channels = [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
+  return Math.max(...channels) - Math.min(...channels) < 16;
+}
+
+/** Black on dark paper and white on light paper become ink. A faint hue moves toward the ink. */
+export function getLegibleColor(color: string, palette: Palette): string {
+  const contrastRatio = getContrastRatio(color, palette.paper);
+  if (contrastRatio >= MIN_LINE_CONTRAST) return color;
+  const isInvisible = isNeutralColor(color) && contrastRatio < 1.3;
+  return isInvisible ? palette.ink : mixColors(color, palette.ink, 0.35);
+}
+
+/** `layerColor` is the colour of the layer that the painted element lies on. */
+export function resolvePaint(paint: Paint, layerColor: string, palette: Palette): string {
+  if (paint === "paper" || paint === "muted") return palette[paint];
+  return getLegibleColor(paint === "layer" ? layerColor : paint, palette);
+}

@@ -1,0 +1,77 @@
+import type { Bounds3, Matrix4 } from "@/geometry/types";
+import type { ParsedDrawing } from "@/model/parsed-drawing";
+import { getAssetMatrix, getLayerVisibility, type ResolvedAsset } from "@/model/resolved-elements";
+
+import { createLineMesh, getBoxEdges } from "./line-mesh";
+import { buildModelMesh } from "./model-mesh";
+import type { ElementMesh, LineSet } from "./types";
+
+/** The line weight of an imported drawing, in points. */
+export const IMPORTED_LINE_WIDTH = 0.7;
+
+/** The box that stands in for an asset whose file cannot be read. */
+const PLACEHOLDER_BOUNDS: Bounds3 = { min: [0, 0, 0], max: [1, 1, 1] };
+const PLACEHOLDER_COLOR = "#E5484D";
+
+function buildDrawingLines(
+  drawing: ParsedDrawing,
+  layerVisibility: readonly boolean[],
+  matrix: Matrix4,
+): LineSet[] {
+  const { coordinates, pathOffsets, pathLayerIndices, pathColorIndices } = drawing;
+  const segmentCounts = drawing.colors.map(() => 0);
+  for (let pathIndex = 0; pathIndex < pathLayerIndices.length; pathIndex++) {
+    if (!layerVisibility[pathLayerIndices[pathIndex]]) continue;
+    const vertexCount = pathOffsets[pathIndex + 1] - pathOffsets[pathIndex];
+    segmentCounts[pathColorIndices[pathIndex]] += vertexCount - 1;
+  }
+
+  const segmentArrays = segmentCounts.map((count) => new Float64Array(count * 6));
+  const writeOffsets = segmentCounts.map(() => 0);
+  for (let pathIndex = 0; pathIndex < pathLayerIndices.length; pathIndex++) {
+    if (!layerVisibility[pathLayerIndices[pathIndex]]) continue;
+    const colorIndex = pathColorIndices[pathIndex];
+    const segments = segmentArrays[colorIndex];
+    let offset = writeOffsets[colorIndex];
+    for (let start = pathOffsets[pathIndex]; start < pathOffsets[pathIndex + 1] - 1; start++) {
+      for (let vertexIndex = start; vertexIndex <= start + 1; vertexIndex++) {
+        const x = coordinates[vertexIndex * 2];
+        const y = coordinates[vertexIndex * 2 + 1];
+        segments[offset++] = matrix[0] * x + matrix[4] * y + matrix[12];
+        segments[offset++] = matrix[1] * x + matrix[5] * y + matrix[13];
+        segments[offset++] = matrix[2] * x + matrix[6] * y + matrix[14];
+      }
+    }
+    writeOffsets[colorIndex] = offset;
+  }
+  return drawing.colors
+    .map((color, index) => ({ segments: segmentArrays[index], color, width: IMPORTED_LINE_WIDTH }))
+    .filter((lineSet) => lineSet.segments.length > 0);
+}
+
+/** Returns the edges of the asset's own bounding box, which turns with it. */
+export function getAssetBoxEdges(asset: ResolvedAsset): Float64Array {
+  const { content } = asset;
+  if (content.kind === "model") return getBoxEdges(content.model.bounds, getAssetMatrix(asset));
+  if (content.kind !== "drawing") return getBoxEdges(PLACEHOLDER_BOUNDS, asset.transform);
+  const { minX, minY, maxX, maxY } = content.drawing.bounds;
+  return getBoxEdges({ min: [minX, minY, 0], max: [maxX, maxY, 0] }, getAssetMatrix(asset));
+}
+
+export function buildAssetMesh(asset: ResolvedAsset): ElementMesh {
+  const { content } = asset;
+  switch (content.kind) {
+    case "drawing": {
+      const visibility = getLayerVisibility(asset, content.drawing);
+      return createLineMesh(buildDrawingLines(content.drawing, visibility, getAssetMatrix(asset)));
+    }
+    case "model":
+      return buildModelMesh(content.model, getAssetMatrix(asset));
+    case "missing":
+      return createLineMesh([
+        { segments: getAssetBoxEdges(asset), color: PLACEHOLDER_COLOR, width: 1.5 },
+      ]);
+    case "loading":
+      return createLineMesh([]);
+  }
+}

@@ -1,0 +1,58 @@
+import { EMPTY_BOUNDS3, mergeBounds3 } from "@/geometry/bounds3";
+import { getSegments } from "@/geometry/segment";
+import type { Bounds3 } from "@/geometry/types";
+import { getElementShape } from "@/model/element-shape";
+import { memoizeByIdentity } from "@/model/identity-cache";
+import { getLabelContour } from "@/model/label";
+import type { ResolvedElement } from "@/model/resolved-elements";
+
+import { buildDimensionMesh, buildLabelMesh } from "./annotation-mesh";
+import { buildAssetMesh, getAssetBoxEdges } from "./asset-mesh";
+import { buildFillMesh } from "./fill-mesh";
+import { buildImageMesh } from "./image-mesh";
+import { toWorldSegments } from "./line-mesh";
+import { buildSolidMesh } from "./solid-mesh";
+import { buildStrokeMesh } from "./stroke-mesh";
+import type { ElementMesh } from "./types";
+
+export const getElementMesh = memoizeByIdentity((element: ResolvedElement): ElementMesh => {
+  switch (element.elementType) {
+    case "stroke":
+      return buildStrokeMesh(element);
+    case "dimension":
+      return buildDimensionMesh(element);
+    case "label":
+      return buildLabelMesh(element);
+    case "fill":
+      return buildFillMesh(element);
+    case "solid":
+      return buildSolidMesh(element);
+    case "importedAsset":
+      return buildAssetMesh(element);
+    case "referenceImage":
+      return buildImageMesh(element);
+  }
+});
+
+/** Returns the segments that show an element while it is selected or dragged. */
+export const getElementWireframe = memoizeByIdentity((element: ResolvedElement): Float64Array => {
+  const { frame, contours } = getElementShape(element);
+  switch (element.elementType) {
+    case "stroke":
+    case "fill":
+      return toWorldSegments(frame, contours.flatMap(getSegments));
+    case "label":
+      return toWorldSegments(frame, getSegments({ points: getLabelContour(element), closed: true }));
+    case "dimension":
+      return getElementMesh(element).lines[0].segments;
+    case "importedAsset":
+      return getAssetBoxEdges(element);
+    default:
+      return getElementMesh(element).edges;
+  }
+});
+
+export const getWorldBounds = memoizeByIdentity(
+  (elements: readonly ResolvedElement[]): Bounds3 =>
+    elements.map((element) => getElementMesh(element).bounds).reduce(mergeBounds3, EMPTY_BOUNDS3),
+);
