@@ -1,5 +1,5 @@
 import { getFrameNormal, getFrameOrigin } from "./frame";
-import { createBasisMatrix, getDeterminant4 } from "./matrix4";
+import { createBasisMatrix, getDeterminant4, getMatrixColumn } from "./matrix4";
 import { PARALLEL_TOLERANCE, PLANE_TOLERANCE } from "./tolerances";
 import type { Matrix2, Matrix4, Plane, Point2, Point3, Ray } from "./types";
 import {

@@ -38,6 +38,10 @@ export function getDistance(a: Point2, b: Point2): number {
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
+export function toPoint2({ x, y }: ScreenPoint): Point2 {
+  return [x, y];
+}
+
 export function getScreenDistance(a: ScreenPoint, b: ScreenPoint): number {
   return Math.hypot(b.x - a.x, b.y - a.y);
 }

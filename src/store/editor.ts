@@ -1,0 +1,95 @@
+import { assertLayerEditable } from "@/model/layers";
+import type { Project } from "@/model/schemas/project";
+import type { Services } from "@/services/services";
+import type { ToolContext } from "@/tools/tool";
+import { TouchRouter } from "@/tools/touch-router";
+
+import { createDocumentStore, getActiveLayer, getSelectedElements, getVisibleElements } from "./document-store";
+import type { SettingsStore } from "./settings-store";
+import { ToolController } from "./tool-controller";
+import { createFeedbackStore, createToolStore } from "./tool-store";
+import { ViewController } from "./view-controller";
+import { createViewStore, getViewport } from "./view-store";
+
+export interface EditorDependencies {
+  readonly services: Pick<Services, "createId" | "haptics">;
+  readonly settingsStore: SettingsStore;
+}
+
+/** Connects the stores, the tools and the touch router of one open project. */
+export function createEditor(project: Project, { services, settingsStore }: EditorDependencies) {
+  const documentStore = createDocumentStore(project);
+  const viewStore = createViewStore();
+  const toolStore = createToolStore();
+  const feedbackStore = createFeedbackStore();
+  const viewController = new ViewController(viewStore, documentStore);
+
+  const context: ToolContext = {
+    getProject: () => documentStore.getState().project,
+    getVisibleElements: () => getVisibleElements(documentStore.getState()),
+    getSelectedElements: () => getSelectedElements(documentStore.getState()),
+    getViewport: () => getViewport(viewStore.getState()),
+    getDrawingIndex: () => viewController.getDrawingIndex(),
+    getOptions: toolStore.getState,
+    getSnapTolerance: () => settingsStore.getState().snapTolerance,
+    getRecentSnapPoints: () => toolController.getRecentSnapPoints(),
+    createId: services.createId,
+    createIdentity: () => ({ id: services.createId(), layerId: getActiveLayer(documentStore.getState()).id }),
+    assertActiveLayerEditable: () => assertLayerEditable(getActiveLayer(documentStore.getState())),
+    applyEdit: documentStore.getState().applyEdit,
+    selectElements(elementIds, { openInspector = toolStore.getState().isInspectorOpen } = {}) {
+      documentStore.getState().setSelection(elementIds);
+      toolStore.setState({ isInspectorOpen: openInspector && elementIds.length > 0 });
+    },
+  };
+
+  const toolController = new ToolController({
+    context,
+    toolStore,
+    feedbackStore,
+    haptics: services.haptics,
+    onPlanePicked: (plane) => viewController.setWorkingPlane(plane),
+  });
+  documentStore.subscribe(() => toolController.refreshDraft());
+  viewStore.subscribe(() => toolController.refreshDraft());
+
+  /** Removes the draft's last point if it has one, and otherwise undoes the last edit. */
+  function undoStep() {
+    const tool = toolController.getActiveTool();
+    feedbackStore.setState({ readout: null });
+    toolController.runCommand(() => (tool.hasPendingInput() ? tool.undoStep() : documentStore.getState().undoEdit()));
+  }
+
+  function redoStep() {
+    toolController.runCommand(documentStore.getState().redoEdit);
+  }
+
+  const touchRouter = new TouchRouter({
+    beginPointer: (point) => toolController.beginPointer(point),
+    movePointer: (point) => toolController.movePointer(point),
+    endPointer: (point) => toolController.endPointer(point),
+    cancelPointer: () => toolController.cancelPointer(),
+    navigateView: (step) => viewController.navigateView(step),
+    endNavigation: () => viewController.endNavigation(),
+    isStylusOnly: () => settingsStore.getState().isStylusOnly === true,
+    handleMultiTap(fingerCount) {
+      if (fingerCount === 2) undoStep();
+      if (fingerCount === 3) redoStep();
+    },
+  });
+
+  return {
+    documentStore,
+    viewStore,
+    toolStore,
+    feedbackStore,
+    viewController,
+    toolController,
+    touchRouter,
+    context,
+    undoStep,
+    redoStep,
+  };
+}
+
+export type Editor = ReturnType<typeof createEditor>;

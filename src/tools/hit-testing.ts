@@ -1,0 +1,194 @@
+import { findOutlineSegments } from "@/display-list/line-work";
+import type { ElementDrawing } from "@/display-list/types";
+import { containsBounds, getBounds, isPointInBounds } from "@/geometry/bounds";
+import { getBounds3Center, getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
+import { getPolygonArea, isPointInPolygon } from "@/geometry/polygon";
+import { getDistanceToSegment, getNearestPointOnSegment } from "@/geometry/segment";
+import { PLANE_TOLERANCE } from "@/geometry/tolerances";
+import type { Point2, Ray, ScreenPoint, Segment } from "@/geometry/types";
+import { getScreenDistance, toPoint2 } from "@/geometry/vector2";
+import {
+  getCrossProduct3,
+  getDistance3,
+  getLength3,
+  readPoint3,
+  subtractVectors3,
+} from "@/geometry/vector3";
+import { getElementMesh, getElementWireframe } from "@/meshes/element-mesh";
+import { intersectRayWithMesh } from "@/meshes/ray-intersection";
+import { getLayer } from "@/model/layers";
+import type { ResolvedElement } from "@/model/resolved-elements";
+
+import type { PointerInput, ToolContext } from "./tool";
+import { getPlaneBounds, projectPlanePoint, type Viewport } from "./viewport/viewport";
+
+/** A tap within this many screen points of a line hits it. */
+export const HIT_TOLERANCE = 14;
+
+/** Of the elements that share a line, a stroke is hit first and a fill last. In screen points. */
+const DISTANCE_PENALTIES: Partial<Record<ResolvedElement["elementType"], number>> = {
+  stroke: -0.5,
+  importedAsset: HIT_TOLERANCE,
+  fill: 2 * HIT_TOLERANCE,
+};
+
+interface RankedHit {
+  readonly element: ResolvedElement;
+  readonly rank: number;
+}
+
+function sortHits(hits: RankedHit[]): ResolvedElement[] {
+  return hits.sort((a, b) => a.rank - b.rank).map((hit) => hit.element);
+}
+
+export function isSelectable(context: ToolContext, element: ResolvedElement): boolean {
+  return !getLayer(context.getProject(), element.layerId).locked;
+}
+
+/** Returns the segments of line work near the finger on the working plane, nearest first. */
+export function findSegmentHits(context: ToolContext, input: PointerInput) {
+  const viewport = context.getViewport();
+  const bounds = getPlaneBounds(viewport, input.screenPoint, HIT_TOLERANCE);
+  const measureDistance = (segment: Segment) => {
+    const nearestPoint = getNearestPointOnSegment(input.point, segment);
+    return getScreenDistance(input.screenPoint, projectPlanePoint(viewport, nearestPoint));
+  };
+  return context
+    .getDrawingIndex()
+    .findDrawings(bounds)
+    .flatMap((drawing) =>
+      findOutlineSegments(drawing, bounds).map((segment) => ({
+        element: drawing.element,
+        segment,
+        distance: measureDistance(segment),
+      })),
+    )
+    .filter((hit) => hit.distance <= HIT_TOLERANCE)
+    .sort((a, b) => a.distance - b.distance);
+}
+
+/** Returns the drawings on the working plane with an area that holds `point`, smallest first. */
+export function findAreaHits(context: ToolContext, point: Point2): ElementDrawing[] {
+  return context
+    .getDrawingIndex()
+    .findDrawings(getBounds([point]))
+    .flatMap((drawing) => {
+      const polygon = drawing.areas?.find((area) => isPointInPolygon(point, area));
+      return polygon ? { drawing, area: getPolygonArea(polygon) } : [];
+    })
+    .sort((a, b) => a.area - b.area)
+    .map(({ drawing }) => drawing);
+}
+
+/** Compares the ray with the element's bounding sphere, widened by the hit tolerance. */
+function isNearRay(element: ResolvedElement, ray: Ray, viewport: Viewport): boolean {
+  const { bounds } = getElementMesh(element);
+  const center = getBounds3Center(bounds);
+  const offset = getLength3(getCrossProduct3(subtractVectors3(center, ray.origin), ray.direction));
+  return offset <= getDistance3(center, bounds.max) + HIT_TOLERANCE / viewport.getPixelsPerMeter(center);
+}
+
+function getRayCandidates(context: ToolContext, input: PointerInput): ResolvedElement[] {
+  const viewport = context.getViewport();
+  if (!viewport.isPerspective) {
+    const drawings = context.getDrawingIndex().findDrawings(getBounds([input.point]));
+    return drawings.filter((drawing) => drawing.projection).map((drawing) => drawing.element);
+  }
+  const ray = viewport.getRay(input.screenPoint);
+  return context.getVisibleElements().filter((element) => isNearRay(element, ray, viewport));
+}
+
+/** Returns the faces under the finger, nearest first. A decal comes before the face it lies on. */
+export function findSurfaceHits(context: ToolContext, input: PointerInput) {
+  const ray = context.getViewport().getRay(input.screenPoint);
+  return getRayCandidates(context, input)
+    .flatMap((element) => {
+      const hit = intersectRayWithMesh(ray, getElementMesh(element));
+      if (!hit) return [];
+      return { ...hit, element, rank: hit.distance - (hit.surface.isDecal ? PLANE_TOLERANCE : 0) };
+    })
+    .sort((a, b) => a.rank - b.rank);
+}
+
+function measureWireframeDistance(element: ResolvedElement, point: ScreenPoint, viewport: Viewport) {
+  const wireframe = getElementWireframe(element);
+  let minDistance = Infinity;
+  for (let index = 0; index < wireframe.length / 3; index += 2) {
+    const ends = viewport.toScreenSegment(readPoint3(wireframe, index), readPoint3(wireframe, index + 1));
+    if (!ends) continue;
+    const segment = { start: toPoint2(ends[0]), end: toPoint2(ends[1]) };
+    minDistance = Math.min(minDistance, getDistanceToSegment(toPoint2(point), segment));
+  }
+  return minDistance;
+}
+
+function findPerspectiveHits(context: ToolContext, input: PointerInput): ResolvedElement[] {
+  const viewport = context.getViewport();
+  const lineHits = getRayCandidates(context, input)
+    .filter((element) => element.elementType !== "importedAsset")
+    .filter((element) => getElementMesh(element).surfaces.length === 0)
+    .map((element) => ({ element, rank: measureWireframeDistance(element, input.screenPoint, viewport) }))
+    .filter((hit) => hit.rank <= HIT_TOLERANCE);
+  return [
+    ...sortHits(lineHits),
+    ...findSurfaceHits(context, input).map((hit) => hit.element),
+    ...findAreaHits(context, input.point).map((drawing) => drawing.element),
+    ...findSegmentHits(context, input).map((hit) => hit.element),
+  ];
+}
+
+function findDrawingHits(context: ToolContext, input: PointerInput): ResolvedElement[] {
+  const lineHits = sortHits(
+    findSegmentHits(context, input).map(({ element, distance }) => ({
+      element,
+      rank: distance + (DISTANCE_PENALTIES[element.elementType] ?? 0),
+    })),
+  );
+  const areaHits = findAreaHits(context, input.point).map((drawing) => drawing.element);
+  const isStroke = (element: ResolvedElement) => element.elementType === "stroke";
+  const isBackground = (element: ResolvedElement) =>
+    element.elementType === "referenceImage" ||
+    (element.elementType === "importedAsset" && element.type === "dxf");
+  const hits = [
+    ...lineHits,
+    ...areaHits.filter((element) => !isStroke(element)),
+    ...findSurfaceHits(context, input).map((hit) => hit.element),
+    ...areaHits.filter(isStroke),
+  ];
+  return [...hits.filter((element) => !isBackground(element)), ...hits.filter(isBackground)];
+}
+
+/** Returns the selectable elements under the finger, the most likely one first. */
+export function findElementsAt(context: ToolContext, input: PointerInput): ResolvedElement[] {
+  const findHits = context.getViewport().isPerspective ? findPerspectiveHits : findDrawingHits;
+  const distinctHits = Array.from(new Set(findHits(context, input)));
+  return distinctHits.filter((element) => isSelectable(context, element));
+}
+
+/** Returns the selectable elements that lie wholly inside the rectangle between two touches. */
+export function findEnclosedElements(
+  context: ToolContext,
+  start: PointerInput,
+  end: PointerInput,
+): ResolvedElement[] {
+  const viewport = context.getViewport();
+  const screenBounds = getBounds([toPoint2(start.screenPoint), toPoint2(end.screenPoint)]);
+  const planeBounds = getBounds([start.point, end.point]);
+  const isEnclosedOnScreen = (element: ResolvedElement) => {
+    const { bounds } = getElementMesh(element);
+    return (
+      !isBounds3Empty(bounds) &&
+      getBounds3Corners(bounds).every((corner) =>
+        isPointInBounds(toPoint2(viewport.toScreenPoint(corner)), screenBounds),
+      )
+    );
+  };
+  const elements = viewport.isPerspective
+    ? context.getVisibleElements().filter(isEnclosedOnScreen)
+    : context
+        .getDrawingIndex()
+        .findDrawings(planeBounds)
+        .filter((drawing) => containsBounds(planeBounds, drawing.bounds))
+        .map((drawing) => drawing.element);
+  return elements.filter((element) => isSelectable(context, element));
+}

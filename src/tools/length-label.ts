@@ -1,0 +1,33 @@
+import type { ScreenPoint } from "@/geometry/types";
+import { getScreenDistance } from "@/geometry/vector2";
+
+import type { LengthShape } from "./draft";
+import type { Viewport } from "./viewport/viewport";
+
+// In screen points.
+const MIN_SEGMENT_LENGTH = 30;
+const HORIZONTAL_OFFSET = 42;
+const VERTICAL_OFFSET = 24;
+const TOUCH_HALF_WIDTH = 33;
+const TOUCH_HALF_HEIGHT = 18;
+
+/** The pill lies to the right of the segment's direction. A short segment has none. */
+export function getLengthLabelCenter(shape: LengthShape, viewport: Viewport): ScreenPoint | null {
+  const [start, end] = viewport.toScreenSegment(shape.start, shape.end) ?? [];
+  if (!start || !end) return null;
+  const length = getScreenDistance(start, end);
+  if (length < MIN_SEGMENT_LENGTH) return null;
+  return {
+    x: (start.x + end.x) / 2 - ((end.y - start.y) / length) * HORIZONTAL_OFFSET,
+    y: (start.y + end.y) / 2 + ((end.x - start.x) / length) * VERTICAL_OFFSET,
+  };
+}
+
+export function isOnLengthLabel(point: ScreenPoint, shape: LengthShape, viewport: Viewport): boolean {
+  const center = getLengthLabelCenter(shape, viewport);
+  return (
+    center !== null &&
+    Math.abs(point.x - center.x) <= TOUCH_HALF_WIDTH &&
+    Math.abs(point.y - center.y) <= TOUCH_HALF_HEIGHT
+  );
+}

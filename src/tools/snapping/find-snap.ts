@@ -1,0 +1,139 @@
+import { roundToStep } from "@/geometry/scalar";
+import {
+  getDistanceToSegment,
+  getNearestPointOnSegment,
+  intersectLines,
+  intersectSegments,
+} from "@/geometry/segment";
+import { POINT_TOLERANCE } from "@/geometry/tolerances";
+import type { Point2, Segment } from "@/geometry/types";
+import { getScreenDistance, roundPoint } from "@/geometry/vector2";
+
+import { getPlaneBounds, projectPlanePoint, type Viewport } from "../viewport/viewport";
+import { type CandidateQuery, collectSnapCandidates } from "./snap-candidates";
+import { type LineCandidate, POINT_SNAP_KINDS, type PointCandidate, type Snap } from "./types";
+
+export interface SnapQuery extends CandidateQuery {
+  readonly viewport: Viewport;
+  /** In screen points. */
+  readonly tolerance: number;
+  readonly gridSpacing: number;
+  /** Locks the result to the horizontal or vertical line through this point. */
+  readonly orthogonalOrigin?: Point2;
+}
+
+/** Only this many of the nearest lines are intersected, because the cost is quadratic. */
+const MAX_INTERSECTED_LINE_COUNT = 24;
+
+/** The candidates around one point, and the means to choose the nearest within the tolerance. */
+function createNeighborhood(center: Point2, query: SnapQuery) {
+  const { viewport, tolerance } = query;
+  const screenCenter = projectPlanePoint(viewport, center);
+  const measureDistance = (point: Point2) =>
+    getScreenDistance(screenCenter, projectPlanePoint(viewport, point));
+
+  function sortByDistance<Item extends { readonly point: Point2 }>(items: readonly Item[]): Item[] {
+    return items
+      .map((item) => ({ item, distance: measureDistance(item.point) }))
+      .filter(({ distance }) => distance <= tolerance)
+      .sort((a, b) => a.distance - b.distance)
+      .map(({ item }) => item);
+  }
+
+  const findNearest = (snaps: readonly Snap[]): Snap | undefined => sortByDistance(snaps)[0];
+
+  function findRankedPoint(points: readonly PointCandidate[]): Snap | undefined {
+    for (const kind of POINT_SNAP_KINDS) {
+      const snap = findNearest(points.filter((candidate) => candidate.kind === kind));
+      if (snap) return snap;
+    }
+  }
+
+  const candidates = collectSnapCandidates(query, getPlaneBounds(viewport, screenCenter, tolerance));
+  return { ...candidates, sortByDistance, findNearest, findRankedPoint };
+}
+
+function getGuides(point: Point2, lines: readonly LineCandidate[]): Segment[] {
+  return lines.flatMap(({ guideOrigin }) => (guideOrigin ? { start: guideOrigin, end: point } : []));
+}
+
+function getGridPoint(point: Point2, gridSpacing: number): Point2 {
+  return [roundToStep(point[0], gridSpacing), roundToStep(point[1], gridSpacing)];
+}
+
+function getIntersections(lines: readonly LineCandidate[]): Snap[] {
+  return lines.flatMap((line, index) =>
+    lines.slice(index + 1).flatMap((otherLine): Snap | [] => {
+      const point = intersectSegments(line, otherLine);
+      return point ? { kind: "intersection", point, guides: getGuides(point, [line, otherLine]) } : [];
+    }),
+  );
+}
+
+function isAxisAligned({ start, end }: Segment): boolean {
+  return Math.min(Math.abs(end[0] - start[0]), Math.abs(end[1] - start[1])) <= POINT_TOLERANCE;
+}
+
+function findFreeSnap(cursor: Point2, query: SnapQuery): Snap | undefined {
+  const { points, lines, sortByDistance, findNearest, findRankedPoint } = createNeighborhood(cursor, query);
+  const pointSnap = findRankedPoint(points);
+  if (pointSnap) return pointSnap;
+
+  const nearLines = sortByDistance(
+    lines.map((line) => ({ line, point: getNearestPointOnSegment(cursor, line) })),
+  ).map(({ line }) => line);
+  const intersection = findNearest(getIntersections(nearLines.slice(0, MAX_INTERSECTED_LINE_COUNT)));
+  if (intersection) return intersection;
+
+  const gridPoint = getGridPoint(cursor, query.gridSpacing);
+  const gridSnap = query.settings.grid ? findNearest([{ kind: "grid", point: gridPoint }]) : undefined;
+  const line = nearLines.find(({ kind }) => kind !== "edge") ?? nearLines[0];
+  if (!line) return gridSnap;
+  // Along a horizontal or vertical line, the grid still rounds the free coordinate.
+  const point = getNearestPointOnSegment(gridSnap && isAxisAligned(line) ? gridPoint : cursor, line);
+  return { kind: line.kind, point, guides: getGuides(point, [line]) };
+}
+
+function findOrthogonalSnap(cursor: Point2, origin: Point2, query: SnapQuery): Snap {
+  const isHorizontal = Math.abs(cursor[0] - origin[0]) >= Math.abs(cursor[1] - origin[1]);
+  const lockPoint = (point: Point2): Point2 =>
+    isHorizontal ? [point[0], origin[1]] : [origin[0], point[1]];
+  const lockedAxis = isHorizontal ? 1 : 0;
+  const isOnAxis = ({ point }: PointCandidate) =>
+    Math.abs(point[lockedAxis] - origin[lockedAxis]) <= POINT_TOLERANCE;
+
+  const lockedCursor = lockPoint(cursor);
+  const { points, lines, findNearest, findRankedPoint } = createNeighborhood(lockedCursor, query);
+  const axis = { start: origin, end: lockPoint([origin[0] + 1, origin[1] + 1]) };
+  const crossings = lines.flatMap((line): Snap | [] => {
+    const point = intersectLines(axis, line);
+    if (!point || getDistanceToSegment(point, line) > POINT_TOLERANCE) return [];
+    const kind = line.kind === "edge" ? "intersection" : line.kind;
+    return { kind, point, guides: getGuides(point, [line]) };
+  });
+
+  function alignWithPointUnderCursor(): Snap | undefined {
+    const neighborhood = createNeighborhood(cursor, query);
+    const source = neighborhood.findRankedPoint(neighborhood.points)?.point;
+    if (!source) return undefined;
+    const point = lockPoint(source);
+    return { kind: "alignment", point, guides: [{ start: source, end: point }] };
+  }
+
+  const gridSnap: Snap = { kind: "grid", point: lockPoint(getGridPoint(cursor, query.gridSpacing)) };
+  return (
+    findRankedPoint(points.filter(isOnAxis)) ??
+    alignWithPointUnderCursor() ??
+    findNearest(crossings.filter(({ kind }) => kind === "intersection")) ??
+    findNearest(crossings) ??
+    findNearest(query.settings.grid ? [gridSnap] : []) ?? { kind: null, point: lockedCursor }
+  );
+}
+
+/** Among the candidates within the tolerance, rank decides first and distance second. */
+export function findSnap(cursor: Point2, query: SnapQuery): Snap {
+  const snap = query.orthogonalOrigin
+    ? findOrthogonalSnap(cursor, query.orthogonalOrigin, query)
+    : (findFreeSnap(cursor, query) ?? { kind: null, point: cursor });
+  return { ...snap, point: roundPoint(snap.point) };
+}
