@@ -56,3 +56,8 @@ export const getWorldBounds = memoizeByIdentity(
   (elements: readonly ResolvedElement[]): Bounds3 =>
     elements.map((element) => getElementMesh(element).bounds).reduce(mergeBounds3, EMPTY_BOUNDS3),
 );
+
+/** Returns the bounds of the elements that have surfaces, leaving out mere line work. */
+export const getBodyBounds = memoizeByIdentity((elements: readonly ResolvedElement[]): Bounds3 =>
+  getWorldBounds(elements.filter((element) => getElementMesh(element).surfaces.length > 0)),
+);

@@ -5,23 +5,24 @@ import { createRectangle } from "@/geometry/shapes";
 import type { ReferenceImage } from "@/model/schemas/elements";
 
 import { toWorldSegments } from "./line-mesh";
-import type { ElementMesh, Surface } from "./types";
+import type { ElementMesh, Underlay } from "./types";
 
 export function buildImageMesh(image: ReferenceImage): ElementMesh {
   const { transform, storedPath, opacity } = image;
   const corners = createRectangle([0, 0], [image.width, image.height]);
-  const surface: Surface = {
+  const underlay: Underlay = {
     positions: Float64Array.from(corners.flatMap((corner) => transformFramePoint(transform, corner))),
     normals: Float32Array.from(corners.flatMap(() => getFrameNormal(transform))),
     uvs: Float32Array.of(0, 0, 1, 0, 1, 1, 0, 1),
     indices: Uint32Array.of(0, 1, 2, 0, 2, 3),
-    finish: { kind: "image", storedPath, opacity },
-    isDecal: true,
+    storedPath,
+    opacity,
   };
   return {
-    surfaces: [surface],
+    surfaces: [],
+    underlay,
     edges: toWorldSegments(transform, getSegments({ points: corners, closed: true })),
     lines: [],
-    bounds: getPositionBounds(surface.positions),
+    bounds: getPositionBounds(underlay.positions),
   };
 }

@@ -35,11 +35,18 @@ export interface LineSet {
   readonly width: number;
 }
 
+/** A picture to trace over. It is no part of the model: not rendered, exported or picked. */
+export interface Underlay extends TriangleMesh {
+  readonly storedPath: string;
+  readonly opacity: number;
+}
+
 /** Everything that one element contributes to the 3D scene. */
 export interface ElementMesh {
   readonly surfaces: readonly Surface[];
   /** The sharp edges of `surfaces`, laid out as `LineSet.segments`. */
   readonly edges: Float64Array;
   readonly lines: readonly LineSet[];
+  readonly underlay?: Underlay;
   readonly bounds: Bounds3;
 }

@@ -6,14 +6,14 @@ import { clampNumber } from "@/geometry/scalar";
 import type { Bounds3, Plane, Size } from "@/geometry/types";
 import { toPoint2 } from "@/geometry/vector2";
 import { getDotProduct3 } from "@/geometry/vector3";
-import { getElementMesh, getWorldBounds } from "@/meshes/element-mesh";
+import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
 import { ELEVATION_NORMALS } from "@/model/elevation-planes";
 import { fitOrbitCamera, navigateOrbitCamera, type OrbitCamera } from "@/tools/viewport/orbit-camera";
 import { fitOrthographicCamera, navigateOrthographicCamera } from "@/tools/viewport/orthographic";
 import { getClearArea, type NavigationStep } from "@/tools/viewport/viewport";
 
 import { type DocumentStore, getVisibleElements } from "./document-store";
-import { getViewport, getWorkingPlane, type ViewMode, type ViewState, type ViewStore } from "./view-store";
+import { getCanvasInsets, getViewport, getWorkingPlane, type ViewMode, type ViewState, type ViewStore } from "./view-store";
 
 /** Fitting a small element stops at these limits, so that its surroundings stay in view. */
 const MAX_FIT_PIXELS_PER_METER = 600;
@@ -87,7 +87,8 @@ export class ViewController {
 
   /** With nothing to show, it restores the initial camera. */
   zoomToFit(): void {
-    const { viewMode, cameras, canvasSize, canvasInsets } = this.viewStore.getState();
+    const { viewMode, cameras, canvasSize } = this.viewStore.getState();
+    const canvasInsets = getCanvasInsets(this.viewStore.getState());
     if (canvasSize.width === 0) return;
     this.positionedViews.add(viewMode);
     const initialCameras = this.viewStore.getInitialState().cameras;
@@ -118,31 +119,33 @@ export class ViewController {
     this.zoomToFit();
   }
 
-  /** Pans, without zooming, until `bounds` is clear of the controls. */
-  revealBounds(bounds: Bounds3): void {
+  /** Pans until `bounds` is clear of the controls. */
+  revealBounds(bounds: Bounds3, { canZoomOut = false } = {}): void {
     const state = this.viewStore.getState();
     if (isBounds3Empty(bounds)) return;
     const viewport = getViewport(state);
     const corners = getBounds3Corners(bounds).map((corner) => toPoint2(viewport.toScreenPoint(corner)));
     const screenBounds = getBounds(corners);
-    const { minX, minY, maxX, maxY } = screenBounds;
-    const isZoomedInside = maxX - minX > state.canvasSize.width && maxY - minY > state.canvasSize.height;
-    if (isZoomedInside) return;
-    const area = getClearArea(state.canvasSize, state.canvasInsets);
+    const [width, height] = getBoundsSize(screenBounds);
+    const isZoomedInside = width > state.canvasSize.width || height > state.canvasSize.height;
+    if (isZoomedInside && !canZoomOut) return;
+    const area = getClearArea(state.canvasSize, getCanvasInsets(state));
+    const scale = canZoomOut ? Math.min(1, area.width / width, area.height / height) : 1;
     const [x, y] = getBoundsCenter(screenBounds);
     const center = {
-      x: x + getRevealShift(x, maxX - minX, area.center.x, area.width),
-      y: y + getRevealShift(y, maxY - minY, area.center.y, area.height),
+      x: x + getRevealShift(x, width * scale, area.center.x, area.width),
+      y: y + getRevealShift(y, height * scale, area.center.y, area.height),
     };
-    const step = { previousCenter: { x, y }, center, scale: 1, rotation: 0 };
+    const step = { previousCenter: { x, y }, center, scale, rotation: 0 };
+    if (center.x === x && center.y === y && scale === 1) return;
     this.viewStore.setState({ cameras: moveCamera({ ...state, navigationMode: "pan" }, step) });
   }
 
   /** Returns the bounds of the 3D model, or of the line work when nothing has been raised. */
   getModelBounds(): Bounds3 {
     const elements = getVisibleElements(this.documentStore.getState());
-    const bodies = elements.filter((element) => getElementMesh(element).surfaces.length > 0);
-    return getWorldBounds(bodies.length > 0 ? bodies : elements);
+    const bodyBounds = getBodyBounds(elements);
+    return isBounds3Empty(bodyBounds) ? getWorldBounds(elements) : bodyBounds;
   }
 
   private fitUnpositionedView(): void {

@@ -12,18 +12,23 @@ import {
   type OrthographicCamera,
 } from "@/tools/viewport/orthographic";
 import { createPerspectiveViewport } from "@/tools/viewport/perspective";
-import type { Insets, Viewport } from "@/tools/viewport/viewport";
+import { type Insets, NO_INSETS, type Viewport } from "@/tools/viewport/viewport";
 
 export const VIEW_MODES = ["top", "elevation", "perspective"] as const;
 
 export type ViewMode = (typeof VIEW_MODES)[number];
 
+/** In points. */
+const CONTENT_MARGIN = 20;
+
 export interface ViewState {
   readonly viewMode: ViewMode;
   /** Empty until the canvas has been laid out. */
   readonly canvasSize: Size;
-  /** The edges of the canvas that controls cover. */
-  readonly canvasInsets: Insets;
+  /** The edges of the canvas that the floating controls cover. */
+  readonly controlInsets: Insets;
+  /** The edges of the canvas that an open sheet covers. */
+  readonly sheetInsets: Insets;
   readonly planes: Readonly<Record<Plane["kind"], Plane>>;
   /** Top works on the ground plane, Elevation on the other, and Perspective on the last used. */
   readonly workingPlaneKind: Plane["kind"];
@@ -42,7 +47,8 @@ export function createViewStore(): ViewStore {
   return createStore<ViewState>(() => ({
     viewMode: "top",
     canvasSize: { width: 0, height: 0 },
-    canvasInsets: { top: 0, right: 0, bottom: 0, left: 0 },
+    controlInsets: NO_INSETS,
+    sheetInsets: NO_INSETS,
     planes: { ground: GROUND_PLANE, elevation: createElevationPlane(WORLD_ORIGIN, ELEVATION_NORMALS.front) },
     workingPlaneKind: "ground",
     cameras: {
@@ -57,6 +63,12 @@ export function createViewStore(): ViewStore {
 
 export function getWorkingPlane(state: ViewState): Plane {
   return state.planes[state.workingPlaneKind];
+}
+
+/** Returns the margins that fitted or revealed content keeps from the edges of the canvas. */
+export function getCanvasInsets({ controlInsets, sheetInsets }: ViewState): Insets {
+  const getInset = (edge: keyof Insets) => Math.max(controlInsets[edge], sheetInsets[edge]) + CONTENT_MARGIN;
+  return { top: getInset("top"), right: getInset("right"), bottom: getInset("bottom"), left: getInset("left") };
 }
 
 const getOrthographicViewport = memoizeByIdentity(createOrthographicViewport);

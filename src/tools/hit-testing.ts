@@ -42,7 +42,8 @@ function sortHits(hits: RankedHit[]): ResolvedElement[] {
 }
 
 export function isSelectable(context: ToolContext, element: ResolvedElement): boolean {
-  return !getLayer(context.getProject(), element.layerId).locked;
+  const isLockedImage = element.elementType === "referenceImage" && element.locked;
+  return !isLockedImage && !getLayer(context.getProject(), element.layerId).locked;
 }
 
 /** Returns the segments of line work near the finger on the working plane, nearest first. */

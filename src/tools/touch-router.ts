@@ -78,6 +78,10 @@ export class TouchRouter {
     return this.touches.size > 0;
   }
 
+  hasReceivedTouch(): boolean {
+    return this.maxFingerCount > 0;
+  }
+
   handleTouchesDown(touches: readonly Touch[], isStylus = false): void {
     if (this.touches.size === 0) {
       this.startTime = Date.now();

@@ -16,16 +16,20 @@ export interface MediumLimits {
   readonly lineWidthScale: number;
 }
 
+const SCREEN_LIMITS: MediumLimits = {
+  stepsPerPoint: 10,
+  minFeatureSize: 0.5,
+  minHatchSpacing: 2.5,
+  minFontSize: 3.5,
+  annotationFontSize: 12,
+  maxTextCount: 300,
+  lineWidthScale: 1,
+};
+
 export const MEDIUM_LIMITS: Record<PictureOptions["medium"], MediumLimits> = {
-  screen: {
-    stepsPerPoint: 10,
-    minFeatureSize: 0.5,
-    minHatchSpacing: 2.5,
-    minFontSize: 3.5,
-    annotationFontSize: 12,
-    maxTextCount: 300,
-    lineWidthScale: 1,
-  },
+  screen: SCREEN_LIMITS,
+  /** It is painted at every pointer move, so it leaves out what cannot be snapped to. */
+  magnifier: { ...SCREEN_LIMITS, minHatchSpacing: Infinity, maxTextCount: 0 },
   paper: {
     stepsPerPoint: 100,
     minFeatureSize: 0.05,

@@ -33,7 +33,9 @@ export function paintImportedDrawing(
     writer.addVertexRange(coordinates, pathOffsets[pathIndex], pathOffsets[pathIndex + 1]);
   }
 
-  const strokeWidth = IMPORTED_LINE_WIDTH * MEDIUM_LIMITS[options.medium].lineWidthScale;
+  const { lineWidthScale, maxTextCount } = MEDIUM_LIMITS[options.medium];
+  const strokeWidth = IMPORTED_LINE_WIDTH * lineWidthScale;
+  const texts = maxTextCount > 0 ? drawing.texts : [];
   return {
     pass: isFaint ? "underlay" : "line",
     shapes: writers.map((writer, index) => ({
@@ -41,7 +43,7 @@ export function paintImportedDrawing(
       pathData: writer.getPathData(),
       style: { stroke: colors[index], strokeWidth },
     })),
-    texts: drawing.texts.flatMap((text) =>
+    texts: texts.flatMap((text) =>
       layerVisibility[text.layerIndex]
         ? layOutText(text, matrix, colors[text.colorIndex], options)
         : [],

@@ -31,11 +31,19 @@ const MIN_ALTITUDE = -80;
 const MAX_ALTITUDE = 89.5;
 const ORBIT_DEGREES_PER_PIXEL = 0.4;
 
+export const STANDARD_VIEWS = {
+  corner: { azimuth: -60, altitude: 35 },
+  above: { azimuth: -90, altitude: MAX_ALTITUDE },
+  front: { azimuth: -90, altitude: 8 },
+  back: { azimuth: 90, altitude: 8 },
+  left: { azimuth: 180, altitude: 8 },
+  right: { azimuth: 0, altitude: 8 },
+};
+
 export const DEFAULT_ORBIT_CAMERA: OrbitCamera = {
   target: [1.5, 1, 0],
   distance: 22,
-  azimuth: -60,
-  altitude: 35,
+  ...STANDARD_VIEWS.corner,
   fovDeg: 40,
 };
 

@@ -36,7 +36,9 @@ export interface Insets {
   readonly left: number;
 }
 
-const MIN_CLEAR_SIZE = 80;
+export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
+
+const MIN_CLEAR_SIZE = 48;
 
 /** Returns the centre and size of the part of the canvas that `insets` leave clear. */
 export function getClearArea(size: Size, insets: Insets): Size & { center: ScreenPoint } {

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ActionButton } from "@/components/action-button";
+import { useColors } from "@/components/color-scheme";
+import { StatusIcon, StatusView } from "@/components/status-view";
+import { useEditor } from "@/features/editor/editor-context";
+
+export function SceneFailureView({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  const { viewController } = useEditor();
+  return (
+    <View style={[styles.container, { backgroundColor: useColors().canvasBackground }]}>
+      <StatusView
+        picture={<StatusIcon name="cube-off-outline" />}
+        title={t("editor.sceneFailure.title")}
+        description={t("editor.sceneFailure.description")}
+      >
+        <ActionButton label={t("common.retry")} icon="refresh" onPress={onRetry} />
+        <ActionButton label={t("editor.sceneFailure.showPlan")} variant="secondary" onPress={() => viewController.setViewMode("top")} />
+      </StatusView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: "absolute", inset: 0, justifyContent: "center", paddingHorizontal: 68, paddingBottom: 120 },
+});

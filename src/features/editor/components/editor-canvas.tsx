@@ -1,0 +1,60 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import { useColors } from "@/components/color-scheme";
+import { DraftOverlay } from "@/features/canvas-2d/components/draft-overlay";
+import { DrawingCanvas } from "@/features/canvas-2d/components/drawing-canvas";
+import { AnnotationOverlay } from "@/features/canvas-3d/components/annotation-overlay";
+import { SceneCanvas } from "@/features/canvas-3d/components/scene-canvas";
+import { SceneErrorBoundary } from "@/features/canvas-3d/components/scene-error-boundary";
+import { SceneFailureView } from "@/features/canvas-3d/components/scene-failure-view";
+
+import { useEditor, useViewState } from "../editor-context";
+import { useCanvasGesture } from "../hooks/use-canvas-gesture";
+
+/** The drawing surface: the GL canvas, the SVG canvas over it, and the draft over both. */
+export function EditorCanvas() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { viewController, saveNow } = useEditor();
+  const viewMode = useViewState((state) => state.viewMode);
+  const hasSize = useViewState((state) => state.canvasSize.width > 0);
+  const gesture = useCanvasGesture();
+  const [hasSceneFailed, setHasSceneFailed] = useState(false);
+
+  function handleSceneError() {
+    void saveNow();
+    setHasSceneFailed(true);
+  }
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="canvas"
+          aria-label={t("editor.canvas")}
+          collapsable={false}
+          onLayout={({ nativeEvent: { layout } }) => viewController.setCanvasSize({ width: layout.width, height: layout.height })}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.canvasBackground }]}
+        >
+          <View style={styles.content}>
+            {!hasSceneFailed && (
+              <SceneErrorBoundary onError={handleSceneError}>
+                <SceneCanvas />
+              </SceneErrorBoundary>
+            )}
+            {viewMode === "perspective" ? <AnnotationOverlay /> : hasSize && <DrawingCanvas key={viewMode} viewMode={viewMode} />}
+            <DraftOverlay />
+          </View>
+        </View>
+      </GestureDetector>
+      {hasSceneFailed && viewMode === "perspective" && <SceneFailureView onRetry={() => setHasSceneFailed(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, overflow: "hidden", pointerEvents: "none" },
+});

@@ -1,0 +1,39 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Gesture, PointerType } from "react-native-gesture-handler";
+
+import { showToast } from "@/components/toast";
+import { useApp } from "@/features/app-shell/app-context";
+
+import { useEditor } from "../editor-context";
+
+/** Sends raw touches to the touch router. Built-in pan and pinch would lose the start of a stroke. */
+export function useCanvasGesture() {
+  const { t } = useTranslation();
+  const { touchRouter } = useEditor();
+  const { settingsStore } = useApp();
+
+  return useMemo(() => {
+    function offerStylusMode() {
+      if (settingsStore.getState().isStylusOnly !== null) return;
+      settingsStore.setState({ isStylusOnly: false });
+      showToast(t("editor.stylusDetected"), "info", {
+        label: t("editor.stylusOnly"),
+        onPress: () => settingsStore.setState({ isStylusOnly: true }),
+      });
+    }
+
+    return Gesture.Manual()
+      .withTestId("canvas-gesture")
+      .runOnJS(true)
+      .shouldCancelWhenOutside(false)
+      .onTouchesDown(({ changedTouches, pointerType }) => {
+        const isStylus = pointerType === PointerType.STYLUS;
+        if (isStylus) offerStylusMode();
+        touchRouter.handleTouchesDown(changedTouches, isStylus);
+      })
+      .onTouchesMove(({ changedTouches }) => touchRouter.handleTouchesMove(changedTouches))
+      .onTouchesUp(({ changedTouches }) => touchRouter.handleTouchesUp(changedTouches))
+      .onTouchesCancelled(() => touchRouter.cancelTouches());
+  }, [touchRouter, settingsStore, t]);
+}

@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
+
+import { showToast } from "@/components/toast";
+import { useApp } from "@/features/app-shell/app-context";
+import { type EditorSession, openEditorSession } from "@/store/editor-session";
+
+export type SessionState =
+  | { readonly status: "loading" }
+  | { readonly status: "failed"; readonly error: unknown }
+  | { readonly status: "open"; readonly session: EditorSession };
+
+/** Opens a project, and saves it when the app leaves the foreground or the Editor unmounts. */
+export function useEditorSession(projectId: string): SessionState {
+  const { t } = useTranslation();
+  const app = useApp();
+  const [state, setState] = useState<SessionState>({ status: "loading" });
+  const announceRecovery = useEffectEvent(() => showToast(t("editor.recovered"), "info"));
+
+  useEffect(() => {
+    let session: EditorSession | null = null;
+    let isMounted = true;
+    app.projectStore.load(projectId).then(
+      ({ project, isRecovered }) => {
+        if (!isMounted) return;
+        session = openEditorSession(project, app);
+        setState({ status: "open", session });
+        if (isRecovered) announceRecovery();
+      },
+      (error) => setState({ status: "failed", error }),
+    );
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState !== "active") void session?.saveNow();
+    });
+    return () => {
+      isMounted = false;
+      subscription.remove();
+      void session?.closeSession();
+    };
+  }, [app, projectId]);
+
+  return state;
+}

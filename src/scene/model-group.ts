@@ -1,0 +1,184 @@
+import { Group, Mesh, type Material as ThreeMaterial } from "three";
+import { LineMaterial } from "three/examples/jsm/lines/LineMaterial.js";
+import type { LineSegments2 } from "three/examples/jsm/lines/LineSegments2.js";
+
+import { resolvePaint } from "@/display-list/picture/palette";
+import type { Palette } from "@/display-list/picture/types";
+import { readPoint3 } from "@/geometry/vector3";
+import { getElementMesh } from "@/meshes/element-mesh";
+import type { LineSet, Surface, TriangleMesh, Underlay } from "@/meshes/types";
+import { diffByIdentity, memoizeByIdentity } from "@/model/identity-cache";
+import { getLayer } from "@/model/layers";
+import { DEFAULT_MATERIAL, getMaterial } from "@/model/materials";
+import type { ResolvedElement } from "@/model/resolved-elements";
+import type { Project } from "@/model/schemas/project";
+
+import { createColorAttribute, createTriangleGeometry } from "./batch-geometry";
+import { BatchSet } from "./batch-set";
+import { createLineObject } from "./line-object";
+import type { MaterialCache, SurfaceVariant } from "./material-cache";
+
+/** An `edge` outlines a body, a `hatch` lies on a fill, and `drawing` is all other line work. */
+export type LineRole = "edge" | "hatch" | "drawing";
+
+interface LinePart extends LineSet {
+  readonly role: LineRole;
+  readonly layerId: string;
+}
+
+export interface ModelStyle {
+  readonly project: Pick<Project, "materials" | "layers">;
+  readonly palette: Palette;
+  /** Underlays show together with the `drawing` role. */
+  readonly visibleLineRoles: readonly LineRole[];
+}
+
+const EDGE_STYLE = { color: "#4A4A50", width: 1 };
+
+/** Parts further apart than this many metres are not merged, so 32-bit positions stay exact. */
+const CELL_SIZE = 2000;
+
+function getCellKey(positions: Float64Array): string {
+  return `${Math.round(positions[0] / CELL_SIZE)} ${Math.round(positions[1] / CELL_SIZE)}`;
+}
+
+let importedMaterialCount = 0;
+const getImportedMaterialKey = memoizeByIdentity((_material: object) => importedMaterialCount++);
+
+function getSurfaceVariant(surface: Surface): SurfaceVariant {
+  if (surface.isOneSided) return "one-sided";
+  return surface.isDecal ? "decal" : "solid";
+}
+
+function getSurfaceKey(surface: Surface): string {
+  const { finish } = surface;
+  const materialId = finish.kind === "material" ? finish.materialId : "";
+  const importedKey = finish.kind === "imported" ? getImportedMaterialKey(finish.material) : "";
+  return [getSurfaceVariant(surface), getCellKey(surface.positions), importedKey, materialId].join();
+}
+
+const getLineParts = memoizeByIdentity((element: ResolvedElement): LinePart[] => {
+  const { surfaces, edges, lines } = getElementMesh(element);
+  const { layerId } = element;
+  const role = surfaces.length > 0 ? "hatch" : "drawing";
+  const parts = lines.map((lineSet): LinePart => ({ ...lineSet, role, layerId }));
+  parts.push({ ...EDGE_STYLE, segments: edges, role: "edge", layerId });
+  return parts.filter((part) => part.segments.length > 0);
+});
+
+export function createTriangleObject(meshes: readonly TriangleMesh[]): Mesh {
+  const origin = readPoint3(meshes[0].positions, 0);
+  const object = new Mesh(createTriangleGeometry(meshes, origin));
+  object.position.fromArray(origin);
+  return object;
+}
+
+function createSurfaceObject(surfaces: readonly Surface[]): Mesh {
+  const object = createTriangleObject(surfaces);
+  if (surfaces[0].finish.kind === "color") object.geometry.setAttribute("color", createColorAttribute(surfaces));
+  object.receiveShadow = true;
+  return object;
+}
+
+/** The project's elements as a few three.js objects. */
+export class ModelGroup {
+  readonly group = new Group();
+  private elements: readonly ResolvedElement[] = [];
+  private readonly lineMaterials = new Map<string, LineMaterial>();
+
+  private readonly surfaces = new BatchSet<Surface, Mesh>(this.group, {
+    getKey: getSurfaceKey,
+    getVertexCount: (surface) => surface.positions.length / 3,
+    createObject: createSurfaceObject,
+  });
+
+  private readonly lines = new BatchSet<LinePart, LineSegments2>(this.group, {
+    getKey: ({ role, color, layerId, width, segments }) =>
+      [role, color === "layer" ? layerId : color, width, getCellKey(segments)].join(),
+    getVertexCount: (part) => part.segments.length / 3,
+    createObject: (parts) => createLineObject(parts.map((part) => part.segments)),
+  });
+
+  private readonly underlays = new BatchSet<Underlay, Mesh>(this.group, {
+    getKey: ({ storedPath, opacity }) => `${storedPath} ${opacity}`,
+    getVertexCount: (underlay) => underlay.positions.length / 3,
+    createObject: createTriangleObject,
+  });
+
+  constructor(private readonly materialCache: MaterialCache) {}
+
+  update(elements: readonly ResolvedElement[], style: ModelStyle): void {
+    if (elements !== this.elements) this.setElements(elements);
+    const usedMaterials = new Set<ThreeMaterial>();
+    this.surfaces.updateObjects((object, surface) => {
+      const material = this.getSurfaceMaterial(surface, style);
+      object.material = material;
+      object.castShadow = getSurfaceVariant(surface) === "solid" && !material.transparent;
+      usedMaterials.add(material);
+    });
+    this.underlays.updateObjects((object, { storedPath, opacity }) => {
+      const id = `${storedPath} ${opacity}`;
+      const material = { ...DEFAULT_MATERIAL, id, baseColor: "#FFFFFF", texturePath: storedPath, uvScale: 1, opacity };
+      object.material = this.materialCache.getProjectMaterial(material, "solid");
+      object.visible = style.visibleLineRoles.includes("drawing");
+      usedMaterials.add(object.material);
+    });
+    this.lines.updateObjects((object, part) => {
+      object.material = this.getLineMaterial(part, style);
+      object.visible = style.visibleLineRoles.includes(part.role);
+      usedMaterials.add(object.material);
+    });
+    this.disposeUnusedMaterials(usedMaterials);
+  }
+
+  dispose(): void {
+    this.setElements([]);
+    for (const batchSet of [this.surfaces, this.underlays, this.lines]) batchSet.updateObjects(() => {});
+    this.disposeUnusedMaterials(new Set());
+  }
+
+  private setElements(elements: readonly ResolvedElement[]): void {
+    const { removed, added } = diffByIdentity(this.elements, elements);
+    this.elements = elements;
+    for (const element of removed) this.changeParts(element, "removePart");
+    for (const element of added) this.changeParts(element, "addPart");
+  }
+
+  private changeParts(element: ResolvedElement, method: "addPart" | "removePart"): void {
+    const { surfaces, underlay } = getElementMesh(element);
+    for (const surface of surfaces) if (surface.indices.length > 0) this.surfaces[method](surface);
+    for (const part of getLineParts(element)) this.lines[method](part);
+    if (underlay) this.underlays[method](underlay);
+  }
+
+  private getSurfaceMaterial(surface: Surface, { project }: ModelStyle): ThreeMaterial {
+    const { finish } = surface;
+    const variant = getSurfaceVariant(surface);
+    switch (finish.kind) {
+      case "material":
+        return this.materialCache.getProjectMaterial(getMaterial(project.materials, finish.materialId), variant);
+      case "imported":
+        return this.materialCache.getImportedMaterial(finish.material);
+      case "color":
+        return this.materialCache.getColorMaterial(variant);
+    }
+  }
+
+  private getLineMaterial(part: LinePart, { project, palette }: ModelStyle): LineMaterial {
+    const layerColor = getLayer(project, part.layerId).color;
+    const color = part.role === "drawing" ? resolvePaint(part.color, layerColor, palette) : part.color;
+    const key = `${color} ${part.width}`;
+    const material = this.lineMaterials.get(key) ?? new LineMaterial({ color, linewidth: part.width });
+    this.lineMaterials.set(key, material);
+    return material;
+  }
+
+  private disposeUnusedMaterials(usedMaterials: ReadonlySet<ThreeMaterial>): void {
+    this.materialCache.disposeUnused(usedMaterials);
+    for (const [key, material] of this.lineMaterials) {
+      if (usedMaterials.has(material)) continue;
+      material.dispose();
+      this.lineMaterials.delete(key);
+    }
+  }
+}

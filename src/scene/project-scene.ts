@@ -1,0 +1,109 @@
+import { Color, Group, PerspectiveCamera, Scene } from "three";
+
+import type { Palette } from "@/display-list/picture/types";
+import { roundToStep, toRadians } from "@/geometry/scalar";
+import type { Matrix4, Plane, Point3, Size } from "@/geometry/types";
+import { getDistance3, scaleVector3 } from "@/geometry/vector3";
+import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
+import { areItemsIdentical } from "@/model/identity-cache";
+import type { ResolvedElement } from "@/model/resolved-elements";
+import type { Project } from "@/model/schemas/project";
+
+import { applyCameraPose, type CameraPose } from "./camera-pose";
+import { HighlightGroup } from "./highlight-group";
+import { SceneLighting } from "./lighting";
+import { MaterialCache, type MaterialCacheOptions } from "./material-cache";
+import { type LineRole, ModelGroup } from "./model-group";
+import { WorkingPlaneGrid } from "./working-plane-grid";
+
+/** What Perspective shows besides the model. */
+export interface EditingAids {
+  readonly workingPlane: Plane;
+  readonly selectionColor: string;
+  readonly selectedElements: readonly ResolvedElement[];
+  readonly previewElements?: readonly ResolvedElement[];
+  readonly previewTransform?: Matrix4;
+}
+
+/** Everything that one picture of the project depends on. */
+export interface SceneState {
+  readonly project: Project;
+  readonly elements: readonly ResolvedElement[];
+  readonly camera: CameraPose;
+  readonly size: Size;
+  /** Its paper is the backdrop. */
+  readonly palette: Palette;
+  readonly lightingMode: "modelling" | "render";
+  readonly visibleLineRoles: readonly LineRole[];
+  readonly editingAids?: EditingAids;
+}
+
+/** The scene is moved toward GL's origin in steps of this many metres, for 32-bit precision. */
+const ORIGIN_STEP = 1000;
+
+const SELECTION_OPACITY = 0.3;
+const PREVIEW_OPACITY = 0.25;
+
+/** The three.js scene of one project. It can be rebuilt from a `SceneState` at any time. */
+export class ProjectScene {
+  readonly scene = new Scene();
+  readonly camera = new PerspectiveCamera();
+  readonly materialCache: MaterialCache;
+  private readonly world = new Group();
+  private readonly model: ModelGroup;
+  private readonly lighting = new SceneLighting();
+  private readonly grid = new WorkingPlaneGrid();
+  private readonly selection = new HighlightGroup(SELECTION_OPACITY);
+  private readonly preview = new HighlightGroup(PREVIEW_OPACITY);
+  private readonly aids = new Group();
+  private modelInputs: readonly unknown[] = [];
+
+  constructor(options: MaterialCacheOptions) {
+    this.materialCache = new MaterialCache(options);
+    this.model = new ModelGroup(this.materialCache);
+    this.aids.add(this.grid.object, this.selection.group, this.preview.group);
+    this.scene.add(this.world.add(this.model.group, this.lighting.group, this.aids));
+  }
+
+  update(state: SceneState): void {
+    const { camera, elements, size, editingAids } = state;
+    const origin: Point3 = [roundToStep(camera.target[0], ORIGIN_STEP), roundToStep(camera.target[1], ORIGIN_STEP), 0];
+    this.world.position.fromArray(scaleVector3(origin, -1));
+    applyCameraPose(this.camera, camera, { origin, size, bounds: getWorldBounds(elements) });
+    this.updateModel(state);
+    this.aids.visible = editingAids !== undefined;
+    if (editingAids) this.updateAids(state, editingAids);
+  }
+
+  dispose(): void {
+    for (const part of [this.model, this.lighting, this.grid, this.selection, this.preview]) part.dispose();
+    this.modelInputs = [];
+  }
+
+  /** A frame that changes only the camera or the draft does none of this. */
+  private updateModel({ project, elements, palette, lightingMode, visibleLineRoles }: SceneState): void {
+    const inputs = [project, elements, palette, lightingMode, ...visibleLineRoles];
+    if (areItemsIdentical(inputs, this.modelInputs)) return;
+    this.modelInputs = inputs;
+    this.scene.background = new Color(palette.paper);
+    this.model.update(elements, { project, palette, visibleLineRoles });
+    const { lights, background } = project;
+    this.lighting.update({ lights, background, bounds: getBodyBounds(elements), mode: lightingMode });
+  }
+
+  private updateAids({ project, camera, size, palette }: SceneState, aids: EditingAids): void {
+    const cameraDistance = getDistance3(camera.position, camera.target);
+    const visibleHeight = 2 * cameraDistance * Math.tan(toRadians(camera.fovDeg / 2));
+    this.grid.update({
+      plane: aids.workingPlane,
+      gridSpacing: project.gridSpacing,
+      cameraTarget: camera.target,
+      cameraDistance,
+      pixelsPerMeter: size.height / visibleHeight,
+      groundColor: palette.muted,
+      raisedColor: aids.selectionColor,
+    });
+    this.selection.update(aids.selectedElements, aids.selectionColor);
+    this.preview.update(aids.previewElements ?? [], aids.selectionColor, aids.previewTransform);
+  }
+}

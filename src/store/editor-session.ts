@@ -1,0 +1,59 @@
+import { createStore } from "zustand/vanilla";
+
+import { TaskCancelledError } from "@/formats/time-slices";
+import type { Project } from "@/model/schemas/project";
+import { loadAssetContent } from "@/persistence/asset-loading";
+import { createAutosave, type SaveStatus } from "@/persistence/autosave";
+import type { Persistence } from "@/persistence/persistence";
+
+import { createEditor, type EditorDependencies } from "./editor";
+
+/** An editor whose project is saved as it changes, and whose imported files load behind it. */
+export function openEditorSession(
+  project: Project,
+  dependencies: EditorDependencies & Pick<Persistence, "projectStore" | "projectFiles">,
+) {
+  const { projectStore, projectFiles } = dependencies;
+  const editor = createEditor(project, dependencies);
+  const { documentStore, viewController } = editor;
+  const saveStore = createStore<SaveStatus>(() => ({ state: "saved" }));
+  const abortController = new AbortController();
+  const readFile = (path: string) => projectFiles.readFile(project.id, path);
+
+  const autosave = createAutosave({
+    save: (changedProject) => projectStore.save({ ...changedProject, modifiedAt: new Date().toISOString() }),
+    onStatusChange: (status) => saveStore.setState(status, true),
+    isBusy: () => editor.touchRouter.hasActiveTouch(),
+  });
+  documentStore.subscribe((state, previousState) => {
+    if (state.project !== previousState.project) autosave.scheduleSave(state.project);
+  });
+
+  async function loadAssets() {
+    const assetsByPath = new Map(project.importedAssets.map((asset) => [asset.storedPath, asset]));
+    for (const [storedPath, asset] of assetsByPath) {
+      const content = await loadAssetContent(asset, readFile, abortController.signal);
+      documentStore.getState().setAssetContent(storedPath, content);
+      if (!editor.touchRouter.hasReceivedTouch()) viewController.fitAllViews();
+    }
+  }
+
+  return {
+    ...editor,
+    saveStore,
+    readFile,
+    /** Resolves once the files that the project held when it opened have been parsed. */
+    assetsLoaded: loadAssets().catch((error) => {
+      if (!(error instanceof TaskCancelledError)) throw error;
+    }),
+    /** Resolves to false when the save fails. */
+    saveNow: autosave.flush,
+    async closeSession() {
+      abortController.abort();
+      await autosave.flush();
+      autosave.dispose();
+    },
+  };
+}
+
+export type EditorSession = ReturnType<typeof openEditorSession>;
