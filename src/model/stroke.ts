@@ -19,7 +19,7 @@ export const DEFAULT_STROKE_STYLE: StrokeStyle = {
 };
 
 /** Returns `#RRGGBB`, or `layer` for a stroke that follows the colour of its layer. */
-export function getStrokePaint(stroke: Stroke): string {
+export function getStrokePaint(stroke: StrokeStyle): string {
   return stroke.color === LAYER_LINE_COLOR ? "layer" : stroke.color;
 }
 

@@ -71,3 +71,9 @@ export function parseName(name: string): string {
   if (trimmedName === "") throw new EditError("name-empty");
   return trimmedName;
 }
+
+export function parseLabelText(text: string): string {
+  const trimmedText = text.trim();
+  if (trimmedText === "") throw new EditError("text-empty");
+  return trimmedText;
+}

@@ -1,5 +1,5 @@
 import { DrawingIndex } from "@/display-list/drawing-index";
-import { getBounds, getBoundsCenter, isBoundsEmpty } from "@/geometry/bounds";
+import { getBounds, getBoundsCenter, getBoundsSize, isBoundsEmpty } from "@/geometry/bounds";
 import { getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
 import { createElevationPlane } from "@/geometry/plane";
 import { clampNumber } from "@/geometry/scalar";
@@ -7,10 +7,10 @@ import type { Bounds3, Plane, Size } from "@/geometry/types";
 import { toPoint2 } from "@/geometry/vector2";
 import { getDotProduct3 } from "@/geometry/vector3";
 import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
-import { ELEVATION_NORMALS } from "@/model/elevation-planes";
-import { fitOrbitCamera, navigateOrbitCamera, type OrbitCamera } from "@/tools/viewport/orbit-camera";
+import { createSidePlane } from "@/model/elevation-planes";
+import { fitOrbitCamera, getCameraBasis, navigateOrbitCamera, type OrbitCamera } from "@/tools/viewport/orbit-camera";
 import { fitOrthographicCamera, navigateOrthographicCamera } from "@/tools/viewport/orthographic";
-import { getClearArea, type NavigationStep } from "@/tools/viewport/viewport";
+import { getClearArea, type Insets, type NavigationStep, NO_INSETS } from "@/tools/viewport/viewport";
 
 import { type DocumentStore, getVisibleElements } from "./document-store";
 import { getCanvasInsets, getViewport, getWorkingPlane, type ViewMode, type ViewState, type ViewStore } from "./view-store";
@@ -51,6 +51,11 @@ export class ViewController {
     this.fitUnpositionedView();
   }
 
+  setControlInsets(controlInsets: Insets): void {
+    this.viewStore.setState({ controlInsets });
+    this.fitUnpositionedView();
+  }
+
   setViewMode(viewMode: ViewMode): void {
     const { workingPlaneKind } = this.viewStore.getState();
     if (viewMode === "elevation" && !this.isElevationPlaneChosen) this.chooseFrontPlane();
@@ -76,6 +81,12 @@ export class ViewController {
     this.fitUnpositionedView();
   }
 
+  /** Takes the vertical plane through the perspective camera's target that faces the camera. */
+  faceCamera(): void {
+    const camera = this.viewStore.getState().cameras.perspective;
+    this.setWorkingPlane(createElevationPlane(camera.target, getCameraBasis(camera).backward));
+  }
+
   navigateView(step: NavigationStep): void {
     const state = this.viewStore.getState();
     this.viewStore.setState({ cameras: moveCamera(state, step), isNavigating: true });
@@ -87,9 +98,10 @@ export class ViewController {
 
   /** With nothing to show, it restores the initial camera. */
   zoomToFit(): void {
-    const { viewMode, cameras, canvasSize } = this.viewStore.getState();
+    const { viewMode, cameras, canvasSize, controlInsets } = this.viewStore.getState();
     const canvasInsets = getCanvasInsets(this.viewStore.getState());
-    if (canvasSize.width === 0) return;
+    const isLaidOut = canvasSize.width > 0 && controlInsets !== NO_INSETS;
+    if (!isLaidOut) return;
     this.positionedViews.add(viewMode);
     const initialCameras = this.viewStore.getInitialState().cameras;
     if (viewMode === "perspective") {
@@ -156,7 +168,7 @@ export class ViewController {
   private chooseFrontPlane(): void {
     const bounds = this.getModelBounds();
     if (isBounds3Empty(bounds)) return;
-    const elevation = createElevationPlane(bounds.min, ELEVATION_NORMALS.front);
+    const elevation = createSidePlane("front", bounds);
     this.isElevationPlaneChosen = true;
     this.viewStore.setState(({ planes }) => ({ planes: { ...planes, elevation } }));
   }

@@ -30,6 +30,7 @@ export const MEDIUM_LIMITS: Record<PictureOptions["medium"], MediumLimits> = {
   screen: SCREEN_LIMITS,
   /** It is painted at every pointer move, so it leaves out what cannot be snapped to. */
   magnifier: { ...SCREEN_LIMITS, minHatchSpacing: Infinity, maxTextCount: 0 },
+  miniature: { ...SCREEN_LIMITS, maxTextCount: 0, lineWidthScale: 0.6 },
   paper: {
     stepsPerPoint: 100,
     minFeatureSize: 0.05,

@@ -20,9 +20,7 @@ function buildHatchPathData({ fill, matrix }: FillItem, options: PictureOptions)
     maxSegmentCount: MAX_HATCH_SEGMENT_COUNT,
   });
   if (!hatch) return null;
-  for (let index = 0; index < hatch.length / 2; index += 2) {
-    writer.addVertexRange(hatch, index, index + 2);
-  }
+  writer.addSegments(hatch);
   return writer.getPathData();
 }
 

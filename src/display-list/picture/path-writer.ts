@@ -47,6 +47,13 @@ export class PathWriter {
     this.addVertexRange(coordinates, 0, coordinates.length / 2);
   }
 
+  /** `coordinates` holds x1, y1, x2, y2 for each segment. */
+  addSegments(coordinates: ArrayLike<number>): void {
+    for (let index = 0; index < coordinates.length / 2; index += 2) {
+      this.addVertexRange(coordinates, index, index + 2);
+    }
+  }
+
   /** Winds holes against the boundary, so that overlapping polygons can share one path. */
   addPolygon({ boundary, holes }: Polygon): void {
     this.addContour(boundary, "counter-clockwise");

@@ -1,5 +1,15 @@
 import { common } from "./common";
 import { dxfErrors } from "./dxf-errors";
+import { editErrors } from "./edit-errors";
+import { editor } from "./editor";
+import { tools } from "./tools";
+import { inspector } from "./inspector";
+import { layers } from "./layers";
+import { fills } from "./fills";
+import { planes } from "./planes";
+import { importing } from "./importing";
+import { tracing } from "./tracing";
+import { materials } from "./materials";
 import { modelErrors } from "./model-errors";
 import { numberErrors } from "./number-errors";
 import { projects } from "./projects";
@@ -10,9 +20,19 @@ export const en = {
   common,
   projects,
   settings,
+  editor,
+  tools,
+  inspector,
+  layers,
+  fills,
+  planes,
+  importing,
+  tracing,
+  materials,
   errors: {
     unexpected: "Something went wrong. Please try again.",
     ...numberErrors,
+...editErrors,
     ...storageErrors,
     ...dxfErrors,
     ...modelErrors,

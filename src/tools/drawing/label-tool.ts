@@ -1,5 +1,5 @@
 import type { Plane, Point2 } from "@/geometry/types";
-import { EditError } from "@/model/edit-error";
+import { parseLabelText } from "@/model/validation";
 import { addElements } from "@/model/edits/element-edits";
 import type { Label } from "@/model/schemas/elements";
 
@@ -48,13 +48,12 @@ export class LabelTool extends Tool<LabelState> {
     const { context } = this;
     const { target } = this.state;
     if (!target) return;
-    if (text.trim() === "") throw new EditError("text-empty");
     const height = toPlaneDistance(context.getViewport(), target.position, INITIAL_SCREEN_HEIGHT);
     const label: Label = {
       elementType: "label",
       ...context.createIdentity(),
       ...target,
-      text: text.trim(),
+      text: parseLabelText(text),
       textHeight: Number(height.toPrecision(1)),
       rotation: 0,
     };

@@ -48,14 +48,18 @@ export function mirrorSelection(context: ToolContext, axisName: "u" | "v"): void
   commitTransform(context, elements, createAxisScale(getBounds3Center(getWorldBounds(elements)), axis, -1));
 }
 
-/** `count` includes the original. */
-export function createLinearArray(context: ToolContext, count: number, spacing: number, angleDegrees: number): void {
-  const elements = context.getSelectedElements();
-  const maxCount = Math.floor(MAX_ARRAY_ELEMENT_COUNT / elements.length);
+export function assertValidArrayCount(context: ToolContext, count: number): void {
+  const maxCount = Math.floor(MAX_ARRAY_ELEMENT_COUNT / context.getSelectedElements().length);
   if (!Number.isInteger(count) || count < 2 || count > maxCount) {
     throw new EditError("array-count-out-of-range", { maxCount });
   }
+}
+
+/** `count` includes the original. */
+export function createLinearArray(context: ToolContext, count: number, spacing: number, angleDegrees: number): void {
+  assertValidArrayCount(context, count);
   assertPositiveLength(Math.abs(spacing));
+  const elements = context.getSelectedElements();
   const copies = Array.from({ length: count - 1 }, (_, index) => {
     const offset = scaleVector(getUnitVector(angleDegrees), spacing * (index + 1));
     return copyElements(elements, createPlaneTranslation(context, offset), context.createId);

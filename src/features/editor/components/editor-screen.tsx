@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import { useStore } from "zustand";
+
+import { ActionButton } from "@/components/action-button";
+import { CenteredScrollView } from "@/components/centered-scroll-view";
+import { Screen } from "@/components/screen";
+import { StatusIcon, StatusView } from "@/components/status-view";
+import { COLORS } from "@/constants/colors";
+import { ThemedScreen } from "@/features/app-shell/components/themed-screen";
+import { type SceneCapture, SceneCaptureContext } from "@/features/canvas-3d/scene-capture";
+import { describeError } from "@/i18n/describe-error";
+import type { EditorSession } from "@/store/editor-session";
+
+import { EditorContext } from "../editor-context";
+import { useEditorSession } from "../hooks/use-editor-session";
+import { EditorLayout } from "./editor-layout";
+
+function OpenEditor({ session }: { session: EditorSession }) {
+  const background = useStore(session.documentStore, (state) => state.project.background);
+  const captureRef = useRef<SceneCapture>(null);
+  return (
+    <EditorContext value={session}>
+      <SceneCaptureContext value={captureRef}>
+        <Screen colorScheme={background}>
+          <EditorLayout />
+        </Screen>
+      </SceneCaptureContext>
+    </EditorContext>
+  );
+}
+
+export function EditorScreen({ projectId }: { projectId: string }) {
+  const { t } = useTranslation();
+  const state = useEditorSession(projectId);
+  if (state.status === "open") return <OpenEditor session={state.session} />;
+  return (
+    <ThemedScreen>
+      <CenteredScrollView>
+        {state.status === "loading" ? (
+          <ActivityIndicator aria-label={t("editor.opening")} size="large" color={COLORS.dark.mutedForeground} />
+        ) : (
+          <StatusView
+            picture={<StatusIcon name="file-alert-outline" isNegative />}
+            title={t("editor.openFailed")}
+            description={describeError(state.error, t)}
+          >
+            <ActionButton label={t("common.backToProjects")} onPress={() => router.dismissTo("/")} />
+          </StatusView>
+        )}
+      </CenteredScrollView>
+    </ThemedScreen>
+  );
+}

@@ -1,0 +1,114 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { Chip } from "@/components/chip";
+import { NumberChip } from "@/components/number-field";
+import { getBounds3 } from "@/geometry/bounds3";
+import { toWorldPoint } from "@/geometry/plane";
+import type { PathTool } from "@/tools/drawing/path-tool";
+import type { ShapeTool } from "@/tools/drawing/shape-tool";
+
+import { useEditor, useProjectUnit, useRunCommand, useViewState } from "../../editor-context";
+import { DirectionKeypadSheet } from "../keypads/direction-keypad-sheet";
+import { SizeKeypadSheet } from "../keypads/size-keypad-sheet";
+import { CommandChip } from "./command-chip";
+import { StrokeActions, useHasStrokeActions } from "./stroke-actions";
+import { StrokeStyleChip } from "./stroke-style-chip";
+import { type PromptStep, ToolPrompt } from "./tool-prompt";
+
+/** The next action for the stroke just drawn, or else the tool's first step. */
+function IdleOptions({ step }: { step: PromptStep }) {
+  return useHasStrokeActions() ? <StrokeActions /> : <ToolPrompt step={step} />;
+}
+
+export function FreehandOptions() {
+  return (
+    <>
+      <IdleOptions step="sketch" />
+      <StrokeStyleChip />
+    </>
+  );
+}
+
+/** Stays open while drawing, and keeps the placed points in view above it. */
+function PathKeypad({ tool, onClose }: { tool: PathTool; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { viewController } = useEditor();
+  const runCommand = useRunCommand();
+  const { plane, points } = useStore(tool.store);
+  const sheetInsets = useViewState((state) => state.sheetInsets);
+
+  useEffect(() => {
+    const bounds = getBounds3(points.map((point) => toWorldPoint(plane, point)));
+    viewController.revealBounds(bounds, { canZoomOut: true });
+  }, [viewController, plane, points, sheetInsets]);
+
+  return (
+    <DirectionKeypadSheet
+      label={t("tools.actions.length")}
+      onSubmit={(length, angle) => tool.addSegment(length, angle)}
+      onDone={() => (tool.canFinish() ? runCommand(() => tool.finishPath()) : onClose())}
+      onClose={onClose}
+    >
+      <Chip label={t("tools.actions.undoPoint")} onPress={() => runCommand(() => tool.undoStep())} />
+      <Chip label={t("tools.actions.closeShape")} isDisabled={!tool.canClose()} onPress={() => runCommand(() => tool.closePath())} />
+    </DirectionKeypadSheet>
+  );
+}
+
+function PlacedPathOptions({ tool, children }: { tool: PathTool; children?: ReactNode }) {
+  const { t } = useTranslation();
+  const canFinish = useStore(tool.store, () => tool.canFinish());
+  const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  return (
+    <>
+      <Chip label={t("tools.actions.length")} icon="dialpad" isFloating onPress={() => setIsKeypadOpen(true)} />
+      {children}
+      <CommandChip label={t("tools.actions.removeLastPoint")} icon="backspace-outline" isLabelHidden onPress={() => tool.undoStep()} />
+      <CommandChip label={t("common.done")} icon="check" isSelected isDisabled={!canFinish} onPress={() => tool.finishPath()} />
+      {isKeypadOpen && <PathKeypad tool={tool} onClose={() => setIsKeypadOpen(false)} />}
+    </>
+  );
+}
+
+/** `children` are the tool's own settings, shown before and while drawing. */
+export function PathOptions({ tool, children }: { tool: PathTool; children?: ReactNode }) {
+  const hasPoints = useStore(tool.store, () => tool.hasPendingInput());
+  if (hasPoints) return <PlacedPathOptions tool={tool}>{children}</PlacedPathOptions>;
+  return (
+    <>
+      <IdleOptions step="firstPoint" />
+      {children}
+    </>
+  );
+}
+
+function SizeChip({ tool }: { tool: ShapeTool }) {
+  const { t } = useTranslation();
+  const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  return (
+    <>
+      <Chip label={t("tools.actions.size")} icon="dialpad" isFloating onPress={() => setIsKeypadOpen(true)} />
+      {isKeypadOpen && <SizeKeypadSheet onSubmit={(width, depth) => tool.completeWithSize(width, depth)} onClose={() => setIsKeypadOpen(false)} />}
+    </>
+  );
+}
+
+export function ShapeOptions({ tool }: { tool: ShapeTool }) {
+  const { t } = useTranslation();
+  const unit = useProjectUnit();
+  const hasOrigin = useStore(tool.store, () => tool.hasPendingInput());
+  const isCircle = tool.kind === "circle";
+  if (!hasOrigin) return <IdleOptions step={isCircle ? "center" : "firstCorner"} />;
+  return (
+    <>
+      <ToolPrompt step={isCircle ? "radius" : "oppositeCorner"} />
+      {isCircle ? (
+        <NumberChip label={t("inspector.diameter")} icon="dialpad" isFloating value={null} unit={unit} onCommit={(diameter) => tool.completeWithSize(diameter, diameter)} />
+      ) : (
+        <SizeChip tool={tool} />
+      )}
+    </>
+  );
+}

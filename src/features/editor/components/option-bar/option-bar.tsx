@@ -1,0 +1,73 @@
+import { StyleSheet, View } from "react-native";
+
+import { DimensionTool } from "@/tools/drawing/dimension-tool";
+import { PathTool } from "@/tools/drawing/path-tool";
+import { ShapeTool } from "@/tools/drawing/shape-tool";
+
+import { useEditor, useToolState } from "../../editor-context";
+import { DimensionOptions, LabelOptions } from "./annotation-options";
+import { FreehandOptions, PathOptions, ShapeOptions } from "./drawing-options";
+import { ExtrudeOptions, PlanePickerOptions } from "./modeling-options";
+import { FillOptions } from "./fill-options";
+import { SelectOptions } from "./select-options";
+import { StrokeStyleChip } from "./stroke-style-chip";
+import { ToolPrompt } from "./tool-prompt";
+import { MoveOptions, RotateOptions, ScaleOptions } from "./transform-options";
+
+export const OPTION_BAR_HEIGHT = 60;
+
+function ActiveToolOptions() {
+  const toolId = useToolState((state) => state.activeToolId);
+  const tool = useEditor().toolController.tools[toolId];
+  if (tool instanceof PathTool) {
+    return <PathOptions key={toolId} tool={tool}>{toolId === "polyline" && <StrokeStyleChip />}</PathOptions>;
+  }
+  if (tool instanceof ShapeTool) return <ShapeOptions key={toolId} tool={tool} />;
+  if (tool instanceof DimensionTool) return <DimensionOptions tool={tool} />;
+  switch (toolId) {
+    case "select":
+      return <SelectOptions />;
+    case "freehand":
+      return <FreehandOptions />;
+    case "extrude":
+      return <ExtrudeOptions />;
+    case "contourHole":
+      return <ToolPrompt step="contour" />;
+    case "label":
+      return <LabelOptions />;
+    case "fill":
+      return <FillOptions />;
+    case "move":
+      return <MoveOptions />;
+    case "rotate":
+      return <RotateOptions />;
+    case "scale":
+      return <ScaleOptions />;
+    case "linePlane":
+    case "facePlane":
+      return <PlanePickerOptions step={toolId} />;
+  }
+}
+
+/** Belongs to the active tool. It wraps on to a second row where its chips do not fit on one. */
+export function OptionBar() {
+  return (
+    <View testID="option-bar" style={styles.bar}>
+      <ActiveToolOptions />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: OPTION_BAR_HEIGHT,
+    paddingHorizontal: 8,
+    paddingTop: 8,
+    paddingBottom: 12,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: 8,
+    pointerEvents: "box-none",
+  },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+
+import { filterByType } from "@/model/elements";
+import { getSelectedElements } from "@/store/document-store";
+import { combineSelection, straightenSelection } from "@/tools/selection/selection-commands";
+
+import { useDocumentState, useEditor } from "../../editor-context";
+import { CommandChip } from "./command-chip";
+
+function useSelectedStrokes() {
+  return filterByType(useDocumentState(getSelectedElements), "stroke");
+}
+
+export function useHasStrokeActions(): boolean {
+  return useSelectedStrokes().some((stroke) => stroke.closed || stroke.kind === "freehand");
+}
+
+/** What the selected strokes can become next. */
+export function StrokeActions() {
+  const { t } = useTranslation();
+  const { context, toolController } = useEditor();
+  const strokes = useSelectedStrokes();
+  const closedCount = strokes.filter((stroke) => stroke.closed).length;
+  return (
+    <>
+      {strokes.some((stroke) => stroke.kind === "freehand") && (
+        <CommandChip label={t("tools.actions.straighten")} icon="auto-fix" onPress={() => straightenSelection(context)} />
+      )}
+      {closedCount > 1 && (
+        <>
+          <CommandChip label={t("tools.actions.unite")} icon="vector-union" onPress={() => combineSelection(context, "unite")} />
+          <CommandChip label={t("tools.actions.subtract")} icon="vector-difference-ba" onPress={() => combineSelection(context, "subtract")} />
+        </>
+      )}
+      {closedCount > 0 && (
+        <>
+          <CommandChip label={t("tools.groups.fill")} icon="format-color-fill" onPress={() => toolController.tools.fill.fillSelectedContours()} />
+          <CommandChip label={t("tools.groups.extrude")} icon="arrow-expand-up" onPress={() => toolController.activateTool("extrude")} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Svg, { Line } from "react-native-svg";
+
+import { Chip } from "@/components/chip";
+import { Sheet } from "@/components/sheet";
+import { StrokeStyleFields, useStrokeColor } from "@/features/inspector/components/fields/stroke-style-fields";
+import { getActiveLayer } from "@/store/document-store";
+
+import { useDocumentState, useEditor, useToolState } from "../../editor-context";
+
+/** Shows and changes the width, colour and dashing of the next stroke. */
+export function StrokeStyleChip() {
+  const { t } = useTranslation();
+  const { toolStore } = useEditor();
+  const style = useToolState((state) => state.strokeStyle);
+  const layerId = useDocumentState((state) => getActiveLayer(state).id);
+  const color = useStrokeColor(style, layerId);
+  const [isOpen, setIsOpen] = useState(false);
+  const sample = (
+    <Svg width={20} height={12}>
+      <Line x1={0} y1={6} x2={20} y2={6} stroke={color} strokeWidth={style.width + 1} strokeDasharray={style.lineStyle === "dashed" ? [5, 2.5] : undefined} />
+    </Svg>
+  );
+  return (
+    <>
+      <Chip label={t("tools.actions.lineStyle")} accessory={sample} isFloating isLabelHidden onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={t("tools.actions.lineStyle")} closeButton="done" backdrop="clear" onClose={() => setIsOpen(false)}>
+          <StrokeStyleFields style={style} layerId={layerId} onChange={(changes) => toolStore.setState({ strokeStyle: { ...style, ...changes } })} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { useFloatingStyle } from "@/components/use-floating-style";
+import type { en } from "@/i18n/en";
+
+import { useToolState } from "../../editor-context";
+
+export type PromptStep = keyof typeof en.tools.steps;
+
+/** Names the active tool and its next step. */
+export function ToolPrompt({ step }: { step: PromptStep }) {
+  const { t } = useTranslation();
+  const toolId = useToolState((state) => state.activeToolId);
+  return (
+    <View style={[styles.pill, useFloatingStyle()]}>
+      <AppText variant="caption" isMuted aria-live="polite">
+        <AppText variant="label">{t(`tools.names.${toolId}`)}</AppText>
+        {` · ${t(`tools.steps.${step}`)}`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: 40,
+    maxWidth: "100%",
+    paddingHorizontal: 15,
+    paddingVertical: 4,
+    borderRadius: 20,
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { AppText } from "@/components/app-text";
+import { Chip } from "@/components/chip";
+import { NumberChip } from "@/components/number-field";
+import { getSelectedElements } from "@/store/document-store";
+import type { TransformTool } from "@/tools/transform/transform-tool";
+
+import { useDocumentState, useEditor } from "../../editor-context";
+import { DirectionKeypadSheet } from "../keypads/direction-keypad-sheet";
+import { CommandChip } from "./command-chip";
+import { InspectorChip } from "./select-options";
+import { ToolPrompt } from "./tool-prompt";
+
+/** `children` is the control for the typed value. */
+function TransformOptions({ tool, children }: { tool: TransformTool; children: ReactNode }) {
+  const { t } = useTranslation();
+  const isCopy = useStore(tool.store, (state) => state.isCopy);
+  const hasSelection = useDocumentState((state) => getSelectedElements(state).length > 0);
+  if (!hasSelection) return <ToolPrompt step="subject" />;
+  return (
+    <>
+      {children}
+      <CommandChip label={t("tools.actions.copy")} icon="content-copy" isSelected={isCopy} onPress={() => tool.setCopy(!isCopy)} />
+      <InspectorChip />
+    </>
+  );
+}
+
+export function MoveOptions() {
+  const { t } = useTranslation();
+  const tool = useEditor().toolController.tools.move;
+  const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  const closeKeypad = () => setIsKeypadOpen(false);
+  return (
+    <TransformOptions tool={tool}>
+      <Chip label={t("tools.actions.distance")} icon="dialpad" isFloating onPress={() => setIsKeypadOpen(true)} />
+      {isKeypadOpen && (
+        <DirectionKeypadSheet label={t("tools.actions.distance")} onSubmit={(distance, angle) => tool.moveSelection(distance, angle)} onDone={closeKeypad} onClose={closeKeypad}>
+          <AppText variant="sheetTitle">{t("tools.names.move")}</AppText>
+        </DirectionKeypadSheet>
+      )}
+    </TransformOptions>
+  );
+}
+
+export function RotateOptions() {
+  const { t } = useTranslation();
+  const tool = useEditor().toolController.tools.rotate;
+  return (
+    <TransformOptions tool={tool}>
+      <NumberChip label={t("tools.actions.angle")} icon="dialpad" isFloating value={null} unit="degrees" onCommit={(angle) => tool.rotateSelection(angle)} />
+    </TransformOptions>
+  );
+}
+
+export function ScaleOptions() {
+  const { t } = useTranslation();
+  const tool = useEditor().toolController.tools.scale;
+  return (
+    <TransformOptions tool={tool}>
+      <NumberChip label={t("tools.actions.factor")} icon="dialpad" isFloating value={null} unit="factor" onCommit={(factor) => tool.scaleSelection(factor)} />
+    </TransformOptions>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+
+import { ActionButton } from "@/components/action-button";
+import { BusyOverlay } from "@/components/busy-overlay";
+import { IconButton } from "@/components/icon-button";
+import { Sheet } from "@/components/sheet";
+import { StatusIcon, StatusView } from "@/components/status-view";
+import { useBackButton } from "@/components/use-back-button";
+
+import { useEditorExit } from "../../hooks/use-editor-exit";
+
+export function ExitButton() {
+  const { t } = useTranslation();
+  const { exitState, saveAndExit, discardAndExit, cancelExit } = useEditorExit();
+  useBackButton(saveAndExit);
+  return (
+    <>
+      <IconButton label={t("common.back")} icon="chevron-left" variant="plain" onPress={saveAndExit} />
+      {exitState === "saving" && <BusyOverlay label={t("editor.save.saving")} />}
+      {exitState === "unsaved" && (
+        <Sheet title="" onClose={cancelExit}>
+          <StatusView
+            picture={<StatusIcon name="content-save-alert-outline" isNegative />}
+            title={t("editor.save.leaveTitle")}
+            description={t("editor.save.leaveDescription")}
+          >
+            <ActionButton label={t("editor.save.keepEditing")} onPress={cancelExit} />
+            <ActionButton label={t("editor.save.discard")} variant="destructive" onPress={discardAndExit} />
+          </StatusView>
+        </Sheet>
+      )}
+    </>
+  );
+}

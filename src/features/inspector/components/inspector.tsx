@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Sheet } from "@/components/sheet";
+import { useDocumentState, useEditor, useLengthFormat, useToolState, useViewState } from "@/features/editor/editor-context";
+import { useSheetCoverage } from "@/features/editor/hooks/use-sheet-coverage";
+import { getWorldBounds } from "@/meshes/element-mesh";
+import { getSelectedElements } from "@/store/document-store";
+
+import { getSelectionTitle } from "../selection-title";
+import { ElementFields } from "./element-fields";
+import { PlacementFields } from "./placement-fields";
+import { SelectionActions } from "./selection-actions";
+
+/** Shows the title and the main value. It excludes the bottom safe-area inset. */
+export const INSPECTOR_COLLAPSED_HEIGHT = 152;
+
+export function useIsInspectorVisible(): boolean {
+  const hasSelection = useDocumentState((state) => getSelectedElements(state).length > 0);
+  return useToolState((state) => state.isInspectorOpen) && hasSelection;
+}
+
+function InspectorSheet() {
+  const { t } = useTranslation();
+  const { toolStore, viewController } = useEditor();
+  const elements = useDocumentState(getSelectedElements);
+  const sheetInsets = useViewState((state) => state.sheetInsets);
+  const lengthFormat = useLengthFormat();
+  const reportCoverage = useSheetCoverage();
+
+  const revealSelection = useEffectEvent(() => viewController.revealBounds(getWorldBounds(elements)));
+  useEffect(() => revealSelection(), [sheetInsets]);
+
+  return (
+    <Sheet
+      title={getSelectionTitle(elements, lengthFormat, t)}
+      closeButton="done"
+      backdrop="none"
+      collapsedHeight={INSPECTOR_COLLAPSED_HEIGHT}
+      onCoverageChange={reportCoverage}
+      onClose={() => toolStore.setState({ isInspectorOpen: false })}
+    >
+      <View key={elements[0].id} testID="inspector" style={styles.content}>
+        <ElementFields elements={elements} />
+        <PlacementFields elements={elements} />
+        <SelectionActions elements={elements} />
+      </View>
+    </Sheet>
+  );
+}
+
+export function Inspector() {
+  return useIsInspectorVisible() && <InspectorSheet />;
+}
+
+const styles = StyleSheet.create({
+  content: { marginTop: -6, gap: 12 },
+});

@@ -1,0 +1,1 @@
+export const importing = { fileUnit: "Unit of the file" };

@@ -1,0 +1,1 @@
+export const materials = { material: "Material", none: "None" };

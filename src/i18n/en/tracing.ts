@@ -1,0 +1,1 @@
+export const tracing = { opacity: "Opacity" };
