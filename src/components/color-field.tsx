@@ -13,12 +13,25 @@ interface ColorFieldProps {
 }
 
 /** A colour dot that opens the colour sheet. */
-export function ColorField({ label, value, onChange, displayColor = value, size }: ColorFieldProps) {
+export function ColorField({
+  label,
+  value,
+  onChange,
+  displayColor = value,
+  size,
+}: ColorFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <ColorDot label={label} color={displayColor} size={size} onPress={() => setIsOpen(true)} />
-      {isOpen && <ColorSheet title={label} value={value} onChange={onChange} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <ColorSheet
+          title={label}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,14 @@
 import { Portal } from "@gorhom/portal";
 import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutRectangle, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  type LayoutRectangle,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MIN_TOUCH_SIZE, TILE_RADIUS } from "@/constants/layout";
@@ -23,7 +30,12 @@ interface FlyoutPanelProps {
   children: ReactNode;
 }
 
-function FlyoutPanel({ anchorRef, side, onClose, children }: FlyoutPanelProps & { anchorRef: RefObject<View | null> }) {
+function FlyoutPanel({
+  anchorRef,
+  side,
+  onClose,
+  children,
+}: FlyoutPanelProps & { anchorRef: RefObject<View | null> }) {
   const { t } = useTranslation();
   const floatingStyle = useFloatingStyle();
   const windowSize = useWindowDimensions();
@@ -37,19 +49,39 @@ function FlyoutPanel({ anchorRef, side, onClose, children }: FlyoutPanelProps & 
 
   function getPosition() {
     if (!anchor || !panel) return { opacity: 0 };
-    const left = side === "right" ? anchor.x + anchor.width + MARGIN : anchor.x + (anchor.width - panel.width) / 2;
+    const left =
+      side === "right"
+        ? anchor.x + anchor.width + MARGIN
+        : anchor.x + (anchor.width - panel.width) / 2;
     const top = side === "right" ? anchor.y - 8 : anchor.y + anchor.height + MARGIN;
     return {
-      left: clampNumber(left, insets.left + MARGIN, windowSize.width - insets.right - panel.width - MARGIN),
-      top: clampNumber(top, insets.top + MARGIN, windowSize.height - insets.bottom - panel.height - MARGIN),
+      left: clampNumber(
+        left,
+        insets.left + MARGIN,
+        windowSize.width - insets.right - panel.width - MARGIN,
+      ),
+      top: clampNumber(
+        top,
+        insets.top + MARGIN,
+        windowSize.height - insets.bottom - panel.height - MARGIN,
+      ),
     };
   }
 
   const maxHeight = windowSize.height - insets.top - insets.bottom - 2 * MARGIN;
   return (
     <View style={StyleSheet.absoluteFill} accessibilityViewIsModal>
-      <Pressable role="button" aria-label={t("common.close")} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <View role="menu" onLayout={(event) => setPanel(event.nativeEvent.layout)} style={[styles.panel, floatingStyle, { maxHeight }, getPosition()]}>
+      <Pressable
+        role="button"
+        aria-label={t("common.close")}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        role="menu"
+        onLayout={(event) => setPanel(event.nativeEvent.layout)}
+        style={[styles.panel, floatingStyle, { maxHeight }, getPosition()]}
+      >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -59,7 +91,11 @@ function FlyoutPanel({ anchorRef, side, onClose, children }: FlyoutPanelProps & 
 }
 
 /** A labelled menu beside the control `anchor`. */
-export function Flyout({ anchor, isOpen, ...panelProps }: FlyoutPanelProps & { anchor: ReactNode; isOpen: boolean }) {
+export function Flyout({
+  anchor,
+  isOpen,
+  ...panelProps
+}: FlyoutPanelProps & { anchor: ReactNode; isOpen: boolean }) {
   const anchorRef = useRef<View>(null);
   return (
     <View ref={anchorRef} collapsable={false}>
@@ -100,7 +136,10 @@ export function FlyoutItem({ label, icon, onPress, isActive, isChecked }: Flyout
         {label}
       </AppText>
       {isChecked !== undefined && (
-        <Icon name={isChecked ? "check-circle" : "circle-outline"} color={isChecked ? colors.selectionOutline : colors.mutedForeground} />
+        <Icon
+          name={isChecked ? "check-circle" : "circle-outline"}
+          color={isChecked ? colors.selectionOutline : colors.mutedForeground}
+        />
       )}
     </Touchable>
   );
@@ -109,6 +148,12 @@ export function FlyoutItem({ label, icon, onPress, isActive, isChecked }: Flyout
 const styles = StyleSheet.create({
   panel: { position: "absolute", minWidth: 180, borderRadius: 18 },
   content: { padding: 6 },
-  item: { height: MIN_TOUCH_SIZE, paddingHorizontal: 10, flexDirection: "row", alignItems: "center", gap: 12 },
+  item: {
+    height: MIN_TOUCH_SIZE,
+    paddingHorizontal: 10,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+  },
   label: { flexGrow: 1, marginRight: 4 },
 });

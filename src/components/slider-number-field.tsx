@@ -28,7 +28,11 @@ export function SliderNumberField({ unit, value, ...sliderProps }: SliderNumberF
       <AppText variant="label" isMuted style={styles.label}>
         {label}
       </AppText>
-      <SliderTrack {...sliderProps} value={clampNumber(value, minimum, maximum)} style={styles.slider} />
+      <SliderTrack
+        {...sliderProps}
+        value={clampNumber(value, minimum, maximum)}
+        style={styles.slider}
+      />
       <Row style={styles.field}>
         <NumberField label={label} prefix="" value={value} unit={unit} onCommit={onChange} />
       </Row>

@@ -1,12 +1,4 @@
-import type {
-  Bounds,
-  Matrix2,
-  Plane,
-  Point2,
-  Polygon,
-  Polyline,
-  Segment,
-} from "@/geometry/types";
+import type { Bounds, Matrix2, Plane, Point2, Polygon, Polyline, Segment } from "@/geometry/types";
 import type { ParsedDrawing } from "@/model/parsed-drawing";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { Fill, ReferenceImage } from "@/model/schemas/elements";
@@ -84,12 +76,7 @@ export interface TextItem {
 }
 
 export type DisplayItem =
-  | ShapeItem
-  | FillItem
-  | ImportedDrawingItem
-  | ImageItem
-  | DimensionItem
-  | TextItem;
+  ShapeItem | FillItem | ImportedDrawingItem | ImageItem | DimensionItem | TextItem;
 
 /** What one element shows in one view, and what tools can find of it there. */
 export interface ElementDrawing {

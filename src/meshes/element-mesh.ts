@@ -42,7 +42,10 @@ export const getElementWireframe = memoizeByIdentity((element: ResolvedElement):
     case "fill":
       return toWorldSegments(frame, contours.flatMap(getSegments));
     case "label":
-      return toWorldSegments(frame, getSegments({ points: getLabelContour(element), closed: true }));
+      return toWorldSegments(
+        frame,
+        getSegments({ points: getLabelContour(element), closed: true }),
+      );
     case "dimension":
       return getElementMesh(element).lines[0].segments;
     case "importedAsset":
@@ -52,9 +55,8 @@ export const getElementWireframe = memoizeByIdentity((element: ResolvedElement):
   }
 });
 
-export const getWorldBounds = memoizeByIdentity(
-  (elements: readonly ResolvedElement[]): Bounds3 =>
-    elements.map((element) => getElementMesh(element).bounds).reduce(mergeBounds3, EMPTY_BOUNDS3),
+export const getWorldBounds = memoizeByIdentity((elements: readonly ResolvedElement[]): Bounds3 =>
+  elements.map((element) => getElementMesh(element).bounds).reduce(mergeBounds3, EMPTY_BOUNDS3),
 );
 
 /** Returns the bounds of the elements that have surfaces, leaving out mere line work. */

@@ -1,4 +1,9 @@
-import { EMPTY_BOUNDS3, getBounds3Corners, getPositionBounds, mergeBounds3 } from "@/geometry/bounds3";
+import {
+  EMPTY_BOUNDS3,
+  getBounds3Corners,
+  getPositionBounds,
+  mergeBounds3,
+} from "@/geometry/bounds3";
 import { transformFramePoint } from "@/geometry/frame";
 import { transformPoint3 } from "@/geometry/matrix4";
 import type { Bounds3, Matrix4, Segment } from "@/geometry/types";

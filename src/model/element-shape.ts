@@ -30,7 +30,10 @@ export const getElementShape = memoizeByIdentity((element: Element): ElementShap
     case "fill":
       return { frame: getPlaneMatrix(element.plane), contours: toClosedPolylines(element) };
     case "solid":
-      return { frame: getSolidFrame(element), contours: toClosedPolylines(getSolidProfile(element)) };
+      return {
+        frame: getSolidFrame(element),
+        contours: toClosedPolylines(getSolidProfile(element)),
+      };
     case "dimension":
       return {
         frame: getPlaneMatrix(element.plane),
@@ -102,6 +105,7 @@ export function setElementContour(
 }
 
 export function removeElementHole(element: Element, contourIndex: number): Element {
-  if (!("holes" in element)) throw new Error(`An element of type ${element.elementType} has no holes`);
+  if (!("holes" in element))
+    throw new Error(`An element of type ${element.elementType} has no holes`);
   return { ...element, holes: element.holes.filter((_, index) => index !== contourIndex - 1) };
 }

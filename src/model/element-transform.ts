@@ -113,7 +113,8 @@ export function getElementOrientation(element: Element): ElementOrientation {
     return { rotationAxis: Z_AXIS, rotation: getAngle([transform[0], transform[1]]), scale };
   }
   const rotationAxis = element.plane.normal;
-  if (element.elementType === "label") return { rotationAxis, rotation: element.rotation, scale: 1 };
+  if (element.elementType === "label")
+    return { rotationAxis, rotation: element.rotation, scale: 1 };
   const [start, end] = getElementShape(element).contours[0].points;
   return { rotationAxis, rotation: getAngle(subtractVectors(end, start)), scale: 1 };
 }

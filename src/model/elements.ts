@@ -20,8 +20,13 @@ export function setCollection(
   return { ...project, [COLLECTION_NAMES[elementType]]: elements };
 }
 
-export function filterElements(project: Project, isMatch: (element: Element) => boolean): Element[] {
-  return ELEMENT_TYPES.flatMap((elementType) => getCollection(project, elementType).filter(isMatch));
+export function filterElements(
+  project: Project,
+  isMatch: (element: Element) => boolean,
+): Element[] {
+  return ELEMENT_TYPES.flatMap((elementType) =>
+    getCollection(project, elementType).filter(isMatch),
+  );
 }
 
 export function getElementIds(elements: readonly { readonly id: string }[]): string[] {

@@ -1,5 +1,11 @@
 import { isBounds3Empty } from "@/geometry/bounds3";
-import { arePlanesCoincident, createElevationPlane, getFramePlane, getPlaneOffset, offsetPlane } from "@/geometry/plane";
+import {
+  arePlanesCoincident,
+  createElevationPlane,
+  getFramePlane,
+  getPlaneOffset,
+  offsetPlane,
+} from "@/geometry/plane";
 import { PARALLEL_TOLERANCE } from "@/geometry/tolerances";
 import type { Bounds3, Plane, Point3 } from "@/geometry/types";
 import { getDistance3, WORLD_ORIGIN } from "@/geometry/vector3";
@@ -20,14 +26,18 @@ export const ELEVATION_NORMALS: Record<ElevationSide, Point3> = {
 
 /** Returns null for a plane that follows neither the X nor the Y axis. */
 export function getElevationSide(plane: Plane): ElevationSide | null {
-  const isSide = (side: ElevationSide) => getDistance3(ELEVATION_NORMALS[side], plane.normal) < PARALLEL_TOLERANCE;
+  const isSide = (side: ElevationSide) =>
+    getDistance3(ELEVATION_NORMALS[side], plane.normal) < PARALLEL_TOLERANCE;
   return ELEVATION_SIDES.find(isSide) ?? null;
 }
 
 /** Returns the plane that touches `bounds` on `side`, and so shows all of it. */
 export function createSidePlane(side: ElevationSide, bounds: Bounds3): Plane {
   const corner = side === "front" || side === "left" ? bounds.min : bounds.max;
-  return createElevationPlane(isBounds3Empty(bounds) ? WORLD_ORIGIN : corner, ELEVATION_NORMALS[side]);
+  return createElevationPlane(
+    isBounds3Empty(bounds) ? WORLD_ORIGIN : corner,
+    ELEVATION_NORMALS[side],
+  );
 }
 
 function getPositionSign({ normal }: Plane): number {
@@ -44,7 +54,11 @@ export function setPlanePosition(plane: Plane, position: number): Plane {
 }
 
 /** Returns the distinct planes that `elements` were drawn on, up to `maxCount` of them. */
-export function findContentPlanes(elements: readonly Element[], kind: Plane["kind"], maxCount: number): Plane[] {
+export function findContentPlanes(
+  elements: readonly Element[],
+  kind: Plane["kind"],
+  maxCount: number,
+): Plane[] {
   const planes: Plane[] = [];
   for (const element of elements) {
     const plane = getFramePlane(getElementShape(element).frame);

@@ -1,5 +1,5 @@
-import { memoizeByIdentity } from "./identity-cache";
 import { EditError } from "./edit-error";
+import { memoizeByIdentity } from "./identity-cache";
 import type { Layer, Project } from "./schemas/project";
 
 export const getLayersById = memoizeByIdentity(

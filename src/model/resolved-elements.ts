@@ -49,8 +49,9 @@ const resolveAsset = memoizeByIdentity(
   (asset: ImportedAsset, content: AssetContent): ResolvedAsset => ({ ...asset, content }),
 );
 
-const resolveAssets = memoizeByIdentity((assets: readonly ImportedAsset[], contents: AssetContents) =>
-  assets.map((asset) => resolveAsset(asset, contents.get(asset.storedPath) ?? LOADING_CONTENT)),
+const resolveAssets = memoizeByIdentity(
+  (assets: readonly ImportedAsset[], contents: AssetContents) =>
+    assets.map((asset) => resolveAsset(asset, contents.get(asset.storedPath) ?? LOADING_CONTENT)),
 );
 
 function resolveCollection(

@@ -30,13 +30,21 @@ export function filterClosedStrokes(elements: readonly Element[]): Stroke[] {
 }
 
 /** Refuses a closed polyline that crosses itself. */
-export function setStrokePolyline(stroke: Omit<Stroke, keyof Polyline>, polyline: Polyline): Stroke {
+export function setStrokePolyline(
+  stroke: Omit<Stroke, keyof Polyline>,
+  polyline: Polyline,
+): Stroke {
   const { closed } = polyline;
   const points = removeRepeatedPoints(polyline).map(roundPoint);
   if (points.length < 2) throw new EditError("too-few-points");
   if (closed) assertValidContour(points, getPlaneMatrix(stroke.plane));
   const straightKind = points.length === 2 ? "line" : "polyline";
-  return { ...stroke, kind: stroke.kind === "freehand" ? "freehand" : straightKind, points, closed };
+  return {
+    ...stroke,
+    kind: stroke.kind === "freehand" ? "freehand" : straightKind,
+    points,
+    closed,
+  };
 }
 
 export function createStroke(

@@ -6,7 +6,10 @@ import type { Surface, TriangleMesh } from "@/meshes/types";
 // GL holds 32-bit floats, so positions are stored relative to an `origin` near them.
 
 /** Concatenates arrays of x, y, z triples. */
-export function concatenatePositions(arrays: readonly Float64Array[], origin: Point3): Float32Array {
+export function concatenatePositions(
+  arrays: readonly Float64Array[],
+  origin: Point3,
+): Float32Array {
   const positions = new Float32Array(arrays.reduce((length, array) => length + array.length, 0));
   const [originX, originY, originZ] = origin;
   let offset = 0;
@@ -20,8 +23,14 @@ export function concatenatePositions(arrays: readonly Float64Array[], origin: Po
   return positions;
 }
 
-export function createTriangleGeometry(meshes: readonly TriangleMesh[], origin: Point3): BufferGeometry {
-  const positions = concatenatePositions(meshes.map((mesh) => mesh.positions), origin);
+export function createTriangleGeometry(
+  meshes: readonly TriangleMesh[],
+  origin: Point3,
+): BufferGeometry {
+  const positions = concatenatePositions(
+    meshes.map((mesh) => mesh.positions),
+    origin,
+  );
   const normals = new Float32Array(positions.length);
   const uvs = new Float32Array((positions.length / 3) * 2);
   const indices = new Uint32Array(meshes.reduce((length, mesh) => length + mesh.indices.length, 0));

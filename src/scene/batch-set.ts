@@ -37,7 +37,8 @@ export class BatchSet<Part extends object, Item extends BatchObject> {
     const batches = this.batchesByKey.get(key) ?? [];
     let batch = batches.find(
       (candidate) =>
-        candidate.parts.size < MAX_PART_COUNT && candidate.vertexCount + vertexCount <= MAX_VERTEX_COUNT,
+        candidate.parts.size < MAX_PART_COUNT &&
+        candidate.vertexCount + vertexCount <= MAX_VERTEX_COUNT,
     );
     if (!batch) {
       batch = { key, parts: new Set(), vertexCount: 0, object: null };
@@ -76,7 +77,8 @@ export class BatchSet<Part extends object, Item extends BatchObject> {
       this.group.add(batch.object);
       return;
     }
-    const remainingBatches = this.batchesByKey.get(batch.key)?.filter((other) => other !== batch) ?? [];
+    const remainingBatches =
+      this.batchesByKey.get(batch.key)?.filter((other) => other !== batch) ?? [];
     if (remainingBatches.length > 0) this.batchesByKey.set(batch.key, remainingBatches);
     else this.batchesByKey.delete(batch.key);
   }

@@ -2,7 +2,12 @@ import type { PerspectiveCamera } from "three";
 
 import { getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
 import type { Bounds3, Point3, Size } from "@/geometry/types";
-import { getDistance3, getDotProduct3, normalizeVector3, subtractVectors3 } from "@/geometry/vector3";
+import {
+  getDistance3,
+  getDotProduct3,
+  normalizeVector3,
+  subtractVectors3,
+} from "@/geometry/vector3";
 
 export interface CameraPose {
   readonly position: Point3;
@@ -27,8 +32,13 @@ export function applyCameraPose(
   const distance = getDistance3(position, target);
   const forward = normalizeVector3(subtractVectors3(target, position));
   const corners = isBounds3Empty(bounds) ? [] : getBounds3Corners(bounds);
-  const depths = corners.map((corner) => getDotProduct3(subtractVectors3(corner, position), forward));
-  camera.near = Math.max(0.9 * Math.min(distance * MAX_NEAR_RATIO, ...depths), distance * MIN_NEAR_RATIO);
+  const depths = corners.map((corner) =>
+    getDotProduct3(subtractVectors3(corner, position), forward),
+  );
+  camera.near = Math.max(
+    0.9 * Math.min(distance * MAX_NEAR_RATIO, ...depths),
+    distance * MIN_NEAR_RATIO,
+  );
   camera.far = 1.1 * Math.max(distance * MIN_FAR_RATIO, ...depths);
   camera.fov = fovDeg;
   camera.aspect = size.width / size.height;

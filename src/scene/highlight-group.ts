@@ -51,9 +51,13 @@ export class HighlightGroup {
 
     const surfaces = elements.flatMap((element) => getElementMesh(element).surfaces);
     if (surfaces.length > 0) {
-      this.addObject(Object.assign(createTriangleObject(surfaces), { material: this.surfaceMaterial }));
+      this.addObject(
+        Object.assign(createTriangleObject(surfaces), { material: this.surfaceMaterial }),
+      );
     }
-    const wireframes = elements.map((element) => getElementWireframe(element)).filter(({ length }) => length > 0);
+    const wireframes = elements
+      .map((element) => getElementWireframe(element))
+      .filter(({ length }) => length > 0);
     if (wireframes.length > 0) {
       this.addObject(Object.assign(createLineObject(wireframes), { material: this.lineMaterial }));
     }

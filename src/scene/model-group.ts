@@ -54,7 +54,12 @@ function getSurfaceKey(surface: Surface): string {
   const { finish } = surface;
   const materialId = finish.kind === "material" ? finish.materialId : "";
   const importedKey = finish.kind === "imported" ? getImportedMaterialKey(finish.material) : "";
-  return [getSurfaceVariant(surface), getCellKey(surface.positions), importedKey, materialId].join();
+  return [
+    getSurfaceVariant(surface),
+    getCellKey(surface.positions),
+    importedKey,
+    materialId,
+  ].join();
 }
 
 const getLineParts = memoizeByIdentity((element: ResolvedElement): LinePart[] => {
@@ -75,7 +80,8 @@ export function createTriangleObject(meshes: readonly TriangleMesh[]): Mesh {
 
 function createSurfaceObject(surfaces: readonly Surface[]): Mesh {
   const object = createTriangleObject(surfaces);
-  if (surfaces[0].finish.kind === "color") object.geometry.setAttribute("color", createColorAttribute(surfaces));
+  if (surfaces[0].finish.kind === "color")
+    object.geometry.setAttribute("color", createColorAttribute(surfaces));
   object.receiveShadow = true;
   return object;
 }
@@ -118,7 +124,14 @@ export class ModelGroup {
     });
     this.underlays.updateObjects((object, { storedPath, opacity }) => {
       const id = `${storedPath} ${opacity}`;
-      const material = { ...DEFAULT_MATERIAL, id, baseColor: "#FFFFFF", texturePath: storedPath, uvScale: 1, opacity };
+      const material = {
+        ...DEFAULT_MATERIAL,
+        id,
+        baseColor: "#FFFFFF",
+        texturePath: storedPath,
+        uvScale: 1,
+        opacity,
+      };
       object.material = this.materialCache.getProjectMaterial(material, "solid");
       object.visible = style.visibleLineRoles.includes("drawing");
       usedMaterials.add(object.material);
@@ -133,7 +146,8 @@ export class ModelGroup {
 
   dispose(): void {
     this.setElements([]);
-    for (const batchSet of [this.surfaces, this.underlays, this.lines]) batchSet.updateObjects(() => {});
+    for (const batchSet of [this.surfaces, this.underlays, this.lines])
+      batchSet.updateObjects(() => {});
     this.disposeUnusedMaterials(new Set());
   }
 
@@ -156,7 +170,10 @@ export class ModelGroup {
     const variant = getSurfaceVariant(surface);
     switch (finish.kind) {
       case "material":
-        return this.materialCache.getProjectMaterial(getMaterial(project.materials, finish.materialId), variant);
+        return this.materialCache.getProjectMaterial(
+          getMaterial(project.materials, finish.materialId),
+          variant,
+        );
       case "imported":
         return this.materialCache.getImportedMaterial(finish.material);
       case "color":
@@ -166,9 +183,11 @@ export class ModelGroup {
 
   private getLineMaterial(part: LinePart, { project, palette }: ModelStyle): LineMaterial {
     const layerColor = getLayer(project, part.layerId).color;
-    const color = part.role === "drawing" ? resolvePaint(part.color, layerColor, palette) : part.color;
+    const color =
+      part.role === "drawing" ? resolvePaint(part.color, layerColor, palette) : part.color;
     const key = `${color} ${part.width}`;
-    const material = this.lineMaterials.get(key) ?? new LineMaterial({ color, linewidth: part.width });
+    const material =
+      this.lineMaterials.get(key) ?? new LineMaterial({ color, linewidth: part.width });
     this.lineMaterials.set(key, material);
     return material;
   }

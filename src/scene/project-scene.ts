@@ -67,7 +67,11 @@ export class ProjectScene {
 
   update(state: SceneState): void {
     const { camera, elements, size, editingAids } = state;
-    const origin: Point3 = [roundToStep(camera.target[0], ORIGIN_STEP), roundToStep(camera.target[1], ORIGIN_STEP), 0];
+    const origin: Point3 = [
+      roundToStep(camera.target[0], ORIGIN_STEP),
+      roundToStep(camera.target[1], ORIGIN_STEP),
+      0,
+    ];
     this.world.position.fromArray(scaleVector3(origin, -1));
     applyCameraPose(this.camera, camera, { origin, size, bounds: getWorldBounds(elements) });
     this.updateModel(state);
@@ -76,19 +80,31 @@ export class ProjectScene {
   }
 
   dispose(): void {
-    for (const part of [this.model, this.lighting, this.grid, this.selection, this.preview]) part.dispose();
+    for (const part of [this.model, this.lighting, this.grid, this.selection, this.preview])
+      part.dispose();
     this.modelInputs = [];
   }
 
   /** A frame that changes only the camera or the draft does none of this. */
-  private updateModel({ project, elements, palette, lightingMode, visibleLineRoles }: SceneState): void {
+  private updateModel({
+    project,
+    elements,
+    palette,
+    lightingMode,
+    visibleLineRoles,
+  }: SceneState): void {
     const inputs = [project, elements, palette, lightingMode, ...visibleLineRoles];
     if (areItemsIdentical(inputs, this.modelInputs)) return;
     this.modelInputs = inputs;
     this.scene.background = new Color(palette.paper);
     this.model.update(elements, { project, palette, visibleLineRoles });
     const { lights, background } = project;
-    this.lighting.update({ lights, background, bounds: getBodyBounds(elements), mode: lightingMode });
+    this.lighting.update({
+      lights,
+      background,
+      bounds: getBodyBounds(elements),
+      mode: lightingMode,
+    });
   }
 
   private updateAids({ project, camera, size, palette }: SceneState, aids: EditingAids): void {

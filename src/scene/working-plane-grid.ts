@@ -1,8 +1,24 @@
-import { Color, CustomBlending, DoubleSide, Mesh, OneFactor, OneMinusSrcAlphaFactor, PlaneGeometry, ShaderMaterial, Vector2 } from "three";
+import {
+  Color,
+  CustomBlending,
+  DoubleSide,
+  Mesh,
+  OneFactor,
+  OneMinusSrcAlphaFactor,
+  PlaneGeometry,
+  ShaderMaterial,
+  Vector2,
+} from "three";
 
 import { getGridSteps } from "@/geometry/grid";
 import { createBasisMatrix } from "@/geometry/matrix4";
-import { arePlanesCoincident, getPlaneAxes, GROUND_PLANE, toPlanePoint, toWorldPoint } from "@/geometry/plane";
+import {
+  arePlanesCoincident,
+  getPlaneAxes,
+  GROUND_PLANE,
+  toPlanePoint,
+  toWorldPoint,
+} from "@/geometry/plane";
 import type { Plane, Point3 } from "@/geometry/types";
 import { scaleVector3 } from "@/geometry/vector3";
 
@@ -97,7 +113,9 @@ export class WorkingPlaneGrid {
     const { u, v } = getPlaneAxes(plane);
     const origin = toWorldPoint(plane, center);
     object.matrixAutoUpdate = false;
-    object.matrix.fromArray(createBasisMatrix(scaleVector3(u, radius), scaleVector3(v, radius), plane.normal, origin));
+    object.matrix.fromArray(
+      createBasisMatrix(scaleVector3(u, radius), scaleVector3(v, radius), plane.normal, origin),
+    );
     object.matrixWorldNeedsUpdate = true;
   }
 

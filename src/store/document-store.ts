@@ -56,23 +56,40 @@ export function createDocumentStore(initialProject: Project): DocumentStore {
       if (after === project) return;
       const lastEntry = undoStack[undoStack.length - 1];
       const isSameGesture = gestureKey !== undefined && gestureKey === lastEntry?.gestureKey;
-      const entry = { operation, before: isSameGesture ? lastEntry.before : project, after, gestureKey };
+      const entry = {
+        operation,
+        before: isSameGesture ? lastEntry.before : project,
+        after,
+        gestureKey,
+      };
       const earlierEntries = isSameGesture ? undoStack.slice(0, -1) : undoStack;
-      set({ project: after, undoStack: [...earlierEntries, entry].slice(-MAX_HISTORY_LENGTH), redoStack: [] });
+      set({
+        project: after,
+        undoStack: [...earlierEntries, entry].slice(-MAX_HISTORY_LENGTH),
+        redoStack: [],
+      });
     },
 
     undoEdit() {
       const { undoStack, redoStack } = get();
       if (undoStack.length === 0) return;
       const entry = undoStack[undoStack.length - 1];
-      set({ project: entry.before, undoStack: undoStack.slice(0, -1), redoStack: [...redoStack, entry] });
+      set({
+        project: entry.before,
+        undoStack: undoStack.slice(0, -1),
+        redoStack: [...redoStack, entry],
+      });
     },
 
     redoEdit() {
       const { undoStack, redoStack } = get();
       if (redoStack.length === 0) return;
       const entry = redoStack[redoStack.length - 1];
-      set({ project: entry.after, undoStack: [...undoStack, entry], redoStack: redoStack.slice(0, -1) });
+      set({
+        project: entry.after,
+        undoStack: [...undoStack, entry],
+        redoStack: redoStack.slice(0, -1),
+      });
     },
 
     setSelection: (elementIds) => set({ selectedIds: new Set(elementIds) }),
@@ -90,7 +107,9 @@ const NO_ELEMENTS: readonly ResolvedElement[] = [];
 
 const filterSelectedElements = memoizeByIdentity(
   (selectedIds: ReadonlySet<string>, elements: readonly ResolvedElement[], project: Project) =>
-    elements.filter((element) => selectedIds.has(element.id) && !getLayer(project, element.layerId).locked),
+    elements.filter(
+      (element) => selectedIds.has(element.id) && !getLayer(project, element.layerId).locked,
+    ),
 );
 
 /** Leaves out elements whose layer has since been hidden or locked. */

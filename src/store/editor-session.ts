@@ -21,7 +21,8 @@ export function openEditorSession(
   const readFile = (path: string) => projectFiles.readFile(project.id, path);
 
   const autosave = createAutosave({
-    save: (changedProject) => projectStore.save({ ...changedProject, modifiedAt: new Date().toISOString() }),
+    save: (changedProject) =>
+      projectStore.save({ ...changedProject, modifiedAt: new Date().toISOString() }),
     onStatusChange: (status) => saveStore.setState(status, true),
     isBusy: () => editor.touchRouter.hasActiveTouch(),
   });

@@ -4,7 +4,12 @@ import type { Services } from "@/services/services";
 import type { ToolContext } from "@/tools/tool";
 import { TouchRouter } from "@/tools/touch-router";
 
-import { createDocumentStore, getActiveLayer, getSelectedElements, getVisibleElements } from "./document-store";
+import {
+  createDocumentStore,
+  getActiveLayer,
+  getSelectedElements,
+  getVisibleElements,
+} from "./document-store";
 import type { SettingsStore } from "./settings-store";
 import { ToolController } from "./tool-controller";
 import { createFeedbackStore, createToolStore } from "./tool-store";
@@ -34,7 +39,10 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
     getSnapTolerance: () => settingsStore.getState().snapTolerance,
     getRecentSnapPoints: () => toolController.getRecentSnapPoints(),
     createId: services.createId,
-    createIdentity: () => ({ id: services.createId(), layerId: getActiveLayer(documentStore.getState()).id }),
+    createIdentity: () => ({
+      id: services.createId(),
+      layerId: getActiveLayer(documentStore.getState()).id,
+    }),
     assertActiveLayerEditable: () => assertLayerEditable(getActiveLayer(documentStore.getState())),
     applyEdit: documentStore.getState().applyEdit,
     selectElements(elementIds, { openInspector = toolStore.getState().isInspectorOpen } = {}) {
@@ -57,7 +65,9 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
   function undoStep() {
     const tool = toolController.getActiveTool();
     feedbackStore.setState({ readout: null });
-    toolController.runCommand(() => (tool.hasPendingInput() ? tool.undoStep() : documentStore.getState().undoEdit()));
+    toolController.runCommand(() =>
+      tool.hasPendingInput() ? tool.undoStep() : documentStore.getState().undoEdit(),
+    );
   }
 
   function redoStep() {

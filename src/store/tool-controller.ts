@@ -39,7 +39,8 @@ export class ToolController {
       options.onPlanePicked(plane);
       this.restorePreviousTool();
     });
-    for (const tool of Object.values<Tool>(this.tools)) tool.store.subscribe(() => this.refreshDraft());
+    for (const tool of Object.values<Tool>(this.tools))
+      tool.store.subscribe(() => this.refreshDraft());
   }
 
   getActiveTool(): Tool {
@@ -109,7 +110,10 @@ export class ToolController {
   refreshDraft(): void {
     if (this.touch) return;
     const draft = this.getActiveTool().getDraft();
-    this.options.feedbackStore.setState(({ readout }) => ({ draft, readout: draft.readout ?? readout }));
+    this.options.feedbackStore.setState(({ readout }) => ({
+      draft,
+      readout: draft.readout ?? readout,
+    }));
   }
 
   getRecentSnapPoints(): Point2[] {
@@ -118,7 +122,11 @@ export class ToolController {
   }
 
   private createInput(screenPoint: ScreenPoint, hasMoved: boolean): PointerInput {
-    return { screenPoint, hasMoved, point: this.options.context.getViewport().toPlanePoint(screenPoint) };
+    return {
+      screenPoint,
+      hasMoved,
+      point: this.options.context.getViewport().toPlanePoint(screenPoint),
+    };
   }
 
   private advanceTouch(touch: ActiveTouch, screenPoint: ScreenPoint) {
@@ -135,7 +143,10 @@ export class ToolController {
     const previousCursor = this.options.feedbackStore.getState().draft.cursor;
     const isPointSnap = cursor.snapKind === "endpoint" || cursor.snapKind === "midpoint";
     const isSamePoint = (point: Point3) => getDistance3(point, cursor.point) === 0;
-    if (previousCursor?.snapKind === cursor.snapKind && (!isPointSnap || isSamePoint(previousCursor.point))) {
+    if (
+      previousCursor?.snapKind === cursor.snapKind &&
+      (!isPointSnap || isSamePoint(previousCursor.point))
+    ) {
       return;
     }
     this.options.haptics.playFeedback("selection");

@@ -8,19 +8,41 @@ import { toPoint2 } from "@/geometry/vector2";
 import { getDotProduct3 } from "@/geometry/vector3";
 import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
 import { createSidePlane } from "@/model/elevation-planes";
-import { fitOrbitCamera, getCameraBasis, navigateOrbitCamera, type OrbitCamera } from "@/tools/viewport/orbit-camera";
+import {
+  fitOrbitCamera,
+  getCameraBasis,
+  navigateOrbitCamera,
+  type OrbitCamera,
+} from "@/tools/viewport/orbit-camera";
 import { fitOrthographicCamera, navigateOrthographicCamera } from "@/tools/viewport/orthographic";
-import { getClearArea, type Insets, type NavigationStep, NO_INSETS } from "@/tools/viewport/viewport";
+import {
+  getClearArea,
+  type Insets,
+  type NavigationStep,
+  NO_INSETS,
+} from "@/tools/viewport/viewport";
 
 import { type DocumentStore, getVisibleElements } from "./document-store";
-import { getCanvasInsets, getViewport, getWorkingPlane, type ViewMode, type ViewState, type ViewStore } from "./view-store";
+import {
+  getCanvasInsets,
+  getViewport,
+  getWorkingPlane,
+  type ViewMode,
+  type ViewState,
+  type ViewStore,
+} from "./view-store";
 
 /** Fitting a small element stops at these limits, so that its surroundings stay in view. */
 const MAX_FIT_PIXELS_PER_METER = 600;
 const MIN_FIT_DISTANCE = 3;
 
 /** Returns the shortest shift that brings one interval inside another, or centres a longer one. */
-function getRevealShift(center: number, length: number, clearCenter: number, clearLength: number): number {
+function getRevealShift(
+  center: number,
+  length: number,
+  clearCenter: number,
+  clearLength: number,
+): number {
   const slack = Math.abs(clearLength - length) / 2;
   return clampNumber(center, clearCenter - slack, clearCenter + slack) - center;
 }
@@ -59,7 +81,11 @@ export class ViewController {
   setViewMode(viewMode: ViewMode): void {
     const { workingPlaneKind } = this.viewStore.getState();
     if (viewMode === "elevation" && !this.isElevationPlaneChosen) this.chooseFrontPlane();
-    const planeKinds = { top: "ground", elevation: "elevation", perspective: workingPlaneKind } as const;
+    const planeKinds = {
+      top: "ground",
+      elevation: "elevation",
+      perspective: workingPlaneKind,
+    } as const;
     this.viewStore.setState({ viewMode, workingPlaneKind: planeKinds[viewMode] });
     this.fitUnpositionedView();
   }
@@ -127,7 +153,9 @@ export class ViewController {
   }
 
   showStandardView(direction: Pick<OrbitCamera, "azimuth" | "altitude">): void {
-    this.setCameras({ perspective: { ...this.viewStore.getState().cameras.perspective, ...direction } });
+    this.setCameras({
+      perspective: { ...this.viewStore.getState().cameras.perspective, ...direction },
+    });
     this.zoomToFit();
   }
 
@@ -136,7 +164,9 @@ export class ViewController {
     const state = this.viewStore.getState();
     if (isBounds3Empty(bounds)) return;
     const viewport = getViewport(state);
-    const corners = getBounds3Corners(bounds).map((corner) => toPoint2(viewport.toScreenPoint(corner)));
+    const corners = getBounds3Corners(bounds).map((corner) =>
+      toPoint2(viewport.toScreenPoint(corner)),
+    );
     const screenBounds = getBounds(corners);
     const [width, height] = getBoundsSize(screenBounds);
     const isZoomedInside = width > state.canvasSize.width || height > state.canvasSize.height;

@@ -5,7 +5,11 @@ import type { Plane, Size } from "@/geometry/types";
 import { WORLD_ORIGIN } from "@/geometry/vector3";
 import { ELEVATION_NORMALS } from "@/model/elevation-planes";
 import { memoizeByIdentity } from "@/model/identity-cache";
-import { DEFAULT_ORBIT_CAMERA, type NavigationMode, type OrbitCamera } from "@/tools/viewport/orbit-camera";
+import {
+  DEFAULT_ORBIT_CAMERA,
+  type NavigationMode,
+  type OrbitCamera,
+} from "@/tools/viewport/orbit-camera";
 import {
   createOrthographicViewport,
   DEFAULT_ORTHOGRAPHIC_CAMERA,
@@ -49,7 +53,10 @@ export function createViewStore(): ViewStore {
     canvasSize: { width: 0, height: 0 },
     controlInsets: NO_INSETS,
     sheetInsets: NO_INSETS,
-    planes: { ground: GROUND_PLANE, elevation: createElevationPlane(WORLD_ORIGIN, ELEVATION_NORMALS.front) },
+    planes: {
+      ground: GROUND_PLANE,
+      elevation: createElevationPlane(WORLD_ORIGIN, ELEVATION_NORMALS.front),
+    },
     workingPlaneKind: "ground",
     cameras: {
       top: DEFAULT_ORTHOGRAPHIC_CAMERA,
@@ -67,8 +74,14 @@ export function getWorkingPlane(state: ViewState): Plane {
 
 /** Returns the margins that fitted or revealed content keeps from the edges of the canvas. */
 export function getCanvasInsets({ controlInsets, sheetInsets }: ViewState): Insets {
-  const getInset = (edge: keyof Insets) => Math.max(controlInsets[edge], sheetInsets[edge]) + CONTENT_MARGIN;
-  return { top: getInset("top"), right: getInset("right"), bottom: getInset("bottom"), left: getInset("left") };
+  const getInset = (edge: keyof Insets) =>
+    Math.max(controlInsets[edge], sheetInsets[edge]) + CONTENT_MARGIN;
+  return {
+    top: getInset("top"),
+    right: getInset("right"),
+    bottom: getInset("bottom"),
+    left: getInset("left"),
+  };
 }
 
 const getOrthographicViewport = memoizeByIdentity(createOrthographicViewport);

@@ -95,7 +95,11 @@ export function createLengthShape(plane: Plane, start: Point2, end: Point2): Len
 export function addSnapFeedback(draft: Draft, plane: Plane, snap: Snap): Draft {
   const point = toWorldPoint(plane, snap.point);
   const guides = (snap.guides ?? []).map(({ start, end }) =>
-    createPathShape(plane, { points: [start, end], closed: false }, { tone: "snap", isDashed: true }),
+    createPathShape(
+      plane,
+      { points: [start, end], closed: false },
+      { tone: "snap", isDashed: true },
+    ),
   );
   return {
     ...draft,

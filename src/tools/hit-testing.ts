@@ -86,7 +86,9 @@ function isNearRay(element: ResolvedElement, ray: Ray, viewport: Viewport): bool
   const { bounds } = getElementMesh(element);
   const center = getBounds3Center(bounds);
   const offset = getLength3(getCrossProduct3(subtractVectors3(center, ray.origin), ray.direction));
-  return offset <= getDistance3(center, bounds.max) + HIT_TOLERANCE / viewport.getPixelsPerMeter(center);
+  return (
+    offset <= getDistance3(center, bounds.max) + HIT_TOLERANCE / viewport.getPixelsPerMeter(center)
+  );
 }
 
 function getRayCandidates(context: ToolContext, input: PointerInput): ResolvedElement[] {
@@ -111,11 +113,18 @@ export function findSurfaceHits(context: ToolContext, input: PointerInput) {
     .sort((a, b) => a.rank - b.rank);
 }
 
-function measureWireframeDistance(element: ResolvedElement, point: ScreenPoint, viewport: Viewport) {
+function measureWireframeDistance(
+  element: ResolvedElement,
+  point: ScreenPoint,
+  viewport: Viewport,
+) {
   const wireframe = getElementWireframe(element);
   let minDistance = Infinity;
   for (let index = 0; index < wireframe.length / 3; index += 2) {
-    const ends = viewport.toScreenSegment(readPoint3(wireframe, index), readPoint3(wireframe, index + 1));
+    const ends = viewport.toScreenSegment(
+      readPoint3(wireframe, index),
+      readPoint3(wireframe, index + 1),
+    );
     if (!ends) continue;
     const segment = { start: toPoint2(ends[0]), end: toPoint2(ends[1]) };
     minDistance = Math.min(minDistance, getDistanceToSegment(toPoint2(point), segment));
@@ -128,7 +137,10 @@ function findPerspectiveHits(context: ToolContext, input: PointerInput): Resolve
   const lineHits = getRayCandidates(context, input)
     .filter((element) => element.elementType !== "importedAsset")
     .filter((element) => getElementMesh(element).surfaces.length === 0)
-    .map((element) => ({ element, rank: measureWireframeDistance(element, input.screenPoint, viewport) }))
+    .map((element) => ({
+      element,
+      rank: measureWireframeDistance(element, input.screenPoint, viewport),
+    }))
     .filter((hit) => hit.rank <= HIT_TOLERANCE);
   return [
     ...sortHits(lineHits),

@@ -23,7 +23,11 @@ export function getLengthLabelCenter(shape: LengthShape, viewport: Viewport): Sc
   };
 }
 
-export function isOnLengthLabel(point: ScreenPoint, shape: LengthShape, viewport: Viewport): boolean {
+export function isOnLengthLabel(
+  point: ScreenPoint,
+  shape: LengthShape,
+  viewport: Viewport,
+): boolean {
   const center = getLengthLabelCenter(shape, viewport);
   return (
     center !== null &&

@@ -41,7 +41,9 @@ export function snapPoint(context: ToolContext, point: Point2, request: SnapRequ
 /** Rounds a dragged length to the grid. */
 export function snapLength(context: ToolContext, length: number): number {
   const { grid } = context.getOptions().snapSettings;
-  return roundCoordinate(roundToStep(length, grid ? context.getProject().gridSpacing : FREE_LENGTH_STEP));
+  return roundCoordinate(
+    roundToStep(length, grid ? context.getProject().gridSpacing : FREE_LENGTH_STEP),
+  );
 }
 
 /** True when a first touch has become a drag, which places a point at each of its ends. */

@@ -21,16 +21,21 @@ import { RotateTool } from "./transform/rotate-tool";
 import { ScaleTool } from "./transform/scale-tool";
 
 export function createTools(context: ToolContext, onPlanePicked: (plane: Plane) => void) {
-  const addContour = (plane: Plane, points: Contour) => commitStroke(context, plane, { points, closed: true });
+  const addContour = (plane: Plane, points: Contour) =>
+    commitStroke(context, plane, { points, closed: true });
   const addHole = (plane: Plane, points: Contour) => cutHole(context, plane, points);
   const createPolygonTool = (onComplete: (plane: Plane, points: Contour) => void) =>
-    new PathTool(context, { isContour: true, onComplete: (plane, { points }) => onComplete(plane, points) });
+    new PathTool(context, {
+      isContour: true,
+      onComplete: (plane, { points }) => onComplete(plane, points),
+    });
 
   return {
     select: new SelectTool(context),
     freehand: new FreehandTool(context),
     polyline: new PathTool(context, {
-      onComplete: (plane, polyline) => commitStroke(context, plane, polyline, context.getOptions().strokeStyle),
+      onComplete: (plane, polyline) =>
+        commitStroke(context, plane, polyline, context.getOptions().strokeStyle),
     }),
     polygonLasso: createPolygonTool(addContour),
     rectangleLasso: new ShapeTool(context, "rectangle", addContour),

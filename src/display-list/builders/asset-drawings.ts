@@ -41,7 +41,9 @@ function buildModelDrawing(asset: ResolvedAsset, view: DrawingView): ElementDraw
   const mesh = getElementMesh(asset);
   const hulls = getSurfaceOutlines(mesh, view.plane, view.cutDistance);
   const polygons = hulls.map((boundary) => ({ boundary, holes: [] }));
-  const depths = getBounds3Corners(mesh.bounds).map((point) => getSignedDistance(view.plane, point));
+  const depths = getBounds3Corners(mesh.bounds).map((point) =>
+    getSignedDistance(view.plane, point),
+  );
   return {
     element: asset,
     bounds: getBounds(hulls.flat()),

@@ -70,11 +70,23 @@ export function paintDimension(
   const tickWriter = new PathWriter({ ...options, matrix: IDENTITY_MATRIX2 });
   const addLine = (writer: PathWriter, start: Point2, end: Point2) =>
     writer.addPolyline({ points: [start, end], closed: false });
-  addLine(lineWriter, moveAlong(ends[0], direction, -OVERSHOOT), moveAlong(ends[1], direction, OVERSHOOT));
+  addLine(
+    lineWriter,
+    moveAlong(ends[0], direction, -OVERSHOOT),
+    moveAlong(ends[1], direction, OVERSHOOT),
+  );
   ends.forEach((end, index) => {
     const outward = getDirection(origins[index], end);
-    addLine(lineWriter, moveAlong(origins[index], outward, EXTENSION_GAP), moveAlong(end, outward, OVERSHOOT));
-    addLine(tickWriter, moveAlong(end, tickDirection, -TICK_HALF_LENGTH), moveAlong(end, tickDirection, TICK_HALF_LENGTH));
+    addLine(
+      lineWriter,
+      moveAlong(origins[index], outward, EXTENSION_GAP),
+      moveAlong(end, outward, OVERSHOOT),
+    );
+    addLine(
+      tickWriter,
+      moveAlong(end, tickDirection, -TICK_HALF_LENGTH),
+      moveAlong(end, tickDirection, TICK_HALF_LENGTH),
+    );
   });
 
   const length = getDistance(dimensionLine.start, dimensionLine.end);

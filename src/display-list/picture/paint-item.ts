@@ -11,7 +11,11 @@ import type { PaintedItem, PictureImage, PictureOptions, PicturePath } from "./t
 
 type PaintResolver = (paint: Paint) => string;
 
-function paintShape(item: ShapeItem, getColor: PaintResolver, options: PictureOptions): PicturePath {
+function paintShape(
+  item: ShapeItem,
+  getColor: PaintResolver,
+  options: PictureOptions,
+): PicturePath {
   const writer = new PathWriter(options);
   for (const polygon of item.polygons ?? []) writer.addPolygon(polygon);
   for (const polyline of item.polylines ?? []) writer.addPolyline(polyline);

@@ -6,20 +6,33 @@ import { PathWriter } from "./path-writer";
 import type { Picture, PictureOptions } from "./types";
 
 /** Tints and outlines `drawings`. One with neither outlines nor areas shows its bounds. */
-export function paintSelection(drawings: readonly ElementDrawing[], color: string, options: PictureOptions): Picture {
+export function paintSelection(
+  drawings: readonly ElementDrawing[],
+  color: string,
+  options: PictureOptions,
+): Picture {
   const areaWriter = new PathWriter(options);
   const outlineWriter = new PathWriter(options);
   for (const { element, bounds, areas, outlines } of drawings) {
     // A tint would falsify the colours that the user is choosing for a fill.
     const tintedAreas = element.elementType === "fill" ? [] : (areas ?? []);
     for (const area of tintedAreas) areaWriter.addPolygon(area);
-    const polylines = outlines ?? areas?.flatMap(toClosedPolylines) ?? [{ points: getBoundsCorners(bounds), closed: true }];
+    const polylines = outlines ??
+      areas?.flatMap(toClosedPolylines) ?? [{ points: getBoundsCorners(bounds), closed: true }];
     for (const polyline of polylines) outlineWriter.addPolyline(polyline);
   }
   return {
     shapes: [
-      { kind: "path", pathData: areaWriter.getPathData(), style: { fill: color, fillOpacity: 0.12 } },
-      { kind: "path", pathData: outlineWriter.getPathData(), style: { stroke: color, strokeWidth: 2.2 } },
+      {
+        kind: "path",
+        pathData: areaWriter.getPathData(),
+        style: { fill: color, fillOpacity: 0.12 },
+      },
+      {
+        kind: "path",
+        pathData: outlineWriter.getPathData(),
+        style: { stroke: color, strokeWidth: 2.2 },
+      },
     ],
     texts: [],
   };

@@ -1,6 +1,11 @@
 import { expandBounds, transformBounds } from "@/geometry/bounds";
 import { clipContourToBounds } from "@/geometry/contour-clipping";
-import { IDENTITY_MATRIX2, invertMatrix2, multiplyMatrices2, transformPoints2 } from "@/geometry/matrix2";
+import {
+  IDENTITY_MATRIX2,
+  invertMatrix2,
+  multiplyMatrices2,
+  transformPoints2,
+} from "@/geometry/matrix2";
 import { orientContour } from "@/geometry/polygon";
 import { clipSegmentToBounds } from "@/geometry/segment";
 import type { Bounds, Contour, Matrix2, Polygon, Polyline, Size } from "@/geometry/types";
@@ -74,7 +79,10 @@ export class PathWriter {
       const x = matrix[0] * localX + matrix[2] * localY + matrix[4];
       const y = matrix[1] * localX + matrix[3] * localY + matrix[5];
       const isInside =
-        x >= clipBounds.minX && x <= clipBounds.maxX && y >= clipBounds.minY && y <= clipBounds.maxY;
+        x >= clipBounds.minX &&
+        x <= clipBounds.maxX &&
+        y >= clipBounds.minY &&
+        y <= clipBounds.maxY;
       if (index > startIndex) {
         const squaredStep = (x - previousX) * (x - previousX) + (y - previousY) * (y - previousY);
         if (squaredStep < minFeatureSize * minFeatureSize) continue;
@@ -114,6 +122,8 @@ export class PathWriter {
 
   private addCommand(command: "M" | "L", x: number, y: number): void {
     const steps = this.limits.stepsPerPoint;
-    this.commands.push(command + Math.round(x * steps) / steps + " " + Math.round(y * steps) / steps);
+    this.commands.push(
+      command + Math.round(x * steps) / steps + " " + Math.round(y * steps) / steps,
+    );
   }
 }

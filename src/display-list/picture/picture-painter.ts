@@ -81,7 +81,8 @@ export class PicturePainter {
         for (const shape of paintedItem.shapes ?? []) {
           if (shape.kind !== "image" && shape.pathData === "") continue;
           // Fills have no stroke width, so they come before the lines on them.
-          const strokeWidth = (shape.kind === "path" && !shape.style.fill && shape.style.strokeWidth) || 0;
+          const strokeWidth =
+            (shape.kind === "path" && !shape.style.fill && shape.style.strokeWidth) || 0;
           const sortKey = [PASSES.indexOf(paintedItem.pass), layer.order, level, strokeWidth];
           const groupKey = sortKey.join() + getStyleKey(shape);
           const group = groups.get(groupKey);
@@ -99,7 +100,8 @@ export class PicturePainter {
 
   private getColor(paint: Paint, layerColor: string): string {
     const key = paint === "layer" ? layerColor : paint;
-    const color = this.colorsByPaint.get(key) ?? resolvePaint(paint, layerColor, this.options.palette);
+    const color =
+      this.colorsByPaint.get(key) ?? resolvePaint(paint, layerColor, this.options.palette);
     this.colorsByPaint.set(key, color);
     return color;
   }

@@ -15,7 +15,11 @@ function formatPoint({ x, y }: ScreenPoint): string {
 }
 
 /** Returns SVG path data for the part of `ring` that is in front of the camera. */
-export function getRingPathData(ring: readonly Point3[], closed: boolean, viewport: Viewport): string {
+export function getRingPathData(
+  ring: readonly Point3[],
+  closed: boolean,
+  viewport: Viewport,
+): string {
   let pathData = "";
   let penPosition = "";
   for (let index = 0; index < ring.length - (closed ? 0 : 1); index++) {
@@ -32,7 +36,9 @@ export function getRingPathData(ring: readonly Point3[], closed: boolean, viewpo
 const getPreviewWireframes = memoizeByIdentity((elements: readonly ResolvedElement[]) => {
   const wireframes = elements.map((element) => getElementWireframe(element));
   const segmentCount = wireframes.reduce((count, wireframe) => count + wireframe.length / 6, 0);
-  return segmentCount > MAX_PREVIEW_SEGMENT_COUNT ? [getBoxEdges(getWorldBounds(elements), IDENTITY_MATRIX4)] : wireframes;
+  return segmentCount > MAX_PREVIEW_SEGMENT_COUNT
+    ? [getBoxEdges(getWorldBounds(elements), IDENTITY_MATRIX4)]
+    : wireframes;
 });
 
 export function getPreviewPathData(
@@ -43,7 +49,9 @@ export function getPreviewPathData(
   let pathData = "";
   for (const wireframe of getPreviewWireframes(elements)) {
     for (let index = 0; index < wireframe.length / 3; index++) {
-      const point = viewport.toScreenPoint(transformPoint3(transform, readPoint3(wireframe, index)));
+      const point = viewport.toScreenPoint(
+        transformPoint3(transform, readPoint3(wireframe, index)),
+      );
       pathData += (index % 2 === 0 ? "M" : "L") + formatPoint(point);
     }
   }

@@ -7,13 +7,23 @@ import type { CameraPose } from "@/scene/camera-pose";
 import type { SceneState } from "@/scene/project-scene";
 import type { Editor } from "@/store/editor";
 import { getWorkingPlane } from "@/store/view-store";
-import { DEFAULT_ORBIT_CAMERA, fitOrbitCamera, getCameraBasis, type OrbitCamera, STANDARD_VIEWS } from "@/tools/viewport/orbit-camera";
+import {
+  DEFAULT_ORBIT_CAMERA,
+  fitOrbitCamera,
+  getCameraBasis,
+  type OrbitCamera,
+  STANDARD_VIEWS,
+} from "@/tools/viewport/orbit-camera";
 
 /** The margin around a thumbnail's subject, as a fraction of its side. */
 const THUMBNAIL_MARGIN_RATIO = 0.07;
 
 function toCameraPose(camera: OrbitCamera): CameraPose {
-  return { position: getCameraBasis(camera).position, target: camera.target, fovDeg: camera.fovDeg };
+  return {
+    position: getCameraBasis(camera).position,
+    target: camera.target,
+    fovDeg: camera.fovDeg,
+  };
 }
 
 function getBaseState({ context, viewStore }: Editor) {
@@ -64,7 +74,9 @@ export function getThumbnailSceneState(editor: Editor): SceneState | null {
   const camera = { ...DEFAULT_ORBIT_CAMERA, ...(isFlat ? STANDARD_VIEWS.above : { altitude: 42 }) };
   return {
     ...state,
-    camera: toCameraPose(fitOrbitCamera(camera, bounds, size, { left, right: left, top, bottom: top })),
+    camera: toCameraPose(
+      fitOrbitCamera(camera, bounds, size, { left, right: left, top, bottom: top }),
+    ),
     palette: RENDER_PALETTES[project.background],
     lightingMode: hasModel ? "render" : "modelling",
     visibleLineRoles: hasModel ? ["hatch"] : ["hatch", "drawing"],

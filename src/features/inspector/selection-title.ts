@@ -15,7 +15,11 @@ function getStrokeTitle(stroke: Stroke, format: LengthFormat, t: TFunction): str
   return `${name} · ${measurement}`;
 }
 
-export function getSelectionTitle(elements: readonly ResolvedElement[], format: LengthFormat, t: TFunction): string {
+export function getSelectionTitle(
+  elements: readonly ResolvedElement[],
+  format: LengthFormat,
+  t: TFunction,
+): string {
   if (elements.length > 1) return t("inspector.selectedCount", { count: elements.length });
   const [element] = elements;
   switch (element.elementType) {

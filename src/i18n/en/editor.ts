@@ -46,7 +46,8 @@ export const editor = {
     saving: "Saving",
     retryFailed: "Still not saved. Your work is safe while this project stays open.",
     leaveTitle: "Your latest changes are not saved",
-    leaveDescription: "If you leave now they are lost. Stay, free some space on this device, then tap Retry.",
+    leaveDescription:
+      "If you leave now they are lost. Stay, free some space on this device, then tap Retry.",
     keepEditing: "Stay in the project",
     discard: "Leave without saving",
   },

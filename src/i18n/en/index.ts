@@ -2,19 +2,19 @@ import { common } from "./common";
 import { dxfErrors } from "./dxf-errors";
 import { editErrors } from "./edit-errors";
 import { editor } from "./editor";
-import { tools } from "./tools";
+import { fills } from "./fills";
+import { importing } from "./importing";
 import { inspector } from "./inspector";
 import { layers } from "./layers";
-import { fills } from "./fills";
-import { planes } from "./planes";
-import { importing } from "./importing";
-import { tracing } from "./tracing";
 import { materials } from "./materials";
 import { modelErrors } from "./model-errors";
 import { numberErrors } from "./number-errors";
+import { planes } from "./planes";
 import { projects } from "./projects";
 import { settings } from "./settings";
 import { storageErrors } from "./storage-errors";
+import { tools } from "./tools";
+import { tracing } from "./tracing";
 
 export const en = {
   common,
@@ -32,7 +32,7 @@ export const en = {
   errors: {
     unexpected: "Something went wrong. Please try again.",
     ...numberErrors,
-...editErrors,
+    ...editErrors,
     ...storageErrors,
     ...dxfErrors,
     ...modelErrors,

@@ -16,8 +16,10 @@ export const layers = {
   moveDown: "Move down",
   delete: "Delete layer",
   deleteTitle: "Delete {{name}}?",
-  contentQuestion_one: "This layer holds {{count}} item. Move it to another layer, or delete it too?",
-  contentQuestion_other: "This layer holds {{count}} items. Move them to another layer, or delete them too?",
+  contentQuestion_one:
+    "This layer holds {{count}} item. Move it to another layer, or delete it too?",
+  contentQuestion_other:
+    "This layer holds {{count}} items. Move them to another layer, or delete them too?",
   moveTo: "Move to",
   moveContent: "Move content, delete layer",
   deleteContent: "Delete layer and content",

@@ -81,5 +81,10 @@ export const tools = {
     unite: "Unite",
   },
   directions: { left: "Left", up: "Up", down: "Down", right: "Right" },
-  movingEnds: { left: "Move left end", right: "Move right end", top: "Move top end", bottom: "Move bottom end" },
+  movingEnds: {
+    left: "Move left end",
+    right: "Move right end",
+    top: "Move top end",
+    bottom: "Move bottom end",
+  },
 };

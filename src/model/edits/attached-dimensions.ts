@@ -19,7 +19,9 @@ function getWorldVertices(element: Element): Point3[] {
   const points = contours.flatMap((contour) => contour.points);
   const baseVertices = points.map((point) => transformFramePoint(frame, point));
   if (element.elementType !== "solid") return baseVertices;
-  return baseVertices.concat(points.map(([x, y]) => transformPoint3(frame, [x, y, element.height])));
+  return baseVertices.concat(
+    points.map(([x, y]) => transformPoint3(frame, [x, y, element.height])),
+  );
 }
 
 /** Returns where the vertex that `point` marks on `plane` lies after `change`. */

@@ -5,6 +5,7 @@ import { transformElement } from "../element-transform";
 import { ELEMENT_TYPES, getCollection, getElementIds, setCollection } from "../elements";
 import { assertLayerEditable, getLayer } from "../layers";
 import type { IdFactory } from "../project";
+import { type ElementChange, updateAttachedEnds } from "./attached-dimensions";
 import {
   COLLECTION_NAMES,
   type Element,
@@ -12,7 +13,6 @@ import {
   type Project,
   projectFileSchema,
 } from "../schemas/project";
-import { type ElementChange, updateAttachedEnds } from "./attached-dimensions";
 
 /**
  * Passes elements through the schema that loading applies, so that no edit can store what would
@@ -86,7 +86,10 @@ export function copyElements(
   matrix: Matrix4,
   createId: IdFactory,
 ): Element[] {
-  const copies = elements.map((element) => ({ ...transformElement(element, matrix), id: createId() }));
+  const copies = elements.map((element) => ({
+    ...transformElement(element, matrix),
+    id: createId(),
+  }));
   const copyIds = new Map<string | null, string>(
     elements.map((element, index) => [element.id, copies[index].id]),
   );

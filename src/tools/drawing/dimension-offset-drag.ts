@@ -1,5 +1,5 @@
-import { getPlaneMatrix, getProjectionMatrix } from "@/geometry/plane";
 import { transformPoint2 } from "@/geometry/matrix2";
+import { getPlaneMatrix, getProjectionMatrix } from "@/geometry/plane";
 import { getOffsetThroughPoint } from "@/model/dimension";
 import { replaceElements } from "@/model/edits/element-edits";
 import type { Dimension } from "@/model/schemas/elements";
@@ -15,9 +15,15 @@ export function dragDimensionOffset(context: ToolContext, dimension: Dimension):
     const offset = snapLength(context, getOffsetThroughPoint(dimension, point));
     const movedDimension = { ...dimension, offset };
     return {
-      draft: { shapes: [], previewElements: [movedDimension], readout: { distance: Math.abs(offset) } },
+      draft: {
+        shapes: [],
+        previewElements: [movedDimension],
+        readout: { distance: Math.abs(offset) },
+      },
       commit: () =>
-        context.applyEdit("dimension-offset", (project) => replaceElements(project, [movedDimension])),
+        context.applyEdit("dimension-offset", (project) =>
+          replaceElements(project, [movedDimension]),
+        ),
     };
   };
 }

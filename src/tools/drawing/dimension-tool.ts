@@ -7,13 +7,25 @@ import { addElements } from "@/model/edits/element-edits";
 import { filterByType } from "@/model/elements";
 import type { Dimension } from "@/model/schemas/elements";
 
-import { addSnapFeedback, createHandleShape, createLengthShape, type Draft, EMPTY_DRAFT } from "../draft";
+import {
+  addSnapFeedback,
+  createHandleShape,
+  createLengthShape,
+  type Draft,
+  EMPTY_DRAFT,
+} from "../draft";
 import { findElementsAt } from "../hit-testing";
 import { isDrag, snapLength, snapPoint } from "../point-input";
-import type { Snap } from "../snapping/types";
-import { type PointerInput, Tool, type ToolContext, type TouchHandler, type TouchStep } from "../tool";
-import { toPlaneDistance } from "../viewport/viewport";
 import { dragDimensionOffset } from "./dimension-offset-drag";
+import type { Snap } from "../snapping/types";
+import {
+  type PointerInput,
+  Tool,
+  type ToolContext,
+  type TouchHandler,
+  type TouchStep,
+} from "../tool";
+import { toPlaneDistance } from "../viewport/viewport";
 
 interface DimensionOrigin {
   readonly plane: Plane;
@@ -32,7 +44,9 @@ interface DimensionState {
 const INITIAL_SCREEN_OFFSET = 30;
 
 function getAttachedElementId(snap: Snap): string | null {
-  return snap.kind === "endpoint" || snap.kind === "wireframe-point" ? (snap.elementId ?? null) : null;
+  return snap.kind === "endpoint" || snap.kind === "wireframe-point"
+    ? (snap.elementId ?? null)
+    : null;
 }
 
 export class DimensionTool extends Tool<DimensionState> {
@@ -49,14 +63,20 @@ export class DimensionTool extends Tool<DimensionState> {
     const placedOrigin = this.state.origin?.plane === plane ? this.state.origin : null;
     const startSnap = snapPoint(context, start.point);
     const [touchedDimension] =
-      startSnap.kind === "endpoint" ? [] : filterByType(findElementsAt(context, start), "dimension");
+      startSnap.kind === "endpoint"
+        ? []
+        : filterByType(findElementsAt(context, start), "dimension");
     const dragOffset = touchedDimension && dragDimensionOffset(context, touchedDimension);
 
     return (input) => {
       if (dragOffset && input.hasMoved) return dragOffset(input);
       const origin = placedOrigin ?? (isDrag(start, input) ? { plane, snap: startSnap } : null);
-      const snap = snapPoint(context, input.point, { alignmentPoints: origin ? [origin.snap.point] : [] });
-      const step = origin ? this.previewDimension(origin, snap) : this.previewOrigin({ plane, snap });
+      const snap = snapPoint(context, input.point, {
+        alignmentPoints: origin ? [origin.snap.point] : [],
+      });
+      const step = origin
+        ? this.previewDimension(origin, snap)
+        : this.previewOrigin({ plane, snap });
       return { ...step, draft: addSnapFeedback(step.draft, plane, snap) };
     };
   }
@@ -109,7 +129,10 @@ export class DimensionTool extends Tool<DimensionState> {
     const distance = getMeasuredLength(dimension);
     return {
       draft: {
-        shapes: [createHandleShape(plane, points.start), createLengthShape(plane, line.end, line.start)],
+        shapes: [
+          createHandleShape(plane, points.start),
+          createLengthShape(plane, line.end, line.start),
+        ],
         previewElements: [dimension],
         readout: { distance },
       },

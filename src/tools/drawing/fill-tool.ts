@@ -109,7 +109,10 @@ export class FillTool extends Tool<FillStyle> {
     const region = findEnclosingRegion(point, createBoundarySource(context.getDrawingIndex()));
     const elements = areaHits.map((drawing) => drawing.element);
     const fill = filterByType(elements, "fill").find((element) => isSelectable(context, element));
-    if (fill && (!region || getPolygonArea(region) > SAME_REGION_AREA_RATIO * getPolygonArea(fill))) {
+    if (
+      fill &&
+      (!region || getPolygonArea(region) > SAME_REGION_AREA_RATIO * getPolygonArea(fill))
+    ) {
       return { plane: fill.plane, region: fill, existingFill: fill };
     }
     return region && { plane: this.findSupportingPlane(point), region };

@@ -4,8 +4,8 @@ import type { Point2, Point3 } from "@/geometry/types";
 import { getDistance } from "@/geometry/vector2";
 
 import { type PointerInput, Tool, type ToolContext, type TouchHandler } from "../tool";
-import { toPlaneDistance } from "../viewport/viewport";
 import { commitStroke } from "./stroke-commands";
+import { toPlaneDistance } from "../viewport/viewport";
 
 export class FreehandTool extends Tool {
   constructor(context: ToolContext) {
@@ -25,7 +25,8 @@ export class FreehandTool extends Tool {
           shapes: [{ kind: "path", rings: [ring], closed: false, tone: "selection" }],
           readout: { point, distance: getDistance(start.point, input.point) },
         },
-        commit: () => (input.hasMoved ? this.commitSamples(samples) : this.context.selectElements([])),
+        commit: () =>
+          input.hasMoved ? this.commitSamples(samples) : this.context.selectElements([]),
       };
     };
   }

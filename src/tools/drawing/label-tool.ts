@@ -1,7 +1,7 @@
 import type { Plane, Point2 } from "@/geometry/types";
-import { parseLabelText } from "@/model/validation";
 import { addElements } from "@/model/edits/element-edits";
 import type { Label } from "@/model/schemas/elements";
+import { parseLabelText } from "@/model/validation";
 
 import { addSnapFeedback, createHandleShape, type Draft, EMPTY_DRAFT } from "../draft";
 import { snapPoint } from "../point-input";

@@ -1,9 +1,19 @@
-import { arePlanesCoincident, GROUND_PLANE } from "@/geometry/plane";
-import { getPlaneMatrix, getProjectionMatrix } from "@/geometry/plane";
 import { transformPoints2 } from "@/geometry/matrix2";
+import {
+  arePlanesCoincident,
+  GROUND_PLANE,
+  getPlaneMatrix,
+  getProjectionMatrix,
+} from "@/geometry/plane";
 import { removeRepeatedPoints } from "@/geometry/polygon";
 import type { Plane, Point2, Polyline } from "@/geometry/types";
-import { addScaledVector, arePointsEqual, getScreenDistance, getUnitVector, roundPoint } from "@/geometry/vector2";
+import {
+  addScaledVector,
+  arePointsEqual,
+  getScreenDistance,
+  getUnitVector,
+  roundPoint,
+} from "@/geometry/vector2";
 import { assertPositiveLength } from "@/model/validation";
 
 import {
@@ -50,7 +60,8 @@ export class PathTool extends Tool<PathState> {
     const placedPoints = this.getPointsOnPlane(plane);
     const startPoint = snapPoint(this.context, start.point).point;
     return (input) => {
-      const points = placedPoints.length === 0 && isDrag(start, input) ? [startPoint] : placedPoints;
+      const points =
+        placedPoints.length === 0 && isDrag(start, input) ? [startPoint] : placedPoints;
       const snap = this.snapNextPoint(points, input);
       const nextPoints = [...points, snap.point];
       return {
@@ -137,7 +148,10 @@ export class PathTool extends Tool<PathState> {
         return { kind: "endpoint", point: points[0] };
       }
     }
-    return snapPoint(context, input.point, { anchor: points[points.length - 1], draftPoints: points });
+    return snapPoint(context, input.point, {
+      anchor: points[points.length - 1],
+      draftPoints: points,
+    });
   }
 
   private createDraft(plane: Plane, points: readonly Point2[]): Draft {

@@ -1,7 +1,13 @@
 import { arePlanesCoincident, toPlanePoint, toWorldPoint } from "@/geometry/plane";
 import { createCircle, createRectangle, sampleEllipse } from "@/geometry/shapes";
 import type { Contour, Plane, Point2 } from "@/geometry/types";
-import { addVectors, getDistance, getMidpoint, roundPoint, subtractVectors } from "@/geometry/vector2";
+import {
+  addVectors,
+  getDistance,
+  getMidpoint,
+  roundPoint,
+  subtractVectors,
+} from "@/geometry/vector2";
 import { assertPositiveLength } from "@/model/validation";
 
 import {
@@ -36,7 +42,12 @@ function createShapeContour(kind: ShapeKind, origin: Point2, point: Point2): Con
 }
 
 /** Shows a circle's diameter, or the sides of the bounds that lie away from the finger. */
-function createSizeShapes(kind: ShapeKind, plane: Plane, origin: Point2, point: Point2): DraftShape[] {
+function createSizeShapes(
+  kind: ShapeKind,
+  plane: Plane,
+  origin: Point2,
+  point: Point2,
+): DraftShape[] {
   if (kind === "circle") {
     const oppositePoint = subtractVectors(origin, subtractVectors(point, origin));
     return [
@@ -67,7 +78,9 @@ export class ShapeTool extends Tool<ShapeState> {
     const startPoint = snapPoint(context, start.point).point;
     return (input) => {
       const origin = placedOrigin ?? (isDrag(start, input) ? startPoint : undefined);
-      const snap = snapPoint(context, input.point, { anchor: kind === "circle" ? origin : undefined });
+      const snap = snapPoint(context, input.point, {
+        anchor: kind === "circle" ? origin : undefined,
+      });
       if (!origin) {
         return {
           draft: addSnapFeedback({ shapes: [createHandleShape(plane, snap.point)] }, plane, snap),
@@ -95,7 +108,9 @@ export class ShapeTool extends Tool<ShapeState> {
 
   override getDraft(): Draft {
     const { origin } = this.state;
-    return origin ? { shapes: [createHandleShape(origin.plane, origin.point, "active")] } : EMPTY_DRAFT;
+    return origin
+      ? { shapes: [createHandleShape(origin.plane, origin.point, "active")] }
+      : EMPTY_DRAFT;
   }
 
   override deactivate(): void {

@@ -35,7 +35,9 @@ function findHoleTarget(context: ToolContext, plane: Plane, contour: Contour) {
       const crossesEdge = findContourContact(hole, solid.profile) !== null;
       return { solid, hole, crossesEdge };
     })
-    .filter(({ solid, hole, crossesEdge }) => crossesEdge || isPointInContour(hole[0], solid.profile))
+    .filter(
+      ({ solid, hole, crossesEdge }) => crossesEdge || isPointInContour(hole[0], solid.profile),
+    )
     .sort(
       (a, b) =>
         Number(selectedElements.includes(b.solid)) - Number(selectedElements.includes(a.solid)) ||
@@ -52,7 +54,11 @@ export function cutHole(
   contour: Contour,
   sourceStroke?: Stroke,
 ): void {
-  const target = findHoleTarget(context, plane, removeRepeatedPoints({ points: contour, closed: true }));
+  const target = findHoleTarget(
+    context,
+    plane,
+    removeRepeatedPoints({ points: contour, closed: true }),
+  );
   if (!target) {
     const location = { contour: contour.map((point) => toWorldPoint(plane, point)) };
     throw new EditError("hole-without-solid", {}, location);

@@ -1,6 +1,6 @@
 import { createBoundarySource } from "@/display-list/line-work";
 import { arePlanesCoincident, getSignedDistance, toWorldPoint } from "@/geometry/plane";
-import { getSignedArea, isPointInPolygon } from "@/geometry/polygon";
+import { getSignedArea } from "@/geometry/polygon";
 import { findEnclosingRegion } from "@/geometry/regions/find-enclosing-region";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Plane, Polygon } from "@/geometry/types";
@@ -67,7 +67,8 @@ export class ExtrudeTool extends Tool<ExtrudeState> {
     const topFace = findTopFace(context, start);
     const isPlaneCovered = topFace && getSignedDistance(plane, topFace.point) > PLANE_TOLERANCE;
     const drawnProfile = isPlaneCovered ? null : this.findDrawnProfile(start);
-    if (topFace && !drawnProfile && !this.hasPendingInput()) return dragTopFace(context, start, topFace);
+    if (topFace && !drawnProfile && !this.hasPendingInput())
+      return dragTopFace(context, start, topFace);
 
     const touchedProfile = drawnProfile ?? this.findRegionProfile(start);
     const touchedProfiles = touchedProfile ? [touchedProfile] : [];
@@ -105,7 +106,9 @@ export class ExtrudeTool extends Tool<ExtrudeState> {
   extrudeProfiles(): void {
     const solids = this.createSolids(this.state);
     const strokes = this.state.profiles.flatMap((profile) => profile.stroke ?? []);
-    this.context.applyEdit("extrude", (project) => addElements(removeElements(project, strokes), solids));
+    this.context.applyEdit("extrude", (project) =>
+      addElements(removeElements(project, strokes), solids),
+    );
     this.deactivate();
     this.context.selectElements(getElementIds(solids), { openInspector: true });
   }
@@ -138,12 +141,17 @@ export class ExtrudeTool extends Tool<ExtrudeState> {
 
     const source = createBoundarySource(
       context.getDrawingIndex(),
-      ({ element }) => element.elementType === "stroke" && arePlanesCoincident(element.plane, plane),
+      ({ element }) =>
+        element.elementType === "stroke" && arePlanesCoincident(element.plane, plane),
     );
     const polygon = findEnclosingRegion(input.point, source);
     if (!polygon) {
-      const candidates = isPerspective ? findElementsAt(context, input) : [...touchedLines, ...enclosingStrokes];
-      const stroke = filterClosedStrokes(candidates).find((element) => isSelectable(context, element));
+      const candidates = isPerspective
+        ? findElementsAt(context, input)
+        : [...touchedLines, ...enclosingStrokes];
+      const stroke = filterClosedStrokes(candidates).find((element) =>
+        isSelectable(context, element),
+      );
       return stroke ? getStrokeProfile(stroke) : null;
     }
     const area = Math.abs(getSignedArea(polygon.boundary));
@@ -155,7 +163,10 @@ export class ExtrudeTool extends Tool<ExtrudeState> {
   }
 
   private findRegionProfile(input: PointerInput): Profile | null {
-    const polygon = findEnclosingRegion(input.point, createBoundarySource(this.context.getDrawingIndex()));
+    const polygon = findEnclosingRegion(
+      input.point,
+      createBoundarySource(this.context.getDrawingIndex()),
+    );
     return polygon && { plane: this.context.getViewport().plane, polygon };
   }
 }

@@ -6,8 +6,8 @@ import type { Point3, Ray } from "@/geometry/types";
 import { getDotProduct3, normalizeVector3, subtractVectors3 } from "@/geometry/vector3";
 import { replaceElements } from "@/model/edits/element-edits";
 import { filterByType } from "@/model/elements";
-import { isValidHeight } from "@/model/schemas/primitives";
 import type { Solid } from "@/model/schemas/elements";
+import { isValidHeight } from "@/model/schemas/primitives";
 import { getRealHeight, getSolidFrame, setRealHeight } from "@/model/solid";
 
 import { findElementsAt, findSurfaceHits, HIT_TOLERANCE, isSelectable } from "../hit-testing";
@@ -65,7 +65,9 @@ export function findTopFace(context: ToolContext, input: PointerInput): TopFaceH
   const tolerance = toPlaneDistance(viewport, input.point, HIT_TOLERANCE);
   const solid = filterByType(findElementsAt(context, input), "solid").find((candidate) => {
     const cosine = getDotProduct3(getExtrusionDirection(candidate), viewport.plane.normal);
-    return Math.abs(cosine) < PLANE_TOLERANCE && getDistanceToTopFace(candidate, point) <= tolerance;
+    return (
+      Math.abs(cosine) < PLANE_TOLERANCE && getDistanceToTopFace(candidate, point) <= tolerance
+    );
   });
   return solid ? { solid, point } : null;
 }

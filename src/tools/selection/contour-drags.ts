@@ -1,7 +1,7 @@
 import { detectRegularShape } from "@/geometry/contour-editing";
-import { getPlaneMatrix, getProjectionMatrix, toPlaneVector } from "@/geometry/plane";
-import { transformPoint2 } from "@/geometry/matrix2";
 import { getFrameOrigin } from "@/geometry/frame";
+import { transformPoint2 } from "@/geometry/matrix2";
+import { getPlaneMatrix, getProjectionMatrix, toPlaneVector } from "@/geometry/plane";
 import { detectEllipse } from "@/geometry/shapes";
 import type { Point2, Polyline } from "@/geometry/types";
 import { addVectors, getDistance } from "@/geometry/vector2";
@@ -11,8 +11,8 @@ import type { Fill } from "@/model/schemas/elements";
 import { addSnapFeedback, createHandleShape, createLengthShape, createPathShape } from "../draft";
 import { getSegmentReadout, snapPoint } from "../point-input";
 import type { PointerInput, ToolContext, TouchHandler } from "../tool";
-import { trackFreeTranslation } from "../transform/translation-trackers";
 import type { EditableShape, VertexHandle } from "./shape-handles";
+import { trackFreeTranslation } from "../transform/translation-trackers";
 
 export function commitContour(
   context: ToolContext,
@@ -54,14 +54,22 @@ export function dragVertex(
   const neighbors = detectEllipse(contour.points) ? [] : getNeighbors(contour, vertexIndex);
   const excludedIds = new Set(context.getSelectedElements().map((element) => element.id));
   return (input) => {
-    const snap = snapPoint(context, input.point, { anchor: origin, alignmentPoints: neighbors, excludedIds });
+    const snap = snapPoint(context, input.point, {
+      anchor: origin,
+      alignmentPoints: neighbors,
+      excludedIds,
+    });
     const points = moveVertex(contour, vertexIndex, snap.point);
     const shapes = [
       createPathShape(plane, { points, closed: contour.closed }),
       ...neighbors.map((neighbor) => createLengthShape(plane, neighbor, snap.point)),
     ];
     return {
-      draft: addSnapFeedback({ shapes, readout: getSegmentReadout(origin, snap.point) }, plane, snap),
+      draft: addSnapFeedback(
+        { shapes, readout: getSegmentReadout(origin, snap.point) },
+        plane,
+        snap,
+      ),
       commit: () => commitContour(context, shape, contourIndex, points),
     };
   };
@@ -80,7 +88,10 @@ export function dragHole(
     const offset = toPlaneVector(plane, getFrameOrigin(matrix));
     const points = shape.contours[contourIndex].points.map((point) => addVectors(point, offset));
     return {
-      draft: { ...draft, shapes: [...draft.shapes, createPathShape(plane, { points, closed: true })] },
+      draft: {
+        ...draft,
+        shapes: [...draft.shapes, createPathShape(plane, { points, closed: true })],
+      },
       commit: () => commitContour(context, shape, contourIndex, points),
     };
   };
@@ -93,8 +104,13 @@ export function dragPatternOrigin(context: ToolContext, fill: Fill): TouchHandle
     const snap = snapPoint(context, input.point);
     const movedFill = { ...fill, patternOrigin: transformPoint2(matrix, snap.point) };
     return {
-      draft: addSnapFeedback({ shapes: [createHandleShape(plane, snap.point, "pivot")] }, plane, snap),
-      commit: () => context.applyEdit("pattern-origin", (project) => replaceElements(project, [movedFill])),
+      draft: addSnapFeedback(
+        { shapes: [createHandleShape(plane, snap.point, "pivot")] },
+        plane,
+        snap,
+      ),
+      commit: () =>
+        context.applyEdit("pattern-origin", (project) => replaceElements(project, [movedFill])),
     };
   };
 }

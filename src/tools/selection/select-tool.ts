@@ -13,13 +13,18 @@ import { createAreaShape, createHandleShape, type Draft, EMPTY_DRAFT } from "../
 import { dragDimensionOffset } from "../drawing/dimension-offset-drag";
 import { findElementsAt } from "../hit-testing";
 import { isOnLengthLabel } from "../length-label";
+import { commitContour, dragHole, dragPatternOrigin, dragVertex } from "./contour-drags";
+import { dragMarquee } from "./marquee";
+import {
+  type EditableShape,
+  findTouchedHandle,
+  getEditableShape,
+  type SegmentHandle,
+} from "./shape-handles";
 import { dragTopFace, findTopFace } from "../modeling/height-drag";
 import { type PointerInput, Tool, type ToolContext, type TouchHandler } from "../tool";
 import { previewTransform } from "../transform/transform-commands";
 import { trackFreeTranslation } from "../transform/translation-trackers";
-import { commitContour, dragHole, dragPatternOrigin, dragVertex } from "./contour-drags";
-import { dragMarquee } from "./marquee";
-import { type EditableShape, findTouchedHandle, getEditableShape, type SegmentHandle } from "./shape-handles";
 
 /** A hole, vertex or segment of the selected element that the user has tapped. */
 interface PartReference {
@@ -73,11 +78,15 @@ export class SelectTool extends Tool<SelectState> {
     const activePoint = part?.kind === "vertex" ? part.contour.points[part.index] : null;
     return {
       shapes: [
-        ...(part?.kind === "hole" ? [createAreaShape(plane, { boundary: part.contour.points, holes: [] })] : []),
+        ...(part?.kind === "hole"
+          ? [createAreaShape(plane, { boundary: part.contour.points, holes: [] })]
+          : []),
         ...this.getSegmentHandles(shape).map(({ point, lengthShape }) =>
           this.state.mode === "add-points" ? createHandleShape(plane, point, "add") : lengthShape,
         ),
-        ...shape.vertices.map(({ point }) => createHandleShape(plane, point, point === activePoint ? "active" : "vertex")),
+        ...shape.vertices.map(({ point }) =>
+          createHandleShape(plane, point, point === activePoint ? "active" : "vertex"),
+        ),
       ],
     };
   }
@@ -112,11 +121,14 @@ export class SelectTool extends Tool<SelectState> {
   setActiveContour(getPoints: (contour: Polyline, index: number) => readonly Point2[]): void {
     const part = this.getActivePart();
     const shape = this.getShape();
-    if (part && shape) commitContour(this.context, shape, part.contourIndex, getPoints(part.contour, part.index));
+    if (part && shape)
+      commitContour(this.context, shape, part.contourIndex, getPoints(part.contour, part.index));
   }
 
   removeActiveVertex(): void {
-    this.setActiveContour(({ points }, vertexIndex) => points.filter((_, index) => index !== vertexIndex));
+    this.setActiveContour(({ points }, vertexIndex) =>
+      points.filter((_, index) => index !== vertexIndex),
+    );
     this.clearActivePart();
   }
 
@@ -141,7 +153,8 @@ export class SelectTool extends Tool<SelectState> {
 
   private getSegmentHandles(shape: EditableShape): readonly SegmentHandle[] {
     const elementType = this.context.getSelectedElements()[0].elementType;
-    const hasHandles = this.state.mode === "add-points" || !TYPES_WITHOUT_LENGTHS.includes(elementType);
+    const hasHandles =
+      this.state.mode === "add-points" || !TYPES_WITHOUT_LENGTHS.includes(elementType);
     return hasHandles ? shape.segments : [];
   }
 
@@ -154,7 +167,9 @@ export class SelectTool extends Tool<SelectState> {
         this.state.mode === "add-points"
           ? findTouchedHandle(segments, screenPoint, viewport)
           : segments.find(({ lengthShape }) => isOnLengthLabel(screenPoint, lengthShape, viewport)),
-      holeIndex: shape.contours.findIndex((hole, index) => index > 0 && isPointInContour(point, hole.points)),
+      holeIndex: shape.contours.findIndex(
+        (hole, index) => index > 0 && isPointInContour(point, hole.points),
+      ),
     };
   }
 
@@ -168,7 +183,11 @@ export class SelectTool extends Tool<SelectState> {
     }
     const elements = context.getSelectedElements();
     if (!findElementsAt(context, start).some((element) => elements.includes(element))) {
-      return dragMarquee(context, start, this.state.mode === "multiple" ? getElementIds(elements) : []);
+      return dragMarquee(
+        context,
+        start,
+        this.state.mode === "multiple" ? getElementIds(elements) : [],
+      );
     }
     const element = this.getSingleElement();
     if (element?.elementType === "dimension" && shape) return dragDimensionOffset(context, element);
@@ -182,7 +201,9 @@ export class SelectTool extends Tool<SelectState> {
     const shape = this.getShape();
     const part = shape && this.activateTappedPart(shape, input);
     if (part) {
-      this.store.setState({ part: { ...part, elementId: this.context.getSelectedElements()[0].id } });
+      this.store.setState({
+        part: { ...part, elementId: this.context.getSelectedElements()[0].id },
+      });
     } else if (this.state.mode === "multiple") {
       this.toggleTappedElement(input);
     } else {
@@ -198,7 +219,8 @@ export class SelectTool extends Tool<SelectState> {
     }
     if (!segment) return holeIndex > 0 ? { kind: "hole", contourIndex: holeIndex, index: 0 } : null;
     const { contourIndex, segmentIndex } = segment;
-    if (this.state.mode !== "add-points") return { kind: "segment", contourIndex, index: segmentIndex };
+    if (this.state.mode !== "add-points")
+      return { kind: "segment", contourIndex, index: segmentIndex };
     const points = shape.contours[contourIndex].points.slice();
     points.splice(segmentIndex + 1, 0, segment.point);
     commitContour(this.context, shape, contourIndex, points);
@@ -215,7 +237,8 @@ export class SelectTool extends Tool<SelectState> {
   private selectTappedElement(input: PointerInput): void {
     const { lastTap } = this.state;
     const hitIds = getElementIds(findElementsAt(this.context, input));
-    const isRepeat = lastTap !== null && getScreenDistance(lastTap, input.screenPoint) <= REPEAT_TAP_RADIUS;
+    const isRepeat =
+      lastTap !== null && getScreenDistance(lastTap, input.screenPoint) <= REPEAT_TAP_RADIUS;
     const previousIndex = isRepeat ? hitIds.indexOf(this.getSingleElement()?.id ?? "") : -1;
     const index = (previousIndex + 1) % Math.max(hitIds.length, 1);
     this.store.setState({ mode: "default", part: null, lastTap: input.screenPoint });

@@ -9,7 +9,12 @@ import { roundPoint3 } from "@/geometry/vector3";
 import { getWorldBounds } from "@/meshes/element-mesh";
 import { type BooleanOperation, combineContours } from "@/model/contour-boolean";
 import { EditError } from "@/model/edit-error";
-import { addElements, copyElements, removeElements, replaceElements } from "@/model/edits/element-edits";
+import {
+  addElements,
+  copyElements,
+  removeElements,
+  replaceElements,
+} from "@/model/edits/element-edits";
 import { filterByType, getElementIds } from "@/model/elements";
 import { MAX_ARRAY_ELEMENT_COUNT } from "@/model/limits";
 import { filterClosedStrokes, setStrokePolyline } from "@/model/stroke";
@@ -45,7 +50,11 @@ export function duplicateSelection(context: ToolContext): void {
 export function mirrorSelection(context: ToolContext, axisName: "u" | "v"): void {
   const elements = context.getSelectedElements();
   const axis = getPlaneAxes(context.getViewport().plane)[axisName];
-  commitTransform(context, elements, createAxisScale(getBounds3Center(getWorldBounds(elements)), axis, -1));
+  commitTransform(
+    context,
+    elements,
+    createAxisScale(getBounds3Center(getWorldBounds(elements)), axis, -1),
+  );
 }
 
 export function assertValidArrayCount(context: ToolContext, count: number): void {
@@ -56,7 +65,12 @@ export function assertValidArrayCount(context: ToolContext, count: number): void
 }
 
 /** `count` includes the original. */
-export function createLinearArray(context: ToolContext, count: number, spacing: number, angleDegrees: number): void {
+export function createLinearArray(
+  context: ToolContext,
+  count: number,
+  spacing: number,
+  angleDegrees: number,
+): void {
   assertValidArrayCount(context, count);
   assertPositiveLength(Math.abs(spacing));
   const elements = context.getSelectedElements();
@@ -74,7 +88,10 @@ export function offsetSelection(context: ToolContext, distance: number): void {
   const copies = filterByType(context.getSelectedElements(), "stroke").map((stroke) => {
     const points = offsetPolyline(stroke, distance);
     if (!points) throw new EditError("nothing-left");
-    return setStrokePolyline({ ...stroke, id: context.createId() }, { points, closed: stroke.closed });
+    return setStrokePolyline(
+      { ...stroke, id: context.createId() },
+      { points, closed: stroke.closed },
+    );
   });
   context.applyEdit("offset", (project) => addElements(project, copies));
   context.selectElements(getElementIds(copies));
@@ -83,7 +100,9 @@ export function offsetSelection(context: ToolContext, distance: number): void {
 export function straightenSelection(context: ToolContext): void {
   const strokes = filterByType(context.getSelectedElements(), "stroke")
     .filter((stroke) => stroke.kind === "freehand")
-    .map((stroke) => setStrokePolyline({ ...stroke, kind: "polyline" }, straightenPolyline(stroke).polyline));
+    .map((stroke) =>
+      setStrokePolyline({ ...stroke, kind: "polyline" }, straightenPolyline(stroke).polyline),
+    );
   context.applyEdit("straighten", (project) => replaceElements(project, strokes));
 }
 

@@ -45,8 +45,16 @@ const MIN_SEGMENT_LENGTH = 64;
 const HANDLE_TOUCH_RADIUS = 22;
 
 /** An ellipse has a handle on each axis. Vertices too close to grab appear after zooming in. */
-function getVertexHandles(contour: Polyline, contourIndex: number, pixelSize: number): VertexHandle[] {
-  const handles = contour.points.map((point, vertexIndex) => ({ contourIndex, vertexIndex, point }));
+function getVertexHandles(
+  contour: Polyline,
+  contourIndex: number,
+  pixelSize: number,
+): VertexHandle[] {
+  const handles = contour.points.map((point, vertexIndex) => ({
+    contourIndex,
+    vertexIndex,
+    point,
+  }));
   if (detectEllipse(contour.points)) {
     return handles.filter(({ vertexIndex }) => vertexIndex % (handles.length / 4) === 0);
   }
@@ -58,7 +66,11 @@ function getVertexHandles(contour: Polyline, contourIndex: number, pixelSize: nu
   return spacedHandles;
 }
 
-function getSegmentHandles(contour: Polyline, contourIndex: number, viewport: Viewport): SegmentHandle[] {
+function getSegmentHandles(
+  contour: Polyline,
+  contourIndex: number,
+  viewport: Viewport,
+): SegmentHandle[] {
   const cornerFlags = getCornerFlags(contour);
   const isCounterClockwise = getSignedArea(contour.points) >= 0;
   return getSegments(contour).flatMap(({ start, end }, segmentIndex) => {
@@ -76,12 +88,19 @@ function createEditableShape(element: Element, viewport: Viewport): EditableShap
   const { frame, contours: localContours } = getElementShape(element);
   const { plane, isPerspective } = viewport;
   const isOffPlane = Math.abs(getSignedDistance(plane, getFrameOrigin(frame))) > PLANE_TOLERANCE;
-  if (localContours.length === 0 || !isFrameParallel(frame, plane) || (isPerspective && isOffPlane)) {
+  if (
+    localContours.length === 0 ||
+    !isFrameParallel(frame, plane) ||
+    (isPerspective && isOffPlane)
+  ) {
     return null;
   }
 
   const matrix = getProjectionMatrix(frame, plane);
-  const contours = localContours.map(({ points, closed }) => ({ points: transformPoints2(matrix, points), closed }));
+  const contours = localContours.map(({ points, closed }) => ({
+    points: transformPoints2(matrix, points),
+    closed,
+  }));
   const pixelSize = toPlaneDistance(viewport, contours[0].points[0], 1);
   const isLargeEnough = ({ points }: Polyline) =>
     Math.max(...getBoundsSize(getBounds(points))) >= MIN_SHAPE_SIZE * pixelSize;

@@ -9,9 +9,9 @@ import { POINT_TOLERANCE } from "@/geometry/tolerances";
 import type { Point2, Segment } from "@/geometry/types";
 import { getScreenDistance, roundPoint } from "@/geometry/vector2";
 
-import { getPlaneBounds, projectPlanePoint, type Viewport } from "../viewport/viewport";
 import { type CandidateQuery, collectSnapCandidates } from "./snap-candidates";
 import { type LineCandidate, POINT_SNAP_KINDS, type PointCandidate, type Snap } from "./types";
+import { getPlaneBounds, projectPlanePoint, type Viewport } from "../viewport/viewport";
 
 export interface SnapQuery extends CandidateQuery {
   readonly viewport: Viewport;
@@ -49,12 +49,17 @@ function createNeighborhood(center: Point2, query: SnapQuery) {
     }
   }
 
-  const candidates = collectSnapCandidates(query, getPlaneBounds(viewport, screenCenter, tolerance));
+  const candidates = collectSnapCandidates(
+    query,
+    getPlaneBounds(viewport, screenCenter, tolerance),
+  );
   return { ...candidates, sortByDistance, findNearest, findRankedPoint };
 }
 
 function getGuides(point: Point2, lines: readonly LineCandidate[]): Segment[] {
-  return lines.flatMap(({ guideOrigin }) => (guideOrigin ? { start: guideOrigin, end: point } : []));
+  return lines.flatMap(({ guideOrigin }) =>
+    guideOrigin ? { start: guideOrigin, end: point } : [],
+  );
 }
 
 function getGridPoint(point: Point2, gridSpacing: number): Point2 {
@@ -65,7 +70,9 @@ function getIntersections(lines: readonly LineCandidate[]): Snap[] {
   return lines.flatMap((line, index) =>
     lines.slice(index + 1).flatMap((otherLine): Snap | [] => {
       const point = intersectSegments(line, otherLine);
-      return point ? { kind: "intersection", point, guides: getGuides(point, [line, otherLine]) } : [];
+      return point
+        ? { kind: "intersection", point, guides: getGuides(point, [line, otherLine]) }
+        : [];
     }),
   );
 }
@@ -75,22 +82,32 @@ function isAxisAligned({ start, end }: Segment): boolean {
 }
 
 function findFreeSnap(cursor: Point2, query: SnapQuery): Snap | undefined {
-  const { points, lines, sortByDistance, findNearest, findRankedPoint } = createNeighborhood(cursor, query);
+  const { points, lines, sortByDistance, findNearest, findRankedPoint } = createNeighborhood(
+    cursor,
+    query,
+  );
   const pointSnap = findRankedPoint(points);
   if (pointSnap) return pointSnap;
 
   const nearLines = sortByDistance(
     lines.map((line) => ({ line, point: getNearestPointOnSegment(cursor, line) })),
   ).map(({ line }) => line);
-  const intersection = findNearest(getIntersections(nearLines.slice(0, MAX_INTERSECTED_LINE_COUNT)));
+  const intersection = findNearest(
+    getIntersections(nearLines.slice(0, MAX_INTERSECTED_LINE_COUNT)),
+  );
   if (intersection) return intersection;
 
   const gridPoint = getGridPoint(cursor, query.gridSpacing);
-  const gridSnap = query.settings.grid ? findNearest([{ kind: "grid", point: gridPoint }]) : undefined;
+  const gridSnap = query.settings.grid
+    ? findNearest([{ kind: "grid", point: gridPoint }])
+    : undefined;
   const line = nearLines.find(({ kind }) => kind !== "edge") ?? nearLines[0];
   if (!line) return gridSnap;
   // Along a horizontal or vertical line, the grid still rounds the free coordinate.
-  const point = getNearestPointOnSegment(gridSnap && isAxisAligned(line) ? gridPoint : cursor, line);
+  const point = getNearestPointOnSegment(
+    gridSnap && isAxisAligned(line) ? gridPoint : cursor,
+    line,
+  );
   return { kind: line.kind, point, guides: getGuides(point, [line]) };
 }
 
@@ -120,7 +137,10 @@ function findOrthogonalSnap(cursor: Point2, origin: Point2, query: SnapQuery): S
     return { kind: "alignment", point, guides: [{ start: source, end: point }] };
   }
 
-  const gridSnap: Snap = { kind: "grid", point: lockPoint(getGridPoint(cursor, query.gridSpacing)) };
+  const gridSnap: Snap = {
+    kind: "grid",
+    point: lockPoint(getGridPoint(cursor, query.gridSpacing)),
+  };
   return (
     findRankedPoint(points.filter(isOnAxis)) ??
     alignWithPointUnderCursor() ??

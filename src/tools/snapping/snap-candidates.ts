@@ -26,7 +26,10 @@ const getEllipse = memoizeByIdentity((polyline: Polyline) => detectEllipse(polyl
 const getWireframeSnaps = memoizeByIdentity((rectangle: Polyline) => {
   const edges = getSegments(rectangle);
   const midpoints = edges.map(({ start, end }) => getMidpoint(start, end));
-  const centerLines = [0, 1].map((index) => ({ start: midpoints[index], end: midpoints[index + 2] }));
+  const centerLines = [0, 1].map((index) => ({
+    start: midpoints[index],
+    end: midpoints[index + 2],
+  }));
   const lines = [...edges, ...centerLines].map(({ start, end }): LineCandidate & Bounds => {
     const direction = getDirection(start, end);
     const line = {
@@ -60,7 +63,8 @@ export function collectSnapCandidates(query: CandidateQuery, bounds: Bounds): Sn
 
   function addPoint(kind: PointSnapKind, point: Point2, elementId: string | null) {
     const isEnabled = kind === "wireframe-point" || settings[kind];
-    if (isEnabled && isPointInBounds(point, bounds)) candidates.points.push({ kind, point, elementId });
+    if (isEnabled && isPointInBounds(point, bounds))
+      candidates.points.push({ kind, point, elementId });
   }
 
   for (const drawing of index.findDrawings(bounds).filter(isIncluded)) {

@@ -23,7 +23,11 @@ const GRAB_TOLERANCE = 20;
 const AXES = [X_AXIS, Y_AXIS, Z_AXIS];
 const AXIS_TONES = ["x-axis", "y-axis", "z-axis"] as const;
 
-export function createArrowGizmo(center: Point3, head: ArrowShape["head"], viewport: Viewport): GizmoPart[] {
+export function createArrowGizmo(
+  center: Point3,
+  head: ArrowShape["head"],
+  viewport: Viewport,
+): GizmoPart[] {
   const pixelsPerMeter = viewport.getPixelsPerMeter(center);
   return AXES.map((axis, index) => {
     const end = addScaledVector3(center, axis, ARROW_LENGTH / pixelsPerMeter);
@@ -39,7 +43,11 @@ export function createRingGizmo(center: Point3, viewport: Viewport): GizmoPart[]
   const circle = createCircle([0, 0], RING_RADIUS / viewport.getPixelsPerMeter(center));
   return AXES.map((axis, index) => {
     const ring = circle.map(([x, y]) =>
-      addScaledVector3(addScaledVector3(center, AXES[(index + 1) % 3], x), AXES[(index + 2) % 3], y),
+      addScaledVector3(
+        addScaledVector3(center, AXES[(index + 1) % 3], x),
+        AXES[(index + 2) % 3],
+        y,
+      ),
     );
     return {
       axis,

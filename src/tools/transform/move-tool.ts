@@ -8,7 +8,11 @@ import { getWorldBounds } from "@/meshes/element-mesh";
 import { createArrowGizmo, type GizmoPart } from "./gizmo";
 import type { TransformTracker } from "./transform-commands";
 import { type TransformDrag, TransformTool } from "./transform-tool";
-import { trackAxisTranslation, trackFreeTranslation, trackSnappedTranslation } from "./translation-trackers";
+import {
+  trackAxisTranslation,
+  trackFreeTranslation,
+  trackSnappedTranslation,
+} from "./translation-trackers";
 
 export class MoveTool extends TransformTool {
   /** Moves the selection on the working plane. */

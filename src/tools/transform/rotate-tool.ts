@@ -2,7 +2,12 @@ import { createRotation, transformPoint3 } from "@/geometry/matrix4";
 import { getSignedDistance, intersectRayWithPlane, toWorldPoint } from "@/geometry/plane";
 import { roundToStep, toDegrees } from "@/geometry/scalar";
 import type { Point3 } from "@/geometry/types";
-import { addScaledVector3, getCrossProduct3, getDotProduct3, subtractVectors3 } from "@/geometry/vector3";
+import {
+  addScaledVector3,
+  getCrossProduct3,
+  getDotProduct3,
+  subtractVectors3,
+} from "@/geometry/vector3";
 
 import type { PointerInput } from "../tool";
 import { createRingGizmo, type GizmoPart } from "./gizmo";
@@ -36,7 +41,8 @@ export class RotateTool extends TransformTool {
     const axis = gizmoAxis ?? plane.normal;
     const getArmEnd = ({ point, screenPoint }: PointerInput) =>
       viewport.isPerspective
-        ? (intersectRayWithPlane(viewport.getRay(screenPoint), { origin: pivot, normal: axis }) ?? pivot)
+        ? (intersectRayWithPlane(viewport.getRay(screenPoint), { origin: pivot, normal: axis }) ??
+          pivot)
         : addScaledVector3(toWorldPoint(plane, point), axis, getSignedDistance(plane, pivot));
     const startPoint = getArmEnd(start);
     const startArm = subtractVectors3(startPoint, pivot);

@@ -22,7 +22,9 @@ export class ScaleTool extends TransformTool {
   scaleSelection(factor: number): void {
     assertValidScaleFactor(factor);
     const elements = this.context.getSelectedElements();
-    this.transformSelection((pivot) => createUniformScale(this.getFixedPoint(pivot, elements), factor));
+    this.transformSelection((pivot) =>
+      createUniformScale(this.getFixedPoint(pivot, elements), factor),
+    );
   }
 
   protected createGizmo(pivot: Point3): GizmoPart[] {
@@ -35,16 +37,29 @@ export class ScaleTool extends TransformTool {
     const measureDistance = ({ screenPoint }: PointerInput) => {
       if (!gizmoAxis) return getScreenDistance(viewport.toScreenPoint(pivot), screenPoint);
       const axis = { origin: pivot, direction: gizmoAxis };
-      return (projectRayOntoAxis(viewport.getRay(screenPoint), axis) ?? 0) * viewport.getPixelsPerMeter(pivot);
+      return (
+        (projectRayOntoAxis(viewport.getRay(screenPoint), axis) ?? 0) *
+        viewport.getPixelsPerMeter(pivot)
+      );
     };
     const startDistance = measureDistance(start);
 
     return (input) => {
-      const growth = (measureDistance(input) - startDistance) / Math.max(startDistance, MIN_REFERENCE_DISTANCE);
-      const scale = clampNumber(roundToStep(1 + growth, FACTOR_STEP), FACTOR_STEP, MAX_SCALE_FACTOR);
+      const growth =
+        (measureDistance(input) - startDistance) / Math.max(startDistance, MIN_REFERENCE_DISTANCE);
+      const scale = clampNumber(
+        roundToStep(1 + growth, FACTOR_STEP),
+        FACTOR_STEP,
+        MAX_SCALE_FACTOR,
+      );
       return {
-        matrix: gizmoAxis ? createAxisScale(fixedPoint, gizmoAxis, scale) : createUniformScale(fixedPoint, scale),
-        draft: { shapes: [{ kind: "handle", point: fixedPoint, style: "pivot" }], readout: { scale } },
+        matrix: gizmoAxis
+          ? createAxisScale(fixedPoint, gizmoAxis, scale)
+          : createUniformScale(fixedPoint, scale),
+        draft: {
+          shapes: [{ kind: "handle", point: fixedPoint, style: "pivot" }],
+          readout: { scale },
+        },
       };
     };
   }

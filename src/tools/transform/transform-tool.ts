@@ -5,10 +5,22 @@ import { getWorldBounds } from "@/meshes/element-mesh";
 import { getElementIds } from "@/model/elements";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
-import { addSnapFeedback, createHandleShape, type Draft, type DraftShape, EMPTY_DRAFT } from "../draft";
+import {
+  addSnapFeedback,
+  createHandleShape,
+  type Draft,
+  type DraftShape,
+  EMPTY_DRAFT,
+} from "../draft";
 import { findElementsAt } from "../hit-testing";
 import { snapPoint } from "../point-input";
-import { type PointerInput, Tool, type ToolContext, type TouchHandler, type TouchStep } from "../tool";
+import {
+  type PointerInput,
+  Tool,
+  type ToolContext,
+  type TouchHandler,
+  type TouchStep,
+} from "../tool";
 import { findGrabbedAxis, type GizmoPart } from "./gizmo";
 import { commitTransform, previewTransform, type TransformTracker } from "./transform-commands";
 
@@ -62,7 +74,11 @@ export abstract class TransformTool extends Tool<TransformState> {
   override getDraft(): Draft {
     const elements = this.context.getSelectedElements();
     if (elements.length === 0) return EMPTY_DRAFT;
-    const pivotShape: DraftShape = { kind: "handle", point: this.getPivot(elements), style: "pivot" };
+    const pivotShape: DraftShape = {
+      kind: "handle",
+      point: this.getPivot(elements),
+      style: "pivot",
+    };
     return { shapes: [...this.getGizmo().map((part) => part.shape), pivotShape] };
   }
 
@@ -77,7 +93,12 @@ export abstract class TransformTool extends Tool<TransformState> {
   /** Applies a typed transform, which `createMatrix` builds about the pivot. */
   protected transformSelection(createMatrix: (pivot: Point3) => Matrix4): void {
     const elements = this.context.getSelectedElements();
-    commitTransform(this.context, elements, createMatrix(this.getPivot(elements)), this.state.isCopy);
+    commitTransform(
+      this.context,
+      elements,
+      createMatrix(this.getPivot(elements)),
+      this.state.isCopy,
+    );
     this.finishTransform();
   }
 
@@ -101,7 +122,8 @@ export abstract class TransformTool extends Tool<TransformState> {
     const selectedElements = context.getSelectedElements();
     const snap = snapPoint(context, input.point);
     const isOnOtherElement =
-      touchedElements.length > 0 && !touchedElements.some((element) => selectedElements.includes(element));
+      touchedElements.length > 0 &&
+      !touchedElements.some((element) => selectedElements.includes(element));
     if (selectedElements.length === 0 || (isOnOtherElement && !snap.elementId)) {
       return {
         draft: this.getDraft(),

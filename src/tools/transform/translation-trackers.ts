@@ -52,14 +52,19 @@ function createTranslationStep(
   };
 }
 
-function createEndpointFinder(context: ToolContext, elements: readonly ResolvedElement[]): VertexFinder {
+function createEndpointFinder(
+  context: ToolContext,
+  elements: readonly ResolvedElement[],
+): VertexFinder {
   const snappedElements = context.getOptions().snapSettings.endpoint ? elements : [];
   return createVertexFinder(snappedElements, context.getViewport(), context.getSnapTolerance());
 }
 
 function createTargetFinder(context: ToolContext, movedElements: readonly ResolvedElement[]) {
   const excludedElements = new Set(movedElements);
-  const otherElements = context.getVisibleElements().filter((element) => !excludedElements.has(element));
+  const otherElements = context
+    .getVisibleElements()
+    .filter((element) => !excludedElements.has(element));
   return createEndpointFinder(context, otherElements);
 }
 
@@ -72,8 +77,16 @@ export function trackSnappedTranslation(
   const { plane } = context.getViewport();
   const excludedIds = new Set(getElementIds(elements));
   return (input) => {
-    const snap = snapPoint(context, input.point, { anchor: base, alignmentPoints: [base], excludedIds });
-    const step = createTranslationStep(context, toWorldPoint(plane, base), toWorldPoint(plane, snap.point));
+    const snap = snapPoint(context, input.point, {
+      anchor: base,
+      alignmentPoints: [base],
+      excludedIds,
+    });
+    const step = createTranslationStep(
+      context,
+      toWorldPoint(plane, base),
+      toWorldPoint(plane, snap.point),
+    );
     return { ...step, draft: addSnapFeedback(step.draft, plane, snap) };
   };
 }
@@ -97,7 +110,9 @@ function trackSpatialTranslation(
         return scaleVector3(axis, vertex ? distance : snapLength(context, distance));
       })
       .sort((a, b) => getLength3(b) - getLength3(a));
-    const offset = context.getOptions().isOrthogonal ? components[0] : components.reduce(addVectors3);
+    const offset = context.getOptions().isOrthogonal
+      ? components[0]
+      : components.reduce(addVectors3);
     return createTranslationStep(context, base, addVectors3(base, offset), vertex);
   };
 }
@@ -112,8 +127,13 @@ export function trackFreeTranslation(
   const planePoint = toWorldPoint(plane, start.point);
   if (isPerspective) {
     const vertex = createEndpointFinder(context, elements)(start.screenPoint);
-    if (vertex) return trackSpatialTranslation(context, vertex, createTargetFinder(context, elements));
-    return trackSpatialTranslation(context, findSurfaceHits(context, start)[0]?.point ?? planePoint, null);
+    if (vertex)
+      return trackSpatialTranslation(context, vertex, createTargetFinder(context, elements));
+    return trackSpatialTranslation(
+      context,
+      findSurfaceHits(context, start)[0]?.point ?? planePoint,
+      null,
+    );
   }
   const snap = snapPoint(context, start.point);
   return GEOMETRY_SNAP_KINDS.includes(snap.kind)

@@ -63,18 +63,31 @@ export function getFocalLength(camera: OrbitCamera, size: Size): number {
 }
 
 /** Moves the camera so that what lay at `from`, at the target's depth, lies at `to`. */
-function panCamera(camera: OrbitCamera, from: ScreenPoint, to: ScreenPoint, size: Size): OrbitCamera {
+function panCamera(
+  camera: OrbitCamera,
+  from: ScreenPoint,
+  to: ScreenPoint,
+  size: Size,
+): OrbitCamera {
   const { right, up } = getCameraBasis(camera);
   const metersPerPixel = camera.distance / getFocalLength(camera, size);
   const shiftedTarget = addScaledVector3(camera.target, right, (from.x - to.x) * metersPerPixel);
-  return { ...camera, target: addScaledVector3(shiftedTarget, up, (to.y - from.y) * metersPerPixel) };
+  return {
+    ...camera,
+    target: addScaledVector3(shiftedTarget, up, (to.y - from.y) * metersPerPixel),
+  };
 }
 
 function getCanvasCenter(size: Size): ScreenPoint {
   return { x: size.width / 2, y: size.height / 2 };
 }
 
-function zoomCamera(camera: OrbitCamera, anchor: ScreenPoint, scale: number, size: Size): OrbitCamera {
+function zoomCamera(
+  camera: OrbitCamera,
+  anchor: ScreenPoint,
+  scale: number,
+  size: Size,
+): OrbitCamera {
   const centeredCamera = panCamera(camera, anchor, getCanvasCenter(size), size);
   const distance = clampNumber(camera.distance / scale, MIN_DISTANCE, MAX_DISTANCE);
   return panCamera({ ...centeredCamera, distance }, getCanvasCenter(size), anchor, size);

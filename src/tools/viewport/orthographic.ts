@@ -23,7 +23,10 @@ export const DEFAULT_ORTHOGRAPHIC_CAMERA: OrthographicCamera = {
 };
 
 /** Returns the matrix from the plane to a canvas of `size`. */
-export function getScreenMatrix({ center, pixelsPerMeter }: OrthographicCamera, size: Size): Matrix2 {
+export function getScreenMatrix(
+  { center, pixelsPerMeter }: OrthographicCamera,
+  size: Size,
+): Matrix2 {
   const offsetX = size.width / 2 - center[0] * pixelsPerMeter;
   const offsetY = size.height / 2 + center[1] * pixelsPerMeter;
   return [pixelsPerMeter, 0, 0, -pixelsPerMeter, offsetX, offsetY];
@@ -43,7 +46,11 @@ function createAnchoredCamera(
   requestedPixelsPerMeter: number,
   size: Size,
 ): OrthographicCamera {
-  const pixelsPerMeter = clampNumber(requestedPixelsPerMeter, MIN_PIXELS_PER_METER, MAX_PIXELS_PER_METER);
+  const pixelsPerMeter = clampNumber(
+    requestedPixelsPerMeter,
+    MIN_PIXELS_PER_METER,
+    MAX_PIXELS_PER_METER,
+  );
   const mirroredPoint = { x: size.width - screenPoint.x, y: size.height - screenPoint.y };
   const center = unprojectPoint({ center: point, pixelsPerMeter }, size, mirroredPoint);
   return { center, pixelsPerMeter };

@@ -52,7 +52,10 @@ export function createPerspectiveViewport(camera: OrbitCamera, plane: Plane, siz
       const ray = getRay(screenPoint);
       const hit = intersectRayWithPlane(ray, plane);
       const isInReach = hit !== null && getDistance3(position, hit) <= maxReach;
-      return toPlanePoint(plane, isInReach ? hit : addScaledVector3(position, ray.direction, maxReach));
+      return toPlanePoint(
+        plane,
+        isInReach ? hit : addScaledVector3(position, ray.direction, maxReach),
+      );
     },
     toScreenPoint: (point) => (getDepth(point) < minDepth ? OFF_SCREEN_POINT : projectPoint(point)),
     toScreenSegment(start, end) {

@@ -61,7 +61,9 @@ export function getPlaneBounds(viewport: Viewport, center: ScreenPoint, radius: 
   const offsets = [-radius, radius];
   return getBounds(
     offsets.flatMap((offsetX) =>
-      offsets.map((offsetY) => viewport.toPlanePoint({ x: center.x + offsetX, y: center.y + offsetY })),
+      offsets.map((offsetY) =>
+        viewport.toPlanePoint({ x: center.x + offsetX, y: center.y + offsetY }),
+      ),
     ),
   );
 }

@@ -16,7 +16,12 @@ import { SnapMarker } from "./snap-marker";
 function getErrorShapes({ contour, markers }: ErrorLocation): DraftShape[] {
   return [
     { kind: "path", rings: [contour], closed: true, tone: "error", isFilled: true },
-    ...markers.map((point): DraftShape => ({ kind: "handle", point, style: "pivot", tone: "error" })),
+    ...markers.map((point): DraftShape => ({
+      kind: "handle",
+      point,
+      style: "pivot",
+      tone: "error",
+    })),
   ];
 }
 
@@ -36,7 +41,9 @@ function DraftLayer({ draft, shapes }: { draft: Draft; shapes: readonly DraftSha
         {shapes.map((shape, index) => (
           <DraftShapeNode key={index} shape={shape} viewport={viewport} />
         ))}
-        {cursor && <SnapMarker kind={cursor.snapKind} position={viewport.toScreenPoint(cursor.point)} />}
+        {cursor && (
+          <SnapMarker kind={cursor.snapKind} position={viewport.toScreenPoint(cursor.point)} />
+        )}
       </Svg>
       {cursor && <Magnifier cursor={cursor} shapes={shapes} viewport={viewport} />}
     </>

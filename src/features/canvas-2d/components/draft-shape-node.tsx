@@ -8,7 +8,14 @@ import { getAngle } from "@/geometry/vector2";
 import { getDistance3 } from "@/geometry/vector3";
 import { estimateTextWidth } from "@/model/label";
 import { formatDimensionLength } from "@/model/units";
-import type { ArrowShape, DraftShape, HandleShape, LengthShape, PathShape, Tone } from "@/tools/draft";
+import type {
+  ArrowShape,
+  DraftShape,
+  HandleShape,
+  LengthShape,
+  PathShape,
+  Tone,
+} from "@/tools/draft";
 import { getLengthLabelCenter } from "@/tools/length-label";
 import type { Viewport } from "@/tools/viewport/viewport";
 
@@ -26,7 +33,12 @@ interface NodeProps<Shape> {
 
 function useToneColor(tone: Tone = "selection"): string {
   const { selectionOutline, snapIndicator, statusNegative } = useColors();
-  return { selection: selectionOutline, snap: snapIndicator, error: statusNegative, ...AXIS_COLORS }[tone];
+  return {
+    selection: selectionOutline,
+    snap: snapIndicator,
+    error: statusNegative,
+    ...AXIS_COLORS,
+  }[tone];
 }
 
 export function getTranslation({ x, y }: ScreenPoint): string {
@@ -61,7 +73,9 @@ function HandleNode({ shape, viewport }: NodeProps<HandleShape>) {
         stroke={isSolid ? "white" : color}
         strokeWidth={2}
       />
-      {shape.style === "add" && <Path d="M-4 0H4M0 -4V4" stroke="white" strokeWidth={2} strokeLinecap="round" />}
+      {shape.style === "add" && (
+        <Path d="M-4 0H4M0 -4V4" stroke="white" strokeWidth={2} strokeLinecap="round" />
+      )}
       {shape.style === "pivot" && <Path d="M-11 0H11M0 -11V11" stroke={color} strokeWidth={1.4} />}
     </G>
   );
@@ -76,7 +90,13 @@ function ArrowNode({ shape, viewport }: NodeProps<ArrowShape>) {
   return (
     <>
       <Path d={shaft} stroke="white" strokeOpacity={0.8} strokeWidth={5} strokeLinecap="round" />
-      <Path d={ARROW_HEADS[shape.head]} transform={`${getTranslation(end)} rotate(${rotation})`} fill={color} stroke="white" strokeLinejoin="round" />
+      <Path
+        d={ARROW_HEADS[shape.head]}
+        transform={`${getTranslation(end)} rotate(${rotation})`}
+        fill={color}
+        stroke="white"
+        strokeLinejoin="round"
+      />
       <Path d={shaft} stroke={color} strokeWidth={3} strokeLinecap="round" />
     </>
   );
@@ -92,7 +112,13 @@ function LengthNode({ shape, viewport }: NodeProps<LengthShape>) {
   return (
     <G transform={getTranslation(center)}>
       <Rect x={-width / 2} y={-12} width={width} height={24} rx={12} fill={color} />
-      <Text y={4.5} textAnchor="middle" fontFamily={FONT_FAMILIES.semibold} fontSize={LENGTH_FONT_SIZE} fill="white">
+      <Text
+        y={4.5}
+        textAnchor="middle"
+        fontFamily={FONT_FAMILIES.semibold}
+        fontSize={LENGTH_FONT_SIZE}
+        fill="white"
+      >
         {text}
       </Text>
     </G>

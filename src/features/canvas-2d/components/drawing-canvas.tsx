@@ -7,7 +7,12 @@ import { useColors } from "@/components/color-scheme";
 import { paintGrid, paintGroundLine } from "@/display-list/picture/grid";
 import { paintSelection } from "@/display-list/picture/paint-selection";
 import { PicturePainter } from "@/display-list/picture/picture-painter";
-import { useDocumentState, useEditor, useLengthFormat, useViewState } from "@/features/editor/editor-context";
+import {
+  useDocumentState,
+  useEditor,
+  useLengthFormat,
+  useViewState,
+} from "@/features/editor/editor-context";
 import type { Size } from "@/geometry/types";
 import { getSelectedElements, getVisibleElements } from "@/store/document-store";
 import { getWorkingPlane } from "@/store/view-store";
@@ -30,9 +35,16 @@ function ContentLayer({ painter }: { painter: PicturePainter }) {
   const { layers, gridSpacing } = useDocumentState((state) => state.project);
   const { options } = painter;
   const { plane } = index.view;
-  const { shapes, texts } = painter.paintDrawings(index.findDrawings(painter.visibleBounds), layers);
-  const groundLines = plane.kind === "elevation" ? [paintGroundLine(-plane.origin[2], options)] : [];
-  const picture = { shapes: [...paintGrid(gridSpacing, colors, options), ...groundLines, ...shapes], texts };
+  const { shapes, texts } = painter.paintDrawings(
+    index.findDrawings(painter.visibleBounds),
+    layers,
+  );
+  const groundLines =
+    plane.kind === "elevation" ? [paintGroundLine(-plane.origin[2], options)] : [];
+  const picture = {
+    shapes: [...paintGrid(gridSpacing, colors, options), ...groundLines, ...shapes],
+    texts,
+  };
   return (
     <Svg testID="drawing" {...options.size} style={StyleSheet.absoluteFill}>
       <ProjectPicture picture={picture} />
@@ -44,11 +56,15 @@ function ContentLayer({ painter }: { painter: PicturePainter }) {
 function SelectionLayer({ painter }: { painter: PicturePainter }) {
   const colors = useColors();
   const index = useDrawingIndex();
-  const drawings = useDocumentState(getSelectedElements).flatMap(({ id }) => index.getDrawing(id) ?? []);
+  const drawings = useDocumentState(getSelectedElements).flatMap(
+    ({ id }) => index.getDrawing(id) ?? [],
+  );
   if (drawings.length === 0) return null;
   return (
     <Svg {...painter.options.size} style={StyleSheet.absoluteFill}>
-      <PictureContent picture={paintSelection(drawings, colors.selectionOutline, painter.options)} />
+      <PictureContent
+        picture={paintSelection(drawings, colors.selectionOutline, painter.options)}
+      />
     </Svg>
   );
 }
@@ -83,7 +99,10 @@ export function DrawingCanvas({ viewMode }: { viewMode: "top" | "elevation" }) {
   const { paintedCamera, liveCamera } = usePaintedCamera(viewMode);
 
   const painter = useMemo(() => {
-    const size = { width: canvasSize.width * PICTURE_OVERSCAN, height: canvasSize.height * PICTURE_OVERSCAN };
+    const size = {
+      width: canvasSize.width * PICTURE_OVERSCAN,
+      height: canvasSize.height * PICTURE_OVERSCAN,
+    };
     const matrix = getScreenMatrix(paintedCamera, size);
     return new PicturePainter({ matrix, size, palette, lengthFormat, medium: "screen" });
   }, [paintedCamera, canvasSize, palette, lengthFormat]);
@@ -91,7 +110,12 @@ export function DrawingCanvas({ viewMode }: { viewMode: "top" | "elevation" }) {
   // The key replaces the picture and its transform in one commit, so neither is a frame late.
   return (
     <View style={[styles.canvas, { backgroundColor: palette.paper }]}>
-      <CameraTransform key={painter.options.matrix.join()} paintedCamera={paintedCamera} liveCamera={liveCamera} size={painter.options.size}>
+      <CameraTransform
+        key={painter.options.matrix.join()}
+        paintedCamera={paintedCamera}
+        liveCamera={liveCamera}
+        size={painter.options.size}
+      >
         <ContentLayer painter={painter} />
         <SelectionLayer painter={painter} />
       </CameraTransform>

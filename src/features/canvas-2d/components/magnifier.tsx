@@ -33,7 +33,8 @@ function getMagnifierCenter({ x, y }: ScreenPoint, canvasSize: Size): ScreenPoin
   const minX = EDGE_CLEARANCE.left + RADIUS;
   const minY = EDGE_CLEARANCE.top + RADIUS;
   const maxX = canvasSize.width - EDGE_CLEARANCE.right - RADIUS;
-  if (y - FINGER_CLEARANCE >= minY) return { x: clampNumber(x, minX, maxX), y: y - FINGER_CLEARANCE };
+  if (y - FINGER_CLEARANCE >= minY)
+    return { x: clampNumber(x, minX, maxX), y: y - FINGER_CLEARANCE };
   return { x: x + FINGER_CLEARANCE <= maxX ? x + FINGER_CLEARANCE : x - FINGER_CLEARANCE, y: minY };
 }
 
@@ -71,17 +72,30 @@ export function Magnifier({ cursor, shapes, viewport }: MagnifierProps) {
   });
   const drawings = viewController.getDrawingIndex().findDrawings(painter.visibleBounds);
   const gridPaths = viewport.isPerspective ? [] : paintGrid(gridSpacing, colors, painter.options);
-  const picture = { shapes: [...gridPaths, ...painter.paintDrawings(drawings, layers).shapes], texts: [] };
+  const picture = {
+    shapes: [...gridPaths, ...painter.paintDrawings(drawings, layers).shapes],
+    texts: [],
+  };
   const focus = viewport.toScreenPoint(cursor.point);
   const center = getMagnifierCenter(focus, viewport.size);
 
   return (
-    <View testID="magnifier" style={[styles.magnifier, { left: center.x - RADIUS, top: center.y - RADIUS }]}>
+    <View
+      testID="magnifier"
+      style={[styles.magnifier, { left: center.x - RADIUS, top: center.y - RADIUS }]}
+    >
       <View style={[styles.lens, { backgroundColor: colors.canvasBackground }]}>
         <Svg {...SIZE}>
           <ProjectPicture picture={picture} />
-          <G transform={`translate(${RADIUS} ${RADIUS}) scale(${ZOOM}) translate(${-focus.x} ${-focus.y})`}>
-            {shapes.map((shape, index) => shape.kind === "path" && <DraftShapeNode key={index} shape={shape} viewport={viewport} />)}
+          <G
+            transform={`translate(${RADIUS} ${RADIUS}) scale(${ZOOM}) translate(${-focus.x} ${-focus.y})`}
+          >
+            {shapes.map(
+              (shape, index) =>
+                shape.kind === "path" && (
+                  <DraftShapeNode key={index} shape={shape} viewport={viewport} />
+                ),
+            )}
           </G>
           <SnapMarker kind={cursor.snapKind} position={{ x: RADIUS, y: RADIUS }} />
         </Svg>
@@ -103,7 +117,13 @@ export function Magnifier({ cursor, shapes, viewport }: MagnifierProps) {
 const styles = StyleSheet.create({
   magnifier: { position: "absolute", ...SIZE },
   lens: { ...SIZE, borderRadius: RADIUS, overflow: "hidden" },
-  rim: { position: "absolute", inset: -1, borderRadius: RADIUS + 1, borderWidth: 2, boxShadow: SHADOWS.floating },
+  rim: {
+    position: "absolute",
+    inset: -1,
+    borderRadius: RADIUS + 1,
+    borderWidth: 2,
+    boxShadow: SHADOWS.floating,
+  },
   captionRow: { position: "absolute", left: -40, right: -40, bottom: -10, alignItems: "center" },
   caption: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: 11 },
 });

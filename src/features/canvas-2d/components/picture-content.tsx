@@ -2,7 +2,13 @@ import { memo, type ReactNode, useId } from "react";
 import { Defs, LinearGradient, Path, Stop, Text } from "react-native-svg";
 
 import { FONT_FAMILIES } from "@/constants/typography";
-import type { Picture, PictureGradient, PictureImage, PicturePath, PictureText } from "@/display-list/picture/types";
+import type {
+  Picture,
+  PictureGradient,
+  PictureImage,
+  PicturePath,
+  PictureText,
+} from "@/display-list/picture/types";
 
 export function PathNode({ pathData, style }: Omit<PicturePath, "kind">) {
   return (
@@ -26,7 +32,14 @@ function GradientNode({ pathData, start, end, startColor, endColor }: PictureGra
   return (
     <>
       <Defs>
-        <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={start[0]} y1={start[1]} x2={end[0]} y2={end[1]}>
+        <LinearGradient
+          id={id}
+          gradientUnits="userSpaceOnUse"
+          x1={start[0]}
+          y1={start[1]}
+          x2={end[0]}
+          y2={end[1]}
+        >
           <Stop offset={0} stopColor={startColor} />
           <Stop offset={1} stopColor={endColor} />
         </LinearGradient>
@@ -36,7 +49,15 @@ function GradientNode({ pathData, start, end, startColor, endColor }: PictureGra
   );
 }
 
-export const TextNode = memo(function TextNode({ text, position, anchor, rotation, fontSize, color, isBold }: PictureText) {
+export const TextNode = memo(function TextNode({
+  text,
+  position,
+  anchor,
+  rotation,
+  fontSize,
+  color,
+  isBold,
+}: PictureText) {
   return (
     <Text
       transform={`translate(${position[0]} ${position[1]}) rotate(${rotation})`}
@@ -62,7 +83,11 @@ export function PictureContent({ picture, renderImage }: PictureContentProps) {
     <>
       {picture.shapes.map((shape, index) => {
         if (shape.kind === "image") return renderImage?.(shape, `${shape.storedPath} ${index}`);
-        return shape.kind === "path" ? <PathNode key={index} {...shape} /> : <GradientNode key={index} {...shape} />;
+        return shape.kind === "path" ? (
+          <PathNode key={index} {...shape} />
+        ) : (
+          <GradientNode key={index} {...shape} />
+        );
       })}
       {picture.texts.map((text, index) => (
         <TextNode key={index} {...text} />

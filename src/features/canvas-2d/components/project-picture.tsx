@@ -30,12 +30,23 @@ function ImageNode({ storedPath, matrix, opacity }: PictureImage) {
   if (!uri) return null;
   return (
     <G transform={`matrix(${matrix.join(" ")}) scale(${1 / IMAGE_LAYOUT_SIZE})`}>
-      <Image href={uri} width={IMAGE_LAYOUT_SIZE} height={IMAGE_LAYOUT_SIZE} preserveAspectRatio="none" opacity={opacity} />
+      <Image
+        href={uri}
+        width={IMAGE_LAYOUT_SIZE}
+        height={IMAGE_LAYOUT_SIZE}
+        preserveAspectRatio="none"
+        opacity={opacity}
+      />
     </G>
   );
 }
 
 /** A picture of the open project, its reference images included. */
 export function ProjectPicture({ picture }: { picture: Picture }) {
-  return <PictureContent picture={picture} renderImage={(image, key) => <ImageNode key={key} {...image} />} />;
+  return (
+    <PictureContent
+      picture={picture}
+      renderImage={(image, key) => <ImageNode key={key} {...image} />}
+    />
+  );
 }

@@ -11,13 +11,19 @@ export const PICTURE_OVERSCAN = 1.5;
 /** A picture that a pinch has enlarged more than this looks blurred. */
 const MAX_PICTURE_SCALE = 2.5;
 
-function isCoveredByPicture(camera: OrthographicCamera, painted: OrthographicCamera, size: Size): boolean {
+function isCoveredByPicture(
+  camera: OrthographicCamera,
+  painted: OrthographicCamera,
+  size: Size,
+): boolean {
   const scale = camera.pixelsPerMeter / painted.pixelsPerMeter;
   const isCoveredAlong = (axis: 0 | 1, length: number) => {
     const shift = Math.abs(camera.center[axis] - painted.center[axis]) * camera.pixelsPerMeter;
     return shift + length / 2 <= (length / 2) * PICTURE_OVERSCAN * scale;
   };
-  return scale <= MAX_PICTURE_SCALE && isCoveredAlong(0, size.width) && isCoveredAlong(1, size.height);
+  return (
+    scale <= MAX_PICTURE_SCALE && isCoveredAlong(0, size.width) && isCoveredAlong(1, size.height)
+  );
 }
 
 /**
@@ -38,7 +44,8 @@ export function usePaintedCamera(viewMode: "top" | "elevation"): {
       const { cameras, isNavigating } = viewStore.getState();
       const camera = cameras[viewMode];
       liveCamera.set(camera);
-      if (!isNavigating || !isCoveredByPicture(camera, paintedCamera, canvasSize)) setPaintedCamera(camera);
+      if (!isNavigating || !isCoveredByPicture(camera, paintedCamera, canvasSize))
+        setPaintedCamera(camera);
     }
     followCamera();
     return viewStore.subscribe(followCamera);

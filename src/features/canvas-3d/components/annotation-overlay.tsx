@@ -34,7 +34,11 @@ function getAnnotations(elements: readonly ResolvedElement[], format: LengthForm
   const dimensions = filterByType(elements, "dimension").map((dimension) => {
     const { start, end } = getDimensionLine(dimension);
     const text = getDimensionText(getMeasuredLength(dimension), dimension.textOverride, format);
-    return { id: dimension.id, text, point: toWorldPoint(dimension.plane, getMidpoint(start, end)) };
+    return {
+      id: dimension.id,
+      text,
+      point: toWorldPoint(dimension.plane, getMidpoint(start, end)),
+    };
   });
   const labels = filterByType(elements, "label").map(({ id, text, plane, position }) => ({
     id,
@@ -57,7 +61,11 @@ function layOutTags(annotations: readonly Annotation[], viewport: Viewport) {
       minY: center.y - TAG_HEIGHT / 2,
       maxY: center.y + TAG_HEIGHT / 2,
     };
-    if (!doBoundsIntersect(bounds, screenBounds) || tags.some((tag) => doBoundsIntersect(tag.bounds, bounds))) continue;
+    if (
+      !doBoundsIntersect(bounds, screenBounds) ||
+      tags.some((tag) => doBoundsIntersect(tag.bounds, bounds))
+    )
+      continue;
     if (tags.push({ ...annotation, center, width, bounds }) === MAX_TAG_COUNT) break;
   }
   return tags;
@@ -70,8 +78,23 @@ function AnnotationTags({ annotations }: { annotations: readonly Annotation[] })
     <Svg {...viewport.size} style={StyleSheet.absoluteFill}>
       {layOutTags(annotations, viewport).map(({ id, text, center, width }) => (
         <G key={id} transform={getTranslation(center)}>
-          <Rect x={-width / 2} y={-TAG_HEIGHT / 2} width={width} height={TAG_HEIGHT} rx={TAG_HEIGHT / 2} fill={palette.paper} fillOpacity={0.88} />
-          <TextNode text={text} position={[0, 4.3]} anchor="middle" rotation={0} fontSize={FONT_SIZE} color={palette.ink} />
+          <Rect
+            x={-width / 2}
+            y={-TAG_HEIGHT / 2}
+            width={width}
+            height={TAG_HEIGHT}
+            rx={TAG_HEIGHT / 2}
+            fill={palette.paper}
+            fillOpacity={0.88}
+          />
+          <TextNode
+            text={text}
+            position={[0, 4.3]}
+            anchor="middle"
+            rotation={0}
+            fontSize={FONT_SIZE}
+            color={palette.ink}
+          />
         </G>
       ))}
     </Svg>

@@ -22,7 +22,12 @@ export const SceneCanvas = memo(function SceneCanvas() {
   return (
     <View ref={viewRef} collapsable={false} style={StyleSheet.absoluteFill}>
       <Canvas flat shadows="percentage" frameloop={isAppActive && isFocused ? "demand" : "never"}>
-        <SceneRenderer editor={editor} services={services} viewRef={viewRef} captureRef={captureRef} />
+        <SceneRenderer
+          editor={editor}
+          services={services}
+          viewRef={viewRef}
+          captureRef={captureRef}
+        />
       </Canvas>
     </View>
   );

@@ -17,12 +17,22 @@ export function SceneFailureView({ onRetry }: { onRetry: () => void }) {
         description={t("editor.sceneFailure.description")}
       >
         <ActionButton label={t("common.retry")} icon="refresh" onPress={onRetry} />
-        <ActionButton label={t("editor.sceneFailure.showPlan")} variant="secondary" onPress={() => viewController.setViewMode("top")} />
+        <ActionButton
+          label={t("editor.sceneFailure.showPlan")}
+          variant="secondary"
+          onPress={() => viewController.setViewMode("top")}
+        />
       </StatusView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", inset: 0, justifyContent: "center", paddingHorizontal: 68, paddingBottom: 120 },
+  container: {
+    position: "absolute",
+    inset: 0,
+    justifyContent: "center",
+    paddingHorizontal: 68,
+    paddingBottom: 120,
+  },
 });

@@ -27,7 +27,12 @@ export function SceneRenderer({ editor, services, viewRef, captureRef }: SceneRe
   const isCapturing = useRef(false);
 
   const projectScene = useMemo(
-    () => new ProjectScene({ readTextureBytes: editor.readFile, textureSource: services.textureSource, onTextureLoad: invalidate }),
+    () =>
+      new ProjectScene({
+        readTextureBytes: editor.readFile,
+        textureSource: services.textureSource,
+        onTextureLoad: invalidate,
+      }),
     [editor, services, invalidate],
   );
   useEffect(() => () => projectScene.dispose(), [projectScene]);

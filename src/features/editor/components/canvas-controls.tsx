@@ -7,7 +7,10 @@ import { IconButton } from "@/components/icon-button";
 import { Row } from "@/components/row";
 import { SegmentedControl } from "@/components/segmented-control";
 import { useIsWideLayout } from "@/components/use-is-wide-layout";
-import { INSPECTOR_COLLAPSED_HEIGHT, useIsInspectorVisible } from "@/features/inspector/components/inspector";
+import {
+  INSPECTOR_COLLAPSED_HEIGHT,
+  useIsInspectorVisible,
+} from "@/features/inspector/components/inspector";
 import { WorkingPlaneControl } from "@/features/working-plane/components/working-plane-control";
 import { VIEW_MODES } from "@/store/view-store";
 
@@ -34,7 +37,13 @@ function ViewBar() {
         onChange={(value) => viewController.setViewMode(value)}
         style={styles.viewSwitcher}
       />
-      <IconButton label={t("editor.zoomToFit")} icon="fit-to-screen-outline" variant="floating" size={VIEW_BAR_HEIGHT} onPress={() => viewController.zoomToFit()} />
+      <IconButton
+        label={t("editor.zoomToFit")}
+        icon="fit-to-screen-outline"
+        variant="floating"
+        size={VIEW_BAR_HEIGHT}
+        onPress={() => viewController.zoomToFit()}
+      />
     </Row>
   );
 }
@@ -49,7 +58,9 @@ export function CanvasControls() {
   const panelWidth = useViewState((state) => state.sheetInsets.right);
   const [top, setTop] = useState<number | null>(null);
 
-  const paddingBottom = isAboveInspector ? insets.bottom + INSPECTOR_COLLAPSED_HEIGHT + MARGIN : Math.max(insets.bottom, MARGIN);
+  const paddingBottom = isAboveInspector
+    ? insets.bottom + INSPECTOR_COLLAPSED_HEIGHT + MARGIN
+    : Math.max(insets.bottom, MARGIN);
   useEffect(() => {
     if (top === null) return;
     const controlInsets = {
@@ -65,7 +76,14 @@ export function CanvasControls() {
     <View
       testID="canvas-controls"
       onLayout={(event) => setTop(event.nativeEvent.layout.y)}
-      style={[styles.container, { paddingBottom, paddingLeft: insets.left, paddingRight: Math.max(insets.right, panelWidth) }]}
+      style={[
+        styles.container,
+        {
+          paddingBottom,
+          paddingLeft: insets.left,
+          paddingRight: Math.max(insets.right, panelWidth),
+        },
+      ]}
     >
       <View style={styles.workArea}>
         <Toolbar />
@@ -100,6 +118,13 @@ const styles = StyleSheet.create({
   rightColumn: { flex: 1, alignItems: "flex-end", gap: 8, pointerEvents: "box-none" },
   readoutSlot: { minHeight: READOUT_HEIGHT, maxWidth: "100%", pointerEvents: "none" },
   planeSlot: { marginTop: "auto" },
-  viewBar: { width: "100%", maxWidth: 440, alignSelf: "center", paddingHorizontal: MARGIN, gap: 10, pointerEvents: "box-none" },
+  viewBar: {
+    width: "100%",
+    maxWidth: 440,
+    alignSelf: "center",
+    paddingHorizontal: MARGIN,
+    gap: 10,
+    pointerEvents: "box-none",
+  },
   viewSwitcher: { flex: 1 },
 });

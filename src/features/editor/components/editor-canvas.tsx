@@ -36,7 +36,9 @@ export function EditorCanvas() {
           testID="canvas"
           aria-label={t("editor.canvas")}
           collapsable={false}
-          onLayout={({ nativeEvent: { layout } }) => viewController.setCanvasSize({ width: layout.width, height: layout.height })}
+          onLayout={({ nativeEvent: { layout } }) =>
+            viewController.setCanvasSize({ width: layout.width, height: layout.height })
+          }
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.canvasBackground }]}
         >
           <View style={styles.content}>
@@ -45,12 +47,18 @@ export function EditorCanvas() {
                 <SceneCanvas />
               </SceneErrorBoundary>
             )}
-            {viewMode === "perspective" ? <AnnotationOverlay /> : hasSize && <DrawingCanvas key={viewMode} viewMode={viewMode} />}
+            {viewMode === "perspective" ? (
+              <AnnotationOverlay />
+            ) : (
+              hasSize && <DrawingCanvas key={viewMode} viewMode={viewMode} />
+            )}
             <DraftOverlay />
           </View>
         </View>
       </GestureDetector>
-      {hasSceneFailed && viewMode === "perspective" && <SceneFailureView onRetry={() => setHasSceneFailed(false)} />}
+      {hasSceneFailed && viewMode === "perspective" && (
+        <SceneFailureView onRetry={() => setHasSceneFailed(false)} />
+      )}
     </>
   );
 }

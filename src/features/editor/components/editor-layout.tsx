@@ -2,9 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import { Inspector } from "@/features/inspector/components/inspector";
 
-import { useRefusalToasts } from "../hooks/use-refusal-toasts";
 import { CanvasControls } from "./canvas-controls";
 import { EditorCanvas } from "./editor-canvas";
+import { useRefusalToasts } from "../hooks/use-refusal-toasts";
 import { EditorTopBar } from "./top-bar/editor-top-bar";
 
 /** The canvas fills the window and never resizes. Everything else lies over it. */

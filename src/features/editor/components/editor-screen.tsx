@@ -15,8 +15,8 @@ import { describeError } from "@/i18n/describe-error";
 import type { EditorSession } from "@/store/editor-session";
 
 import { EditorContext } from "../editor-context";
-import { useEditorSession } from "../hooks/use-editor-session";
 import { EditorLayout } from "./editor-layout";
+import { useEditorSession } from "../hooks/use-editor-session";
 
 function OpenEditor({ session }: { session: EditorSession }) {
   const background = useStore(session.documentStore, (state) => state.project.background);
@@ -40,14 +40,21 @@ export function EditorScreen({ projectId }: { projectId: string }) {
     <ThemedScreen>
       <CenteredScrollView>
         {state.status === "loading" ? (
-          <ActivityIndicator aria-label={t("editor.opening")} size="large" color={COLORS.dark.mutedForeground} />
+          <ActivityIndicator
+            aria-label={t("editor.opening")}
+            size="large"
+            color={COLORS.dark.mutedForeground}
+          />
         ) : (
           <StatusView
             picture={<StatusIcon name="file-alert-outline" isNegative />}
             title={t("editor.openFailed")}
             description={describeError(state.error, t)}
           >
-            <ActionButton label={t("common.backToProjects")} onPress={() => router.dismissTo("/")} />
+            <ActionButton
+              label={t("common.backToProjects")}
+              onPress={() => router.dismissTo("/")}
+            />
           </StatusView>
         )}
       </CenteredScrollView>

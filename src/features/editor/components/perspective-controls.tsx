@@ -26,7 +26,14 @@ export function PerspectiveControls() {
   const { viewStore, viewController } = useEditor();
   const navigationMode = useViewState((state) => state.navigationMode);
   const [isOpen, setIsOpen] = useState(false);
-  const button = <IconButton label={t("editor.standardViews.title")} icon="cube-scan" variant="floating" onPress={() => setIsOpen(true)} />;
+  const button = (
+    <IconButton
+      label={t("editor.standardViews.title")}
+      icon="cube-scan"
+      variant="floating"
+      onPress={() => setIsOpen(true)}
+    />
+  );
   return (
     <Row>
       <Flyout anchor={button} side="below" isOpen={isOpen} onClose={() => setIsOpen(false)}>
@@ -44,7 +51,10 @@ export function PerspectiveControls() {
       </Flyout>
       <SegmentedControl
         isCompact
-        options={NAVIGATION_MODES.map((value) => ({ value, label: t(`editor.navigationModes.${value}`) }))}
+        options={NAVIGATION_MODES.map((value) => ({
+          value,
+          label: t(`editor.navigationModes.${value}`),
+        }))}
         value={navigationMode}
         onChange={(value) => viewStore.setState({ navigationMode: value })}
       />

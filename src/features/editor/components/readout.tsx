@@ -41,11 +41,20 @@ export function Readout() {
   );
 
   return (
-    <View testID="readout" accessible accessibilityHint={t("editor.readout")} style={[styles.pill, { backgroundColor: colors.overlayBackground }]}>
+    <View
+      testID="readout"
+      accessible
+      accessibilityHint={t("editor.readout")}
+      style={[styles.pill, { backgroundColor: colors.overlayBackground }]}
+    >
       {[...measurements, ...coordinates].map((text, index) => {
         const isMain = index === 0 && measurements.length > 0;
         return (
-          <AppText key={index} variant={isMain ? "label" : "caption"} color={isMain ? colors.overlayForeground : colors.overlayMutedForeground}>
+          <AppText
+            key={index}
+            variant={isMain ? "label" : "caption"}
+            color={isMain ? colors.overlayForeground : colors.overlayMutedForeground}
+          >
             {text.replace("-", "−")}
           </AppText>
         );

@@ -15,7 +15,9 @@ export const TOOLBAR_WIDTH = 48;
 function ToolTile({ group }: { group: ToolbarGroup }) {
   const { t } = useTranslation();
   const { toolController } = useEditor();
-  const activeTool = useToolState((state) => group.tools.find(({ id }) => id === state.activeToolId));
+  const activeTool = useToolState((state) =>
+    group.tools.find(({ id }) => id === state.activeToolId),
+  );
   const [isFlyoutOpen, setIsFlyoutOpen] = useState(false);
   const hasFlyout = group.tools.length > 1;
 
@@ -37,7 +39,13 @@ function ToolTile({ group }: { group: ToolbarGroup }) {
   return (
     <Flyout anchor={tile} side="right" isOpen={isFlyoutOpen} onClose={() => setIsFlyoutOpen(false)}>
       {group.tools.map((tool) => (
-        <FlyoutItem key={tool.id} label={t(`tools.names.${tool.id}`)} icon={tool.icon} isActive={tool === activeTool} onPress={() => chooseTool(tool.id)} />
+        <FlyoutItem
+          key={tool.id}
+          label={t(`tools.names.${tool.id}`)}
+          icon={tool.icon}
+          isActive={tool === activeTool}
+          onPress={() => chooseTool(tool.id)}
+        />
       ))}
     </Flyout>
   );
@@ -47,7 +55,12 @@ function ToolTile({ group }: { group: ToolbarGroup }) {
 export function Toolbar() {
   return (
     <View role="toolbar" testID="toolbar" style={[styles.toolbar, useFloatingStyle()]}>
-      <ScrollView showsVerticalScrollIndicator={false} alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.content}>
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
         {TOOLBAR_GROUPS.map((group) => (
           <ToolTile key={group.name} group={group} />
         ))}

@@ -26,7 +26,8 @@ export function useThumbnailUpdate(): () => Promise<void> {
     await projectFiles.saveThumbnail(state.project.id, thumbnail.uri);
   }
 
-  return () => renderThumbnail().catch((error) => console.warn("The thumbnail was not updated", error));
+  return () =>
+    renderThumbnail().catch((error) => console.warn("The thumbnail was not updated", error));
 }
 
 /** Back saves, then renders the thumbnail, then navigates. A failed save asks first. */

@@ -19,12 +19,16 @@ export function useRefusalToasts(): void {
       const changes = { locked: false, visible: true };
       return {
         label: t(code === "layer-locked" ? "layers.unlock" : "layers.show"),
-        onPress: () => context.applyEdit("layer", (project) => updateLayer(project, String(parameters.layerId), changes)),
+        onPress: () =>
+          context.applyEdit("layer", (project) =>
+            updateLayer(project, String(parameters.layerId), changes),
+          ),
       };
     }
 
     return feedbackStore.subscribe(({ refusal }, previousState) => {
-      if (refusal && refusal !== previousState.refusal) showToast(describeError(refusal, t), "error", getRemedy(refusal));
+      if (refusal && refusal !== previousState.refusal)
+        showToast(describeError(refusal, t), "error", getRemedy(refusal));
     });
   }, [feedbackStore, context, t]);
 }

@@ -21,12 +21,17 @@ export function ExportButton() {
     try {
       await saveNow();
       await updateThumbnail();
-      await services.shareSheet.shareFile(await projectPackages.exportPackage(context.getProject()), PACKAGE_MIME_TYPE);
+      await services.shareSheet.shareFile(
+        await projectPackages.exportPackage(context.getProject()),
+        PACKAGE_MIME_TYPE,
+      );
     } catch (error) {
       showToast(describeError(error, t), "error");
     }
     setIsBusy(false);
   }
 
-  return <ActionButton label={t("common.export")} isCompact isBusy={isBusy} onPress={sharePackage} />;
+  return (
+    <ActionButton label={t("common.export")} isCompact isBusy={isBusy} onPress={sharePackage} />
+  );
 }

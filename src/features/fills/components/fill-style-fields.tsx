@@ -30,7 +30,9 @@ function PatternFields({ fillStyle, onChange }: FillStyleProps) {
   const { t } = useTranslation();
   const unit = useProjectUnit();
   const defaultModuleSize = getDefaultModuleSize(fillStyle.patternId);
-  const moduleSize = defaultModuleSize && (fillStyle.moduleSize ?? defaultModuleSize).map((length) => length * fillStyle.patternScale);
+  const moduleSize =
+    defaultModuleSize &&
+    (fillStyle.moduleSize ?? defaultModuleSize).map((length) => length * fillStyle.patternScale);
 
   /** A typed size is the real size, so it replaces the scale. */
   function changeModuleSize(length: number, width: number) {
@@ -48,22 +50,50 @@ function PatternFields({ fillStyle, onChange }: FillStyleProps) {
       <View role="radiogroup" style={styles.patternGrid}>
         {PATTERN_IDS.map((patternId) => (
           <View key={patternId} style={styles.patternCell}>
-            <Touchable role="radio" label={t(`fills.patterns.${patternId}`)} aria-checked={patternId === fillStyle.patternId} onPress={() => onChange({ patternId, moduleSize: null })}>
+            <Touchable
+              role="radio"
+              label={t(`fills.patterns.${patternId}`)}
+              aria-checked={patternId === fillStyle.patternId}
+              onPress={() => onChange({ patternId, moduleSize: null })}
+            >
               <FillSwatch fillStyle={{ ...fillStyle, patternId }} size={SWATCH_SIZE} />
               {patternId === fillStyle.patternId && <SelectionRing borderRadius={TILE_RADIUS} />}
             </Touchable>
           </View>
         ))}
       </View>
-      <SliderNumberField label={t("fills.patternScale")} value={fillStyle.patternScale} unit="factor" minimum={0.25} maximum={4} step={0.05} onChange={changeScale} />
+      <SliderNumberField
+        label={t("fills.patternScale")}
+        value={fillStyle.patternScale}
+        unit="factor"
+        minimum={0.25}
+        maximum={4}
+        step={0.05}
+        onChange={changeScale}
+      />
       <Row>
         {moduleSize && (
           <>
-            <NumberField label={t("fills.moduleLength")} value={moduleSize[0]} unit={unit} onCommit={(length) => changeModuleSize(length, moduleSize[1])} />
-            <NumberField label={t("fills.moduleWidth")} value={moduleSize[1]} unit={unit} onCommit={(width) => changeModuleSize(moduleSize[0], width)} />
+            <NumberField
+              label={t("fills.moduleLength")}
+              value={moduleSize[0]}
+              unit={unit}
+              onCommit={(length) => changeModuleSize(length, moduleSize[1])}
+            />
+            <NumberField
+              label={t("fills.moduleWidth")}
+              value={moduleSize[1]}
+              unit={unit}
+              onCommit={(width) => changeModuleSize(moduleSize[0], width)}
+            />
           </>
         )}
-        <NumberField label={t("fills.patternRotation")} value={fillStyle.rotation} unit="degrees" onCommit={(rotation) => onChange({ rotation })} />
+        <NumberField
+          label={t("fills.patternRotation")}
+          value={fillStyle.rotation}
+          unit="degrees"
+          onCommit={(rotation) => onChange({ rotation })}
+        />
       </Row>
     </>
   );
@@ -73,7 +103,12 @@ function GradientFields({ fillStyle, onChange }: FillStyleProps) {
   const { t } = useTranslation();
   return (
     <>
-      <LinearGradient colors={[fillStyle.colorA, getPatternBackground(fillStyle)]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} style={styles.gradientPreview} />
+      <LinearGradient
+        colors={[fillStyle.colorA, getPatternBackground(fillStyle)]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={styles.gradientPreview}
+      />
       <SliderNumberField
         label={t("fills.gradientAngle")}
         value={fillStyle.gradientAngle}
@@ -95,11 +130,23 @@ export function FillStyleFields(props: FillStyleProps) {
   return (
     <>
       <Row style={styles.modeRow}>
-        <ChipGroup options={FILL_MODES.map((value) => ({ value, label: t(`fills.modes.${value}`) }))} value={mode} onChange={(value) => onChange({ mode: value })} />
+        <ChipGroup
+          options={FILL_MODES.map((value) => ({ value, label: t(`fills.modes.${value}`) }))}
+          value={mode}
+          onChange={(value) => onChange({ mode: value })}
+        />
         <Spacer />
-        <ColorField label={t(`fills.firstColors.${mode}`)} value={fillStyle.colorA} onChange={(colorA, gestureKey) => onChange({ colorA }, gestureKey)} />
+        <ColorField
+          label={t(`fills.firstColors.${mode}`)}
+          value={fillStyle.colorA}
+          onChange={(colorA, gestureKey) => onChange({ colorA }, gestureKey)}
+        />
         {mode !== "solid" && (
-          <ColorField label={t(`fills.secondColors.${mode}`)} value={getPatternBackground(fillStyle)} onChange={(colorB, gestureKey) => onChange({ colorB }, gestureKey)} />
+          <ColorField
+            label={t(`fills.secondColors.${mode}`)}
+            value={getPatternBackground(fillStyle)}
+            onChange={(colorB, gestureKey) => onChange({ colorB }, gestureKey)}
+          />
         )}
       </Row>
       {mode === "pattern" && <PatternFields {...props} />}

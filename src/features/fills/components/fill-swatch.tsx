@@ -25,12 +25,24 @@ function buildSwatchPathData(patternId: string, size: number): string {
     );
   const side = getHatchSpacing(createSample(1)) * SPACINGS_PER_SWATCH;
   const hatch = buildFillHatch(createSample(side), { maxSegmentCount: MAX_SEGMENT_COUNT });
-  const writer = new PathWriter({ matrix: [size / side, 0, 0, -size / side, 0, size], size: { width: size, height: size }, medium: "screen" });
+  const writer = new PathWriter({
+    matrix: [size / side, 0, 0, -size / side, 0, size],
+    size: { width: size, height: size },
+    medium: "screen",
+  });
   if (hatch) writer.addSegments(hatch);
   return writer.getPathData();
 }
 
-function PatternLines({ patternId, color, size }: { patternId: string; color: string; size: number }) {
+function PatternLines({
+  patternId,
+  color,
+  size,
+}: {
+  patternId: string;
+  color: string;
+  size: number;
+}) {
   const pathData = useMemo(() => buildSwatchPathData(patternId, size), [patternId, size]);
   return (
     <Svg width={size} height={size}>
@@ -44,10 +56,20 @@ export function FillSwatch({ fillStyle, size }: { fillStyle: FillStyle; size: nu
   const secondColor = getPatternBackground(fillStyle);
   const backgroundColor = mode === "pattern" ? secondColor : colorA;
   return (
-    <View style={[styles.swatch, { width: size, height: size, borderRadius: size * 0.24, backgroundColor }]}>
+    <View
+      style={[
+        styles.swatch,
+        { width: size, height: size, borderRadius: size * 0.24, backgroundColor },
+      ]}
+    >
       {mode === "pattern" && <PatternLines patternId={patternId} color={colorA} size={size} />}
       {mode === "gradient" && (
-        <LinearGradient colors={[colorA, secondColor]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} style={StyleSheet.absoluteFill} />
+        <LinearGradient
+          colors={[colorA, secondColor]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -3,7 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Sheet } from "@/components/sheet";
-import { useDocumentState, useEditor, useLengthFormat, useToolState, useViewState } from "@/features/editor/editor-context";
+import {
+  useDocumentState,
+  useEditor,
+  useLengthFormat,
+  useToolState,
+  useViewState,
+} from "@/features/editor/editor-context";
 import { useSheetCoverage } from "@/features/editor/hooks/use-sheet-coverage";
 import { getWorldBounds } from "@/meshes/element-mesh";
 import { getSelectedElements } from "@/store/document-store";
@@ -29,7 +35,9 @@ function InspectorSheet() {
   const lengthFormat = useLengthFormat();
   const reportCoverage = useSheetCoverage();
 
-  const revealSelection = useEffectEvent(() => viewController.revealBounds(getWorldBounds(elements)));
+  const revealSelection = useEffectEvent(() =>
+    viewController.revealBounds(getWorldBounds(elements)),
+  );
   useEffect(() => revealSelection(), [sheetInsets]);
 
   return (

@@ -50,7 +50,9 @@ export function PlacementFields({ elements }: { elements: readonly ResolvedEleme
               prefix={name}
               value={bounds.min[index]}
               unit={unit}
-              onCommit={(value) => applyMatrix(createTranslation(scaleVector3(direction, value - bounds.min[index])))}
+              onCommit={(value) =>
+                applyMatrix(createTranslation(scaleVector3(direction, value - bounds.min[index])))
+              }
             />
           ))}
         </Row>
@@ -61,9 +63,17 @@ export function PlacementFields({ elements }: { elements: readonly ResolvedEleme
           prefix={t("inspector.rotation")}
           value={rotation}
           unit="degrees"
-          onCommit={(angle) => applyMatrix(createRotation(getBounds3Center(bounds), rotationAxis, angle - rotation))}
+          onCommit={(angle) =>
+            applyMatrix(createRotation(getBounds3Center(bounds), rotationAxis, angle - rotation))
+          }
         />
-        <NumberField label={t("inspector.scale")} prefix={t("inspector.scale")} value={scale} unit="factor" onCommit={changeScale} />
+        <NumberField
+          label={t("inspector.scale")}
+          prefix={t("inspector.scale")}
+          value={scale}
+          unit="factor"
+          onCommit={changeScale}
+        />
       </Row>
     </>
   );

@@ -10,7 +10,12 @@ import { NumberChip } from "@/components/number-field";
 import { Row, Spacer } from "@/components/row";
 import { SelectField } from "@/components/select-field";
 import { DirectionKeypadSheet } from "@/features/editor/components/keypads/direction-keypad-sheet";
-import { useDocumentState, useEditor, useProjectUnit, useRunCommand } from "@/features/editor/editor-context";
+import {
+  useDocumentState,
+  useEditor,
+  useProjectUnit,
+  useRunCommand,
+} from "@/features/editor/editor-context";
 import { sortLayers } from "@/model/layers";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import {
@@ -33,13 +38,23 @@ function LayerField({ elements }: { elements: readonly ResolvedElement[] }) {
   const updateElements = useElementUpdate(elements);
   const sharedLayerId = getSharedValue(elements.map((element) => element.layerId));
   const options = layers.map((layer) => ({ value: layer.id, label: layer.name }));
-  if (sharedLayerId === null) options.unshift({ value: MIXED_LAYERS_VALUE, label: t("inspector.mixed") });
+  if (sharedLayerId === null)
+    options.unshift({ value: MIXED_LAYERS_VALUE, label: t("inspector.mixed") });
 
   function changeLayer(layerId: string) {
     if (layerId !== MIXED_LAYERS_VALUE) updateElements((element) => ({ ...element, layerId }));
   }
 
-  return <SelectField label={t("inspector.layer")} isLabelInline options={options} value={sharedLayerId ?? MIXED_LAYERS_VALUE} onChange={changeLayer} style={styles.layer} />;
+  return (
+    <SelectField
+      label={t("inspector.layer")}
+      isLabelInline
+      options={options}
+      value={sharedLayerId ?? MIXED_LAYERS_VALUE}
+      onChange={changeLayer}
+      style={styles.layer}
+    />
+  );
 }
 
 function ArrayChip() {
@@ -61,11 +76,25 @@ function ArrayChip() {
 
   return (
     <>
-      <Chip label={t("inspector.array")} icon="view-column-outline" onPress={() => setIsOpen(true)} />
+      <Chip
+        label={t("inspector.array")}
+        icon="view-column-outline"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <DirectionKeypadSheet label={t("inspector.spacing")} onSubmit={createArray} onDone={closeKeypad} onClose={closeKeypad}>
+        <DirectionKeypadSheet
+          label={t("inspector.spacing")}
+          onSubmit={createArray}
+          onDone={closeKeypad}
+          onClose={closeKeypad}
+        >
           <AppText variant="sheetTitle">{t("inspector.array")}</AppText>
-          <NumberChip label={t("inspector.count")} value={count} unit="count" onCommit={changeCount} />
+          <NumberChip
+            label={t("inspector.count")}
+            value={count}
+            unit="count"
+            onCommit={changeCount}
+          />
         </DirectionKeypadSheet>
       )}
     </>
@@ -81,18 +110,43 @@ export function SelectionActions({ elements }: { elements: readonly ResolvedElem
   return (
     <>
       <Row>
-        <Chip label={t("common.duplicate")} icon="content-copy" onPress={() => runCommand(() => duplicateSelection(context))} />
+        <Chip
+          label={t("common.duplicate")}
+          icon="content-copy"
+          onPress={() => runCommand(() => duplicateSelection(context))}
+        />
         <ArrayChip />
         {elements.some((element) => element.elementType === "stroke") && (
-          <NumberChip label={t("inspector.offset")} value={null} unit={unit} onCommit={(distance) => offsetSelection(context, distance)} />
+          <NumberChip
+            label={t("inspector.offset")}
+            value={null}
+            unit={unit}
+            onCommit={(distance) => offsetSelection(context, distance)}
+          />
         )}
         <Spacer />
       </Row>
       <Row>
         <LayerField elements={elements} />
-        <IconButton label={t("inspector.mirrorHorizontally")} icon="flip-horizontal" size={46} onPress={() => runCommand(() => mirrorSelection(context, "u"))} />
-        <IconButton label={t("inspector.mirrorVertically")} icon="flip-vertical" size={46} onPress={() => runCommand(() => mirrorSelection(context, "v"))} />
-        <IconButton label={t("common.delete")} icon="trash-can-outline" size={46} color={colors.statusNegative} onPress={() => runCommand(() => deleteSelection(context))} />
+        <IconButton
+          label={t("inspector.mirrorHorizontally")}
+          icon="flip-horizontal"
+          size={46}
+          onPress={() => runCommand(() => mirrorSelection(context, "u"))}
+        />
+        <IconButton
+          label={t("inspector.mirrorVertically")}
+          icon="flip-vertical"
+          size={46}
+          onPress={() => runCommand(() => mirrorSelection(context, "v"))}
+        />
+        <IconButton
+          label={t("common.delete")}
+          icon="trash-can-outline"
+          size={46}
+          color={colors.statusNegative}
+          onPress={() => runCommand(() => deleteSelection(context))}
+        />
       </Row>
     </>
   );

@@ -26,9 +26,14 @@ export function useSizeControls(
       onChange(shape.resize(getSize(length)));
     },
   });
-  if (shape.kind === "circle") return [createControl(t("inspector.diameter"), width, (length) => [length, length])];
+  if (shape.kind === "circle")
+    return [createControl(t("inspector.diameter"), width, (length) => [length, length])];
   return [
     createControl(t("inspector.width"), width, (length) => [length, depth]),
-    createControl(t(planeKind === "ground" ? "inspector.depth" : "inspector.height"), depth, (length) => [width, length]),
+    createControl(
+      t(planeKind === "ground" ? "inspector.depth" : "inspector.height"),
+      depth,
+      (length) => [width, length],
+    ),
   ];
 }

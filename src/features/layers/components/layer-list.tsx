@@ -22,7 +22,9 @@ export function LayerList() {
     const id = context.createId();
     let number = layers.length + 1;
     while (layers.some((layer) => layer.name === t("common.layerName", { number }))) number++;
-    context.applyEdit("add-layer", (project) => addLayer(project, { id, name: t("common.layerName", { number }) }));
+    context.applyEdit("add-layer", (project) =>
+      addLayer(project, { id, name: t("common.layerName", { number }) }),
+    );
     documentStore.getState().setActiveLayer(id);
   }
 
@@ -31,9 +33,12 @@ export function LayerList() {
       <View style={styles.list}>
         <Sortable.Grid
           data={layers.slice()}
-          renderItem={({ item }) => <LayerRow layer={item} onOpenMenu={() => setMenuLayerId(item.id)} />}
+          renderItem={({ item }) => (
+            <LayerRow layer={item} onOpenMenu={() => setMenuLayerId(item.id)} />
+          )}
           onDragEnd={({ key, fromIndex, toIndex }) => {
-            if (fromIndex !== toIndex) context.applyEdit("move-layer", (project) => moveLayer(project, key, toIndex));
+            if (fromIndex !== toIndex)
+              context.applyEdit("move-layer", (project) => moveLayer(project, key, toIndex));
           }}
           customHandle
           dragActivationDelay={0}
@@ -44,7 +49,12 @@ export function LayerList() {
           itemExiting={null}
         />
       </View>
-      <ActionButton label={t("layers.add")} icon="plus" variant="secondary" onPress={addActiveLayer} />
+      <ActionButton
+        label={t("layers.add")}
+        icon="plus"
+        variant="secondary"
+        onPress={addActiveLayer}
+      />
       {menuLayer && <LayerMenuSheet layer={menuLayer} onClose={() => setMenuLayerId(null)} />}
     </>
   );

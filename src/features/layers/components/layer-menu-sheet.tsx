@@ -31,9 +31,18 @@ function ContentQuestion({ count, otherLayers, onAnswer }: ContentQuestionProps)
       <AppText isMuted style={styles.question}>
         {t("layers.contentQuestion", { count })}
       </AppText>
-      <SelectField label={t("layers.moveTo")} options={otherLayers.map(({ id, name }) => ({ value: id, label: name }))} value={targetLayerId} onChange={setTargetLayerId} />
+      <SelectField
+        label={t("layers.moveTo")}
+        options={otherLayers.map(({ id, name }) => ({ value: id, label: name }))}
+        value={targetLayerId}
+        onChange={setTargetLayerId}
+      />
       <ActionButton label={t("layers.moveContent")} onPress={() => onAnswer(targetLayerId)} />
-      <ActionButton label={t("layers.deleteContent")} variant="destructive" onPress={() => onAnswer(null)} />
+      <ActionButton
+        label={t("layers.deleteContent")}
+        variant="destructive"
+        onPress={() => onAnswer(null)}
+      />
     </>
   );
 }
@@ -48,10 +57,13 @@ export function LayerMenuSheet({ layer, onClose }: { layer: Layer; onClose: () =
   const index = layers.indexOf(layer);
   const otherLayers = layers.filter((otherLayer) => otherLayer !== layer);
 
-  const moveToIndex = (targetIndex: number) => context.applyEdit("move-layer", (project) => moveLayer(project, layer.id, targetIndex));
+  const moveToIndex = (targetIndex: number) =>
+    context.applyEdit("move-layer", (project) => moveLayer(project, layer.id, targetIndex));
 
   function removeLayer(targetLayerId: string | null) {
-    runCommand(() => context.applyEdit("delete-layer", (project) => deleteLayer(project, layer.id, targetLayerId)));
+    runCommand(() =>
+      context.applyEdit("delete-layer", (project) => deleteLayer(project, layer.id, targetLayerId)),
+    );
     onClose();
   }
 
@@ -68,16 +80,30 @@ export function LayerMenuSheet({ layer, onClose }: { layer: Layer; onClose: () =
         label={t("common.name")}
         value={layer.name}
         maxLength={MAX_NAME_LENGTH}
-        onCommit={(name) => context.applyEdit("layer", (project) => updateLayer(project, layer.id, { name }))}
+        onCommit={(name) =>
+          context.applyEdit("layer", (project) => updateLayer(project, layer.id, { name }))
+        }
       />
       <View>
-        <ListItem label={t("layers.moveUp")} icon="arrow-up" isDisabled={index === 0} onPress={() => moveToIndex(index - 1)} />
-        <ListItem label={t("layers.moveDown")} icon="arrow-down" isDisabled={index === layers.length - 1} onPress={() => moveToIndex(index + 1)} />
+        <ListItem
+          label={t("layers.moveUp")}
+          icon="arrow-up"
+          isDisabled={index === 0}
+          onPress={() => moveToIndex(index - 1)}
+        />
+        <ListItem
+          label={t("layers.moveDown")}
+          icon="arrow-down"
+          isDisabled={index === layers.length - 1}
+          onPress={() => moveToIndex(index + 1)}
+        />
         <ListItem
           label={t("layers.delete")}
           icon="trash-can-outline"
           isDestructive
-          onPress={() => (count > 0 && otherLayers.length > 0 ? setIsAsking(true) : removeLayer(null))}
+          onPress={() =>
+            count > 0 && otherLayers.length > 0 ? setIsAsking(true) : removeLayer(null)
+          }
         />
       </View>
     </Sheet>

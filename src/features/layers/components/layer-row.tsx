@@ -29,7 +29,12 @@ export function LayerRow({ layer, onOpenMenu }: { layer: Layer; onOpenMenu: () =
     applyEdit("layer", (project) => updateLayer(project, layer.id, changes), gestureKey);
 
   return (
-    <View style={[styles.row, { backgroundColor: isActive ? colors.selectionBackground : colors.surfaceBackground }]}>
+    <View
+      style={[
+        styles.row,
+        { backgroundColor: isActive ? colors.selectionBackground : colors.surfaceBackground },
+      ]}
+    >
       <Sortable.Handle>
         <View testID={`layer-handle-${name}`} style={styles.handle}>
           <Icon name="drag-horizontal-variant" size={20} color={colors.mutedForeground} />
@@ -42,7 +47,13 @@ export function LayerRow({ layer, onOpenMenu }: { layer: Layer; onOpenMenu: () =
         size={26}
         onChange={(color, gestureKey) => changeLayer({ color }, gestureKey)}
       />
-      <Touchable role="radio" label={name} aria-checked={isActive} onPress={() => setActiveLayer(layer.id)} style={styles.name}>
+      <Touchable
+        role="radio"
+        label={name}
+        aria-checked={isActive}
+        onPress={() => setActiveLayer(layer.id)}
+        style={styles.name}
+      >
         <AppText variant="bodyStrong" isMuted={!visible} numberOfLines={1}>
           {name}
         </AppText>
@@ -63,13 +74,25 @@ export function LayerRow({ layer, onOpenMenu }: { layer: Layer; onOpenMenu: () =
         isActive={locked}
         onPress={() => changeLayer({ locked: !locked })}
       />
-      <IconButton label={t("layers.moreFor", { name })} icon="dots-horizontal" variant="plain" onPress={onOpenMenu} />
+      <IconButton
+        label={t("layers.moreFor", { name })}
+        icon="dots-horizontal"
+        variant="plain"
+        onPress={onOpenMenu}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { height: 64, paddingRight: 6, borderRadius: 16, flexDirection: "row", alignItems: "center", gap: 4 },
+  row: {
+    height: 64,
+    paddingRight: 6,
+    borderRadius: 16,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+  },
   handle: { width: 40, height: 64, alignItems: "center", justifyContent: "center" },
   name: { flex: 1, alignSelf: "stretch", paddingLeft: 8, justifyContent: "center" },
 });

@@ -13,7 +13,12 @@ export function LayersButton() {
     <>
       <IconButton label={t("layers.title")} icon="layers-outline" onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title={t("layers.title")} closeButton="done" isContentDraggable={false} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={t("layers.title")}
+          closeButton="done"
+          isContentDraggable={false}
+          onClose={() => setIsOpen(false)}
+        >
           <LayerList />
         </Sheet>
       )}

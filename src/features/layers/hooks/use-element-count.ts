@@ -6,7 +6,8 @@ import type { Project } from "@/model/schemas/project";
 const countElementsByLayer = memoizeByIdentity((project: Project) => {
   const counts = new Map<string, number>();
   for (const elementType of ELEMENT_TYPES) {
-    for (const { layerId } of getCollection(project, elementType)) counts.set(layerId, (counts.get(layerId) ?? 0) + 1);
+    for (const { layerId } of getCollection(project, elementType))
+      counts.set(layerId, (counts.get(layerId) ?? 0) + 1);
   }
   return counts;
 });

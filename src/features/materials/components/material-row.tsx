@@ -20,16 +20,34 @@ export interface MaterialRowProps {
   removeMaterial?: () => readonly Element[];
 }
 
-export function MaterialRow({ label, materialId, assignMaterial, removeMaterial }: MaterialRowProps) {
+export function MaterialRow({
+  label,
+  materialId,
+  assignMaterial,
+  removeMaterial,
+}: MaterialRowProps) {
   const { t } = useTranslation();
   const { context } = useEditor();
-  const options: { value: string; label: string }[] = MATERIAL_LIBRARY.map(({ id, name }) => ({ value: id, label: name }));
+  const options: { value: string; label: string }[] = MATERIAL_LIBRARY.map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
   if (removeMaterial) options.unshift({ value: NO_MATERIAL_VALUE, label: t("materials.none") });
 
   function changeMaterial(id: string) {
     const elements = id === NO_MATERIAL_VALUE ? (removeMaterial?.() ?? []) : assignMaterial(id);
-    context.applyEdit("material", (project) => replaceElements(includeMaterial(project, id), elements));
+    context.applyEdit("material", (project) =>
+      replaceElements(includeMaterial(project, id), elements),
+    );
   }
 
-  return <SelectField label={label ?? t("materials.material")} isLabelInline options={options} value={materialId ?? NO_MATERIAL_VALUE} onChange={changeMaterial} />;
+  return (
+    <SelectField
+      label={label ?? t("materials.material")}
+      isLabelInline
+      options={options}
+      value={materialId ?? NO_MATERIAL_VALUE}
+      onChange={changeMaterial}
+    />
+  );
 }

@@ -2,20 +2,36 @@ import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
+import { useShallow } from "zustand/shallow";
 
 import { useColors } from "@/components/color-scheme";
 import { PicturePainter } from "@/display-list/picture/picture-painter";
 import { PathNode, PictureContent } from "@/features/canvas-2d/components/picture-content";
 import { useCanvasPalette } from "@/features/canvas-2d/palettes";
 import { getRingPathData } from "@/features/canvas-2d/screen-paths";
-import { useDocumentState, useEditor, useLengthFormat, useViewState } from "@/features/editor/editor-context";
+import {
+  useDocumentState,
+  useEditor,
+  useLengthFormat,
+  useViewState,
+} from "@/features/editor/editor-context";
 import { isBoundsEmpty } from "@/geometry/bounds";
-import { getPlaneAxes, getPlaneOffset, getSignedDistance, offsetPlane, toWorldPoint } from "@/geometry/plane";
+import {
+  getPlaneAxes,
+  getPlaneOffset,
+  getSignedDistance,
+  offsetPlane,
+  toWorldPoint,
+} from "@/geometry/plane";
 import type { Bounds, Plane, ScreenPoint, Size } from "@/geometry/types";
 import { addScaledVector3 } from "@/geometry/vector3";
 import { getVisibleElements } from "@/store/document-store";
 import { snapLength } from "@/tools/point-input";
-import { createOrthographicViewport, fitOrthographicCamera, getScreenMatrix } from "@/tools/viewport/orthographic";
+import {
+  createOrthographicViewport,
+  fitOrthographicCamera,
+  getScreenMatrix,
+} from "@/tools/viewport/orthographic";
 import type { Viewport } from "@/tools/viewport/viewport";
 
 const EMPTY_PLAN_BOUNDS: Bounds = { minX: -5, minY: -5, maxX: 5, maxY: 5 };
@@ -23,41 +39,50 @@ const MARGIN = 13;
 const ARROW_SIZE = 6;
 const OMITTED_TYPES = ["dimension", "label", "fill"];
 
-function usePlanPicture({ width, height }: Size) {
+function usePlanPicture(size: Size) {
   const { viewController } = useEditor();
   const palette = useCanvasPalette();
   const lengthFormat = useLengthFormat();
   const groundPlane = useViewState((state) => state.planes.ground);
   const layers = useDocumentState((state) => state.project.layers);
   useDocumentState(getVisibleElements);
-  const index = viewController.getDrawingIndex(groundPlane);
-  const { minX, minY, maxX, maxY } = isBoundsEmpty(index.getBounds()) ? EMPTY_PLAN_BOUNDS : index.getBounds();
+  const getIndex = () => viewController.getDrawingIndex(groundPlane);
+  const bounds = useDocumentState(useShallow(() => getIndex().getBounds()));
 
   const { painter, viewport } = useMemo(() => {
-    const size = { width, height };
     const insets = { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN };
-    const camera = fitOrthographicCamera({ minX, minY, maxX, maxY }, size, insets);
+    const camera = fitOrthographicCamera(isBoundsEmpty(bounds) ? EMPTY_PLAN_BOUNDS : bounds, size, insets);
     const matrix = getScreenMatrix(camera, size);
     return {
       painter: new PicturePainter({ matrix, size, palette, lengthFormat, medium: "miniature" }),
       viewport: createOrthographicViewport(camera, groundPlane, size),
     };
-  }, [minX, minY, maxX, maxY, width, height, palette, lengthFormat, groundPlane]);
+  }, [bounds, size, palette, lengthFormat, groundPlane]);
 
-  const drawings = index.findDrawings(painter.visibleBounds).filter(({ element }) => !OMITTED_TYPES.includes(element.elementType));
+  const drawings = getIndex().findDrawings(painter.visibleBounds).filter(({ element }) => !OMITTED_TYPES.includes(element.elementType));
   return { picture: painter.paintDrawings(drawings, layers), viewport };
 }
 
 /** The plane's line across the plan, and an arrow in the direction of view. */
 function getSectionMarkPathData(plane: Plane, viewport: Viewport): string {
   const { width, height } = viewport.size;
-  const center = toWorldPoint(viewport.plane, viewport.toPlanePoint({ x: width / 2, y: height / 2 }));
+  const center = toWorldPoint(
+    viewport.plane,
+    viewport.toPlanePoint({ x: width / 2, y: height / 2 }),
+  );
   const origin = addScaledVector3(center, plane.normal, -getSignedDistance(plane, center));
   const pixelSize = 1 / viewport.getPixelsPerMeter(origin);
   const getPoint = (along: number, ahead: number) =>
-    addScaledVector3(addScaledVector3(origin, getPlaneAxes(plane).u, along * pixelSize), plane.normal, -ahead * pixelSize);
+    addScaledVector3(
+      addScaledVector3(origin, getPlaneAxes(plane).u, along * pixelSize),
+      plane.normal,
+      -ahead * pixelSize,
+    );
   const arrow = [getPoint(-ARROW_SIZE, 0), getPoint(ARROW_SIZE, 0), getPoint(0, 1.4 * ARROW_SIZE)];
-  return getRingPathData([getPoint(-width, 0), getPoint(width, 0)], false, viewport) + getRingPathData(arrow, true, viewport);
+  return (
+    getRingPathData([getPoint(-width, 0), getPoint(width, 0)], false, viewport) +
+    getRingPathData(arrow, true, viewport)
+  );
 }
 
 /** A small plan that shows the elevation's plane. Dragging moves the plane. */
@@ -81,13 +106,20 @@ export function KeyPlan({ size }: { size: Size }) {
     .onEnd((event) => viewController.setWorkingPlane(getPlaneAt(event)))
     .onFinalize(() => setDraggedPlane(null));
 
-  const markStyle = { stroke: colors.selectionOutline, fill: colors.selectionOutline, strokeWidth: 2 };
+  const markStyle = {
+    stroke: colors.selectionOutline,
+    fill: colors.selectionOutline,
+    strokeWidth: 2,
+  };
   return (
     <GestureDetector gesture={drag}>
       <View testID="key-plan" collapsable={false} style={size}>
         <Svg {...size}>
           <PictureContent picture={picture} />
-          <PathNode pathData={getSectionMarkPathData(draggedPlane ?? plane, viewport)} style={markStyle} />
+          <PathNode
+            pathData={getSectionMarkPathData(draggedPlane ?? plane, viewport)}
+            style={markStyle}
+          />
         </Svg>
       </View>
     </GestureDetector>

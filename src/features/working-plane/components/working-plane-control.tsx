@@ -11,9 +11,9 @@ import { useFloatingStyle } from "@/components/use-floating-style";
 import { useViewState } from "@/features/editor/editor-context";
 import { getWorkingPlane } from "@/store/view-store";
 
-import { usePlaneName } from "../hooks/use-plane-name";
 import { KeyPlan } from "./key-plan";
 import { WorkingPlaneForm } from "./working-plane-form";
+import { usePlaneName } from "../hooks/use-plane-name";
 
 const KEY_PLAN_SIZE = { width: 116, height: 96 };
 
@@ -30,13 +30,24 @@ export function WorkingPlaneControl() {
       {isElevation ? (
         <View style={[styles.card, floatingStyle]}>
           <KeyPlan size={KEY_PLAN_SIZE} />
-          <Touchable label={t("planes.plane")} aria-valuetext={planeName} hitSlop={{ bottom: 8 }} onPress={() => setIsOpen(true)} style={styles.caption}>
+          <Touchable
+            label={t("planes.plane")}
+            aria-valuetext={planeName}
+            hitSlop={{ bottom: 8 }}
+            onPress={() => setIsOpen(true)}
+            style={styles.caption}
+          >
             <AppText variant="label">{planeName}</AppText>
             <Icon name="chevron-right" size={16} />
           </Touchable>
         </View>
       ) : (
-        <Chip label={t("planes.plane")} value={planeName} isFloating onPress={() => setIsOpen(true)} />
+        <Chip
+          label={t("planes.plane")}
+          value={planeName}
+          isFloating
+          onPress={() => setIsOpen(true)}
+        />
       )}
       {isOpen && (
         <Sheet title={t("planes.title")} closeButton="done" backdrop="clear" onClose={closeSheet}>
@@ -49,5 +60,12 @@ export function WorkingPlaneControl() {
 
 const styles = StyleSheet.create({
   card: { borderRadius: 16, alignItems: "center" },
-  caption: { height: 36, paddingLeft: 12, paddingRight: 6, flexDirection: "row", alignItems: "center", gap: 2 },
+  caption: {
+    height: 36,
+    paddingLeft: 12,
+    paddingRight: 6,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+  },
 });

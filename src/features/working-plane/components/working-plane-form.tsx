@@ -6,7 +6,12 @@ import { FieldGroup } from "@/components/field";
 import { ListItem } from "@/components/list-item";
 import { NumberField } from "@/components/number-field";
 import { Row } from "@/components/row";
-import { useDocumentState, useEditor, useProjectUnit, useViewState } from "@/features/editor/editor-context";
+import {
+  useDocumentState,
+  useEditor,
+  useProjectUnit,
+  useViewState,
+} from "@/features/editor/editor-context";
 import { arePlanesCoincident, GROUND_PLANE } from "@/geometry/plane";
 import type { Plane } from "@/geometry/types";
 import {
@@ -35,12 +40,17 @@ function ContentPlaneChips({ viewMode, plane }: { viewMode: ViewMode; plane: Pla
   const { viewController } = useEditor();
   const getPlaneName = usePlaneName();
   const elements = useDocumentState(getVisibleElements);
-  const planes = PLANE_KINDS[viewMode].flatMap((kind) => findContentPlanes(elements, kind, MAX_LISTED_PLANE_COUNT));
+  const planes = PLANE_KINDS[viewMode].flatMap((kind) =>
+    findContentPlanes(elements, kind, MAX_LISTED_PLANE_COUNT),
+  );
   if (planes.length === 0) return null;
   return (
     <FieldGroup label={t("planes.withContent")}>
       <ChipGroup
-        options={planes.map((contentPlane, index) => ({ value: index, label: getPlaneName(contentPlane) }))}
+        options={planes.map((contentPlane, index) => ({
+          value: index,
+          label: getPlaneName(contentPlane),
+        }))}
         value={planes.findIndex((contentPlane) => arePlanesCoincident(contentPlane, plane))}
         onChange={(index) => viewController.setWorkingPlane(planes[index])}
       />
@@ -71,7 +81,9 @@ export function WorkingPlaneForm({ onClose }: { onClose: () => void }) {
         <ChipGroup
           options={ELEVATION_SIDES.map((value) => ({ value, label: t(`planes.sides.${value}`) }))}
           value={getElevationSide(plane)}
-          onChange={(side) => viewController.setWorkingPlane(createSidePlane(side, viewController.getModelBounds()))}
+          onChange={(side) =>
+            viewController.setWorkingPlane(createSidePlane(side, viewController.getModelBounds()))
+          }
         />
       )}
       <Row>
@@ -85,12 +97,28 @@ export function WorkingPlaneForm({ onClose }: { onClose: () => void }) {
       <ContentPlaneChips viewMode={viewMode} plane={plane} />
       {viewMode === "perspective" ? (
         <View>
-          <ListItem label={t("planes.ground")} icon="grid" onPress={() => closeAfter(() => viewController.setWorkingPlane(GROUND_PLANE))} />
-          <ListItem label={t("planes.onFace")} icon="gesture-tap" onPress={() => closeAfter(() => toolController.activateTool("facePlane"))} />
-          <ListItem label={t("planes.facingCamera")} icon="camera-outline" onPress={() => closeAfter(() => viewController.faceCamera())} />
+          <ListItem
+            label={t("planes.ground")}
+            icon="grid"
+            onPress={() => closeAfter(() => viewController.setWorkingPlane(GROUND_PLANE))}
+          />
+          <ListItem
+            label={t("planes.onFace")}
+            icon="gesture-tap"
+            onPress={() => closeAfter(() => toolController.activateTool("facePlane"))}
+          />
+          <ListItem
+            label={t("planes.facingCamera")}
+            icon="camera-outline"
+            onPress={() => closeAfter(() => viewController.faceCamera())}
+          />
         </View>
       ) : (
-        <ListItem label={t("planes.alongLine")} icon="gesture-tap" onPress={() => closeAfter(pickLineInPlan)} />
+        <ListItem
+          label={t("planes.alongLine")}
+          icon="gesture-tap"
+          onPress={() => closeAfter(pickLineInPlan)}
+        />
       )}
     </>
   );

@@ -12,7 +12,10 @@ export function usePlaneName(): (plane: Plane) => string {
   return (plane) => {
     const position = getPlanePosition(plane);
     if (plane.kind === "ground" && position === 0) return t("planes.ground");
-    const name = plane.kind === "ground" ? t("planes.level") : t(`planes.sides.${getElevationSide(plane) ?? "angled"}`);
+    const name =
+      plane.kind === "ground"
+        ? t("planes.level")
+        : t(`planes.sides.${getElevationSide(plane) ?? "angled"}`);
     return `${name} · ${formatDimensionLength(position, format)} ${format.unit}`;
   };
 }

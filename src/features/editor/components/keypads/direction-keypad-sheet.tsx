@@ -43,7 +43,8 @@ function DirectionKeypad({ label, onSubmit, onDone, children }: DirectionKeypadP
   /** Returns true when the entry was accepted. The typed angle stays for the next one. */
   function submitDirection(arrowAngle: number): boolean {
     setIsAngleActive(false);
-    const submitLength = (length: number) => onSubmit(length, arrowAngle + angleEntry.format.parseText(angleEntry.text || "0"));
+    const submitLength = (length: number) =>
+      onSubmit(length, arrowAngle + angleEntry.format.parseText(angleEntry.text || "0"));
     return lengthEntry.submitValue(submitLength) === null;
   }
 
@@ -58,10 +59,21 @@ function DirectionKeypad({ label, onSubmit, onDone, children }: DirectionKeypadP
         <Spacer />
         <ActionButton label={t("common.done")} isCompact onPress={finishEntry} />
       </Row>
-      <EntryDisplay label={label} entry={lengthEntry} isActive={!isAngleActive} onActivate={() => setIsAngleActive(false)} onSubmit={() => submitDirection(0)} />
+      <EntryDisplay
+        label={label}
+        entry={lengthEntry}
+        isActive={!isAngleActive}
+        onActivate={() => setIsAngleActive(false)}
+        onSubmit={() => submitDirection(0)}
+      />
       <Row>
         {DIRECTIONS.map(({ name, angle }) => (
-          <Touchable key={name} label={t(`tools.directions.${name}`)} onPress={() => submitDirection(angle)} style={styles.arrowKey}>
+          <Touchable
+            key={name}
+            label={t(`tools.directions.${name}`)}
+            onPress={() => submitDirection(angle)}
+            style={styles.arrowKey}
+          >
             <ActiveGradient borderRadius={TILE_RADIUS} />
             <Icon name={`arrow-${name}`} color={colors.activeForeground} />
           </Touchable>
@@ -76,13 +88,19 @@ function DirectionKeypad({ label, onSubmit, onDone, children }: DirectionKeypadP
           style={styles.angle}
         />
       </Row>
-      <Keypad hasUnitKeys={!isAngleActive} onKeyPress={(isAngleActive ? angleEntry : lengthEntry).pressKey} />
+      <Keypad
+        hasUnitKeys={!isAngleActive}
+        onKeyPress={(isAngleActive ? angleEntry : lengthEntry).pressKey}
+      />
     </View>
   );
 }
 
 /** A keypad whose arrow keys apply the typed length in their direction. The canvas stays usable. */
-export function DirectionKeypadSheet({ onClose, ...keypadProps }: DirectionKeypadProps & { onClose: () => void }) {
+export function DirectionKeypadSheet({
+  onClose,
+  ...keypadProps
+}: DirectionKeypadProps & { onClose: () => void }) {
   return (
     <Sheet backdrop="none" onClose={onClose} onCoverageChange={useSheetCoverage()}>
       <DirectionKeypad {...keypadProps} />

@@ -37,7 +37,14 @@ export function SegmentLengthSheet({ segment }: { segment: Segment }) {
       onCommit={(length) => select.setActiveSegmentLength(length, movingEnd)}
       onClose={() => select.clearActivePart()}
     >
-      <ChipGroup options={namedEnds.map(({ value, name }) => ({ value, label: t(`tools.movingEnds.${name}`) }))} value={movingEnd} onChange={setMovingEnd} />
+      <ChipGroup
+        options={namedEnds.map(({ value, name }) => ({
+          value,
+          label: t(`tools.movingEnds.${name}`),
+        }))}
+        value={movingEnd}
+        onChange={setMovingEnd}
+      />
     </KeypadSheet>
   );
 }

@@ -26,14 +26,30 @@ function SizeKeypad({ onSubmit }: SizeKeypadProps) {
   const depthEntry = useNumberEntry(null, unit);
 
   const confirmWidth = () => setIsDepthActive(widthEntry.submitValue(setWidth) === null);
-  const confirmDepth = () => (width === null ? confirmWidth() : depthEntry.submitValue((depth) => onSubmit(width, depth)));
+  const confirmDepth = () =>
+    width === null ? confirmWidth() : depthEntry.submitValue((depth) => onSubmit(width, depth));
 
   return (
     <View testID="keypad" style={styles.content}>
-      <EntryDisplay label={t("inspector.width")} entry={widthEntry} isActive={!isDepthActive} onActivate={() => setIsDepthActive(false)} onSubmit={confirmWidth} />
-      <EntryDisplay label={t(isVertical ? "inspector.height" : "inspector.depth")} entry={depthEntry} isActive={isDepthActive} onActivate={confirmWidth} onSubmit={confirmDepth} />
+      <EntryDisplay
+        label={t("inspector.width")}
+        entry={widthEntry}
+        isActive={!isDepthActive}
+        onActivate={() => setIsDepthActive(false)}
+        onSubmit={confirmWidth}
+      />
+      <EntryDisplay
+        label={t(isVertical ? "inspector.height" : "inspector.depth")}
+        entry={depthEntry}
+        isActive={isDepthActive}
+        onActivate={confirmWidth}
+        onSubmit={confirmDepth}
+      />
       <Keypad hasUnitKeys onKeyPress={(isDepthActive ? depthEntry : widthEntry).pressKey} />
-      <ActionButton label={t(isDepthActive ? "common.done" : "tools.actions.next")} onPress={isDepthActive ? confirmDepth : confirmWidth} />
+      <ActionButton
+        label={t(isDepthActive ? "common.done" : "tools.actions.next")}
+        onPress={isDepthActive ? confirmDepth : confirmWidth}
+      />
     </View>
   );
 }

@@ -9,9 +9,9 @@ import { MAX_TEXT_LENGTH } from "@/model/limits";
 import type { DimensionTool } from "@/tools/drawing/dimension-tool";
 import type { LabelTool } from "@/tools/drawing/label-tool";
 
-import { useEditor, useRunCommand } from "../../editor-context";
 import { CommandChip } from "./command-chip";
 import { ToolPrompt } from "./tool-prompt";
+import { useEditor, useRunCommand } from "../../editor-context";
 
 export function DimensionOptions({ tool }: { tool: DimensionTool }) {
   const { t } = useTranslation();
@@ -20,9 +20,19 @@ export function DimensionOptions({ tool }: { tool: DimensionTool }) {
     <>
       <ToolPrompt step={origin ? "nextPoint" : "firstPoint"} />
       {origin?.linePoint ? (
-        <CommandChip label={t("common.done")} icon="check" isSelected onPress={() => tool.deactivate()} />
+        <CommandChip
+          label={t("common.done")}
+          icon="check"
+          isSelected
+          onPress={() => tool.deactivate()}
+        />
       ) : (
-        <CommandChip label={t("tools.actions.chain")} icon="link-variant" isSelected={isChained} onPress={() => tool.setChained(!isChained)} />
+        <CommandChip
+          label={t("tools.actions.chain")}
+          icon="link-variant"
+          isSelected={isChained}
+          onPress={() => tool.setChained(!isChained)}
+        />
       )}
     </>
   );
@@ -35,7 +45,14 @@ function LabelForm({ tool }: { tool: LabelTool }) {
   const addLabel = () => runCommand(() => tool.addLabel(text));
   return (
     <>
-      <TextField label={t("inspector.text")} value={text} maxLength={MAX_TEXT_LENGTH} autoFocus onChangeText={setText} onSubmitEditing={addLabel} />
+      <TextField
+        label={t("inspector.text")}
+        value={text}
+        maxLength={MAX_TEXT_LENGTH}
+        autoFocus
+        onChangeText={setText}
+        onSubmitEditing={addLabel}
+      />
       <ActionButton label={t("tools.actions.addLabel")} onPress={addLabel} />
     </>
   );
@@ -49,7 +66,11 @@ export function LabelOptions() {
     <>
       <ToolPrompt step="labelPosition" />
       {hasTarget && (
-        <Sheet title={t("tools.names.label")} isDismissible={false} onClose={() => tool.deactivate()}>
+        <Sheet
+          title={t("tools.names.label")}
+          isDismissible={false}
+          onClose={() => tool.deactivate()}
+        >
           <LabelForm tool={tool} />
         </Sheet>
       )}

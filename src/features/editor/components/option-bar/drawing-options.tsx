@@ -9,13 +9,13 @@ import { toWorldPoint } from "@/geometry/plane";
 import type { PathTool } from "@/tools/drawing/path-tool";
 import type { ShapeTool } from "@/tools/drawing/shape-tool";
 
-import { useEditor, useProjectUnit, useRunCommand, useViewState } from "../../editor-context";
-import { DirectionKeypadSheet } from "../keypads/direction-keypad-sheet";
-import { SizeKeypadSheet } from "../keypads/size-keypad-sheet";
 import { CommandChip } from "./command-chip";
 import { StrokeActions, useHasStrokeActions } from "./stroke-actions";
 import { StrokeStyleChip } from "./stroke-style-chip";
 import { type PromptStep, ToolPrompt } from "./tool-prompt";
+import { useEditor, useProjectUnit, useRunCommand, useViewState } from "../../editor-context";
+import { DirectionKeypadSheet } from "../keypads/direction-keypad-sheet";
+import { SizeKeypadSheet } from "../keypads/size-keypad-sheet";
 
 /** The next action for the stroke just drawn, or else the tool's first step. */
 function IdleOptions({ step }: { step: PromptStep }) {
@@ -51,8 +51,15 @@ function PathKeypad({ tool, onClose }: { tool: PathTool; onClose: () => void }) 
       onDone={() => (tool.canFinish() ? runCommand(() => tool.finishPath()) : onClose())}
       onClose={onClose}
     >
-      <Chip label={t("tools.actions.undoPoint")} onPress={() => runCommand(() => tool.undoStep())} />
-      <Chip label={t("tools.actions.closeShape")} isDisabled={!tool.canClose()} onPress={() => runCommand(() => tool.closePath())} />
+      <Chip
+        label={t("tools.actions.undoPoint")}
+        onPress={() => runCommand(() => tool.undoStep())}
+      />
+      <Chip
+        label={t("tools.actions.closeShape")}
+        isDisabled={!tool.canClose()}
+        onPress={() => runCommand(() => tool.closePath())}
+      />
     </DirectionKeypadSheet>
   );
 }
@@ -63,10 +70,26 @@ function PlacedPathOptions({ tool, children }: { tool: PathTool; children?: Reac
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   return (
     <>
-      <Chip label={t("tools.actions.length")} icon="dialpad" isFloating onPress={() => setIsKeypadOpen(true)} />
+      <Chip
+        label={t("tools.actions.length")}
+        icon="dialpad"
+        isFloating
+        onPress={() => setIsKeypadOpen(true)}
+      />
       {children}
-      <CommandChip label={t("tools.actions.removeLastPoint")} icon="backspace-outline" isLabelHidden onPress={() => tool.undoStep()} />
-      <CommandChip label={t("common.done")} icon="check" isSelected isDisabled={!canFinish} onPress={() => tool.finishPath()} />
+      <CommandChip
+        label={t("tools.actions.removeLastPoint")}
+        icon="backspace-outline"
+        isLabelHidden
+        onPress={() => tool.undoStep()}
+      />
+      <CommandChip
+        label={t("common.done")}
+        icon="check"
+        isSelected
+        isDisabled={!canFinish}
+        onPress={() => tool.finishPath()}
+      />
       {isKeypadOpen && <PathKeypad tool={tool} onClose={() => setIsKeypadOpen(false)} />}
     </>
   );
@@ -89,8 +112,18 @@ function SizeChip({ tool }: { tool: ShapeTool }) {
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   return (
     <>
-      <Chip label={t("tools.actions.size")} icon="dialpad" isFloating onPress={() => setIsKeypadOpen(true)} />
-      {isKeypadOpen && <SizeKeypadSheet onSubmit={(width, depth) => tool.completeWithSize(width, depth)} onClose={() => setIsKeypadOpen(false)} />}
+      <Chip
+        label={t("tools.actions.size")}
+        icon="dialpad"
+        isFloating
+        onPress={() => setIsKeypadOpen(true)}
+      />
+      {isKeypadOpen && (
+        <SizeKeypadSheet
+          onSubmit={(width, depth) => tool.completeWithSize(width, depth)}
+          onClose={() => setIsKeypadOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -105,7 +138,14 @@ export function ShapeOptions({ tool }: { tool: ShapeTool }) {
     <>
       <ToolPrompt step={isCircle ? "radius" : "oppositeCorner"} />
       {isCircle ? (
-        <NumberChip label={t("inspector.diameter")} icon="dialpad" isFloating value={null} unit={unit} onCommit={(diameter) => tool.completeWithSize(diameter, diameter)} />
+        <NumberChip
+          label={t("inspector.diameter")}
+          icon="dialpad"
+          isFloating
+          value={null}
+          unit={unit}
+          onCommit={(diameter) => tool.completeWithSize(diameter, diameter)}
+        />
       ) : (
         <SizeChip tool={tool} />
       )}

@@ -8,9 +8,9 @@ import { FillStyleFields } from "@/features/fills/components/fill-style-fields";
 import { FillSwatch } from "@/features/fills/components/fill-swatch";
 import { getSelectedElements } from "@/store/document-store";
 
-import { useDocumentState, useEditor } from "../../editor-context";
 import { InspectorChip } from "./select-options";
 import { ToolPrompt } from "./tool-prompt";
+import { useDocumentState, useEditor } from "../../editor-context";
 
 export function FillOptions() {
   const { t } = useTranslation();
@@ -21,10 +21,20 @@ export function FillOptions() {
   return (
     <>
       <ToolPrompt step="area" />
-      <Chip label={t("fills.brush")} accessory={<FillSwatch fillStyle={style} size={24} />} isFloating onPress={() => setIsOpen(true)} />
+      <Chip
+        label={t("fills.brush")}
+        accessory={<FillSwatch fillStyle={style} size={24} />}
+        isFloating
+        onPress={() => setIsOpen(true)}
+      />
       {hasSelection && <InspectorChip />}
       {isOpen && (
-        <Sheet title={t("fills.brush")} closeButton="done" backdrop="clear" onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={t("fills.brush")}
+          closeButton="done"
+          backdrop="clear"
+          onClose={() => setIsOpen(false)}
+        >
           <FillStyleFields fillStyle={style} onChange={(changes) => tool.setStyle(changes)} />
         </Sheet>
       )}

@@ -4,9 +4,9 @@ import { useStore } from "zustand";
 import { NumberChip } from "@/components/number-field";
 import { useBackButton } from "@/components/use-back-button";
 
-import { useEditor, useProjectUnit } from "../../editor-context";
 import { CommandChip } from "./command-chip";
 import { type PromptStep, ToolPrompt } from "./tool-prompt";
+import { useEditor, useProjectUnit } from "../../editor-context";
 
 export function ExtrudeOptions() {
   const { t } = useTranslation();
@@ -23,8 +23,17 @@ export function ExtrudeOptions() {
         unit={unit}
         onCommit={(value) => tool.setHeight(value)}
       />
-      <CommandChip label={t("tools.actions.flip")} icon="swap-vertical" onPress={() => tool.flipDirection()} />
-      <CommandChip label={t("tools.groups.extrude")} icon="check" isSelected onPress={() => tool.extrudeProfiles()} />
+      <CommandChip
+        label={t("tools.actions.flip")}
+        icon="swap-vertical"
+        onPress={() => tool.flipDirection()}
+      />
+      <CommandChip
+        label={t("tools.groups.extrude")}
+        icon="check"
+        isSelected
+        onPress={() => tool.extrudeProfiles()}
+      />
     </>
   );
 }

@@ -4,15 +4,15 @@ import { DimensionTool } from "@/tools/drawing/dimension-tool";
 import { PathTool } from "@/tools/drawing/path-tool";
 import { ShapeTool } from "@/tools/drawing/shape-tool";
 
-import { useEditor, useToolState } from "../../editor-context";
 import { DimensionOptions, LabelOptions } from "./annotation-options";
 import { FreehandOptions, PathOptions, ShapeOptions } from "./drawing-options";
-import { ExtrudeOptions, PlanePickerOptions } from "./modeling-options";
 import { FillOptions } from "./fill-options";
+import { ExtrudeOptions, PlanePickerOptions } from "./modeling-options";
 import { SelectOptions } from "./select-options";
 import { StrokeStyleChip } from "./stroke-style-chip";
 import { ToolPrompt } from "./tool-prompt";
 import { MoveOptions, RotateOptions, ScaleOptions } from "./transform-options";
+import { useEditor, useToolState } from "../../editor-context";
 
 export const OPTION_BAR_HEIGHT = 60;
 
@@ -20,7 +20,11 @@ function ActiveToolOptions() {
   const toolId = useToolState((state) => state.activeToolId);
   const tool = useEditor().toolController.tools[toolId];
   if (tool instanceof PathTool) {
-    return <PathOptions key={toolId} tool={tool}>{toolId === "polyline" && <StrokeStyleChip />}</PathOptions>;
+    return (
+      <PathOptions key={toolId} tool={tool}>
+        {toolId === "polyline" && <StrokeStyleChip />}
+      </PathOptions>
+    );
   }
   if (tool instanceof ShapeTool) return <ShapeOptions key={toolId} tool={tool} />;
   if (tool instanceof DimensionTool) return <DimensionOptions tool={tool} />;

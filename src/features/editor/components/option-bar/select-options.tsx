@@ -10,22 +10,29 @@ import { getSelectedElements } from "@/store/document-store";
 import { getWorkingPlane } from "@/store/view-store";
 import type { SelectMode, SelectTool } from "@/tools/selection/select-tool";
 
-import { useDocumentState, useEditor, useViewState } from "../../editor-context";
-import { SegmentLengthSheet } from "../keypads/segment-length-sheet";
 import { CommandChip } from "./command-chip";
 import { StrokeActions } from "./stroke-actions";
 import { ToolPrompt } from "./tool-prompt";
+import { useDocumentState, useEditor, useViewState } from "../../editor-context";
+import { SegmentLengthSheet } from "../keypads/segment-length-sheet";
 
 function HoleOptions({ tool, contour }: { tool: SelectTool; contour: Polyline }) {
   const { t } = useTranslation();
   const planeKind = useViewState(getWorkingPlane).kind;
-  const controls = useSizeControls(contour, planeKind, (points) => tool.setActiveContour(() => points));
+  const controls = useSizeControls(contour, planeKind, (points) =>
+    tool.setActiveContour(() => points),
+  );
   return (
     <>
       {controls.map((control) => (
         <NumberChip key={control.label} isFloating {...control} />
       ))}
-      <CommandChip label={t("tools.actions.deleteHole")} icon="trash-can-outline" isLabelHidden={controls.length > 1} onPress={() => tool.removeActiveHole()} />
+      <CommandChip
+        label={t("tools.actions.deleteHole")}
+        icon="trash-can-outline"
+        isLabelHidden={controls.length > 1}
+        onPress={() => tool.removeActiveHole()}
+      />
     </>
   );
 }
@@ -34,7 +41,14 @@ export function InspectorChip() {
   const { t } = useTranslation();
   const { toolStore } = useEditor();
   if (useIsInspectorVisible()) return null;
-  return <CommandChip label={t("inspector.title")} icon="tune" isLabelHidden onPress={() => toolStore.setState({ isInspectorOpen: true })} />;
+  return (
+    <CommandChip
+      label={t("inspector.title")}
+      icon="tune"
+      isLabelHidden
+      onPress={() => toolStore.setState({ isInspectorOpen: true })}
+    />
+  );
 }
 
 export function SelectOptions() {
@@ -61,16 +75,34 @@ export function SelectOptions() {
     <>
       {elements.length === 0 && <ToolPrompt step="select" />}
       {isVertexActive ? (
-        <CommandChip label={t("tools.actions.removePoint")} icon="vector-polyline-minus" onPress={() => tool.removeActiveVertex()} />
+        <CommandChip
+          label={t("tools.actions.removePoint")}
+          icon="vector-polyline-minus"
+          onPress={() => tool.removeActiveVertex()}
+        />
       ) : (
         <StrokeActions />
       )}
       {hasPoints && (
-        <CommandChip label={t("tools.actions.addPoints")} icon="vector-polyline-plus" isLabelHidden isSelected={mode === "add-points"} onPress={() => toggleMode("add-points")} />
+        <CommandChip
+          label={t("tools.actions.addPoints")}
+          icon="vector-polyline-plus"
+          isLabelHidden
+          isSelected={mode === "add-points"}
+          onPress={() => toggleMode("add-points")}
+        />
       )}
-      <CommandChip label={t("tools.actions.selectSeveral")} icon="checkbox-multiple-marked-outline" isLabelHidden isSelected={mode === "multiple"} onPress={() => toggleMode("multiple")} />
+      <CommandChip
+        label={t("tools.actions.selectSeveral")}
+        icon="checkbox-multiple-marked-outline"
+        isLabelHidden
+        isSelected={mode === "multiple"}
+        onPress={() => toggleMode("multiple")}
+      />
       {elements.length > 0 && <InspectorChip />}
-      {part?.kind === "segment" && <SegmentLengthSheet segment={getSegments({ ...part.contour, closed: true })[part.index]} />}
+      {part?.kind === "segment" && (
+        <SegmentLengthSheet segment={getSegments({ ...part.contour, closed: true })[part.index]} />
+      )}
     </>
   );
 }

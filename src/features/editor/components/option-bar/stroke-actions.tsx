@@ -4,8 +4,8 @@ import { filterByType } from "@/model/elements";
 import { getSelectedElements } from "@/store/document-store";
 import { combineSelection, straightenSelection } from "@/tools/selection/selection-commands";
 
-import { useDocumentState, useEditor } from "../../editor-context";
 import { CommandChip } from "./command-chip";
+import { useDocumentState, useEditor } from "../../editor-context";
 
 function useSelectedStrokes() {
   return filterByType(useDocumentState(getSelectedElements), "stroke");
@@ -24,18 +24,38 @@ export function StrokeActions() {
   return (
     <>
       {strokes.some((stroke) => stroke.kind === "freehand") && (
-        <CommandChip label={t("tools.actions.straighten")} icon="auto-fix" onPress={() => straightenSelection(context)} />
+        <CommandChip
+          label={t("tools.actions.straighten")}
+          icon="auto-fix"
+          onPress={() => straightenSelection(context)}
+        />
       )}
       {closedCount > 1 && (
         <>
-          <CommandChip label={t("tools.actions.unite")} icon="vector-union" onPress={() => combineSelection(context, "unite")} />
-          <CommandChip label={t("tools.actions.subtract")} icon="vector-difference-ba" onPress={() => combineSelection(context, "subtract")} />
+          <CommandChip
+            label={t("tools.actions.unite")}
+            icon="vector-union"
+            onPress={() => combineSelection(context, "unite")}
+          />
+          <CommandChip
+            label={t("tools.actions.subtract")}
+            icon="vector-difference-ba"
+            onPress={() => combineSelection(context, "subtract")}
+          />
         </>
       )}
       {closedCount > 0 && (
         <>
-          <CommandChip label={t("tools.groups.fill")} icon="format-color-fill" onPress={() => toolController.tools.fill.fillSelectedContours()} />
-          <CommandChip label={t("tools.groups.extrude")} icon="arrow-expand-up" onPress={() => toolController.activateTool("extrude")} />
+          <CommandChip
+            label={t("tools.groups.fill")}
+            icon="format-color-fill"
+            onPress={() => toolController.tools.fill.fillSelectedContours()}
+          />
+          <CommandChip
+            label={t("tools.groups.extrude")}
+            icon="arrow-expand-up"
+            onPress={() => toolController.activateTool("extrude")}
+          />
         </>
       )}
     </>

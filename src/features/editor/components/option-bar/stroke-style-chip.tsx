@@ -4,7 +4,10 @@ import Svg, { Line } from "react-native-svg";
 
 import { Chip } from "@/components/chip";
 import { Sheet } from "@/components/sheet";
-import { StrokeStyleFields, useStrokeColor } from "@/features/inspector/components/fields/stroke-style-fields";
+import {
+  StrokeStyleFields,
+  useStrokeColor,
+} from "@/features/inspector/components/fields/stroke-style-fields";
 import { getActiveLayer } from "@/store/document-store";
 
 import { useDocumentState, useEditor, useToolState } from "../../editor-context";
@@ -19,15 +22,38 @@ export function StrokeStyleChip() {
   const [isOpen, setIsOpen] = useState(false);
   const sample = (
     <Svg width={20} height={12}>
-      <Line x1={0} y1={6} x2={20} y2={6} stroke={color} strokeWidth={style.width + 1} strokeDasharray={style.lineStyle === "dashed" ? [5, 2.5] : undefined} />
+      <Line
+        x1={0}
+        y1={6}
+        x2={20}
+        y2={6}
+        stroke={color}
+        strokeWidth={style.width + 1}
+        strokeDasharray={style.lineStyle === "dashed" ? [5, 2.5] : undefined}
+      />
     </Svg>
   );
   return (
     <>
-      <Chip label={t("tools.actions.lineStyle")} accessory={sample} isFloating isLabelHidden onPress={() => setIsOpen(true)} />
+      <Chip
+        label={t("tools.actions.lineStyle")}
+        accessory={sample}
+        isFloating
+        isLabelHidden
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <Sheet title={t("tools.actions.lineStyle")} closeButton="done" backdrop="clear" onClose={() => setIsOpen(false)}>
-          <StrokeStyleFields style={style} layerId={layerId} onChange={(changes) => toolStore.setState({ strokeStyle: { ...style, ...changes } })} />
+        <Sheet
+          title={t("tools.actions.lineStyle")}
+          closeButton="done"
+          backdrop="clear"
+          onClose={() => setIsOpen(false)}
+        >
+          <StrokeStyleFields
+            style={style}
+            layerId={layerId}
+            onChange={(changes) => toolStore.setState({ strokeStyle: { ...style, ...changes } })}
+          />
         </Sheet>
       )}
     </>

@@ -8,11 +8,11 @@ import { NumberChip } from "@/components/number-field";
 import { getSelectedElements } from "@/store/document-store";
 import type { TransformTool } from "@/tools/transform/transform-tool";
 
-import { useDocumentState, useEditor } from "../../editor-context";
-import { DirectionKeypadSheet } from "../keypads/direction-keypad-sheet";
 import { CommandChip } from "./command-chip";
 import { InspectorChip } from "./select-options";
 import { ToolPrompt } from "./tool-prompt";
+import { useDocumentState, useEditor } from "../../editor-context";
+import { DirectionKeypadSheet } from "../keypads/direction-keypad-sheet";
 
 /** `children` is the control for the typed value. */
 function TransformOptions({ tool, children }: { tool: TransformTool; children: ReactNode }) {
@@ -23,7 +23,12 @@ function TransformOptions({ tool, children }: { tool: TransformTool; children: R
   return (
     <>
       {children}
-      <CommandChip label={t("tools.actions.copy")} icon="content-copy" isSelected={isCopy} onPress={() => tool.setCopy(!isCopy)} />
+      <CommandChip
+        label={t("tools.actions.copy")}
+        icon="content-copy"
+        isSelected={isCopy}
+        onPress={() => tool.setCopy(!isCopy)}
+      />
       <InspectorChip />
     </>
   );
@@ -36,9 +41,19 @@ export function MoveOptions() {
   const closeKeypad = () => setIsKeypadOpen(false);
   return (
     <TransformOptions tool={tool}>
-      <Chip label={t("tools.actions.distance")} icon="dialpad" isFloating onPress={() => setIsKeypadOpen(true)} />
+      <Chip
+        label={t("tools.actions.distance")}
+        icon="dialpad"
+        isFloating
+        onPress={() => setIsKeypadOpen(true)}
+      />
       {isKeypadOpen && (
-        <DirectionKeypadSheet label={t("tools.actions.distance")} onSubmit={(distance, angle) => tool.moveSelection(distance, angle)} onDone={closeKeypad} onClose={closeKeypad}>
+        <DirectionKeypadSheet
+          label={t("tools.actions.distance")}
+          onSubmit={(distance, angle) => tool.moveSelection(distance, angle)}
+          onDone={closeKeypad}
+          onClose={closeKeypad}
+        >
           <AppText variant="sheetTitle">{t("tools.names.move")}</AppText>
         </DirectionKeypadSheet>
       )}
@@ -51,7 +66,14 @@ export function RotateOptions() {
   const tool = useEditor().toolController.tools.rotate;
   return (
     <TransformOptions tool={tool}>
-      <NumberChip label={t("tools.actions.angle")} icon="dialpad" isFloating value={null} unit="degrees" onCommit={(angle) => tool.rotateSelection(angle)} />
+      <NumberChip
+        label={t("tools.actions.angle")}
+        icon="dialpad"
+        isFloating
+        value={null}
+        unit="degrees"
+        onCommit={(angle) => tool.rotateSelection(angle)}
+      />
     </TransformOptions>
   );
 }
@@ -61,7 +83,14 @@ export function ScaleOptions() {
   const tool = useEditor().toolController.tools.scale;
   return (
     <TransformOptions tool={tool}>
-      <NumberChip label={t("tools.actions.factor")} icon="dialpad" isFloating value={null} unit="factor" onCommit={(factor) => tool.scaleSelection(factor)} />
+      <NumberChip
+        label={t("tools.actions.factor")}
+        icon="dialpad"
+        isFloating
+        value={null}
+        unit="factor"
+        onCommit={(factor) => tool.scaleSelection(factor)}
+      />
     </TransformOptions>
   );
 }

@@ -7,8 +7,8 @@ import { Row } from "@/components/row";
 import { LayersButton } from "@/features/layers/components/layers-button";
 import type { Tool } from "@/tools/tool";
 
-import { useDocumentState, useEditor, useToolState } from "../../editor-context";
 import { SnappingButton } from "./snapping-button";
+import { useDocumentState, useEditor, useToolState } from "../../editor-context";
 
 function HistoryButtons() {
   const { t } = useTranslation();
@@ -19,8 +19,18 @@ function HistoryButtons() {
   const canRedo = useDocumentState((state) => state.redoStack.length > 0);
   return (
     <Row style={styles.group}>
-      <IconButton label={t("common.undo")} icon="undo-variant" isDisabled={!canUndo} onPress={undoStep} />
-      <IconButton label={t("common.redo")} icon="redo-variant" isDisabled={!canRedo} onPress={redoStep} />
+      <IconButton
+        label={t("common.undo")}
+        icon="undo-variant"
+        isDisabled={!canUndo}
+        onPress={undoStep}
+      />
+      <IconButton
+        label={t("common.redo")}
+        icon="redo-variant"
+        isDisabled={!canRedo}
+        onPress={redoStep}
+      />
     </Row>
   );
 }

@@ -7,11 +7,11 @@ import { Row } from "@/components/row";
 import { useIsWideLayout } from "@/components/use-is-wide-layout";
 import { ExportButton } from "@/features/export/components/export-button";
 
-import { useDocumentState } from "../../editor-context";
 import { EditorActionBar } from "./editor-action-bar";
 import { ExitButton } from "./exit-button";
 import { ProjectSettingsButton } from "./project-settings-button";
 import { SaveFailureBanner, SaveStatusLabel } from "./save-status";
+import { useDocumentState } from "../../editor-context";
 
 /** Two rows on a phone, and one where the window is wide. */
 export function EditorTopBar() {

@@ -15,7 +15,12 @@ export function ExitButton() {
   useBackButton(saveAndExit);
   return (
     <>
-      <IconButton label={t("common.back")} icon="chevron-left" variant="plain" onPress={saveAndExit} />
+      <IconButton
+        label={t("common.back")}
+        icon="chevron-left"
+        variant="plain"
+        onPress={saveAndExit}
+      />
       {exitState === "saving" && <BusyOverlay label={t("editor.save.saving")} />}
       {exitState === "unsaved" && (
         <Sheet title="" onClose={cancelExit}>
@@ -25,7 +30,11 @@ export function ExitButton() {
             description={t("editor.save.leaveDescription")}
           >
             <ActionButton label={t("editor.save.keepEditing")} onPress={cancelExit} />
-            <ActionButton label={t("editor.save.discard")} variant="destructive" onPress={discardAndExit} />
+            <ActionButton
+              label={t("editor.save.discard")}
+              variant="destructive"
+              onPress={discardAndExit}
+            />
           </StatusView>
         </Sheet>
       )}

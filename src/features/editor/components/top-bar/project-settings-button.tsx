@@ -45,9 +45,18 @@ export function ProjectSettingsButton() {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton label={t("editor.projectSettings")} icon="tune-variant" variant="plain" onPress={() => setIsOpen(true)} />
+      <IconButton
+        label={t("editor.projectSettings")}
+        icon="tune-variant"
+        variant="plain"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <Sheet title={t("editor.projectSettings")} closeButton="done" onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={t("editor.projectSettings")}
+          closeButton="done"
+          onClose={() => setIsOpen(false)}
+        >
           <ProjectSettingsForm />
         </Sheet>
       )}

@@ -17,7 +17,11 @@ export function SaveStatusLabel() {
   const colors = useColors();
   const { state } = useStore(useEditor().saveStore);
   return (
-    <AppText variant="caption" color={state === "failed" ? colors.statusNegative : colors.mutedForeground} style={styles.label}>
+    <AppText
+      variant="caption"
+      color={state === "failed" ? colors.statusNegative : colors.mutedForeground}
+      style={styles.label}
+    >
       {t(`editor.save.${state}`)}
     </AppText>
   );
@@ -36,7 +40,13 @@ export function SaveFailureBanner() {
   }
 
   return (
-    <Row role="alert" style={[styles.banner, { backgroundColor: colors.surfaceBackground, borderColor: colors.statusNegative }]}>
+    <Row
+      role="alert"
+      style={[
+        styles.banner,
+        { backgroundColor: colors.surfaceBackground, borderColor: colors.statusNegative },
+      ]}
+    >
       <Icon name="content-save-alert-outline" color={colors.statusNegative} />
       <AppText variant="caption" style={styles.message}>
         {describeError(status.error, t)}

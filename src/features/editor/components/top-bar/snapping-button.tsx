@@ -38,7 +38,9 @@ export function SnappingButton() {
           label={t(`editor.snapToggles.${name}`)}
           icon={icon}
           isChecked={snapSettings[name]}
-          onPress={() => toolStore.setState({ snapSettings: { ...snapSettings, [name]: !snapSettings[name] } })}
+          onPress={() =>
+            toolStore.setState({ snapSettings: { ...snapSettings, [name]: !snapSettings[name] } })
+          }
         />
       ))}
     </Flyout>

@@ -24,7 +24,9 @@ export function DimensionFields({ dimensions }: { dimensions: readonly Dimension
 
   /** Setting the points again refuses an orientation along which they coincide. */
   const changeOrientation = (orientation: Dimension["orientation"]) =>
-    updateDimensions((dimension) => setElementContour({ ...dimension, orientation }, 0, [dimension.start, dimension.end]));
+    updateDimensions((dimension) =>
+      setElementContour({ ...dimension, orientation }, 0, [dimension.start, dimension.end]),
+    );
 
   return (
     <>
@@ -33,10 +35,15 @@ export function DimensionFields({ dimensions }: { dimensions: readonly Dimension
         value={getSharedValue(dimensions.map((dimension) => dimension.textOverride)) ?? ""}
         placeholder={formatDimensionLength(getMeasuredLength(dimensions[0]), format)}
         maxLength={MAX_TEXT_LENGTH}
-        onCommit={(text) => updateDimensions((dimension) => ({ ...dimension, textOverride: text.trim() || null }))}
+        onCommit={(text) =>
+          updateDimensions((dimension) => ({ ...dimension, textOverride: text.trim() || null }))
+        }
       />
       <ChipGroup
-        options={ORIENTATIONS.map((value) => ({ value, label: t(`tools.names.${value}Dimension`) }))}
+        options={ORIENTATIONS.map((value) => ({
+          value,
+          label: t(`tools.names.${value}Dimension`),
+        }))}
         value={getSharedValue(dimensions.map((dimension) => dimension.orientation))}
         onChange={(orientation) => runCommand(() => changeOrientation(orientation))}
       />
@@ -72,7 +79,13 @@ export function LabelFields({ labels }: { labels: readonly Label[] }) {
         onCommit={(text) => updateLabels((label) => ({ ...label, text: parseLabelText(text) }))}
       />
       <Row>
-        <NumberField label={t("inspector.textHeight")} prefix={t("inspector.textHeight")} value={getSharedValue(labels.map((label) => label.textHeight))} unit={unit} onCommit={changeTextHeight} />
+        <NumberField
+          label={t("inspector.textHeight")}
+          prefix={t("inspector.textHeight")}
+          value={getSharedValue(labels.map((label) => label.textHeight))}
+          unit={unit}
+          onCommit={changeTextHeight}
+        />
       </Row>
     </>
   );

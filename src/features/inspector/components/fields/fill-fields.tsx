@@ -19,7 +19,8 @@ export function FillFields({ fills }: { fills: readonly Fill[] }) {
   const updateFills = useElementUpdate(fills);
   const [firstFill] = fills;
   const perimeter = fills.reduce((sum, fill) => sum + getPerimeter(fill.boundary), 0);
-  const assignMaterial = (materialId: string | null) => fills.map((fill) => ({ ...fill, materialId }));
+  const assignMaterial = (materialId: string | null) =>
+    fills.map((fill) => ({ ...fill, materialId }));
 
   function editPatternOrigin() {
     toolController.activateTool("select");
@@ -29,16 +30,27 @@ export function FillFields({ fills }: { fills: readonly Fill[] }) {
 
   return (
     <>
-      <FillStyleFields fillStyle={firstFill} onChange={(changes, gestureKey) => updateFills((fill) => ({ ...fill, ...changes }), gestureKey)} />
+      <FillStyleFields
+        fillStyle={firstFill}
+        onChange={(changes, gestureKey) =>
+          updateFills((fill) => ({ ...fill, ...changes }), gestureKey)
+        }
+      />
       <Row>
         <AppText variant="label" isMuted>
           {t("fills.perimeter")}
         </AppText>
         <AppText variant="chip">{`${formatDimensionLength(perimeter, format)} ${format.unit}`}</AppText>
         <Spacer />
-        {fills.length === 1 && firstFill.mode === "pattern" && <Chip label={t("fills.origin")} icon="crosshairs" onPress={editPatternOrigin} />}
+        {fills.length === 1 && firstFill.mode === "pattern" && (
+          <Chip label={t("fills.origin")} icon="crosshairs" onPress={editPatternOrigin} />
+        )}
       </Row>
-      <MaterialRow materialId={getSharedValue(fills.map((fill) => fill.materialId))} assignMaterial={assignMaterial} removeMaterial={() => assignMaterial(null)} />
+      <MaterialRow
+        materialId={getSharedValue(fills.map((fill) => fill.materialId))}
+        assignMaterial={assignMaterial}
+        removeMaterial={() => assignMaterial(null)}
+      />
     </>
   );
 }

@@ -15,7 +15,9 @@ export function ReferenceImageFields({ images }: { images: readonly ReferenceIma
       valueText={`${Math.round(images[0].opacity * 100)}%`}
       minimum={0.1}
       maximum={1}
-      onChange={(opacity, gestureKey) => updateImages((image) => ({ ...image, opacity }), gestureKey)}
+      onChange={(opacity, gestureKey) =>
+        updateImages((image) => ({ ...image, opacity }), gestureKey)
+      }
     />
   );
 }

@@ -24,8 +24,13 @@ export function SolidFields({ solids }: { solids: readonly Solid[] }) {
   const profilePlane = getFramePlane(frame);
   const toRealSize = profilePlane ? getProjectionMatrix(frame, profilePlane) : IDENTITY_MATRIX2;
   const realProfile = { points: transformPoints2(toRealSize, firstSolid.profile), closed: true };
-  const sizeControls = useSizeControls(solids.length === 1 && profilePlane ? realProfile : null, planeKind, (points) =>
-    updateSolids((solid) => setElementContour(solid, 0, transformPoints2(invertMatrix2(toRealSize), points))),
+  const sizeControls = useSizeControls(
+    solids.length === 1 && profilePlane ? realProfile : null,
+    planeKind,
+    (points) =>
+      updateSolids((solid) =>
+        setElementContour(solid, 0, transformPoints2(invertMatrix2(toRealSize), points)),
+      ),
   );
 
   return (

@@ -3,15 +3,17 @@ import { Row } from "@/components/row";
 import { setElementContour } from "@/model/element-shape";
 import type { Stroke } from "@/model/schemas/elements";
 
+import { StrokeStyleFields } from "./stroke-style-fields";
 import { useElementUpdate } from "../../hooks/use-element-update";
 import { useSizeControls } from "../../hooks/use-size-controls";
-import { StrokeStyleFields } from "./stroke-style-fields";
 
 export function StrokeFields({ strokes }: { strokes: readonly Stroke[] }) {
   const [firstStroke] = strokes;
   const updateStrokes = useElementUpdate(strokes);
-  const sizeControls = useSizeControls(strokes.length === 1 ? firstStroke : null, firstStroke.plane.kind, (points) =>
-    updateStrokes((stroke) => setElementContour(stroke, 0, points)),
+  const sizeControls = useSizeControls(
+    strokes.length === 1 ? firstStroke : null,
+    firstStroke.plane.kind,
+    (points) => updateStrokes((stroke) => setElementContour(stroke, 0, points)),
   );
   return (
     <>
@@ -22,7 +24,13 @@ export function StrokeFields({ strokes }: { strokes: readonly Stroke[] }) {
           ))}
         </Row>
       )}
-      <StrokeStyleFields style={firstStroke} layerId={firstStroke.layerId} onChange={(changes, gestureKey) => updateStrokes((stroke) => ({ ...stroke, ...changes }), gestureKey)} />
+      <StrokeStyleFields
+        style={firstStroke}
+        layerId={firstStroke.layerId}
+        onChange={(changes, gestureKey) =>
+          updateStrokes((stroke) => ({ ...stroke, ...changes }), gestureKey)
+        }
+      />
     </>
   );
 }

@@ -32,9 +32,21 @@ export function StrokeStyleFields({ style, layerId, onChange }: StrokeStyleField
   return (
     <>
       <Row>
-        <ChipGroup options={LINE_STYLES.map((value) => ({ value, label: t(`inspector.lineStyles.${value}`) }))} value={style.lineStyle} onChange={(lineStyle) => onChange({ lineStyle })} />
+        <ChipGroup
+          options={LINE_STYLES.map((value) => ({
+            value,
+            label: t(`inspector.lineStyles.${value}`),
+          }))}
+          value={style.lineStyle}
+          onChange={(lineStyle) => onChange({ lineStyle })}
+        />
         <Spacer />
-        <ColorField label={t("inspector.lineColor")} value={style.color} displayColor={displayColor} onChange={(color, gestureKey) => onChange({ color }, gestureKey)} />
+        <ColorField
+          label={t("inspector.lineColor")}
+          value={style.color}
+          displayColor={displayColor}
+          onChange={(color, gestureKey) => onChange({ color }, gestureKey)}
+        />
       </Row>
       <SliderField
         label={t("inspector.lineWidth")}
