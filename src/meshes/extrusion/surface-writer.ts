@@ -77,11 +77,15 @@ export class SurfaceWriter {
   ): number {
     const { positions, normals, uvs, vertexCount } = this;
     const offset = vertexCount * 3;
-    for (let axis = 0; axis < 3; axis++) {
-      positions[offset + axis] = bottom[axis];
-      positions[offset + axis + 3] = top[axis];
-      normals[offset + axis] = normals[offset + axis + 3] = normal[axis];
-    }
+    positions[offset] = bottom[0];
+    positions[offset + 1] = bottom[1];
+    positions[offset + 2] = bottom[2];
+    positions[offset + 3] = top[0];
+    positions[offset + 4] = top[1];
+    positions[offset + 5] = top[2];
+    normals[offset] = normals[offset + 3] = normal[0];
+    normals[offset + 1] = normals[offset + 4] = normal[1];
+    normals[offset + 2] = normals[offset + 5] = normal[2];
     const uvOffset = vertexCount * 2;
     uvs[uvOffset] = uvs[uvOffset + 2] = u;
     uvs[uvOffset + 1] = v;
@@ -108,14 +112,25 @@ export class SurfaceWriter {
     const normal = scaleVector3(normalizeVector3(xyNormal), winding);
     const { positions, normals, uvs, indices, vertexCount, indexCount } = this;
     const { coordinates, indices: faceIndices } = triangulation;
+    const {
+      0: xx,
+      1: xy,
+      2: xz,
+      4: yx,
+      5: yy,
+      6: yz,
+      12: originX,
+      13: originY,
+      14: originZ,
+    } = frame;
     for (let index = 0, count = coordinates.length / 2; index < count; index++) {
       const x = coordinates[index * 2];
       const y = coordinates[index * 2 + 1];
       const offset = (vertexCount + index) * 3;
       const uvOffset = (vertexCount + index) * 2;
-      positions[offset] = frame[0] * x + frame[4] * y + frame[12];
-      positions[offset + 1] = frame[1] * x + frame[5] * y + frame[13];
-      positions[offset + 2] = frame[2] * x + frame[6] * y + frame[14];
+      positions[offset] = xx * x + yx * y + originX;
+      positions[offset + 1] = xy * x + yy * y + originY;
+      positions[offset + 2] = xz * x + yz * y + originZ;
       normals[offset] = normal[0];
       normals[offset + 1] = normal[1];
       normals[offset + 2] = normal[2];
