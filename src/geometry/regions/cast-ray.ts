@@ -15,10 +15,18 @@ export const AXIS_DIRECTIONS: readonly Point2[] = [
 
 const FIRST_PROBE_STEPS = 2 * GRID_STEPS_PER_METER;
 
+/** In radians. Lines drawn over each other turn by less than this once rounded. */
+const MIN_RIGHT_TURN = 0.01;
+
 function findFarthestPoint(points: readonly Point2[], direction: Point2): Point2 {
   return points.reduce((farthest, point) =>
     getDotProduct(point, direction) > getDotProduct(farthest, direction) ? point : farthest,
   );
+}
+
+/** Half a step off the grid, a ray passes through no vertex and runs along no edge. */
+function getRayOrigin(gridPoint: Point2): Point2 {
+  return [Math.round(gridPoint[0]) + 0.5, Math.round(gridPoint[1]) + 0.5];
 }
 
 /**
@@ -32,8 +40,7 @@ export function castRay(
 ): GridEdge | null {
   const { bounds } = arrangement.source;
   if (isBoundsEmpty(bounds)) return null;
-  // Half a step off the grid, a ray passes through no vertex and runs along no edge.
-  const origin: Point2 = [Math.round(gridPoint[0]) + 0.5, Math.round(gridPoint[1]) + 0.5];
+  const origin = getRayOrigin(gridPoint);
   const limit = arrangement.toGridPoint(findFarthestPoint(getBoundsCorners(bounds), direction));
   const maxDistance = getDotProduct(subtractVectors(limit, origin), direction);
 
@@ -55,4 +62,22 @@ export function castRayPastIsland(
 ): GridEdge | null {
   const farthestPoint = findFarthestPoint(getGridContour(island), direction);
   return castRay(arrangement, addScaledVector(farthestPoint, direction, 1), direction);
+}
+
+/**
+ * True when a ray leaves the drawing from an extreme corner of an unfinished loop. Where the loop
+ * turns right at such a corner, its face lies beyond that corner.
+ */
+export function reachesOpenSpace(arrangement: Arrangement, loop: Loop): boolean {
+  const points = getGridContour(loop);
+  return AXIS_DIRECTIONS.some((direction) => {
+    const corner = findFarthestPoint(points, direction);
+    const index = points.indexOf(corner);
+    if (index === 0 || index === points.length - 1) return false;
+    if (loop.corners[index].turn > -MIN_RIGHT_TURN) return false;
+    const rayStart = addScaledVector(corner, direction, 1);
+    const connector = arrangement.createProbe(corner, getRayOrigin(rayStart));
+    const isRayInFace = arrangement.getJunctions(connector).length === 1;
+    return isRayInFace && castRay(arrangement, rayStart, direction) === null;
+  });
 }

@@ -3,6 +3,7 @@ import { buildPath, buildRectangle, buildRing, createSegmentSource } from "@test
 import { findContourContact } from "../contour-intersection";
 import { getPolygonArea } from "../polygon";
 import { createCircle, createRectangle } from "../shapes";
+import { getUnitVector, scaleVector } from "../vector2";
 import { findEnclosingRegion } from "./find-enclosing-region";
 
 const ROOM = buildRectangle([0, 0], [4, 3]);
@@ -13,10 +14,10 @@ function findRegion(point, ...segmentGroups) {
 }
 
 /** Counts the segments that a search reads from a grid of 100 × 100 rooms, each 3 m square. */
-function countSegmentsRead(point) {
+function countSegmentsRead(point, buildRoom = buildRectangle) {
   const rooms = Array.from({ length: 10_000 }, (_, index) => {
     const [x, y] = [3 * (index % 100), 3 * Math.floor(index / 100)];
-    return buildRectangle([x, y], [x + 3, y + 3]);
+    return buildRoom([x, y], [x + 3, y + 3]);
   });
   const source = createSegmentSource(rooms.flat());
   const findSegments = jest.spyOn(source, "findSegments");
@@ -90,6 +91,14 @@ describe("outline", () => {
     expect(new Set(findRegion([1 / 3, 1 / 7], buildRing(circle)).boundary)).toEqual(
       new Set(circle),
     );
+  });
+
+  test("finds an outline with 2,000 vertices", () => {
+    const star = Array.from({ length: 2000 }, (_, index) =>
+      scaleVector(getUnitVector(0.18 * index), 10 + (index % 2)),
+    );
+
+    expect(findRegion([0, 0], buildRing(star)).boundary).toHaveLength(2000);
   });
 
   test("is exact 5,400 km from the origin", () => {
@@ -200,12 +209,18 @@ describe("open space", () => {
   });
 });
 
-describe("in a plan of 40,000 segments", () => {
+describe("in a plan of 10,000 rooms", () => {
   test("reads only the segments around the room", () => {
     expect(countSegmentsRead([151, 151])).toBeLessThan(200);
   });
 
   test("does not follow the plan's outline from a point beside it", () => {
     expect(countSegmentsRead([-10, 151])).toBeLessThan(200);
+  });
+
+  test("stops following walls once their doorways lead outside", () => {
+    const buildOpenRoom = ([x, y]) => buildPath([x + 3, y], [x, y], [x, x === 0 ? y + 3 : y + 2]);
+
+    expect(countSegmentsRead([151, 151], buildOpenRoom)).toBeLessThan(5000);
   });
 });

@@ -1,10 +1,22 @@
 import type { Point2, Polygon } from "../types";
 import { Arrangement } from "./arrangement";
 import { buildRegionPolygon } from "./build-region-polygon";
-import { AXIS_DIRECTIONS, castRay, castRayPastIsland } from "./cast-ray";
+import { AXIS_DIRECTIONS, castRay, castRayPastIsland, reachesOpenSpace } from "./cast-ray";
 import { findIslands } from "./find-islands";
+import type { GridEdge } from "./grid-edge";
 import type { SegmentSource } from "./segment-source";
-import { traceLoop } from "./trace-loop";
+import { type Loop, traceLoop } from "./trace-loop";
+
+const FIRST_JUNCTION_LIMIT = 256;
+
+/** Returns null as soon as the face proves open, since its loop may follow a whole plan. */
+function traceUnlessOpen(arrangement: Arrangement, probe: GridEdge): Loop | null {
+  for (let junctionLimit = FIRST_JUNCTION_LIMIT; ; junctionLimit *= 4) {
+    const loop = traceLoop(arrangement, probe, junctionLimit);
+    if (loop.kind !== "unfinished") return loop;
+    if (reachesOpenSpace(arrangement, loop)) return null;
+  }
+}
 
 /**
  * Returns the smallest closed region around `point`, or null in open space. Dangling lines are
@@ -20,8 +32,9 @@ export function findEnclosingRegion(point: Point2, source: SegmentSource): Polyg
 
   let probe = probes[0];
   while (probe) {
-    const loop = traceLoop(arrangement, probe);
-    if (loop.isEnclosing) {
+    const loop = traceUnlessOpen(arrangement, probe);
+    if (!loop) return null;
+    if (loop.kind === "border") {
       return buildRegionPolygon(arrangement, [loop].concat(findIslands(arrangement, loop)));
     }
     probe = castRayPastIsland(arrangement, loop, AXIS_DIRECTIONS[0]);

@@ -30,7 +30,7 @@ function findSurroundingCorners(point: Point2, source: SegmentSource): Corner[] 
     for (let loopCount = 0; probe && loopCount < MAX_LOOPS_PER_RAY; loopCount++) {
       const loop = traceLoop(arrangement, probe, MAX_JUNCTIONS_PER_LOOP);
       corners = corners.concat(loop.corners);
-      if (loop.junctions.length === MAX_JUNCTIONS_PER_LOOP) break;
+      if (loop.kind !== "island") break;
       probe = castRayPastIsland(arrangement, loop, direction);
     }
     return corners;
@@ -40,8 +40,8 @@ function findSurroundingCorners(point: Point2, source: SegmentSource): Corner[] 
 /** Returns each dangling segment once per free end, directed towards that end. */
 function getDanglingSegments(corners: readonly Corner[]): Segment[] {
   const segmentsByEnd = new Map<Point2, Segment>();
-  for (const { isDanglingEnd, gridPoint, incomingEdge } of corners) {
-    if (!isDanglingEnd) continue;
+  for (const { turn, gridPoint, incomingEdge } of corners) {
+    if (turn > -Math.PI) continue;
     const { start, end } = incomingEdge.exactSegment;
     const segment = arePointsEqual(gridPoint, incomingEdge.end)
       ? { start, end }

@@ -9,14 +9,15 @@ export interface Corner {
   readonly gridPoint: Point2;
   readonly incomingEdge: GridEdge;
   readonly outgoingEdge: GridEdge;
-  readonly isDanglingEnd: boolean;
+  /** In radians, positive to the left. It is −π at a dangling end. */
+  readonly turn: number;
 }
 
 /** One connected border of a face, with the face on its left. It follows dangling lines both ways. */
 export interface Loop {
   readonly corners: readonly Corner[];
-  /** True for the face's outer border, and false for the outline of an island in it. */
-  readonly isEnclosing: boolean;
+  /** The face's outer border, the outline of an island in it, or the first part of either. */
+  readonly kind: "border" | "island" | "unfinished";
   readonly junctions: readonly Junction[];
 }
 
@@ -95,24 +96,24 @@ export function traceLoop(
     const firstVisit = visits.get(junction);
     if (firstVisit) {
       // The turns of an outer border sum to 2π, and those of an island's outline to −2π.
-      const isEnclosing = totalTurn > firstVisit.totalTurn;
-      return { corners: corners.slice(firstVisit.cornerCount), isEnclosing, junctions };
+      const kind = totalTurn > firstVisit.totalTurn ? "border" : "island";
+      return { corners: corners.slice(firstVisit.cornerCount), kind, junctions };
     }
     visits.set(junction, { cornerCount: corners.length, totalTurn });
     junctions.push(junction);
 
     const exit = findLeftmostExit(edge, isForward, junction);
-    const isDanglingEnd = exit.sweep === FULL_TURN;
-    if (exit.edge !== edge || isDanglingEnd) {
+    if (exit.edge !== edge || exit.isForward !== isForward) {
+      const turn = Math.PI - exit.sweep;
       const gridPoint = interpolatePoints(edge.start, edge.end, junction.fraction.value);
-      corners.push({ gridPoint, incomingEdge: edge, outgoingEdge: exit.edge, isDanglingEnd });
-      totalTurn += Math.PI - exit.sweep;
+      corners.push({ gridPoint, incomingEdge: edge, outgoingEdge: exit.edge, turn });
+      totalTurn += turn;
     }
     edge = exit.edge;
     isForward = exit.isForward;
     junction = findNextJunction(arrangement.getJunctions(edge), exit);
   }
-  return { corners, isEnclosing: false, junctions };
+  return { corners, kind: "unfinished", junctions };
 }
 
 export function getGridContour(loop: Loop): Point2[] {
