@@ -9,7 +9,12 @@ export function toScreen([x, y]: Point): Point {
   return [195 + (x - 1.5) * 50, 422 - (y - 1) * 50];
 }
 
-const KEY_LABELS: Record<string, string> = { ".": "Decimal point", "-": "Minus", "+": "Plus", "/": "Divide" };
+const KEY_LABELS: Record<string, string> = {
+  ".": "Decimal point",
+  "-": "Minus",
+  "+": "Plus",
+  "/": "Divide",
+};
 const DRAG_STEP_COUNT = 4;
 
 function interpolatePoints(start: Point, end: Point, fraction: number): Point {
@@ -72,7 +77,10 @@ export class EditorPage {
     await button?.waitForElementState("hidden");
   }
 
-  async sendTouch(type: "touchStart" | "touchMove" | "touchEnd", screenPoints: readonly Point[] = []) {
+  async sendTouch(
+    type: "touchStart" | "touchMove" | "touchEnd",
+    screenPoints: readonly Point[] = [],
+  ) {
     const touchPoints = screenPoints.map(([x, y], id) => ({ x, y, id }));
     await this.session.send("Input.dispatchTouchEvent", { type, touchPoints });
   }
@@ -123,7 +131,9 @@ export class EditorPage {
 
   private async moveFingers(starts: readonly Point[], ends: readonly Point[]) {
     for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
-      const points = starts.map((start, index) => interpolatePoints(start, ends[index], step / DRAG_STEP_COUNT));
+      const points = starts.map((start, index) =>
+        interpolatePoints(start, ends[index], step / DRAG_STEP_COUNT),
+      );
       await this.sendTouch("touchMove", points);
     }
   }

@@ -51,7 +51,11 @@ function usePlanPicture(size: Size) {
 
   const { painter, viewport } = useMemo(() => {
     const insets = { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN };
-    const camera = fitOrthographicCamera(isBoundsEmpty(bounds) ? EMPTY_PLAN_BOUNDS : bounds, size, insets);
+    const camera = fitOrthographicCamera(
+      isBoundsEmpty(bounds) ? EMPTY_PLAN_BOUNDS : bounds,
+      size,
+      insets,
+    );
     const matrix = getScreenMatrix(camera, size);
     return {
       painter: new PicturePainter({ matrix, size, palette, lengthFormat, medium: "miniature" }),
@@ -59,7 +63,9 @@ function usePlanPicture(size: Size) {
     };
   }, [bounds, size, palette, lengthFormat, groundPlane]);
 
-  const drawings = getIndex().findDrawings(painter.visibleBounds).filter(({ element }) => !OMITTED_TYPES.includes(element.elementType));
+  const drawings = getIndex()
+    .findDrawings(painter.visibleBounds)
+    .filter(({ element }) => !OMITTED_TYPES.includes(element.elementType));
   return { picture: painter.paintDrawings(drawings, layers), viewport };
 }
 
