@@ -48,7 +48,7 @@ const FRAGMENT_SHADER = `
   }
 
   void main() {
-    float lineOpacity = max(0.13 * getLineCoverage(steps.x), 0.3 * getLineCoverage(steps.y));
+    float lineOpacity = max(0.08 * getLineCoverage(steps.x), 0.2 * getLineCoverage(steps.y));
     float fade = 1.0 - smoothstep(0.35, 1.0, length(unitPosition));
     gl_FragColor = vec4(color, (lineOpacity + tint) * fade);
     #include <colorspace_fragment>

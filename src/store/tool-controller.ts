@@ -44,13 +44,15 @@ export class ToolController {
   }
 
   getActiveTool(): Tool {
-    return this.tools[this.options.toolStore.getState().activeToolId];
+    const { activeToolId, temporaryTool } = this.options.toolStore.getState();
+    return temporaryTool ?? this.tools[activeToolId];
   }
 
   /** The tool does not change when the active one refuses to finish its draft. */
   activateTool(toolId: ToolId): void {
     const { toolStore, feedbackStore } = this.options;
     const { activeToolId } = toolStore.getState();
+    this.activateTemporaryTool(null);
     if (toolId === activeToolId) return;
     this.runCommand(() => {
       this.getActiveTool().deactivate();
@@ -59,6 +61,12 @@ export class ToolController {
       feedbackStore.setState({ readout: null });
       this.getActiveTool().activate();
     });
+  }
+
+  /** Null returns the touches to the toolbar's tool, which keeps its draft meanwhile. */
+  activateTemporaryTool(temporaryTool: Tool | null): void {
+    this.options.toolStore.setState({ temporaryTool });
+    this.refreshDraft();
   }
 
   restorePreviousTool(): void {

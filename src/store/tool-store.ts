@@ -4,11 +4,13 @@ import type { EditError } from "@/model/edit-error";
 import { DEFAULT_STROKE_STYLE } from "@/model/stroke";
 import { type Draft, EMPTY_DRAFT, type Readout } from "@/tools/draft";
 import { DEFAULT_SNAP_SETTINGS } from "@/tools/snapping/types";
-import type { DraftingOptions } from "@/tools/tool";
+import type { DraftingOptions, Tool } from "@/tools/tool";
 import type { ToolId } from "@/tools/tool-set";
 
 export interface ToolState extends DraftingOptions {
   readonly activeToolId: ToolId;
+  /** A tool outside the toolbar that takes the touches for one short task. */
+  readonly temporaryTool: Tool | null;
   /** The Inspector shows while this is true and something is selected. */
   readonly isInspectorOpen: boolean;
 }
@@ -18,6 +20,7 @@ export type ToolStore = StoreApi<ToolState>;
 export function createToolStore(): ToolStore {
   return createStore<ToolState>(() => ({
     activeToolId: "select",
+    temporaryTool: null,
     isInspectorOpen: false,
     snapSettings: DEFAULT_SNAP_SETTINGS,
     isOrthogonal: false,

@@ -5,7 +5,13 @@ import { createElevationPlane } from "@/geometry/plane";
 import { clampNumber } from "@/geometry/scalar";
 import type { Bounds3, Plane, Size } from "@/geometry/types";
 import { toPoint2 } from "@/geometry/vector2";
-import { getDotProduct3 } from "@/geometry/vector3";
+import {
+  addVectors3,
+  getDistance3,
+  getDotProduct3,
+  scaleVector3,
+  subtractVectors3,
+} from "@/geometry/vector3";
 import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
 import { createSidePlane } from "@/model/elevation-planes";
 import {
@@ -36,6 +42,8 @@ import {
 const MAX_FIT_PIXELS_PER_METER = 600;
 const MIN_FIT_DISTANCE = 3;
 
+const SURROUNDINGS_RATIO = 0.04;
+
 /** Returns the shortest shift that brings one interval inside another, or centres a longer one. */
 function getRevealShift(
   center: number,
@@ -45,6 +53,12 @@ function getRevealShift(
 ): number {
   const slack = Math.abs(clearLength - length) / 2;
   return clampNumber(center, clearCenter - slack, clearCenter + slack) - center;
+}
+
+/** Perspective is fitted with some of the working plane around the model, to draw on. */
+function addSurroundings(bounds: Bounds3): Bounds3 {
+  const margin = scaleVector3([1, 1, 0], SURROUNDINGS_RATIO * getDistance3(bounds.min, bounds.max));
+  return { min: subtractVectors3(bounds.min, margin), max: addVectors3(bounds.max, margin) };
 }
 
 /** Changes the view, its working plane and its cameras. */
@@ -135,7 +149,13 @@ export class ViewController {
       const { target, distance } = initialCameras.perspective;
       const perspective = isBounds3Empty(bounds)
         ? { ...cameras.perspective, target, distance }
-        : fitOrbitCamera(cameras.perspective, bounds, canvasSize, canvasInsets, MIN_FIT_DISTANCE);
+        : fitOrbitCamera(
+            cameras.perspective,
+            addSurroundings(bounds),
+            canvasSize,
+            canvasInsets,
+            MIN_FIT_DISTANCE,
+          );
       this.setCameras({ perspective });
       return;
     }

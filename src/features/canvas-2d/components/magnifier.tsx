@@ -7,13 +7,23 @@ import { useColors } from "@/components/color-scheme";
 import { SHADOWS } from "@/constants/layout";
 import { paintGrid } from "@/display-list/picture/grid";
 import { PicturePainter } from "@/display-list/picture/picture-painter";
-import { useDocumentState, useEditor, useLengthFormat } from "@/features/editor/editor-context";
+import {
+  useDocumentState,
+  useEditor,
+  useLengthFormat,
+  useViewState,
+} from "@/features/editor/editor-context";
 import { toPlanePoint } from "@/geometry/plane";
 import { clampNumber } from "@/geometry/scalar";
 import type { Matrix2, Point2, ScreenPoint, Size } from "@/geometry/types";
 import { addVectors } from "@/geometry/vector2";
 import type { Draft, DraftShape } from "@/tools/draft";
-import { projectPlanePoint, toPlaneDistance, type Viewport } from "@/tools/viewport/viewport";
+import {
+  type Insets,
+  projectPlanePoint,
+  toPlaneDistance,
+  type Viewport,
+} from "@/tools/viewport/viewport";
 
 import { useCanvasPalette } from "../palettes";
 import { DraftShapeNode } from "./draft-shape-node";
@@ -24,15 +34,13 @@ const RADIUS = 48;
 const SIZE: Size = { width: 2 * RADIUS, height: 2 * RADIUS };
 const ZOOM = 2;
 const FINGER_CLEARANCE = 100;
-
-/** Keeps the magnifier clear of the toolbar and the readout. */
-const EDGE_CLEARANCE = { left: 62, top: 50, right: 8 };
+const CONTROL_CLEARANCE = 16;
 
 /** Above the finger, or beside it when the finger is near the top of the canvas. */
-function getMagnifierCenter({ x, y }: ScreenPoint, canvasSize: Size): ScreenPoint {
-  const minX = EDGE_CLEARANCE.left + RADIUS;
-  const minY = EDGE_CLEARANCE.top + RADIUS;
-  const maxX = canvasSize.width - EDGE_CLEARANCE.right - RADIUS;
+function getMagnifierCenter({ x, y }: ScreenPoint, canvasSize: Size, insets: Insets): ScreenPoint {
+  const minX = insets.left + CONTROL_CLEARANCE + RADIUS;
+  const minY = insets.top + CONTROL_CLEARANCE + RADIUS;
+  const maxX = canvasSize.width - insets.right - CONTROL_CLEARANCE - RADIUS;
   if (y - FINGER_CLEARANCE >= minY)
     return { x: clampNumber(x, minX, maxX), y: y - FINGER_CLEARANCE };
   return { x: x + FINGER_CLEARANCE <= maxX ? x + FINGER_CLEARANCE : x - FINGER_CLEARANCE, y: minY };
@@ -77,7 +85,11 @@ export function Magnifier({ cursor, shapes, viewport }: MagnifierProps) {
     texts: [],
   };
   const focus = viewport.toScreenPoint(cursor.point);
-  const center = getMagnifierCenter(focus, viewport.size);
+  const center = getMagnifierCenter(
+    focus,
+    viewport.size,
+    useViewState((state) => state.controlInsets),
+  );
 
   return (
     <View

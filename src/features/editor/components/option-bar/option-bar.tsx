@@ -10,6 +10,7 @@ import { FillOptions } from "./fill-options";
 import { ExtrudeOptions, PlanePickerOptions } from "./modeling-options";
 import { SelectOptions } from "./select-options";
 import { StrokeStyleChip } from "./stroke-style-chip";
+import { TemporaryOptionsHost } from "./temporary-options";
 import { ToolPrompt } from "./tool-prompt";
 import { MoveOptions, RotateOptions, ScaleOptions } from "./transform-options";
 import { useEditor, useToolState } from "../../editor-context";
@@ -55,9 +56,11 @@ function ActiveToolOptions() {
 
 /** Belongs to the active tool. It wraps on to a second row where its chips do not fit on one. */
 export function OptionBar() {
+  const hasTemporaryTool = useToolState((state) => state.temporaryTool !== null);
   return (
     <View testID="option-bar" style={styles.bar}>
-      <ActiveToolOptions />
+      {!hasTemporaryTool && <ActiveToolOptions />}
+      <TemporaryOptionsHost />
     </View>
   );
 }

@@ -9,18 +9,22 @@ import { useToolState } from "../../editor-context";
 
 export type PromptStep = keyof typeof en.tools.steps;
 
+export function PromptPill({ name, instruction }: { name: string; instruction: string }) {
+  return (
+    <View style={[styles.pill, useFloatingStyle()]}>
+      <AppText variant="caption" isMuted aria-live="polite">
+        <AppText variant="label">{name}</AppText>
+        {` · ${instruction}`}
+      </AppText>
+    </View>
+  );
+}
+
 /** Names the active tool and its next step. */
 export function ToolPrompt({ step }: { step: PromptStep }) {
   const { t } = useTranslation();
   const toolId = useToolState((state) => state.activeToolId);
-  return (
-    <View style={[styles.pill, useFloatingStyle()]}>
-      <AppText variant="caption" isMuted aria-live="polite">
-        <AppText variant="label">{t(`tools.names.${toolId}`)}</AppText>
-        {` · ${t(`tools.steps.${step}`)}`}
-      </AppText>
-    </View>
-  );
+  return <PromptPill name={t(`tools.names.${toolId}`)} instruction={t(`tools.steps.${step}`)} />;
 }
 
 const styles = StyleSheet.create({
