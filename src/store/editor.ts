@@ -10,6 +10,7 @@ import {
   getSelectedElements,
   getVisibleElements,
 } from "./document-store";
+import { createRenderStore } from "./render-store";
 import type { SettingsStore } from "./settings-store";
 import { ToolController } from "./tool-controller";
 import { createFeedbackStore, createToolStore } from "./tool-store";
@@ -27,6 +28,7 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
   const viewStore = createViewStore();
   const toolStore = createToolStore();
   const feedbackStore = createFeedbackStore();
+  const renderStore = createRenderStore();
   const viewController = new ViewController(viewStore, documentStore);
 
   const context: ToolContext = {
@@ -93,6 +95,7 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
     viewStore,
     toolStore,
     feedbackStore,
+    renderStore,
     viewController,
     toolController,
     touchRouter,

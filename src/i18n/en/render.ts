@@ -1,1 +1,1 @@
-export const render = {};
+export const render = { title: "Render" };
