@@ -3,7 +3,7 @@ import type { Project } from "@/model/schemas/project";
 import { createTaskQueue } from "@/services/task-queue";
 
 /** From the last change. */
-export const AUTOSAVE_DELAY_MS = 2000;
+const AUTOSAVE_DELAY_MS = 2000;
 /** From the first unsaved change. */
 const MAX_AUTOSAVE_DELAY_MS = 30_000;
 const BUSY_POLL_INTERVAL_MS = 100;

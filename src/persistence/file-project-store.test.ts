@@ -133,7 +133,7 @@ describe("a write that ends after 100 bytes", () => {
   });
 });
 
-test("does not blame the free space for a failure on an empty disk", async () => {
+test("reports a failure with plenty of free space as a failed write", async () => {
   const { fileSystem, projectStore } = await launchStorageWith(FIRST_VERSION);
   fileSystem.injectFault(0, "error");
 

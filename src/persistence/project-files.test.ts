@@ -93,3 +93,11 @@ test("keeps the old thumbnail when the new one is empty", async () => {
 
   expect(await projectFiles.readFile(PROJECT_ID, "thumbnail.png")).toEqual(PNG_BYTES);
 });
+
+test("serves a library texture from the app's bundle", async () => {
+  const { projectFiles } = await launchStorageWith(buildProject());
+
+  const uri = await projectFiles.getImageUri(PROJECT_ID, "assets/library/brick.jpg");
+
+  expect(uri).toMatch(/\/assets\/textures\/brick\.jpg$/);
+});

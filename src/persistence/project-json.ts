@@ -13,8 +13,9 @@ import { StorageError } from "./storage-error";
 
 const versionSchema = z.object({ formatVersion: z.number() });
 
-/** Elements are immutable, so one that has passed its schema is not checked again on saving. */
+// Elements are immutable, so a save validates and stringifies only those that are new.
 const validElements = new WeakSet<Element>();
+const elementJsonCache = new WeakMap<Element, string>();
 
 export function listElements(project: Project): Element[] {
   return Object.values(COLLECTION_NAMES).flatMap<Element>((name) => project[name]);
@@ -58,18 +59,42 @@ export function parseProjectJson(text: string): Project {
   }
 }
 
-/** Refuses a project that `parseProjectJson` would refuse, so it never replaces a valid file. */
-export function encodeProjectJson(project: Project): Uint8Array {
-  const file = toProjectFile(project);
+function validateProject(project: Project): void {
   const uncheckedCollections = Object.values(COLLECTION_NAMES).map((name) => [
     name,
     project[name].filter((element) => !validElements.has(element)),
   ]);
   try {
-    projectFileSchema.parse({ ...file, ...Object.fromEntries(uncheckedCollections) });
+    projectFileSchema.parse({
+      ...toProjectFile(project),
+      ...Object.fromEntries(uncheckedCollections),
+    });
     validateReferences(project);
   } catch (cause) {
     throw new StorageError("project-invalid", { projectId: project.id }, { cause });
   }
-  return new TextEncoder().encode(JSON.stringify(file));
+}
+
+function stringifyElement(element: Element): string {
+  let json = elementJsonCache.get(element);
+  if (json === undefined) {
+    json = JSON.stringify(element);
+    elementJsonCache.set(element, json);
+  }
+  return json;
+}
+
+/** Refuses a project that `parseProjectJson` would refuse, so it never replaces a valid file. */
+export function encodeProjectJson(project: Project): Uint8Array {
+  validateProject(project);
+  const members = Object.entries(toProjectFile(project))
+    .filter(([, value]) => value !== undefined)
+    .map(([key, value]) => {
+      const collectionName = Object.values(COLLECTION_NAMES).find((name) => name === key);
+      const json = collectionName
+        ? `[${project[collectionName].map(stringifyElement).join(",")}]`
+        : JSON.stringify(value);
+      return `"${key}":${json}`;
+    });
+  return new TextEncoder().encode(`{${members.join(",")}}`);
 }
