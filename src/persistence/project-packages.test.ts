@@ -144,6 +144,7 @@ describe("import", () => {
 
   test.each([
     ["no layers", { layers: [] }],
+    ["a path that is not valid Unicode", { thumbnailPath: "\ud800.png" }],
     ["two layers with one id", { layers: [buildLayer(), buildLayer()] }],
     [
       "two elements with one id",

@@ -14,6 +14,9 @@ import { ASSETS_PATH, getAssetPaths, PROJECT_JSON_PATH } from "./project-paths";
 import type { StorageServices } from "./storage-context";
 import { StorageError, toStorageError } from "./storage-error";
 
+/** JSON can hold one, and a URI cannot. */
+const LONE_SURROGATE = /[\ud800-\udfff]/u;
+
 function throwUnreadable(cause: unknown): never {
   throw new StorageError("package-unreadable", {}, { cause });
 }
@@ -62,6 +65,7 @@ export async function unpackPackage(
   const project = parseProjectJson(await fileSystem.readText(jsonUri).catch(throwUnreadable));
 
   function keepFile(packagePath: string, storedPath: string) {
+    if (LONE_SURROGATE.test(packagePath)) throw new StorageError("package-unreadable");
     const sourceUri = joinUri(extractedUri, root + packagePath);
     return moveFileIfPresent(fileSystem, sourceUri, joinUri(directoryUri, storedPath));
   }
