@@ -1,5 +1,5 @@
 import { removeCollinearPoints } from "../collinear-points";
-import { getPolygonArea, getSignedArea } from "../polygon";
+import { getPerimeter, getPolygonArea, getSignedArea } from "../polygon";
 import { subtractPolygons } from "../polygon-boolean";
 import { getNearestPointOnSegment, intersectLines } from "../segment";
 import { GAP_TOLERANCE, GRID_STEP, POINT_TOLERANCE } from "../tolerances";
@@ -19,6 +19,9 @@ import type { Corner, Loop } from "./trace-loop";
 
 /** In metres. A profile's holes may touch nothing, so a shared vertex moves this far into its hole. */
 const HOLE_CLEARANCE = 2e-4;
+
+/** In metres. A smaller ring is the residue of line ends that almost meet. */
+const MIN_HOLE_PERIMETER = 3 * GAP_TOLERANCE;
 
 /** Returns the position of `corner` on the unrounded segments. */
 function getExactPoint(arrangement: Arrangement, corner: Corner): Point2 {
@@ -76,7 +79,9 @@ export function buildRegionPolygon(
     .filter((ring) => getSignedArea(ring) > 0)
     .sort((a, b) => getSignedArea(b) - getSignedArea(a));
   if (!outerRing) return null;
-  const innerRings = rings.filter((ring) => getSignedArea(ring) < 0);
+  const innerRings = rings.filter(
+    (ring) => getSignedArea(ring) < 0 && getPerimeter(ring) > MIN_HOLE_PERIMETER,
+  );
 
   const corners = removeCollinearPoints({ points: outerRing, closed: true }, GRID_STEP);
   const outline = { boundary: normalizeRingStart(corners), holes: [] };
