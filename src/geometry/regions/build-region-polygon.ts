@@ -1,5 +1,5 @@
 import { removeCollinearPoints } from "../collinear-points";
-import { getPerimeter, getPolygonArea, getSignedArea } from "../polygon";
+import { getPolygonArea, getSignedArea } from "../polygon";
 import { subtractPolygons } from "../polygon-boolean";
 import { getNearestPointOnSegment, intersectLines } from "../segment";
 import { GAP_TOLERANCE, GRID_STEP, POINT_TOLERANCE } from "../tolerances";
@@ -19,9 +19,6 @@ import type { Corner, Loop } from "./trace-loop";
 
 /** In metres. A profile's holes may touch nothing, so a shared vertex moves this far into its hole. */
 const HOLE_CLEARANCE = 2e-4;
-
-/** In metres. A smaller ring is the residue of line ends that almost meet. */
-const MIN_HOLE_PERIMETER = 3 * GAP_TOLERANCE;
 
 /** Returns the position of `corner` on the unrounded segments. */
 function getExactPoint(arrangement: Arrangement, corner: Corner): Point2 {
@@ -45,8 +42,8 @@ function getExactPoint(arrangement: Arrangement, corner: Corner): Point2 {
 /** Moves each vertex that a clockwise hole shares with an earlier ring into that hole. */
 function separateHoles(boundary: Contour, holes: readonly Contour[]): Contour[] {
   const usedVertices = new Set(boundary);
-  return holes.map((hole) =>
-    hole.map((vertex, index) => {
+  return holes.flatMap((hole) => {
+    const separatedHole = hole.map((vertex, index) => {
       if (!usedVertices.has(vertex)) {
         usedVertices.add(vertex);
         return vertex;
@@ -56,8 +53,11 @@ function separateHoles(boundary: Contour, holes: readonly Contour[]): Contour[] 
         getDirection(vertex, hole[(index + 1) % hole.length]),
       );
       return addScaledVector(vertex, getPerpendicular(normalizeVector(tangent)), -HOLE_CLEARANCE);
-    }),
-  );
+    });
+    const isUnchanged = separatedHole.every((vertex, index) => vertex === hole[index]);
+    // Moving the vertex at a narrow tip can fold the hole.
+    return isUnchanged ? [hole] : extractRings([separatedHole]);
+  });
 }
 
 /** Starts `ring` at its lowest x, then y, so that a region is the same from any point in it. */
@@ -79,9 +79,7 @@ export function buildRegionPolygon(
     .filter((ring) => getSignedArea(ring) > 0)
     .sort((a, b) => getSignedArea(b) - getSignedArea(a));
   if (!outerRing) return null;
-  const innerRings = rings.filter(
-    (ring) => getSignedArea(ring) < 0 && getPerimeter(ring) > MIN_HOLE_PERIMETER,
-  );
+  const innerRings = rings.filter((ring) => getSignedArea(ring) < 0);
 
   const corners = removeCollinearPoints({ points: outerRing, closed: true }, GRID_STEP);
   const outline = { boundary: normalizeRingStart(corners), holes: [] };
