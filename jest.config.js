@@ -31,6 +31,7 @@ const sharedConfig = {
 function createScreenProject(platform) {
   return {
     ...sharedConfig,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["**/*.test.tsx"],
     resolver: "react-native-worklets/jest/resolver.js",

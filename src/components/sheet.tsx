@@ -20,12 +20,16 @@ import { useColors } from "./color-scheme";
 import { SheetHandle, SheetHandleContext } from "./sheet-handle";
 import { SheetTitleBar } from "./sheet-title-bar";
 import { useBackButton } from "./use-back-button";
+import { useIsTopSheet } from "./use-is-top-sheet";
 import { useIsWideLayout } from "./use-is-wide-layout";
 import { useSheetGestureHandlers } from "./use-sheet-gesture-handlers";
 
 const SPRING_CONFIG = { damping: 40, stiffness: 380, mass: 0.6, overshootClamping: true };
 const CLOSE_DURATION_MS = 150;
 const SIDE_PANEL_MARGIN = 12;
+
+/** An expanded collapsible sheet leaves the rest of the height to its subject. */
+const COLLAPSIBLE_HEIGHT_FRACTION = 0.68;
 
 export const SHEET_PADDING = 20;
 
@@ -79,6 +83,7 @@ function SheetPanel({
 }: SheetProps) {
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
+  const isTopSheet = useIsTopSheet();
   const isSidePanel = useIsWideLayout();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const sheetRef = useRef<BottomSheet>(null);
@@ -106,9 +111,10 @@ function SheetPanel({
     () => (isCollapsible ? [collapsedHeight + insets.bottom] : undefined),
     [isCollapsible, collapsedHeight, insets.bottom],
   );
-  const panelOffset = SIDE_PANEL_WIDTH + SIDE_PANEL_MARGIN + insets.right;
+  const panelOffset = SIDE_PANEL_WIDTH + Math.max(SIDE_PANEL_MARGIN, insets.right);
   const topInset = insets.top + SIDE_PANEL_MARGIN;
   const availableHeight = windowSize.height - topInset - keyboardHeight;
+  const maxHeightFraction = isCollapsible && keyboardHeight === 0 ? COLLAPSIBLE_HEIGHT_FRACTION : 1;
 
   const reportCoverage = useEffectEvent((coverage: SheetCoverage) => onCoverageChange?.(coverage));
   useEffect(() => {
@@ -126,7 +132,7 @@ function SheetPanel({
   );
 
   return (
-    <View style={styles.overlay} accessibilityViewIsModal={backdrop === "dimmed"}>
+    <View style={styles.overlay} accessibilityViewIsModal={backdrop === "dimmed" && isTopSheet}>
       {backdrop !== "none" && (
         <Pressable
           accessible={false}
@@ -149,7 +155,7 @@ function SheetPanel({
           snapPoints={snapPoints}
           topInset={topInset}
           bottomInset={keyboardHeight}
-          maxDynamicContentSize={isCollapsible ? availableHeight * 0.68 : availableHeight}
+          maxDynamicContentSize={availableHeight * maxHeightFraction}
           enablePanDownToClose={isDismissible}
           enableContentPanningGesture={isContentDraggable}
           enableOverDrag={false}

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Pressable, StyleSheet } from "react-native";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { COLORS } from "@/constants/colors";
@@ -57,7 +57,7 @@ export function showTooltip(label: string, icon: IconName): void {
 function ToastCard({ text1, props, hide }: ToastConfigParams<ToastContent>) {
   const { icon, iconColor, action } = props;
   return (
-    <View style={styles.card}>
+    <Pressable accessible={false} focusable={false} onPress={() => hide()} style={styles.card}>
       <Icon name={icon} size={20} color={iconColor} />
       <AppText variant="chip" color={colors.overlayForeground} style={styles.message}>
         {text1}
@@ -76,7 +76,7 @@ function ToastCard({ text1, props, hide }: ToastConfigParams<ToastContent>) {
           </AppText>
         </Touchable>
       )}
-    </View>
+    </Pressable>
   );
 }
 

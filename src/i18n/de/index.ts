@@ -2,6 +2,7 @@ import { common } from "./common";
 import { numberErrors } from "./number-errors";
 import { projects } from "./projects";
 import { settings } from "./settings";
+import { storageErrors } from "./storage-errors";
 
 export const de = {
   common,
@@ -10,5 +11,6 @@ export const de = {
   errors: {
     unexpected: "Etwas ist schiefgelaufen. Bitte versuchen Sie es erneut.",
     ...numberErrors,
+    ...storageErrors,
   },
 };

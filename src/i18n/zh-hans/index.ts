@@ -2,6 +2,7 @@ import { common } from "./common";
 import { numberErrors } from "./number-errors";
 import { projects } from "./projects";
 import { settings } from "./settings";
+import { storageErrors } from "./storage-errors";
 
 export const zhHans = {
   common,
@@ -10,5 +11,6 @@ export const zhHans = {
   errors: {
     unexpected: "出错了，请重试。",
     ...numberErrors,
+    ...storageErrors,
   },
 };

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useApp } from "@/features/app-shell/app-context";
 import type { Project } from "@/model/schemas/project";
+import { deleteTemporaryEntry } from "@/persistence/file-operations";
 import type { PickedFile } from "@/services/services";
 
 export type ImportState =
@@ -22,7 +23,7 @@ export function useFileImport(onImported: (project: Project) => Promise<void>) {
     } catch (error) {
       setImportState({ status: "failed", error, fileName: file.name });
     }
-    await services.fileSystem.delete(file.uri);
+    await deleteTemporaryEntry(services.fileSystem, file.uri);
   }
 
   async function pickFile() {
