@@ -31,6 +31,15 @@ function readImageHeader(bytes: Uint8Array) {
   }
 }
 
+/** True for an image of any known type, supported or not. */
+export function isImageFile(bytes: Uint8Array): boolean {
+  try {
+    return readImageHeader(bytes).width > 0;
+  } catch {
+    return false;
+  }
+}
+
 /** Reads the header of a PNG or JPEG, and throws an `ImageError` for any other content. */
 export function readImageInfo(bytes: Uint8Array): ImageInfo {
   const { type, width, height } = readImageHeader(bytes);

@@ -10,14 +10,19 @@ export class TaskCancelledError extends Error {}
 
 const TIME_SLICE_MS = 30;
 
+/** Lets pending events run, and throws a `TaskCancelledError` if `signal` is then aborted. */
+export async function yieldToEventLoop(signal?: AbortSignal): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  if (signal?.aborted) throw new TaskCancelledError("The task's signal was aborted");
+}
+
 /** Runs `task` on the JavaScript thread and lets other events run between slices. */
 export async function runInTimeSlices<Result>(
   task: PausableTask<Result>,
   { onProgress, signal }: TaskOptions = {},
 ): Promise<Result> {
   for (;;) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    if (signal?.aborted) throw new TaskCancelledError("The task's signal was aborted");
+    await yieldToEventLoop(signal);
     const deadline = Date.now() + TIME_SLICE_MS;
     let step = task.next();
     while (!step.done && Date.now() < deadline) step = task.next();

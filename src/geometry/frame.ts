@@ -1,6 +1,6 @@
 import { getMatrixColumn, transformPoint3 } from "./matrix4";
 import type { Matrix4, Plane, Point2, Point3 } from "./types";
-import { areVectorsParallel3, getCrossProduct3, normalizeVector3 } from "./vector3";
+import { areVectorsParallel3, getCrossProduct3, getLength3, normalizeVector3 } from "./vector3";
 
 // A frame is a matrix whose XY plane carries 2D content into the world.
 
@@ -18,4 +18,12 @@ export function getFrameNormal(frame: Matrix4): Point3 {
 
 export function isFrameParallel(frame: Matrix4, plane: Plane): boolean {
   return areVectorsParallel3(getFrameNormal(frame), plane.normal);
+}
+
+/** Returns the world lengths of the sides of a rectangle that has `size` in `frame`. */
+export function getFrameSize(frame: Matrix4, size: Point2): Point2 {
+  return [
+    size[0] * getLength3(getMatrixColumn(frame, 0)),
+    size[1] * getLength3(getMatrixColumn(frame, 1)),
+  ];
 }

@@ -5,7 +5,7 @@ import { mixColors } from "@/model/color";
 import { findVisiblePaths } from "../line-work";
 import type { ImportedDrawingItem } from "../types";
 import { MEDIUM_LIMITS } from "./media";
-import { getLegibleColor } from "./palette";
+import { getUnderlayColor } from "./palette";
 import { getVisibleBounds, PathWriter } from "./path-writer";
 import { layOutText } from "./text-layout";
 import type { PaintedItem, PictureOptions } from "./types";
@@ -16,14 +16,14 @@ const FAINT_FRACTION = 0.65;
 /** Gives one path for each of the drawing's colours. */
 export function paintImportedDrawing(
   item: ImportedDrawingItem,
-  options: PictureOptions,
-): PaintedItem {
+  options: Omit<PictureOptions, "lengthFormat">,
+): Required<PaintedItem> {
   const { drawing, layerVisibility, isFaint } = item;
   const { coordinates, pathOffsets, pathColorIndices } = drawing;
   const { palette } = options;
   const matrix = multiplyMatrices2(options.matrix, item.matrix);
   const colors = drawing.colors.map((color) =>
-    mixColors(getLegibleColor(color, palette), palette.paper, isFaint ? FAINT_FRACTION : 0),
+    mixColors(getUnderlayColor(color, palette), palette.paper, isFaint ? FAINT_FRACTION : 0),
   );
 
   const writers = colors.map(() => new PathWriter(options, item.matrix));

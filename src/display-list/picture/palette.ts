@@ -6,6 +6,8 @@ import type { Palette } from "./types";
 /** A line with a lower contrast ratio against the paper is hard to see. */
 const MIN_LINE_CONTRAST = 1.9;
 
+const UNDERLAY_MUTING = 0.6;
+
 function getContrastRatio(a: string, b: string): number {
   const ratio = (getLuminance(a) + 0.05) / (getLuminance(b) + 0.05);
   return Math.max(ratio, 1 / ratio);
@@ -22,6 +24,11 @@ export function getLegibleColor(color: string, palette: Palette): string {
   if (contrastRatio >= MIN_LINE_CONTRAST) return color;
   const isInvisible = isNeutralColor(color) && contrastRatio < 1.3;
   return isInvisible ? palette.ink : mixColors(color, palette.ink, 0.35);
+}
+
+/** Mutes the saturated colours of a CAD drawing, so that the user's own work stands out on it. */
+export function getUnderlayColor(color: string, palette: Palette): string {
+  return mixColors(getLegibleColor(color, palette), palette.muted, UNDERLAY_MUTING);
 }
 
 /** `layerColor` is the colour of the layer that the painted element lies on. */

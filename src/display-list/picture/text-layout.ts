@@ -24,7 +24,7 @@ export function layOutText(
   block: TextBlock,
   matrix: Matrix2,
   color: string,
-  options: PictureOptions,
+  options: Pick<PictureOptions, "size" | "medium">,
 ): PictureText[] {
   const capHeight = block.height * getMeanScale2(matrix);
   const fontSize = capHeight / CAP_HEIGHT_RATIO;

@@ -17,7 +17,7 @@ export function createCopyName(name: string, existingNames: readonly string[], t
 }
 
 /** Drops the first half of a surrogate pair that the cut splits. */
-function truncateText(text: string, maxLength: number): string {
+export function truncateText(text: string, maxLength: number): string {
   return text
     .slice(0, maxLength)
     .replace(/[\ud800-\udbff]$/, "")

@@ -1,1 +1,62 @@
-export const importing = { fileUnit: "Unit of the file" };
+export const importing = {
+  formats: {
+    drawing: { title: "CAD drawing", description: ".dxf · a plan to snap to and build on" },
+    model: { title: "3D model", description: ".usdz, or .obj with its .mtl and textures" },
+    image: { title: "Picture to trace", description: ".png or .jpg · a photo or scan of a plan" },
+  },
+  activeLayer: "The file goes on the layer “{{name}}”.",
+  chooseFile: "Choose a file",
+  chooseAgain: "Choose again",
+  unnamedFile: "Imported file",
+  reading: "Reading the file…",
+  preview: "Preview",
+  size: "Size",
+  modelSize: "Width × depth × height",
+  pixelSize: "{{width}} × {{height}} pixels",
+  fileUnit: "Unit of the file",
+  unitRemarks: {
+    "too-small": "That is small for a plan.",
+    "too-large": "That is large for a plan.",
+    alternative: "Drawn in {{unit}}, it would be {{size}}.",
+    guessed: "The file names no unit. Check that this size is right.",
+  },
+  unitNames: { mm: "millimetres", cm: "centimetres", m: "metres", in: "inches", ft: "feet" },
+  useUnit: "Use {{unit}}",
+  upAxis: "Up axis",
+  upAxes: { y: "Y up", z: "Z up", stated: "As in the file" },
+  missingFiles:
+    "Not found: {{names}}. The model imports without these materials, or you can choose all of its files together.",
+  missingTextures: "Not found: {{names}}. The model imports without these textures.",
+  imageHint: "Next, tap two points on the picture and type their distance to set its scale.",
+  place: { drawing: "Place drawing", model: "Place model", image: "Place picture" },
+  startProject: "Start a project with it",
+  chooseProject: "Choose a project",
+  destination: {
+    question: "Which project does it go into?",
+    newProjectDescription: "Named after the file",
+    openProjectDescription: "Open now",
+  },
+  placed: "Placed “{{name}}”",
+  report: {
+    title: "Drawing placed",
+    skipped_one: "{{count, number}} object was left out, because Lintel does not read its type.",
+    skipped_other:
+      "{{count, number}} objects were left out, because Lintel does not read their types.",
+    count: "{{count, number}}",
+  },
+  loading: "Loading {{name}}",
+  missing:
+    "This file is missing from the project or damaged, so a red outline stands in for it. Delete the outline and import the file again.",
+  tilt: { action: "Tip by 90°", description: "For a model that lies on its side" },
+  drawingLayers: "Layers of the drawing",
+  visibleLayerCount: "{{visibleCount}} of {{layerCount}} shown",
+  showAll: "Show all",
+  hideAll: "Hide all",
+  moreLayers: "More layers",
+  conversion: {
+    action: "Convert to editable lines",
+    description:
+      "Lines and texts shown: {{elementCount, number}}. The limit is {{maxElementCount, number}}.",
+    done: "The drawing is now editable lines and labels",
+  },
+};

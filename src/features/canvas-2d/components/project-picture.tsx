@@ -1,33 +1,33 @@
-import { useEffect, useState } from "react";
 import { G, Image } from "react-native-svg";
 
+import { useColors } from "@/components/color-scheme";
 import type { Picture, PictureImage } from "@/display-list/picture/types";
-import { useApp } from "@/features/app-shell/app-context";
-import { useDocumentState } from "@/features/editor/editor-context";
+import { useStoredImageUri } from "@/features/tracing/hooks/use-stored-image-uri";
+import { transformPoints2 } from "@/geometry/matrix2";
+import { createRectangle } from "@/geometry/shapes";
 
-import { PictureContent } from "./picture-content";
+import { PathNode, PictureContent } from "./picture-content";
 
 /** The side of the square that an image is laid out in before its matrix applies. */
 const IMAGE_LAYOUT_SIZE = 1000;
 
-/** A stored path is unique and its file never changes, so a repainted picture shows it at once. */
-const imageUris = new Map<string, string | null>();
+/** A crossed-out frame for an image whose file is missing. */
+function MissingImageNode({ matrix }: Pick<PictureImage, "matrix">) {
+  const color = useColors().statusNegative;
+  const corners = transformPoints2(matrix, createRectangle([0, 0], [1, 1]));
+  const [a, b, c, d] = corners.map((corner) => corner.join(" "));
+  return (
+    <PathNode
+      pathData={`M${a}L${b}L${c}L${d}ZM${a}L${c}M${b}L${d}`}
+      style={{ stroke: color, strokeWidth: 1, fill: color, fillOpacity: 0.05 }}
+    />
+  );
+}
 
 function ImageNode({ storedPath, matrix, opacity }: PictureImage) {
-  const { projectFiles } = useApp();
-  const projectId = useDocumentState((state) => state.project.id);
-  const cacheKey = `${projectId}/${storedPath}`;
-  const [uri, setUri] = useState(imageUris.get(cacheKey));
-
-  useEffect(() => {
-    if (uri !== undefined) return;
-    void projectFiles.getImageUri(projectId, storedPath).then((imageUri) => {
-      imageUris.set(cacheKey, imageUri);
-      setUri(imageUri);
-    });
-  }, [projectFiles, projectId, storedPath, cacheKey, uri]);
-
-  if (!uri) return null;
+  const uri = useStoredImageUri(storedPath);
+  if (uri === undefined) return null;
+  if (uri === null) return <MissingImageNode matrix={matrix} />;
   return (
     <G transform={`matrix(${matrix.join(" ")}) scale(${1 / IMAGE_LAYOUT_SIZE})`}>
       <Image

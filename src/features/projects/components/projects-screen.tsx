@@ -4,16 +4,14 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/action-button";
 import { BusyOverlay } from "@/components/busy-overlay";
 import { IconButton } from "@/components/icon-button";
-import { showToast } from "@/components/toast";
 import { TabHeader } from "@/features/app-shell/components/tab-header";
+import { ImportSheet } from "@/features/import/components/import-sheet";
 import type { ProjectSummary } from "@/persistence/project-store";
 
 import { useFileImport } from "../hooks/use-file-import";
 import { useProjectActions } from "../hooks/use-project-actions";
 import { useProjectList } from "../hooks/use-project-list";
-import { openProject } from "../open-project";
 import { getDisplayName, matchesQuery } from "../project-names";
-import { ImportErrorSheet } from "./import-error-sheet";
 import { EmptyListView, LoadErrorView, NoMatchView } from "./list-status-views";
 import { NewProjectSheet } from "./new-project-sheet";
 import { ProjectGrid, ProjectGridPlaceholder } from "./project-grid";
@@ -28,13 +26,7 @@ export function ProjectsScreen() {
   const [isCreating, setIsCreating] = useState(false);
   const [menuSummary, setMenuSummary] = useState<ProjectSummary | null>(null);
   const actions = useProjectActions(reloadList);
-  const { importState, pickFile, resetImport } = useFileImport(async ({ id, name }) => {
-    await reloadList();
-    showToast(t("projects.import.done", { name }), "success", {
-      label: t("projects.open"),
-      onPress: () => openProject(id),
-    });
-  });
+  const { flow: importFlow, importRequest } = useFileImport(reloadList);
   const isEmpty = list.status === "loaded" && list.summaries.length === 0;
 
   function renderHeader() {
@@ -45,7 +37,11 @@ export function ProjectsScreen() {
     return (
       <TabHeader title={t("common.appName")}>
         <IconButton label={t("projects.search.open")} icon="magnify" onPress={() => setQuery("")} />
-        <IconButton label={t("common.import")} icon="tray-arrow-down" onPress={pickFile} />
+        <IconButton
+          label={t("common.import")}
+          icon="tray-arrow-down"
+          onPress={importFlow.pickFiles}
+        />
         <ActionButton
           label={t("projects.new")}
           icon="plus"
@@ -59,7 +55,8 @@ export function ProjectsScreen() {
   function renderContent() {
     if (list.status === "failed") return <LoadErrorView onRetry={reloadList} />;
     if (list.status !== "loaded") return <ProjectGridPlaceholder />;
-    if (isEmpty) return <EmptyListView onCreate={() => setIsCreating(true)} onImport={pickFile} />;
+    if (isEmpty)
+      return <EmptyListView onCreate={() => setIsCreating(true)} onImport={importFlow.pickFiles} />;
     const summaries = query
       ? list.summaries.filter((summary) => matchesQuery(getDisplayName(summary, t), query))
       : list.summaries;
@@ -84,17 +81,7 @@ export function ProjectsScreen() {
           onClose={() => setMenuSummary(null)}
         />
       )}
-      {importState.status === "failed" && (
-        <ImportErrorSheet
-          error={importState.error}
-          fileName={importState.fileName}
-          onPickFile={pickFile}
-          onClose={resetImport}
-        />
-      )}
-      {importState.status === "importing" && (
-        <BusyOverlay label={t("projects.progress.importing")} />
-      )}
+      <ImportSheet flow={importFlow} onImport={importRequest} />
       {actions.busyLabel !== null && <BusyOverlay label={actions.busyLabel} />}
     </>
   );

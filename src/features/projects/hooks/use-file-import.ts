@@ -1,43 +1,40 @@
-import { useState } from "react";
+import { router, useSegments } from "expo-router";
+import { useTranslation } from "react-i18next";
 
+import { showToast } from "@/components/toast";
 import { useApp } from "@/features/app-shell/app-context";
-import type { Project } from "@/model/schemas/project";
-import { deleteTemporaryEntry } from "@/persistence/file-operations";
-import type { PickedFile } from "@/services/services";
+import { useImportFlow } from "@/features/import/hooks/use-import-flow";
+import { useIncomingFiles } from "@/features/import/hooks/use-incoming-files";
+import { openProjectWithImport } from "@/features/import/import-destination";
+import type { ImportRequest } from "@/store/import-commands";
 
-export type ImportState =
-  | { readonly status: "idle" | "picking" | "importing" }
-  | { readonly status: "failed"; readonly error: unknown; readonly fileName?: string };
+import { openProject } from "../open-project";
 
-/** Picks a file and stores it as a new project. */
-export function useFileImport(onImported: (project: Project) => Promise<void>) {
-  const { services, projectPackages } = useApp();
-  const [importState, setImportState] = useState<ImportState>({ status: "idle" });
-  const resetImport = () => setImportState({ status: "idle" });
+/** Imports on the Projects tab, which also takes other apps' files while no Editor is open. */
+export function useFileImport(reloadList: () => Promise<void>) {
+  const { t } = useTranslation();
+  const app = useApp();
+  const isEditorOpen = useSegments()[0] === "editor";
 
-  async function importFile(file: PickedFile) {
-    setImportState({ status: "importing" });
-    try {
-      await onImported(await projectPackages.importPackage(file.uri));
-      resetImport();
-    } catch (error) {
-      setImportState({ status: "failed", error, fileName: file.name });
-    }
-    await deleteTemporaryEntry(services.fileSystem, file.uri);
+  const flow = useImportFlow(async ({ id, name }) => {
+    await reloadList();
+    showToast(t("projects.import.done", { name }), "success", {
+      label: t("projects.open"),
+      onPress: () => openProject(id),
+    });
+  });
+
+  useIncomingFiles(!isEditorOpen && flow.isIdle, (url) => {
+    if (router.canDismiss()) router.dismissAll();
+    void flow.openIncomingFile(url);
+  });
+
+  /** A null `projectId` starts a new project. */
+  function importRequest(request: ImportRequest, projectId: string | null) {
+    return flow.runStoringTask(request.fileName, () =>
+      openProjectWithImport(app, request, projectId, t),
+    );
   }
 
-  async function pickFile() {
-    // The system picker throws when it is opened twice.
-    if (importState.status === "picking") return;
-    setImportState({ status: "picking" });
-    try {
-      const [file] = await services.documentPicker.pickFiles({ multiple: false });
-      if (file) await importFile(file);
-      else resetImport();
-    } catch (error) {
-      setImportState({ status: "failed", error });
-    }
-  }
-
-  return { importState, pickFile, resetImport };
+  return { flow, importRequest };
 }

@@ -4,8 +4,9 @@ import { useStore } from "zustand";
 
 import { IconButton } from "@/components/icon-button";
 import { Row } from "@/components/row";
+import { ImportButton } from "@/features/import/components/import-button";
 import { LayersButton } from "@/features/layers/components/layers-button";
-import type { Tool } from "@/tools/tool";
+import { RenderButton } from "@/features/render/components/render-button";
 
 import { SnappingButton } from "./snapping-button";
 import { useDocumentState, useEditor, useToolState } from "../../editor-context";
@@ -13,7 +14,7 @@ import { useDocumentState, useEditor, useToolState } from "../../editor-context"
 function HistoryButtons() {
   const { t } = useTranslation();
   const { undoStep, redoStep, toolController } = useEditor();
-  const tool: Tool = toolController.tools[useToolState((state) => state.activeToolId)];
+  const tool = useToolState(() => toolController.getActiveTool());
   const hasPendingInput = useStore(tool.store, () => tool.hasPendingInput());
   const canUndo = useDocumentState((state) => state.undoStack.length > 0) || hasPendingInput;
   const canRedo = useDocumentState((state) => state.redoStack.length > 0);
@@ -52,13 +53,15 @@ export function EditorActionBar() {
         />
       </Row>
       <Row style={styles.group}>
+        <ImportButton />
         <LayersButton />
+        <RenderButton />
       </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { justifyContent: "space-between", gap: 14 },
+  bar: { justifyContent: "space-between", gap: 12 },
   group: { gap: 7 },
 });
