@@ -11,11 +11,14 @@ const TRANSFORMED_PACKAGES = [
   "earcut",
   "flatbush",
   "flatqueue",
+  "fontkit",
   "polylabel",
   "quickselect",
   "rbush",
   "suncalc",
   "tinyqueue",
+  "unicode-properties",
+  "unicode-trie",
 ];
 
 const sharedConfig = {

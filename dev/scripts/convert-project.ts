@@ -2,10 +2,24 @@ import { randomUUID } from "node:crypto";
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
+import {
+  createExportFile,
+  DEFAULT_EXPORT_OPTIONS,
+  EXCHANGE_FORMATS,
+  type FileFormat,
+} from "@/features/export/create-export-file";
+import { createExportSource } from "@/features/export/create-export-source";
+import {
+  describeCropping,
+  describeMissingCharacters,
+  describeMissingFiles,
+} from "@/features/export/describe-warnings";
 import { createI18n } from "@/i18n/create-i18n";
 import { describeError } from "@/i18n/describe-error";
 import { ExpectedError } from "@/model/expected-error";
+import { type AssetContent, resolveVisibleElements } from "@/model/resolved-elements";
 import type { Project } from "@/model/schemas/project";
+import { loadAssetContent } from "@/persistence/asset-loading";
 import { createPersistence } from "@/persistence/persistence";
 import { joinUri } from "@/services/file-uri";
 
@@ -14,9 +28,10 @@ import { createMemoryFileSystem } from "../services/memory-file-system";
 import { createMemoryKeyValueStore } from "../services/memory-key-value-store";
 import { nodeBundledAssets } from "../services/node-bundled-assets";
 
-const { t } = createI18n("en");
+const i18n = createI18n("en");
+const { t } = i18n;
 const fileSystem = createMemoryFileSystem();
-const { projectPackages } = createPersistence({
+const { projectFiles, projectPackages } = createPersistence({
   fileSystem,
   archiver: createFflateArchiver(fileSystem),
   keyValueStore: createMemoryKeyValueStore(),
@@ -24,20 +39,44 @@ const { projectPackages } = createPersistence({
   createId: randomUUID,
 });
 
-const EXPORTERS_BY_EXTENSION: Record<string, (project: Project) => Promise<Uint8Array>> = {
-  ".rjproject": async (project) =>
-    fileSystem.readBytes(await projectPackages.exportPackage(project)),
-};
+const OUTPUT_FORMATS = ["rjproject", ...EXCHANGE_FORMATS] as const;
+
+/** Prints the warnings that the Export sheet would show. */
+async function exportProject(project: Project, format: FileFormat): Promise<Uint8Array> {
+  if (format === "rjproject")
+    return fileSystem.readBytes(await projectPackages.exportPackage(project));
+
+  const readProjectFile = (filePath: string) => projectFiles.readFile(project.id, filePath);
+  const assetContents = new Map<string, AssetContent>();
+  for (const asset of project.importedAssets) {
+    if (assetContents.has(asset.storedPath)) continue;
+    assetContents.set(asset.storedPath, await loadAssetContent(asset, readProjectFile));
+  }
+  const elements = resolveVisibleElements(project, assetContents);
+  const source = createExportSource(project, elements, i18n, ["en-GB"]);
+  const context = { bundledAssets: nodeBundledAssets, readFile: readProjectFile };
+  const file = await createExportFile(format, source, DEFAULT_EXPORT_OPTIONS, context);
+  const warnings = [
+    describeMissingFiles(elements, t),
+    describeMissingCharacters(file.missingCharacters, t),
+    describeCropping(file.layout, t),
+  ];
+  for (const warning of warnings) if (warning) console.warn(warning);
+  return file.bytes;
+}
 
 async function convertProject(inputPath = "", outputPath = ""): Promise<void> {
-  const exportProject = EXPORTERS_BY_EXTENSION[path.extname(outputPath).toLowerCase()];
-  if (!exportProject) {
-    const extensions = Object.keys(EXPORTERS_BY_EXTENSION).join(", ");
-    throw new Error(`Usage: npm run convert:project -- INPUT.rjproject OUTPUT (${extensions})`);
+  const extension = path.extname(outputPath).toLowerCase();
+  const format = OUTPUT_FORMATS.find((candidate) => `.${candidate}` === extension);
+  if (!format) {
+    throw new Error(
+      `Usage: npm run convert:project -- INPUT.rjproject OUTPUT.{${OUTPUT_FORMATS.join()}}`,
+    );
   }
   const archiveUri = joinUri(fileSystem.cacheDirectory, "input.rjproject");
   await fileSystem.writeBytes(archiveUri, await readFile(inputPath));
-  await writeFile(outputPath, await exportProject(await projectPackages.importPackage(archiveUri)));
+  const project = await projectPackages.importPackage(archiveUri);
+  await writeFile(outputPath, await exportProject(project, format));
 }
 
 convertProject(process.argv[2], process.argv[3]).catch((error: Error) => {

@@ -1,5 +1,5 @@
 import { IDENTITY_MATRIX2, transformPoints2 } from "@/geometry/matrix2";
-import type { Point2 } from "@/geometry/types";
+import type { Point2, Segment } from "@/geometry/types";
 import {
   addScaledVector,
   getAngle,
@@ -15,16 +15,16 @@ import { formatDimensionLength, type LengthFormat } from "@/model/units";
 import type { DimensionItem } from "../types";
 import { MEDIUM_LIMITS } from "./media";
 import { PathWriter } from "./path-writer";
-import type { PaintedItem, PictureOptions, PictureText } from "./types";
+import type { PaintedItem, PictureOptions, PicturePath, PictureText } from "./types";
 
 const LINE_WIDTH = 0.75;
 const TICK_WIDTH = 1.6;
 
 // As fractions of the font size.
-const TICK_HALF_LENGTH = 0.42;
-const OVERSHOOT = 0.45;
-const EXTENSION_GAP = 0.3;
-const TEXT_GAP = 0.4;
+export const TICK_HALF_LENGTH = 0.42;
+export const OVERSHOOT = 0.45;
+export const EXTENSION_GAP = 0.3;
+export const TEXT_GAP = 0.4;
 
 export function getDimensionText(
   length: number,
@@ -41,15 +41,46 @@ function getUprightAngle(start: Point2, end: Point2): number {
 }
 
 /** Centres `text` above the line from `start` to `end`, in picture coordinates. */
-export function layOutDimensionText(
+export function layOutDimensionText<Style extends Pick<PictureText, "fontSize">>(
   start: Point2,
   end: Point2,
-  style: Pick<PictureText, "text" | "fontSize" | "color">,
-): PictureText {
+  style: Style,
+): Style & Pick<PictureText, "position" | "rotation" | "anchor"> {
   const rotation = getUprightAngle(start, end);
   const downward = getPerpendicular(getUnitVector(rotation));
   const position = addScaledVector(getMidpoint(start, end), downward, -TEXT_GAP * style.fontSize);
   return { ...style, position, rotation, anchor: "middle" };
+}
+
+/**
+ * Returns the dimension line between `ends`, the extension lines from `origins`, and the ticks, in
+ * coordinates with Y down.
+ */
+export function layOutDimensionLines(
+  origins: readonly Point2[],
+  ends: readonly Point2[],
+  fontSize: number,
+): { lines: Segment[]; ticks: Segment[] } {
+  const direction = getDirection(ends[0], ends[1]);
+  const tickDirection = getUnitVector(getUprightAngle(ends[0], ends[1]) - 45);
+  const moveAlong = (point: Point2, vector: Point2, fontSizeFraction: number) =>
+    addScaledVector(point, vector, fontSizeFraction * fontSize);
+  const dimensionLine = {
+    start: moveAlong(ends[0], direction, -OVERSHOOT),
+    end: moveAlong(ends[1], direction, OVERSHOOT),
+  };
+  const extensionLines = ends.map((end, index) => {
+    const outward = getDirection(origins[index], end);
+    return {
+      start: moveAlong(origins[index], outward, EXTENSION_GAP),
+      end: moveAlong(end, outward, OVERSHOOT),
+    };
+  });
+  const ticks = ends.map((end) => ({
+    start: moveAlong(end, tickDirection, -TICK_HALF_LENGTH),
+    end: moveAlong(end, tickDirection, TICK_HALF_LENGTH),
+  }));
+  return { lines: [dimensionLine, ...extensionLines], ticks };
 }
 
 /** Ticks and text have a fixed size in the picture, so they are legible at every zoom. */
@@ -61,33 +92,7 @@ export function paintDimension(
   const { annotationFontSize, lineWidthScale } = MEDIUM_LIMITS[options.medium];
   const origins = transformPoints2(options.matrix, [measuredSegment.start, measuredSegment.end]);
   const ends = transformPoints2(options.matrix, [dimensionLine.start, dimensionLine.end]);
-  const direction = getDirection(ends[0], ends[1]);
-  const tickDirection = getUnitVector(getUprightAngle(ends[0], ends[1]) - 45);
-  const moveAlong = (point: Point2, vector: Point2, fontSizeFraction: number) =>
-    addScaledVector(point, vector, fontSizeFraction * annotationFontSize);
-
-  const lineWriter = new PathWriter({ ...options, matrix: IDENTITY_MATRIX2 });
-  const tickWriter = new PathWriter({ ...options, matrix: IDENTITY_MATRIX2 });
-  const addLine = (writer: PathWriter, start: Point2, end: Point2) =>
-    writer.addPolyline({ points: [start, end], closed: false });
-  addLine(
-    lineWriter,
-    moveAlong(ends[0], direction, -OVERSHOOT),
-    moveAlong(ends[1], direction, OVERSHOOT),
-  );
-  ends.forEach((end, index) => {
-    const outward = getDirection(origins[index], end);
-    addLine(
-      lineWriter,
-      moveAlong(origins[index], outward, EXTENSION_GAP),
-      moveAlong(end, outward, OVERSHOOT),
-    );
-    addLine(
-      tickWriter,
-      moveAlong(end, tickDirection, -TICK_HALF_LENGTH),
-      moveAlong(end, tickDirection, TICK_HALF_LENGTH),
-    );
-  });
+  const { lines, ticks } = layOutDimensionLines(origins, ends, annotationFontSize);
 
   const length = getDistance(dimensionLine.start, dimensionLine.end);
   const text = getDimensionText(length, textOverride, options.lengthFormat);
@@ -95,14 +100,16 @@ export function paintDimension(
   const isCrowded =
     options.medium === "screen" &&
     getDistance(ends[0], ends[1]) < estimateTextWidth(text.slice(0, 4), annotationFontSize) / 3;
-  const createPath = (writer: PathWriter, width: number) => ({
-    kind: "path" as const,
-    pathData: writer.getPathData(),
-    style: { stroke: color, strokeWidth: width * lineWidthScale },
-  });
+  const createPath = (segments: readonly Segment[], width: number): PicturePath => {
+    const writer = new PathWriter({ ...options, matrix: IDENTITY_MATRIX2 });
+    for (const { start, end } of segments)
+      writer.addPolyline({ points: [start, end], closed: false });
+    const style = { stroke: color, strokeWidth: width * lineWidthScale };
+    return { kind: "path", pathData: writer.getPathData(), style };
+  };
   return {
     pass: "annotation",
-    shapes: [createPath(lineWriter, LINE_WIDTH), createPath(tickWriter, TICK_WIDTH)],
+    shapes: [createPath(lines, LINE_WIDTH), createPath(ticks, TICK_WIDTH)],
     texts: isCrowded
       ? []
       : [layOutDimensionText(ends[0], ends[1], { text, fontSize: annotationFontSize, color })],

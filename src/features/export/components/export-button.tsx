@@ -2,36 +2,37 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionButton } from "@/components/action-button";
-import { showToast } from "@/components/toast";
-import { useApp } from "@/features/app-shell/app-context";
-import { useEditor } from "@/features/editor/editor-context";
-import { useThumbnailUpdate } from "@/features/editor/hooks/use-editor-exit";
-import { describeError } from "@/i18n/describe-error";
-import { PACKAGE_MIME_TYPE } from "@/persistence/project-packages";
 
+import { DEFAULT_EXPORT_OPTIONS } from "../create-export-file";
+import { type ExportSettings, ExportSheet } from "./export-sheet";
+
+/** Opens the Export sheet, and keeps its settings for as long as the project is open. */
 export function ExportButton() {
   const { t } = useTranslation();
-  const { context, saveNow } = useEditor();
-  const { services, projectPackages } = useApp();
-  const updateThumbnail = useThumbnailUpdate();
-  const [isBusy, setIsBusy] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
+  const [settings, setSettings] = useState<ExportSettings>({
+    ...DEFAULT_EXPORT_OPTIONS,
+    format: "rjproject",
+  });
+  const changeSettings = (changes: Partial<ExportSettings>) =>
+    setSettings((current) => ({ ...current, ...changes }));
 
-  async function sharePackage() {
-    setIsBusy(true);
-    try {
-      await saveNow();
-      await updateThumbnail();
-      await services.shareSheet.shareFile(
-        await projectPackages.exportPackage(context.getProject()),
-        PACKAGE_MIME_TYPE,
-      );
-    } catch (error) {
-      showToast(describeError(error, t), "error");
-    }
-    setIsBusy(false);
+  function openSheet() {
+    // Edits since the last export may have added or removed views.
+    changeSettings({ viewIds: null });
+    setIsOpen(true);
   }
 
   return (
-    <ActionButton label={t("common.export")} isCompact isBusy={isBusy} onPress={sharePackage} />
+    <>
+      <ActionButton label={t("common.export")} isCompact onPress={openSheet} />
+      {isOpen && (
+        <ExportSheet
+          settings={settings}
+          onChange={changeSettings}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,0 +1,67 @@
+import { DrawingIndex } from "@/display-list/drawing-index";
+import { createDrawingView } from "@/display-list/drawing-view";
+import type { ElementDrawing } from "@/display-list/types";
+import { getPlaneOffset, GROUND_PLANE } from "@/geometry/plane";
+import { PLANE_TOLERANCE } from "@/geometry/tolerances";
+import type { Plane } from "@/geometry/types";
+import { findContentPlanes } from "@/model/elevation-planes";
+import type { ResolvedElement } from "@/model/resolved-elements";
+import type { ElementType } from "@/model/schemas/project";
+
+import type { PausableTask } from "./time-slices";
+
+const ELEMENTS_PER_STEP = 32;
+
+const FLAT_ELEMENT_TYPES: readonly ElementType[] = ["stroke", "dimension", "label", "fill"];
+
+/** True for an element that shows only in a view of the plane that it lies on. */
+export function isFlatElement(element: ResolvedElement): boolean {
+  if (element.elementType === "importedAsset") return element.type === "dxf";
+  return FLAT_ELEMENT_TYPES.includes(element.elementType);
+}
+
+function findLevels(elements: readonly ResolvedElement[]): number[] {
+  return findContentPlanes(elements, "ground", Infinity).map(getPlaneOffset);
+}
+
+/** Returns the level of each storey, from the lowest. Their plans show all that is drawn in plan. */
+export function findPlanLevels(elements: readonly ResolvedElement[]): number[] {
+  const { cutDistance } = createDrawingView(GROUND_PLANE);
+  const isShownOn = (planLevel: number, level: number) =>
+    level > planLevel - PLANE_TOLERANCE && level <= planLevel + cutDistance;
+  // A slab or a footing just below the ground shows on the ground's plan.
+  const bodyLevels = findLevels(elements.filter((element) => "plane" in element)).map((level) =>
+    Math.abs(level) <= cutDistance ? 0 : level,
+  );
+  const levels = findLevels(elements.filter(isFlatElement)).concat(bodyLevels);
+
+  const planLevels = levels.length === 0 || levels.includes(0) ? [0] : [];
+  for (const level of levels.sort((a, b) => a - b)) {
+    if (!planLevels.some((planLevel) => isShownOn(planLevel, level))) planLevels.push(level);
+  }
+  return planLevels.sort((a, b) => a - b);
+}
+
+/** Returns the vertical planes that hold flat elements. */
+export function findElevationPlanes(elements: readonly ResolvedElement[]): Plane[] {
+  return findContentPlanes(elements.filter(isFlatElement), "elevation", Infinity);
+}
+
+/** Builds what the canvas shows of `elements` in a view of `plane`, with hidden lines removed. */
+export function* buildPlaneDrawings(
+  plane: Plane,
+  elements: readonly ResolvedElement[],
+): PausableTask<ElementDrawing[]> {
+  const drawingIndex = new DrawingIndex(plane);
+  for (let count = 0; count < elements.length; count += ELEMENTS_PER_STEP) {
+    drawingIndex.setElements(elements.slice(0, count + ELEMENTS_PER_STEP));
+    yield count / elements.length / 2;
+  }
+  const drawings: ElementDrawing[] = [];
+  for (let index = 0; index < elements.length; index++) {
+    const drawing = drawingIndex.getDrawing(elements[index].id);
+    if (drawing) drawings.push(drawing);
+    yield (1 + index / elements.length) / 2;
+  }
+  return drawings;
+}

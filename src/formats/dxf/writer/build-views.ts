@@ -1,0 +1,108 @@
+import type { DisplayItem, ElementDrawing } from "@/display-list/types";
+import {
+  buildPlaneDrawings,
+  findElevationPlanes,
+  findPlanLevels,
+  isFlatElement,
+} from "@/formats/drawing-planes";
+import { mapTasks } from "@/formats/map-tasks";
+import { type PausableTask, scaleProgress } from "@/formats/time-slices";
+import { EMPTY_BOUNDS, mergeBounds } from "@/geometry/bounds";
+import { arePlanesCoincident, createGroundPlane } from "@/geometry/plane";
+import { PLANE_TOLERANCE } from "@/geometry/tolerances";
+import type { Bounds, Plane, Polygon } from "@/geometry/types";
+import { getElementMesh } from "@/meshes/element-mesh";
+import type { ResolvedElement } from "@/model/resolved-elements";
+import type { Dimension, Label, Stroke } from "@/model/schemas/elements";
+
+import { uniteCuts } from "./unite-cuts";
+
+export interface LayerItem {
+  readonly layerId: string;
+  readonly item: DisplayItem;
+}
+
+/** A plan or an elevation, in the coordinates of `plane`. */
+export interface DxfView {
+  readonly plane: Plane;
+  readonly bounds: Bounds;
+  readonly items: readonly LayerItem[];
+}
+
+interface ViewContent {
+  readonly plane: Plane;
+  readonly elements: readonly ResolvedElement[];
+}
+
+function isLineWork(element: ResolvedElement): element is Stroke | Dimension | Label {
+  const { elementType } = element;
+  return elementType === "stroke" || elementType === "dimension" || elementType === "label";
+}
+
+/** Fills and imported drawings are never written. */
+export function isDxfElement(element: ResolvedElement, includesOutlines: boolean): boolean {
+  return isLineWork(element) || (includesOutlines && !isFlatElement(element));
+}
+
+/** Plans share their coordinates, so each element is drawn on that of its own storey alone. */
+function getPlanContents(elements: readonly ResolvedElement[]): ViewContent[] {
+  const levels = findPlanLevels(elements);
+  const storeys = levels.map((): ResolvedElement[] => []);
+  for (const element of elements) {
+    if (isLineWork(element) && element.plane.kind !== "ground") continue;
+    const base = isLineWork(element) ? element.plane.origin : getElementMesh(element).bounds.min;
+    const storeyIndex = levels.findLastIndex((level) => level <= base[2] + PLANE_TOLERANCE);
+    storeys[Math.max(storeyIndex, 0)].push(element);
+  }
+  return levels.map((level, index) => ({
+    plane: createGroundPlane(level),
+    elements: storeys[index],
+  }));
+}
+
+function getElevationContents(elements: readonly ResolvedElement[]): ViewContent[] {
+  return findElevationPlanes(elements).map((plane) => ({
+    plane,
+    elements: elements.filter(
+      (element) => !isLineWork(element) || arePlanesCoincident(element.plane, plane),
+    ),
+  }));
+}
+
+/** Returns the items of `drawings`, with the cut faces of each layer united into one item. */
+function* collectItems(drawings: readonly ElementDrawing[]): PausableTask<LayerItem[]> {
+  const items: LayerItem[] = [];
+  const cutsByLayerId = new Map<string, Polygon[]>();
+  for (const drawing of drawings) {
+    const { layerId } = drawing.element;
+    for (const item of drawing.items) {
+      if (item.kind === "shape" && item.pass === "cut" && item.polygons?.length) {
+        const cuts = cutsByLayerId.get(layerId) ?? [];
+        for (const polygon of item.polygons) cuts.push(polygon);
+        cutsByLayerId.set(layerId, cuts);
+      } else {
+        items.push({ layerId, item });
+      }
+    }
+  }
+  const unitedCuts = yield* mapTasks(Array.from(cutsByLayerId.values()), uniteCuts);
+  const cutItems = Array.from(cutsByLayerId.keys(), (layerId, index): LayerItem => ({
+    layerId,
+    item: { kind: "shape", pass: "cut", polygons: unitedCuts[index] },
+  }));
+  return items.concat(cutItems);
+}
+
+function* buildView({ plane, elements }: ViewContent): PausableTask<DxfView> {
+  const drawings = yield* scaleProgress(buildPlaneDrawings(plane, elements), 0, 0.8);
+  const items = yield* scaleProgress(collectItems(drawings), 0.8, 1);
+  const bounds = drawings.map((drawing) => drawing.bounds).reduce(mergeBounds, EMPTY_BOUNDS);
+  return { plane, bounds, items };
+}
+
+/** Returns the plans, then the elevations. None is empty. */
+export function* buildViews(elements: readonly ResolvedElement[]): PausableTask<DxfView[]> {
+  const contents = [...getPlanContents(elements), ...getElevationContents(elements)];
+  const views = yield* mapTasks(contents, buildView);
+  return views.filter((view) => view.items.length > 0);
+}

@@ -1,0 +1,47 @@
+import { arePlanesCoincident, createGroundPlane } from "@/geometry/plane";
+import type { Plane } from "@/geometry/types";
+import { getBodyBounds } from "@/meshes/element-mesh";
+import {
+  createSidePlane,
+  ELEVATION_SIDES,
+  findContentPlanes,
+  getElevationSide,
+} from "@/model/elevation-planes";
+import { memoizeByIdentity } from "@/model/identity-cache";
+
+import { findElevationPlanes, findPlanLevels, isFlatElement } from "../drawing-planes";
+import type { ExportSource } from "../export-source";
+
+/** A plan or an elevation that can have a page. */
+export interface PageView {
+  readonly id: string;
+  readonly title: string;
+  readonly plane: Plane;
+  readonly isDefault: boolean;
+}
+
+/**
+ * Lists the plans, then the elevations that were drawn on, then the model's four sides. Only the
+ * sides have no page by default.
+ */
+export const listPageViews = memoizeByIdentity(({ elements, labels }: ExportSource): PageView[] => {
+  const hasBodies = !elements.every(isFlatElement);
+  const hasPlan = hasBodies || findContentPlanes(elements, "ground", 1).length > 0;
+  const plans = hasPlan ? findPlanLevels(elements).map(createGroundPlane) : [];
+  const elevations = findElevationPlanes(elements);
+  const views = [...plans, ...elevations].map((plane, index) => ({
+    id: `plane-${index}`,
+    title: labels.getPlaneTitle(plane),
+    plane,
+    isDefault: true,
+  }));
+  for (const side of hasBodies ? ELEVATION_SIDES : []) {
+    const plane = createSidePlane(side, getBodyBounds(elements));
+    const isListed = elevations.some(
+      (other) => getElevationSide(other) === side && arePlanesCoincident(other, plane),
+    );
+    if (!isListed)
+      views.push({ id: side, title: labels.getSideTitle(side), plane, isDefault: false });
+  }
+  return views;
+});
