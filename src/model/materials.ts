@@ -30,3 +30,9 @@ export function includeMaterial(project: Project, materialId: string): Project {
   if (!libraryMaterial || findMaterial(project.materials, materialId)) return project;
   return { ...project, materials: [...project.materials, libraryMaterial] };
 }
+
+/** Returns the user's own materials, then the library with the project's changes to it. */
+export function listMaterials(materials: readonly Material[]): Material[] {
+  const ownMaterials = materials.filter(({ id }) => !findMaterial(MATERIAL_LIBRARY, id));
+  return ownMaterials.concat(MATERIAL_LIBRARY.map(({ id }) => getMaterial(materials, id)));
+}

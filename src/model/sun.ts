@@ -15,9 +15,15 @@ export interface SunAngles {
 export type SunSettings = Pick<Light, "direction" | "intensity" | "color">;
 
 const MILLISECONDS_PER_HOUR = 3_600_000;
+const MILLISECONDS_PER_DAY = 24 * MILLISECONDS_PER_HOUR;
+
+/** The range that the user can set. Directly overhead, the sun would have no azimuth. */
+export const MIN_SUN_ALTITUDE_DEG = -10;
+export const MAX_SUN_ALTITUDE_DEG = 89;
 
 /** A leap year, so that 29 February is a date. The sun's path hardly differs between years. */
 const STUDY_YEAR = 2028;
+export const STUDY_DAY_COUNT = 366;
 
 /** The sky is dark at the end of civil twilight and fully lit at `DAY_ALTITUDE_DEG`. */
 const NIGHT_ALTITUDE_DEG = -6;
@@ -83,9 +89,29 @@ export const SUN_PRESETS = {
 
 export type SunPresetName = keyof typeof SUN_PRESETS;
 
+type MonthAndDay = Pick<SunStudy, "month" | "day">;
+
+/** Returns noon UTC of that day. */
+export function getStudyDate({ month, day }: MonthAndDay): Date {
+  return new Date(Date.UTC(STUDY_YEAR, month - 1, day, 12));
+}
+
+/** 1 January is day 1. */
+export function getDayOfYear(monthAndDay: MonthAndDay): number {
+  return Math.ceil(
+    (getStudyDate(monthAndDay).getTime() - Date.UTC(STUDY_YEAR, 0)) / MILLISECONDS_PER_DAY,
+  );
+}
+
+/** The inverse of `getDayOfYear`. */
+export function getMonthAndDay(dayOfYear: number): MonthAndDay {
+  const date = getStudyDate({ month: 1, day: dayOfYear });
+  return { month: date.getUTCMonth() + 1, day: date.getUTCDate() };
+}
+
 /** Returns the sun at the date, solar time and latitude of `study`, in the plan's axes. */
 export function getStudySun(study: SunStudy): SunSettings {
-  const date = new Date(Date.UTC(STUDY_YEAR, study.month - 1, study.day, 12));
+  const date = getStudyDate(study);
   const { solarNoon } = getTimes(date, study.latitudeDeg, 0);
   const time = new Date(solarNoon.getTime() + (study.solarHour - 12) * MILLISECONDS_PER_HOUR);
   const { azimuth, altitude } = getPosition(time, study.latitudeDeg, 0);

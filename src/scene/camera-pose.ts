@@ -1,7 +1,7 @@
 import type { PerspectiveCamera } from "three";
 
 import { getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
-import type { Bounds3, Point3, Size } from "@/geometry/types";
+import type { Bounds3, Point3, ScreenPoint, Size } from "@/geometry/types";
 import {
   getDistance3,
   getDotProduct3,
@@ -14,6 +14,8 @@ export interface CameraPose {
   readonly target: Point3;
   /** The vertical field of view. */
   readonly fovDeg: number;
+  /** Moves the picture on the canvas, in points, without turning the camera. */
+  readonly lensShift?: ScreenPoint;
 }
 
 // The depth range always holds the grid. Both are multiples of the distance to the target.
@@ -26,7 +28,7 @@ const MIN_NEAR_RATIO = 0.03;
 /** Positions `camera` relative to `origin`, and fits its depth range to `bounds`. */
 export function applyCameraPose(
   camera: PerspectiveCamera,
-  { position, target, fovDeg }: CameraPose,
+  { position, target, fovDeg, lensShift = { x: 0, y: 0 } }: CameraPose,
   { origin, bounds, size }: { origin: Point3; bounds: Bounds3; size: Size },
 ): void {
   const distance = getDistance3(position, target);
@@ -41,9 +43,9 @@ export function applyCameraPose(
   );
   camera.far = 1.1 * Math.max(distance * MIN_FAR_RATIO, ...depths);
   camera.fov = fovDeg;
-  camera.aspect = size.width / size.height;
   camera.up.set(0, 0, 1);
   camera.position.fromArray(subtractVectors3(position, origin));
   camera.lookAt(...subtractVectors3(target, origin));
-  camera.updateProjectionMatrix();
+  const { width, height } = size;
+  camera.setViewOffset(width, height, -lensShift.x, -lensShift.y, width, height);
 }

@@ -14,10 +14,10 @@ import {
 import { getBounds3Center, getBounds3Size, isBounds3Empty } from "@/geometry/bounds3";
 import type { Bounds3, Point3 } from "@/geometry/types";
 import { getLength3, normalizeVector3, Z_AXIS } from "@/geometry/vector3";
-import { MAX_POINT_LIGHT_COUNT } from "@/model/presentation";
+import { getPointLights, getSun, MAX_POINT_LIGHT_COUNT } from "@/model/presentation";
 import type { Light } from "@/model/schemas/presentation";
 import type { Background } from "@/model/schemas/project";
-import { getDaylightFraction, SUN_PRESETS, type SunSettings } from "@/model/sun";
+import { getDaylightFraction, type SunSettings } from "@/model/sun";
 
 import { DEPTH_OFFSETS } from "./depth-offsets";
 import { fitShadowToBounds } from "./shadow-fitting";
@@ -136,16 +136,14 @@ export class SceneLighting {
       return;
     }
 
-    const sun = lights.find((light) => light.kind === "sun") ?? SUN_PRESETS.noon;
+    const sun = getSun(lights);
     const direction = normalizeVector3(sun.direction);
     this.updateDaylight({ ...sun, direction });
     this.updateShadows(direction, isBounds3Empty(bounds) ? EMPTY_SCENE_BOUNDS : bounds);
     const sunFraction = Math.min(this.sunLight.intensity / SUN_INTENSITY, 1);
     this.groundShadowOpacity = GROUND_SHADOW_OPACITIES[background] * sunFraction;
 
-    const pointLights = lights
-      .filter(({ kind }) => kind === "point")
-      .slice(0, MAX_POINT_LIGHT_COUNT);
+    const pointLights = getPointLights(lights).slice(0, MAX_POINT_LIGHT_COUNT);
     this.updatePointLights(pointLights);
     this.updateBounceLight(pointLights);
   }

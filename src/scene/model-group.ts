@@ -1,4 +1,4 @@
-import { Group, Mesh, type Material as ThreeMaterial } from "three";
+import { Group, Mesh, type Plane, type Material as ThreeMaterial } from "three";
 import { LineMaterial } from "three/examples/jsm/lines/LineMaterial.js";
 import type { LineSegments2 } from "three/examples/jsm/lines/LineSegments2.js";
 
@@ -15,6 +15,8 @@ import type { Project } from "@/model/schemas/project";
 
 import { createColorAttribute, createTriangleGeometry } from "./batch-geometry";
 import { BatchSet } from "./batch-set";
+import { getDecalLevels, hasDecal } from "./decal-levels";
+import { getDecalDepthOffset } from "./depth-offsets";
 import { createLineObject } from "./line-object";
 import type { MaterialCache, SurfaceVariant } from "./material-cache";
 
@@ -31,6 +33,7 @@ export interface ModelStyle {
   readonly palette: Palette;
   /** Underlays show together with the `drawing` role. */
   readonly visibleLineRoles: readonly LineRole[];
+  readonly clippingPlanes: Plane[];
 }
 
 const EDGE_STYLE = { color: "#4A4A50", width: 1 };
@@ -62,6 +65,10 @@ function getSurfaceKey(surface: Surface): string {
   ].join();
 }
 
+function getLineKey({ role, color, layerId, width, segments }: LinePart): string {
+  return [role, color === "layer" ? layerId : color, width, getCellKey(segments)].join();
+}
+
 const getLineParts = memoizeByIdentity((element: ResolvedElement): LinePart[] => {
   const { surfaces, edges, lines } = getElementMesh(element);
   const { layerId } = element;
@@ -78,11 +85,24 @@ export function createTriangleObject(meshes: readonly TriangleMesh[]): Mesh {
   return object;
 }
 
-function createSurfaceObject(surfaces: readonly Surface[]): Mesh {
+function createSurfaceObject(surfaces: readonly Surface[], decalLevel: number): Mesh {
   const object = createTriangleObject(surfaces);
   if (surfaces[0].finish.kind === "color")
     object.geometry.setAttribute("color", createColorAttribute(surfaces));
   object.receiveShadow = true;
+  if (surfaces[0].isDecal) {
+    // Decals of all levels share their materials, so each draw call sets its own offset.
+    const depthOffset = getDecalDepthOffset(decalLevel);
+    object.onBeforeRender = () => Object.assign(object.material, depthOffset);
+    object.renderOrder = decalLevel;
+  }
+  return object;
+}
+
+/** A hatch is drawn after its own fill and writes no depth, so a fill of a higher level covers it. */
+function createLinePartObject(parts: readonly LinePart[], decalLevel: number): LineSegments2 {
+  const object = createLineObject(parts.map((part) => part.segments));
+  if (parts[0].role === "hatch") object.renderOrder = decalLevel + 0.5;
   return object;
 }
 
@@ -90,19 +110,20 @@ function createSurfaceObject(surfaces: readonly Surface[]): Mesh {
 export class ModelGroup {
   readonly group = new Group();
   private elements: readonly ResolvedElement[] = [];
+  private decalLevels: ReadonlyMap<ResolvedElement, number> = new Map();
+  private readonly partLevels = new WeakMap<Surface | LinePart, number>();
   private readonly lineMaterials = new Map<string, LineMaterial>();
 
   private readonly surfaces = new BatchSet<Surface, Mesh>(this.group, {
-    getKey: getSurfaceKey,
+    getKey: (surface) => `${getSurfaceKey(surface)},${this.getPartLevel(surface)}`,
     getVertexCount: (surface) => surface.positions.length / 3,
-    createObject: createSurfaceObject,
+    createObject: (surfaces) => createSurfaceObject(surfaces, this.getPartLevel(surfaces[0])),
   });
 
   private readonly lines = new BatchSet<LinePart, LineSegments2>(this.group, {
-    getKey: ({ role, color, layerId, width, segments }) =>
-      [role, color === "layer" ? layerId : color, width, getCellKey(segments)].join(),
+    getKey: (part) => `${getLineKey(part)},${this.getPartLevel(part)}`,
     getVertexCount: (part) => part.segments.length / 3,
-    createObject: (parts) => createLineObject(parts.map((part) => part.segments)),
+    createObject: (parts) => createLinePartObject(parts, this.getPartLevel(parts[0])),
   });
 
   private readonly underlays = new BatchSet<Underlay, Mesh>(this.group, {
@@ -115,6 +136,7 @@ export class ModelGroup {
 
   update(elements: readonly ResolvedElement[], style: ModelStyle): void {
     if (elements !== this.elements) this.setElements(elements);
+    this.materialCache.setClippingPlanes(style.clippingPlanes);
     const usedMaterials = new Set<ThreeMaterial>();
     this.surfaces.updateObjects((object, surface) => {
       const material = this.getSurfaceMaterial(surface, style);
@@ -138,6 +160,7 @@ export class ModelGroup {
     });
     this.lines.updateObjects((object, part) => {
       object.material = this.getLineMaterial(part, style);
+      object.material.clippingPlanes = style.clippingPlanes;
       object.visible = style.visibleLineRoles.includes(part.role);
       usedMaterials.add(object.material);
     });
@@ -155,7 +178,32 @@ export class ModelGroup {
     const { removed, added } = diffByIdentity(this.elements, elements);
     this.elements = elements;
     for (const element of removed) this.changeParts(element, "removePart");
-    for (const element of added) this.changeParts(element, "addPart");
+    if (removed.some(hasDecal) || added.some(hasDecal)) this.restackDecals();
+    for (const element of added) this.addParts(element);
+  }
+
+  /** Moves each remaining decal whose level has changed to the batch of its new level. */
+  private restackDecals(): void {
+    const previousLevels = this.decalLevels;
+    this.decalLevels = getDecalLevels(this.elements);
+    for (const [element, level] of this.decalLevels) {
+      if ((previousLevels.get(element) ?? level) === level) continue;
+      this.changeParts(element, "removePart");
+      this.addParts(element);
+    }
+  }
+
+  private getPartLevel(part: Surface | LinePart): number {
+    return this.partLevels.get(part) ?? 0;
+  }
+
+  private addParts(element: ResolvedElement): void {
+    const level = this.decalLevels.get(element);
+    if (level !== undefined) {
+      const parts = [...getElementMesh(element).surfaces, ...getLineParts(element)];
+      for (const part of parts) this.partLevels.set(part, level);
+    }
+    this.changeParts(element, "addPart");
   }
 
   private changeParts(element: ResolvedElement, method: "addPart" | "removePart"): void {
@@ -185,9 +233,10 @@ export class ModelGroup {
     const layerColor = getLayer(project, part.layerId).color;
     const color =
       part.role === "drawing" ? resolvePaint(part.color, layerColor, palette) : part.color;
-    const key = `${color} ${part.width}`;
+    const depthWrite = part.role !== "hatch";
+    const key = `${color} ${part.width} ${depthWrite}`;
     const material =
-      this.lineMaterials.get(key) ?? new LineMaterial({ color, linewidth: part.width });
+      this.lineMaterials.get(key) ?? new LineMaterial({ color, linewidth: part.width, depthWrite });
     this.lineMaterials.set(key, material);
     return material;
   }

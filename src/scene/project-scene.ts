@@ -6,6 +6,7 @@ import type { Matrix4, Plane, Point3, Size } from "@/geometry/types";
 import { getDistance3, scaleVector3 } from "@/geometry/vector3";
 import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
 import { areItemsIdentical } from "@/model/identity-cache";
+import { getRenderBackdrop } from "@/model/presentation";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { Project } from "@/model/schemas/project";
 
@@ -14,6 +15,7 @@ import { HighlightGroup } from "./highlight-group";
 import { SceneLighting } from "./lighting";
 import { MaterialCache, type MaterialCacheOptions } from "./material-cache";
 import { type LineRole, ModelGroup } from "./model-group";
+import { SectionCut } from "./section-cut";
 import { WorkingPlaneGrid } from "./working-plane-grid";
 
 /** What Perspective shows besides the model. */
@@ -35,6 +37,8 @@ export interface SceneState {
   readonly palette: Palette;
   readonly lightingMode: "modelling" | "render";
   readonly visibleLineRoles: readonly LineRole[];
+  /** The world Z above which the model is cut away, or null for no section. */
+  readonly sectionHeight: number | null;
   readonly editingAids?: EditingAids;
 }
 
@@ -52,6 +56,7 @@ export class ProjectScene {
   private readonly world = new Group();
   private readonly model: ModelGroup;
   private readonly lighting = new SceneLighting();
+  private readonly section = new SectionCut();
   private readonly grid = new WorkingPlaneGrid();
   private readonly selection = new HighlightGroup(SELECTION_OPACITY);
   private readonly preview = new HighlightGroup(PREVIEW_OPACITY);
@@ -62,7 +67,9 @@ export class ProjectScene {
     this.materialCache = new MaterialCache(options);
     this.model = new ModelGroup(this.materialCache);
     this.aids.add(this.grid.object, this.selection.group, this.preview.group);
-    this.scene.add(this.world.add(this.model.group, this.lighting.group, this.aids));
+    this.scene.add(
+      this.world.add(this.model.group, this.section.group, this.lighting.group, this.aids),
+    );
   }
 
   update(state: SceneState): void {
@@ -80,7 +87,14 @@ export class ProjectScene {
   }
 
   dispose(): void {
-    for (const part of [this.model, this.lighting, this.grid, this.selection, this.preview])
+    for (const part of [
+      this.model,
+      this.section,
+      this.lighting,
+      this.grid,
+      this.selection,
+      this.preview,
+    ])
       part.dispose();
     this.modelInputs = [];
   }
@@ -92,16 +106,18 @@ export class ProjectScene {
     palette,
     lightingMode,
     visibleLineRoles,
+    sectionHeight,
   }: SceneState): void {
-    const inputs = [project, elements, palette, lightingMode, ...visibleLineRoles];
+    const inputs = [project, elements, palette, lightingMode, sectionHeight, ...visibleLineRoles];
     if (areItemsIdentical(inputs, this.modelInputs)) return;
     this.modelInputs = inputs;
     this.scene.background = new Color(palette.paper);
-    this.model.update(elements, { project, palette, visibleLineRoles });
-    const { lights, background } = project;
+    this.section.update(elements, sectionHeight);
+    const { clippingPlanes } = this.section;
+    this.model.update(elements, { project, palette, visibleLineRoles, clippingPlanes });
     this.lighting.update({
-      lights,
-      background,
+      lights: project.lights,
+      background: getRenderBackdrop(project),
       bounds: getBodyBounds(elements),
       mode: lightingMode,
     });

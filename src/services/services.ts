@@ -1,4 +1,4 @@
-import type { Texture } from "three";
+import type { Texture, WebGLRenderer, WebGLRenderTarget } from "three";
 
 import type { Size } from "@/geometry/types";
 
@@ -54,6 +54,8 @@ export interface ViewCapture {
    * PNG in the cache directory.
    */
   capturePng(view: object, renderFrame: () => void): Promise<string>;
+  /** Resolves to the URI of a PNG in the cache directory that holds what `renderer` drew to `target`. */
+  captureRenderTarget(renderer: WebGLRenderer, target: WebGLRenderTarget): Promise<string>;
 }
 
 export interface TextureSource {

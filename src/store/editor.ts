@@ -10,6 +10,8 @@ import {
   getSelectedElements,
   getVisibleElements,
 } from "./document-store";
+import { RenderController } from "./render-controller";
+import { RenderGestures } from "./render-gestures";
 import { createRenderStore } from "./render-store";
 import type { SettingsStore } from "./settings-store";
 import { ToolController } from "./tool-controller";
@@ -30,6 +32,8 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
   const feedbackStore = createFeedbackStore();
   const renderStore = createRenderStore();
   const viewController = new ViewController(viewStore, documentStore);
+
+  const isRendering = () => renderStore.getState().isActive;
 
   const context: ToolContext = {
     getProject: () => documentStore.getState().project,
@@ -68,7 +72,9 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
     const tool = toolController.getActiveTool();
     feedbackStore.setState({ readout: null });
     toolController.runCommand(() =>
-      tool.hasPendingInput() ? tool.undoStep() : documentStore.getState().undoEdit(),
+      tool.hasPendingInput() && !isRendering()
+        ? tool.undoStep()
+        : documentStore.getState().undoEdit(),
     );
   }
 
@@ -76,14 +82,18 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
     toolController.runCommand(documentStore.getState().redoEdit);
   }
 
+  const renderController = new RenderController(renderStore, viewStore, context);
+  const renderGestures = new RenderGestures(renderStore, renderController, documentStore);
+  const getPointerTarget = () => (isRendering() ? renderGestures : toolController);
+
   const touchRouter = new TouchRouter({
-    beginPointer: (point) => toolController.beginPointer(point),
-    movePointer: (point) => toolController.movePointer(point),
-    endPointer: (point) => toolController.endPointer(point),
-    cancelPointer: () => toolController.cancelPointer(),
-    navigateView: (step) => viewController.navigateView(step),
+    beginPointer: (point) => getPointerTarget().beginPointer(point),
+    movePointer: (point) => getPointerTarget().movePointer(point),
+    endPointer: (point) => getPointerTarget().endPointer(point),
+    cancelPointer: () => getPointerTarget().cancelPointer(),
+    navigateView: (step) => (isRendering() ? renderGestures : viewController).navigateView(step),
     endNavigation: () => viewController.endNavigation(),
-    isStylusOnly: () => settingsStore.getState().isStylusOnly === true,
+    isStylusOnly: () => settingsStore.getState().isStylusOnly === true && !isRendering(),
     handleMultiTap(fingerCount) {
       if (fingerCount === 2) undoStep();
       if (fingerCount === 3) redoStep();
@@ -98,6 +108,7 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
     renderStore,
     viewController,
     toolController,
+    renderController,
     touchRouter,
     context,
     undoStep,

@@ -91,6 +91,7 @@ function createFakeImageServices(fileSystem: FakeFileSystem) {
         renderFrame();
         return addCacheFile(fileSystem, PNG_BYTES, "png");
       },
+      captureRenderTarget: async () => addCacheFile(fileSystem, PNG_BYTES, "png"),
     },
     textureSource: {
       async createTexture(imageBytes: Uint8Array) {

@@ -26,6 +26,14 @@ export function createViewCapture(fileSystem: FileSystem): ViewCapture {
       const canvas = drawToCanvas(glCanvas, glCanvas);
       return writeCacheFile(fileSystem, await canvas.convertToBlob(), "png");
     },
+
+    async captureRenderTarget(renderer, target) {
+      const { width, height } = target;
+      const image = new ImageData(width, height);
+      renderer.readRenderTargetPixels(target, 0, 0, width, height, image.data);
+      const bitmap = await createImageBitmap(image, { imageOrientation: "flipY" });
+      return writeCacheFile(fileSystem, await drawToCanvas(bitmap, bitmap).convertToBlob(), "png");
+    },
   };
 }
 

@@ -3,51 +3,40 @@ import { CANVAS_PALETTES, RENDER_PALETTES } from "@/features/canvas-2d/palettes"
 import { getBounds3Size, isBounds3Empty } from "@/geometry/bounds3";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
-import type { CameraPose } from "@/scene/camera-pose";
+import { getRenderBackdrop } from "@/model/presentation";
 import type { SceneState } from "@/scene/project-scene";
 import type { Editor } from "@/store/editor";
 import { getWorkingPlane } from "@/store/view-store";
 import {
-  DEFAULT_ORBIT_CAMERA,
-  fitOrbitCamera,
-  getCameraBasis,
-  type OrbitCamera,
-  STANDARD_VIEWS,
-} from "@/tools/viewport/orbit-camera";
-
-/** The margin around a thumbnail's subject, as a fraction of its side. */
-const THUMBNAIL_MARGIN_RATIO = 0.07;
-
-function toCameraPose(camera: OrbitCamera): CameraPose {
-  return {
-    position: getCameraBasis(camera).position,
-    target: camera.target,
-    fovDeg: camera.fovDeg,
-  };
-}
+  createRenderViewport,
+  DEFAULT_RENDER_CAMERA,
+  fitRenderCamera,
+  getFieldOfView,
+} from "@/tools/render/render-camera";
+import { getCameraBasis, getFocalLength, STANDARD_VIEWS } from "@/tools/viewport/orbit-camera";
+import { NO_INSETS } from "@/tools/viewport/viewport";
 
 function getBaseState({ context, viewStore }: Editor) {
-  const { cameras, canvasSize } = viewStore.getState();
   return {
     project: context.getProject(),
     elements: context.getVisibleElements(),
-    camera: toCameraPose(cameras.perspective),
-    size: canvasSize,
+    size: viewStore.getState().canvasSize,
   };
 }
 
-/** Returns what the GL canvas shows, or null while the SVG canvas covers it. */
-export function getLiveSceneState(editor: Editor): SceneState | null {
+function getPerspectiveState(editor: Editor): SceneState {
   const viewState = editor.viewStore.getState();
-  if (viewState.viewMode !== "perspective") return null;
+  const camera = viewState.cameras.perspective;
   const state = getBaseState(editor);
   const { background } = state.project;
   const { previewElements, previewTransform } = editor.feedbackStore.getState().draft;
   return {
     ...state,
+    camera: { ...camera, position: getCameraBasis(camera).position },
     palette: CANVAS_PALETTES[background],
     lightingMode: "modelling",
     visibleLineRoles: ["edge", "hatch", "drawing"],
+    sectionHeight: null,
     editingAids: {
       workingPlane: getWorkingPlane(viewState),
       selectionColor: COLORS[background].selectionOutline,
@@ -58,27 +47,64 @@ export function getLiveSceneState(editor: Editor): SceneState | null {
   };
 }
 
+function getRenderPreviewState(editor: Editor): SceneState {
+  const state = getBaseState(editor);
+  return {
+    ...state,
+    camera: editor.renderController.getViewport().pose,
+    palette: RENDER_PALETTES[getRenderBackdrop(state.project)],
+    lightingMode: "render",
+    visibleLineRoles: ["hatch"],
+    sectionHeight: editor.renderStore.getState().sectionHeight,
+  };
+}
+
+/** Returns what the GL canvas shows, or null while the SVG canvas covers it. */
+export function getLiveSceneState(editor: Editor): SceneState | null {
+  if (editor.renderStore.getState().isActive) return getRenderPreviewState(editor);
+  return editor.viewStore.getState().viewMode === "perspective"
+    ? getPerspectiveState(editor)
+    : null;
+}
+
+/**
+ * Returns Render Preview with its subject centred. It fills the canvas or, with `aspectRatio`, the
+ * smallest picture of that shape that holds what the preview's controls leave clear.
+ */
+export function getRenderImageState(editor: Editor, aspectRatio?: number): SceneState {
+  const state = getRenderPreviewState(editor);
+  let camera = editor.renderController.getCamera();
+  let { size } = state;
+  if (aspectRatio !== undefined) {
+    const frameSize = editor.renderController.getFrameSize();
+    const height = Math.max(frameSize.height, frameSize.width / aspectRatio);
+    camera = { ...camera, fovDeg: getFieldOfView(height, getFocalLength(camera, size)) };
+    size = { width: height * aspectRatio, height };
+  }
+  return { ...state, size, camera: createRenderViewport(camera, size, NO_INSETS).pose };
+}
+
 /** Frames the rendered model, or else the plan, in the canvas's central square. Null when empty. */
 export function getThumbnailSceneState(editor: Editor): SceneState | null {
-  const state = getBaseState(editor);
+  const state = getRenderPreviewState(editor);
   const { elements, size, project } = state;
   const bodyBounds = getBodyBounds(elements);
   const hasModel = getBounds3Size(bodyBounds)[2] > PLANE_TOLERANCE;
   const bounds = hasModel ? bodyBounds : getWorldBounds(elements);
   if (isBounds3Empty(bounds)) return null;
 
-  const side = Math.min(size.width, size.height) * (1 - 2 * THUMBNAIL_MARGIN_RATIO);
-  const left = (size.width - side) / 2;
-  const top = (size.height - side) / 2;
+  const side = Math.min(size.width, size.height);
   const isFlat = getBounds3Size(bounds)[2] <= PLANE_TOLERANCE;
-  const camera = { ...DEFAULT_ORBIT_CAMERA, ...(isFlat ? STANDARD_VIEWS.above : { altitude: 42 }) };
+  const direction = { ...DEFAULT_RENDER_CAMERA, ...(isFlat && STANDARD_VIEWS.above) };
+  const fittedCamera = fitRenderCamera(direction, bounds, size, { width: side, height: side });
+  const camera = createRenderViewport(fittedCamera, size, NO_INSETS).pose;
+  if (hasModel) return { ...state, camera };
   return {
     ...state,
-    camera: toCameraPose(
-      fitOrbitCamera(camera, bounds, size, { left, right: left, top, bottom: top }),
-    ),
+    camera,
     palette: RENDER_PALETTES[project.background],
-    lightingMode: hasModel ? "render" : "modelling",
-    visibleLineRoles: hasModel ? ["hatch"] : ["hatch", "drawing"],
+    lightingMode: "modelling",
+    visibleLineRoles: ["hatch", "drawing"],
+    sectionHeight: null,
   };
 }

@@ -1,1 +1,71 @@
-export const render = { title: "Render" };
+export const render = {
+  title: "Render",
+  panels: { sun: "Sun", lights: "Lights", views: "Views", section: "Section" },
+  height: "Height",
+  intensity: "Intensity",
+  empty: {
+    title: "Nothing to render yet",
+    description:
+      "Draw walls, extrude a shape or import a model, then come back to light it. Hidden layers are left out.",
+    action: "Back to drawing",
+  },
+  sun: {
+    dial: "Sun position",
+    northLetter: "N",
+    direction: "Direction",
+    warmth: "Warmth",
+    presets: { morning: "Morning", noon: "Noon", evening: "Evening", night: "Night" },
+    study: "Sun study",
+    date: "Date",
+    solarTime: "Solar time",
+    latitude: "Latitude",
+    northAngle: "North angle",
+  },
+  lights: {
+    add: "Add light",
+    name: "Light {{number}}",
+    color: "Light colour",
+    delete: "Delete light",
+    empty:
+      "Add up to {{limit}} lights and drag each into position. They show best with the sun set to Evening or Night.",
+    dragHint: "Drag a marker to move its light · {{number}} of {{limit}} used",
+  },
+  views: {
+    add: "Save view",
+    name: "View {{number}}",
+    edit: "Edit {{name}}",
+    update: "Update to the current view",
+    delete: "Delete view",
+    hint: "A view keeps its camera and its section",
+    fieldOfView: "Field of view",
+    empty: "Find an angle that you like and save it, to come back to it in one tap.",
+  },
+  section: {
+    toggle: "Cut the model",
+    description: "Takes away everything above the cut",
+    height: "Cut height",
+  },
+  camera: {
+    eyeLevel: "Eye level",
+    forward: "Step forward",
+    backward: "Step back",
+    hint: "Drag to look around · Tap a surface for its material",
+  },
+  image: {
+    save: "Save PNG",
+    preview: "Picture preview",
+    rendering: "Rendering",
+    sizes: { screen: "Screen", large: "Large" },
+    descriptions: {
+      screen: "The size and shape of this screen",
+      large: "{{width}} × {{height}} pixels, for print and slides",
+    },
+    saveToPhotos: "Save to Photos",
+    saved: "Saved to Photos",
+    denied:
+      "Lintel is not allowed to add to Photos. You can share the picture instead, or allow it in your phone's settings.",
+    saveFailed: "The picture could not be saved to Photos. Try again, or share it instead.",
+    shareFailed: "The picture could not be shared. Please try again.",
+    largeFailed: "This device could not make the large picture, so this one is screen size",
+  },
+};

@@ -39,6 +39,10 @@ export const cameraViewSchema = z.object({
   target: point3Schema,
   /** The vertical field of view. */
   fovDeg: z.number().gt(0).lt(180),
+  /** True keeps vertical lines vertical. */
+  isEyeLevel: z.boolean().default(false),
+  /** The world Z above which the model is cut away. */
+  sectionHeight: z.number().nullable().default(null),
 });
 
 export const sunStudySchema = z.object({

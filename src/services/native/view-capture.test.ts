@@ -1,9 +1,11 @@
+import { GLView } from "expo-gl";
 import { captureRef, releaseCapture } from "react-native-view-shot";
 
 import { createFakeServices, PNG_BYTES } from "@test/fakes/fake-services";
 
 import { createViewCapture } from "./view-capture";
 
+jest.mock("expo-gl", () => ({ GLView: { takeSnapshotAsync: jest.fn() } }));
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
 
 Object.assign(globalThis, { requestAnimationFrame: setImmediate });
@@ -30,4 +32,29 @@ test("releases the capture when the copy fails", async () => {
   await expect(captureView("/tmp/missing.png")).rejects.toThrow("No file exists");
 
   expect(releaseCapture).toHaveBeenCalledWith("/tmp/missing.png");
+});
+
+function captureRenderTarget(snapshotBytes) {
+  const services = createFakeServices();
+  services.fileSystem.addFile("file:///tmp/large.png", snapshotBytes);
+  jest.mocked(GLView.takeSnapshotAsync).mockResolvedValue({ localUri: "file:///tmp/large.png" });
+  const renderer = {
+    getContext: () => "context",
+    properties: { get: () => ({ __webglFramebuffer: { id: 7 } }) },
+  };
+  return createViewCapture(services).captureRenderTarget(renderer, { width: 3000, height: 2250 });
+}
+
+test("takes a snapshot of the whole framebuffer of a render target", async () => {
+  await captureRenderTarget(PNG_BYTES);
+
+  expect(GLView.takeSnapshotAsync).toHaveBeenLastCalledWith("context", {
+    framebuffer: { id: 7 },
+    rect: { x: 0, y: 0, width: 3000, height: 2250 },
+    format: "png",
+  });
+});
+
+test("rejects a snapshot whose file is empty", async () => {
+  await expect(captureRenderTarget(new Uint8Array(0))).rejects.toThrow("missing or empty");
 });

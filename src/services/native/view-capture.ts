@@ -1,7 +1,13 @@
+import { type ExpoWebGLRenderingContext, GLView } from "expo-gl";
 import { captureRef, releaseCapture } from "react-native-view-shot";
 
 import { joinUri } from "../file-uri";
 import type { Services, ViewCapture } from "../services";
+
+/** What three records of a render target. expo-gl cannot be asked for the bound framebuffer. */
+interface RenderTargetProperties {
+  readonly __webglFramebuffer: WebGLFramebuffer;
+}
 
 function waitForAnimationFrame(): Promise<number> {
   return new Promise((resolve) => requestAnimationFrame(resolve));
@@ -30,6 +36,22 @@ export function createViewCapture({
         releaseCapture(capture);
       }
       return uri;
+    },
+
+    async captureRenderTarget(renderer, target) {
+      const properties = renderer.properties.get(target) as RenderTargetProperties;
+      const { localUri } = await GLView.takeSnapshotAsync(
+        renderer.getContext() as ExpoWebGLRenderingContext,
+        {
+          framebuffer: properties.__webglFramebuffer,
+          rect: { x: 0, y: 0, width: target.width, height: target.height },
+          format: "png",
+        },
+      );
+      // iOS ignores a failed write.
+      if (!(await fileSystem.getInfo(localUri))?.size)
+        throw new Error(`${localUri} is missing or empty`);
+      return localUri;
     },
   };
 }

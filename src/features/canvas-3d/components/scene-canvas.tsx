@@ -10,6 +10,8 @@ import { useIsAppActive } from "@/features/editor/hooks/use-is-app-active";
 import { useSceneCaptureRef } from "../scene-capture";
 import { SceneRenderer } from "./scene-renderer";
 
+const RENDERER_OPTIONS = { localClippingEnabled: true };
+
 /** The app's one GL canvas. It stays mounted under the SVG canvas, so it can be captured from any view. */
 export const SceneCanvas = memo(function SceneCanvas() {
   const editor = useEditor();
@@ -21,7 +23,12 @@ export const SceneCanvas = memo(function SceneCanvas() {
   const isFocused = useIsFocused();
   return (
     <View ref={viewRef} collapsable={false} style={StyleSheet.absoluteFill}>
-      <Canvas flat shadows="percentage" frameloop={isAppActive && isFocused ? "demand" : "never"}>
+      <Canvas
+        flat
+        gl={RENDERER_OPTIONS}
+        shadows="percentage"
+        frameloop={isAppActive && isFocused ? "demand" : "never"}
+      >
         <SceneRenderer
           editor={editor}
           services={services}

@@ -8,7 +8,13 @@ import { useEditor } from "@/features/editor/editor-context";
 
 export function SceneFailureView({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
-  const { viewController } = useEditor();
+  const { viewController, renderStore } = useEditor();
+
+  function showPlan() {
+    renderStore.setState({ isActive: false });
+    viewController.setViewMode("top");
+  }
+
   return (
     <View style={[styles.container, { backgroundColor: useColors().canvasBackground }]}>
       <StatusView
@@ -20,7 +26,7 @@ export function SceneFailureView({ onRetry }: { onRetry: () => void }) {
         <ActionButton
           label={t("editor.sceneFailure.showPlan")}
           variant="secondary"
-          onPress={() => viewController.setViewMode("top")}
+          onPress={showPlan}
         />
       </StatusView>
     </View>

@@ -1,9 +1,12 @@
 import { useFrame, useThree } from "@react-three/fiber/native";
-import { type RefObject, useEffect, useImperativeHandle, useMemo, useRef } from "react";
+import { type RefObject, useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
 import type { View } from "react-native";
+import { SRGBColorSpace, WebGLRenderTarget } from "three";
 
+import type { Size } from "@/geometry/types";
 import { ProjectScene, type SceneState } from "@/scene/project-scene";
 import type { Services } from "@/services/services";
+import { createTaskQueue } from "@/services/task-queue";
 import type { EditorSession } from "@/store/editor-session";
 
 import type { SceneCapture } from "../scene-capture";
@@ -24,7 +27,9 @@ export function SceneRenderer({ editor, services, viewRef, captureRef }: SceneRe
   const renderer = useThree((state) => state.gl);
   const invalidate = useThree((state) => state.invalidate);
   const frameloop = useThree((state) => state.frameloop);
+  const getRootState = useThree((state) => state.get);
   const isCapturing = useRef(false);
+  const [enqueueTask] = useState(createTaskQueue);
 
   const projectScene = useMemo(
     () =>
@@ -42,6 +47,7 @@ export function SceneRenderer({ editor, services, viewRef, captureRef }: SceneRe
     const subscriptions = [
       editor.documentStore.subscribe(() => invalidate()),
       editor.viewStore.subscribe(() => invalidate()),
+      editor.renderStore.subscribe(() => invalidate()),
       editor.feedbackStore.subscribe(({ draft }, { draft: previousDraft }) => {
         if (draft.previewElements || previousDraft.previewElements) invalidate();
       }),
@@ -59,20 +65,47 @@ export function SceneRenderer({ editor, services, viewRef, captureRef }: SceneRe
     if (state) renderState(state);
   }, RENDER_PRIORITY);
 
+  /** Suspends live frames while the textures of `state` load and `captureImage` runs. */
+  async function runCapture(state: SceneState, captureImage: () => Promise<string>) {
+    isCapturing.current = true;
+    try {
+      projectScene.update(state);
+      await projectScene.materialCache.waitForTextures();
+      // On iOS, a GL call made while the app is inactive suspends the JavaScript thread.
+      if (getRootState().frameloop === "never")
+        throw new Error("Cannot capture while frameloop is never");
+      return await captureImage();
+    } finally {
+      isCapturing.current = false;
+      invalidate();
+    }
+  }
+
+  function captureCanvas(state: SceneState) {
+    if (!viewRef.current) throw new Error("capturePng was called while the canvas is unmounted");
+    return services.viewCapture.capturePng(viewRef.current, () => renderState(state));
+  }
+
+  async function renderOffscreen(state: SceneState, { width, height }: Size) {
+    const { maxTextureSize } = renderer.capabilities;
+    if (Math.max(width, height) > maxTextureSize) {
+      throw new Error(`${width} × ${height} pixels exceed maxTextureSize ${maxTextureSize}`);
+    }
+    const target = new WebGLRenderTarget(width, height, { colorSpace: SRGBColorSpace });
+    try {
+      renderer.setRenderTarget(target);
+      renderState(state);
+      return await services.viewCapture.captureRenderTarget(renderer, target);
+    } finally {
+      renderer.setRenderTarget(null);
+      target.dispose();
+    }
+  }
+
   useImperativeHandle(captureRef, () => ({
-    async capturePng(state) {
-      const view = viewRef.current;
-      if (!view) throw new Error("capturePng was called while the canvas is unmounted");
-      isCapturing.current = true;
-      try {
-        projectScene.update(state);
-        await projectScene.materialCache.waitForTextures();
-        return await services.viewCapture.capturePng(view, () => renderState(state));
-      } finally {
-        isCapturing.current = false;
-        invalidate();
-      }
-    },
+    capturePng: (state) => enqueueTask(() => runCapture(state, () => captureCanvas(state))),
+    renderPng: (state, pixelSize) =>
+      enqueueTask(() => runCapture(state, () => renderOffscreen(state, pixelSize))),
   }));
 
   return null;

@@ -10,17 +10,35 @@ import { AnnotationOverlay } from "@/features/canvas-3d/components/annotation-ov
 import { SceneCanvas } from "@/features/canvas-3d/components/scene-canvas";
 import { SceneErrorBoundary } from "@/features/canvas-3d/components/scene-error-boundary";
 import { SceneFailureView } from "@/features/canvas-3d/components/scene-failure-view";
+import { LightMarkers } from "@/features/render/components/light-markers";
+import { useRenderState } from "@/features/render/hooks/use-render-state";
 
 import { useEditor, useViewState } from "../editor-context";
 import { useCanvasGesture } from "../hooks/use-canvas-gesture";
+
+function DrawingOverlays() {
+  const viewMode = useViewState((state) => state.viewMode);
+  const hasSize = useViewState((state) => state.canvasSize.width > 0);
+  return (
+    <>
+      {viewMode === "perspective" ? (
+        <AnnotationOverlay />
+      ) : (
+        hasSize && <DrawingCanvas key={viewMode} viewMode={viewMode} />
+      )}
+      <DraftOverlay />
+    </>
+  );
+}
 
 /** The drawing surface: the GL canvas, the SVG canvas over it, and the draft over both. */
 export function EditorCanvas() {
   const { t } = useTranslation();
   const colors = useColors();
   const { viewController, saveNow } = useEditor();
-  const viewMode = useViewState((state) => state.viewMode);
-  const hasSize = useViewState((state) => state.canvasSize.width > 0);
+  const isPerspective = useViewState((state) => state.viewMode === "perspective");
+  const isRendering = useRenderState((state) => state.isActive);
+  const hasLightMarkers = useRenderState((state) => state.panel === "lights");
   const gesture = useCanvasGesture();
   const [hasSceneFailed, setHasSceneFailed] = useState(false);
 
@@ -47,16 +65,12 @@ export function EditorCanvas() {
                 <SceneCanvas />
               </SceneErrorBoundary>
             )}
-            {viewMode === "perspective" ? (
-              <AnnotationOverlay />
-            ) : (
-              hasSize && <DrawingCanvas key={viewMode} viewMode={viewMode} />
-            )}
-            <DraftOverlay />
+            {!isRendering && <DrawingOverlays />}
+            {isRendering && hasLightMarkers && <LightMarkers />}
           </View>
         </View>
       </GestureDetector>
-      {hasSceneFailed && viewMode === "perspective" && (
+      {hasSceneFailed && (isPerspective || isRendering) && (
         <SceneFailureView onRetry={() => setHasSceneFailed(false)} />
       )}
     </>

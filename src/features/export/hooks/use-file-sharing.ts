@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { useUnmountEffect } from "@/components/use-unmount-effect";
 import { useApp } from "@/features/app-shell/app-context";
+import { useThumbnailUpdate } from "@/features/canvas-3d/hooks/use-thumbnail-update";
 import { useEditor } from "@/features/editor/editor-context";
-import { useThumbnailUpdate } from "@/features/editor/hooks/use-editor-exit";
 import type { ExportSource } from "@/formats/export-source";
 import { describeError } from "@/i18n/describe-error";
 import { PACKAGE_MIME_TYPE } from "@/persistence/project-packages";

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/toast";
 import { useApp } from "@/features/app-shell/app-context";
+import { useThumbnailUpdate } from "@/features/canvas-3d/hooks/use-thumbnail-update";
 import { useDocumentState, useEditor, useViewState } from "@/features/editor/editor-context";
-import { useThumbnailUpdate } from "@/features/editor/hooks/use-editor-exit";
 import { startImageScaling } from "@/features/tracing/image-scaling";
 import { describeError } from "@/i18n/describe-error";
 import { ImportError } from "@/model/import-error";

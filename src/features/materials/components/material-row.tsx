@@ -1,53 +1,54 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { SelectField } from "@/components/select-field";
-import { useEditor } from "@/features/editor/editor-context";
-import { replaceElements } from "@/model/edits/element-edits";
-import { MATERIAL_LIBRARY } from "@/model/material-library";
-import { includeMaterial } from "@/model/materials";
-import type { Element } from "@/model/schemas/project";
+import { AppText } from "@/components/app-text";
+import { useColors } from "@/components/color-scheme";
+import { FieldBox } from "@/components/field";
+import { Icon } from "@/components/icon";
+import { Touchable } from "@/components/touchable";
+import { useDocumentState } from "@/features/editor/editor-context";
+import { getMaterial } from "@/model/materials";
 
-const NO_MATERIAL_VALUE = "";
+import { type MaterialAssignment, MaterialSheet } from "./material-sheet";
+import { MaterialSwatch } from "./material-swatch";
+import { getMaterialName } from "../material-name";
 
-export interface MaterialRowProps {
+export interface MaterialRowProps extends MaterialAssignment {
   /** Defaults to "Material". */
   label?: string;
-  /** Null for no material, or for elements with different ones. */
-  materialId: string | null;
-  /** Returns the elements as they are with `materialId`. */
-  assignMaterial: (materialId: string) => readonly Element[];
-  /** Returns the elements as they are with no material. Without it, a material is required. */
-  removeMaterial?: () => readonly Element[];
 }
 
-export function MaterialRow({
-  label,
-  materialId,
-  assignMaterial,
-  removeMaterial,
-}: MaterialRowProps) {
+/** A field that shows a material's swatch and name, and opens the material sheet. */
+export function MaterialRow({ label, ...assignment }: MaterialRowProps) {
   const { t } = useTranslation();
-  const { context } = useEditor();
-  const options: { value: string; label: string }[] = MATERIAL_LIBRARY.map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
-  if (removeMaterial) options.unshift({ value: NO_MATERIAL_VALUE, label: t("materials.none") });
-
-  function changeMaterial(id: string) {
-    const elements = id === NO_MATERIAL_VALUE ? (removeMaterial?.() ?? []) : assignMaterial(id);
-    context.applyEdit("material", (project) =>
-      replaceElements(includeMaterial(project, id), elements),
-    );
-  }
-
+  const colors = useColors();
+  const [isOpen, setIsOpen] = useState(false);
+  const { materialId, removeMaterial } = assignment;
+  const material = useDocumentState(({ project }) =>
+    materialId === null ? null : getMaterial(project.materials, materialId),
+  );
+  const fieldLabel = label ?? t("materials.material");
+  const placeholder = t(removeMaterial ? "materials.none" : "materials.mixed");
+  const name = material ? getMaterialName(material, t) : placeholder;
   return (
-    <SelectField
-      label={label ?? t("materials.material")}
-      isLabelInline
-      options={options}
-      value={materialId ?? NO_MATERIAL_VALUE}
-      onChange={changeMaterial}
-    />
+    <>
+      <Touchable label={fieldLabel} aria-valuetext={name} onPress={() => setIsOpen(true)}>
+        <FieldBox prefix={fieldLabel}>
+          {material && <MaterialSwatch material={material} size={28} borderRadius={8} />}
+          <AppText variant="field" numberOfLines={1} style={styles.name}>
+            {name}
+          </AppText>
+          <Icon name="chevron-right" color={colors.mutedForeground} />
+        </FieldBox>
+      </Touchable>
+      {isOpen && (
+        <MaterialSheet {...assignment} backdrop="clear" onClose={() => setIsOpen(false)} />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+});

@@ -1,0 +1,88 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ActionButton } from "@/components/action-button";
+import { ColorSchemeProvider } from "@/components/color-scheme";
+import type { SheetCoverage } from "@/components/sheet";
+import { StatusIcon, StatusView } from "@/components/status-view";
+import { useBackButton } from "@/components/use-back-button";
+import { GUTTER, HEADER_HEIGHT } from "@/constants/layout";
+import { SaveFailureBanner } from "@/features/editor/components/top-bar/save-status";
+import { useDocumentState, useEditor } from "@/features/editor/editor-context";
+import { isBounds3Empty } from "@/geometry/bounds3";
+import { getRenderBackdrop } from "@/model/presentation";
+
+import { CameraButtons } from "./camera-buttons";
+import { RenderHeader } from "./render-header";
+import { RenderSheet } from "./render-sheet";
+import { SurfaceMaterialSheet } from "./surface-material-sheet";
+import { useRenderedBounds, useRenderState } from "../hooks/use-render-state";
+
+function EmptyRenderView({ onBack }: { onBack: () => void }) {
+  const { t } = useTranslation();
+  const backdrop = useDocumentState((state) => getRenderBackdrop(state.project));
+  return (
+    <ColorSchemeProvider value={backdrop}>
+      <View style={styles.emptyView}>
+        <StatusView
+          picture={<StatusIcon name="white-balance-sunny" />}
+          title={t("render.empty.title")}
+          description={t("render.empty.description")}
+        >
+          <ActionButton label={t("render.empty.action")} onPress={onBack} />
+        </StatusView>
+      </View>
+    </ColorSchemeProvider>
+  );
+}
+
+/** The material of a tapped surface, or else the panels. The picture is framed clear of either. */
+function ActiveSheet({ onBack }: { onBack: () => void }) {
+  const { renderStore } = useEditor();
+  const { top, left } = useSafeAreaInsets();
+  const surface = useRenderState((state) => state.pickedSurface);
+
+  function reportCoverage(coverage: SheetCoverage) {
+    renderStore.setState({ insets: { top: top + HEADER_HEIGHT, left, ...coverage } });
+  }
+
+  if (!surface) return <RenderSheet onCoverageChange={reportCoverage} onClose={onBack} />;
+  return (
+    <SurfaceMaterialSheet
+      surface={surface}
+      onCoverageChange={reportCoverage}
+      onClose={() => renderStore.setState({ pickedSurface: null })}
+    />
+  );
+}
+
+/** Everything that lies over the canvas in Render Preview. */
+export function RenderControls() {
+  const { renderStore } = useEditor();
+  const hasModel = !isBounds3Empty(useRenderedBounds());
+  const leaveRenderPreview = () => renderStore.setState({ isActive: false, pickedSurface: null });
+  useBackButton(leaveRenderPreview);
+  return (
+    <View style={styles.overlay}>
+      <RenderHeader canSave={hasModel} onBack={leaveRenderPreview} />
+      <View style={styles.banner}>
+        <SaveFailureBanner />
+      </View>
+      {hasModel ? (
+        <>
+          <CameraButtons />
+          <ActiveSheet onBack={leaveRenderPreview} />
+        </>
+      ) : (
+        <EmptyRenderView onBack={leaveRenderPreview} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, pointerEvents: "box-none" },
+  banner: { paddingHorizontal: GUTTER },
+  emptyView: { flex: 1, justifyContent: "center", padding: GUTTER, paddingBottom: 100 },
+});

@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/app-text";
+import { Sheet, type SheetProps } from "@/components/sheet";
+import { useDocumentState } from "@/features/editor/editor-context";
+import { MaterialEditor } from "@/features/materials/components/material-editor";
+import { MaterialSheet } from "@/features/materials/components/material-sheet";
+import { getMaterialName } from "@/features/materials/material-name";
+import { filterElements } from "@/model/elements";
+import { getMaterialSlots } from "@/model/material-slots";
+import { getMaterial } from "@/model/materials";
+import type { PickedSurface } from "@/store/render-store";
+
+interface SurfaceMaterialSheetProps extends Pick<SheetProps, "onClose" | "onCoverageChange"> {
+  surface: PickedSurface;
+}
+
+/** The material of a tapped surface. Where the surface can take no other, it can still be edited. */
+export function SurfaceMaterialSheet({ surface, ...sheetProps }: SurfaceMaterialSheetProps) {
+  const { t } = useTranslation();
+  const project = useDocumentState((state) => state.project);
+  const slots = filterElements(project, ({ id }) => id === surface.elementId).flatMap(
+    getMaterialSlots,
+  );
+
+  if (surface.slotIndex in slots) {
+    const { materialId, assignMaterial, removeMaterial } = slots[surface.slotIndex];
+    return (
+      <MaterialSheet
+        materialId={materialId}
+        assignMaterial={(id) => [assignMaterial(id)]}
+        removeMaterial={removeMaterial && (() => [removeMaterial()])}
+        backdrop="none"
+        {...sheetProps}
+      />
+    );
+  }
+
+  const material =
+    surface.materialId === null ? null : getMaterial(project.materials, surface.materialId);
+  return (
+    <Sheet
+      title={material ? getMaterialName(material, t) : t("materials.material")}
+      closeButton="done"
+      backdrop="none"
+      {...sheetProps}
+    >
+      {material ? (
+        <MaterialEditor key={material.id} material={material} />
+      ) : (
+        <AppText isMuted>{t("materials.fixedHint")}</AppText>
+      )}
+    </Sheet>
+  );
+}

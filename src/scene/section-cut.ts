@@ -1,0 +1,73 @@
+import { DoubleSide, Group, type Mesh, MeshBasicMaterial, Plane, Vector3 } from "three";
+
+import { projectMesh } from "@/display-list/section/project-mesh";
+import { IDENTITY_MATRIX2 } from "@/geometry/matrix2";
+import { createGroundPlane, getPlaneMatrix } from "@/geometry/plane";
+import { PLANE_TOLERANCE } from "@/geometry/tolerances";
+import { triangulatePolygon } from "@/geometry/triangulation";
+import { getElementMesh } from "@/meshes/element-mesh";
+import { createFlatPart, writeSurfaces } from "@/meshes/extrusion/surface-writer";
+import type { Surface } from "@/meshes/types";
+import type { ResolvedElement } from "@/model/resolved-elements";
+
+import { createTriangleObject } from "./model-group";
+
+const CAP_FINISH = { kind: "color", color: "#2A2A2E" } as const;
+
+/** The cut lies this many metres below its height, so that a face at that height does not flicker. */
+const CUT_CLEARANCE = 10 * PLANE_TOLERANCE;
+
+/** An imported model need not be a closed body, so it has no cap. */
+function buildCaps(elements: readonly ResolvedElement[], cutZ: number): Surface[] {
+  const plane = createGroundPlane(cutZ);
+  const frame = getPlaneMatrix(plane);
+  const parts = elements
+    .filter((element) => element.elementType !== "importedAsset")
+    .map((element) => getElementMesh(element))
+    .filter(({ bounds }) => bounds.min[2] < cutZ && cutZ < bounds.max[2])
+    .flatMap((mesh) => projectMesh(mesh, plane, 0).cutPolygons)
+    .map(triangulatePolygon)
+    .map((triangulation) =>
+      createFlatPart({ triangulation, frame, uvMatrix: IDENTITY_MATRIX2 }, CAP_FINISH),
+    );
+  return writeSurfaces(parts);
+}
+
+/** A horizontal section: the plane that removes what lies above it, and the caps of cut bodies. */
+export class SectionCut {
+  readonly group = new Group();
+  clippingPlanes: Plane[] = [];
+  private readonly capMaterial = new MeshBasicMaterial({
+    color: CAP_FINISH.color,
+    side: DoubleSide,
+  });
+  private caps: Mesh | null = null;
+  private elements: readonly ResolvedElement[] = [];
+  private height: number | null = null;
+
+  /** A `height` of null leaves the model whole. */
+  update(elements: readonly ResolvedElement[], height: number | null): void {
+    if (elements === this.elements && height === this.height) return;
+    this.elements = elements;
+    this.height = height;
+    this.caps?.removeFromParent().geometry.dispose();
+    this.caps = null;
+    this.clippingPlanes = [];
+    if (height === null) return;
+
+    const cutZ = height - CUT_CLEARANCE;
+    this.clippingPlanes = [new Plane(new Vector3(0, 0, -1), cutZ)];
+    const surfaces = buildCaps(elements, cutZ);
+    if (surfaces.length === 0) return;
+    this.caps = Object.assign(createTriangleObject(surfaces), {
+      material: this.capMaterial,
+      castShadow: true,
+    });
+    this.group.add(this.caps);
+  }
+
+  dispose(): void {
+    this.update([], null);
+    this.capMaterial.dispose();
+  }
+}
