@@ -47,7 +47,7 @@ function normalizeEntry(text: string): string {
     .replace(/\s+/g, " ")
     .replace(/[−–—]/g, "-")
     .replace(/[÷⁄]/g, "/")
-    .replace(/×/g, "*")
+    .replace(/[×x]/g, "*")
     .replace(/。/g, ".")
     .replace(/[’‘′]/g, "'")
     .replace(/[”“]|''/g, '"')

@@ -27,6 +27,10 @@ export function assertValidContour(contour: Contour, frame: Matrix4): void {
   if (contour.length < 3) throw createContourError("too-few-points", frame, contour);
   const contact = findSelfIntersection({ points: contour, closed: true });
   if (contact) throw createContourError("contour-self-intersects", frame, contour, contact.point);
+  assertContourHasArea(contour, frame);
+}
+
+export function assertContourHasArea(contour: Contour, frame: Matrix4): void {
   if (Math.abs(getSignedArea(contour)) < MIN_CONTOUR_AREA) {
     throw createContourError("contour-has-no-area", frame, contour);
   }

@@ -1,4 +1,4 @@
-import { arePlanesCoincident, toPlanePoint, toWorldPoint } from "@/geometry/plane";
+import { arePlanesCoincident, getPlaneMatrix, toPlanePoint, toWorldPoint } from "@/geometry/plane";
 import { createCircle, createRectangle, sampleEllipse } from "@/geometry/shapes";
 import type { Contour, Plane, Point2 } from "@/geometry/types";
 import {
@@ -8,7 +8,7 @@ import {
   roundPoint,
   subtractVectors,
 } from "@/geometry/vector2";
-import { assertPositiveLength } from "@/model/validation";
+import { assertContourHasArea, assertPositiveLength } from "@/model/validation";
 
 import {
   addSnapFeedback,
@@ -136,6 +136,7 @@ export class ShapeTool extends Tool<ShapeState> {
   }
 
   private completeShape(plane: Plane, contour: Contour): void {
+    assertContourHasArea(contour, getPlaneMatrix(plane));
     this.onComplete(plane, contour);
     this.store.setState({ origin: null });
   }

@@ -66,13 +66,17 @@ function getGridPoint(point: Point2, gridSpacing: number): Point2 {
   return [roundToStep(point[0], gridSpacing), roundToStep(point[1], gridSpacing)];
 }
 
+function isLineEnd(point: Point2, { start, end }: Segment): boolean {
+  return arePointsEqual(point, start) || arePointsEqual(point, end);
+}
+
+/** Two segments that only share an end, as along a curve, do not intersect. */
 function getIntersections(lines: readonly LineCandidate[]): Snap[] {
   return lines.flatMap((line, index) =>
     lines.slice(index + 1).flatMap((otherLine): Snap | [] => {
       const point = intersectSegments(line, otherLine);
-      return point
-        ? { kind: "intersection", point, guides: getGuides(point, [line, otherLine]) }
-        : [];
+      if (!point || (isLineEnd(point, line) && isLineEnd(point, otherLine))) return [];
+      return { kind: "intersection", point, guides: getGuides(point, [line, otherLine]) };
     }),
   );
 }

@@ -1,0 +1,65 @@
+import { createTranslation } from "@/geometry/matrix4";
+import { createElevationPlane, createGroundPlane, GROUND_PLANE } from "@/geometry/plane";
+import { getPolylineLength } from "@/geometry/segment";
+import { buildDimension, buildSolid, buildStroke } from "@test/builders";
+
+import { DrawingIndex } from "./drawing-index";
+
+const FRONT_PLANE = createElevationPlane([0, -1, 0], [0, -1, 0]);
+const frontBox = buildSolid({ height: 4 });
+const rearBox = buildSolid({ transform: createTranslation([2, 5, 0]) });
+
+const getVisibleLength = (index, element) =>
+  index
+    .getDrawing(element.id)
+    .outlines.reduce((sum, outline) => sum + getPolylineLength(outline), 0);
+
+test("an update keeps the drawings of unchanged elements", () => {
+  const stroke = buildStroke();
+  const index = new DrawingIndex(GROUND_PLANE, [stroke]);
+  const drawing = index.getDrawing(stroke.id);
+
+  index.setElements([buildStroke(), stroke]);
+
+  expect(index.getDrawing(stroke.id)).toBe(drawing);
+});
+
+test("a removed element is no longer found", () => {
+  const index = new DrawingIndex(GROUND_PLANE, [buildStroke()]);
+
+  index.setElements([]);
+
+  expect(index.findDrawings({ minX: -9, minY: -9, maxX: 9, maxY: 9 })).toEqual([]);
+});
+
+test("edges reappear when the body that hid them is removed", () => {
+  const index = new DrawingIndex(FRONT_PLANE, [frontBox, rearBox]);
+  const hiddenLength = getVisibleLength(index, rearBox);
+
+  index.setElements([rearBox]);
+
+  expect(hiddenLength).toBeLessThan(9);
+  expect(getVisibleLength(index, rearBox)).toBeCloseTo(13.6);
+});
+
+test("an elevation shows nothing from in front of its plane", () => {
+  expect(
+    new DrawingIndex(createElevationPlane([0, 4, 0], [0, -1, 0]), [frontBox]).getDrawing(
+      frontBox.id,
+    ),
+  ).toBeNull();
+});
+
+test("an upper floor's plan leaves out the dimensions of the floor below", () => {
+  const dimension = buildDimension();
+
+  expect(new DrawingIndex(createGroundPlane(3), [dimension]).getDrawing(dimension.id)).toBeNull();
+});
+
+test("the lines of the floor below bound no region of an upper floor", () => {
+  const stroke = buildStroke();
+
+  expect(
+    new DrawingIndex(createGroundPlane(3), [stroke]).getDrawing(stroke.id).isRegionBoundary,
+  ).toBe(false);
+});

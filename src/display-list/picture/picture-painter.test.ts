@@ -1,0 +1,77 @@
+import { GROUND_PLANE } from "@/geometry/plane";
+import { createRectangle } from "@/geometry/shapes";
+import { buildDimension, buildFill, buildLabel, buildLayer, buildStroke } from "@test/builders";
+import { toPoints } from "@test/points";
+
+import { DrawingIndex } from "../drawing-index";
+import { PicturePainter } from "./picture-painter";
+
+const LIGHT_PALETTE = { ink: "#1C1C1E", paper: "#FFFFFF", muted: "#6C6C70" };
+const DARK_PALETTE = { ink: "#F2F2F4", paper: "#17181B", muted: "#A0A0A8" };
+
+function paintElements(
+  elements,
+  { scale = 100, palette = LIGHT_PALETTE, layers = [buildLayer()] } = {},
+) {
+  const painter = new PicturePainter({
+    matrix: [scale, 0, 0, -scale, 0, 400],
+    size: { width: 500, height: 500 },
+    palette,
+    lengthFormat: { unit: "m", decimalSeparator: "." },
+    medium: "screen",
+  });
+  return painter.paintDrawings(
+    new DrawingIndex(GROUND_PLANE, elements).findDrawings(painter.visibleBounds),
+    layers,
+  );
+}
+
+test("strokes of one style share one path", () => {
+  expect(paintElements(Array.from({ length: 200 }, () => buildStroke())).shapes).toHaveLength(1);
+});
+
+test("a long line is clipped just outside the picture", () => {
+  const line = buildStroke({ points: toPoints(1, 1, 5000, 1), closed: false });
+
+  expect(paintElements([line]).shapes[0].pathData).toBe("M100 300L524 300");
+});
+
+test("the default line colour turns light on a dark background", () => {
+  expect(paintElements([buildStroke()], { palette: DARK_PALETTE }).shapes[0].style.stroke).toBe(
+    "#F2F2F4",
+  );
+});
+
+test("a stroke in the default colour takes its layer's colour", () => {
+  expect(
+    paintElements([buildStroke()], { layers: [buildLayer({ color: "#B76B48" })] }).shapes[0].style
+      .stroke,
+  ).toBe("#B76B48");
+});
+
+test("a small fill is drawn over a larger one", () => {
+  const rug = buildFill({ colorA: "#FF0000", boundary: createRectangle([1, 1], [2, 2]) });
+
+  const { shapes } = paintElements([rug, buildFill({ colorA: "#00FF00" })]);
+
+  expect(shapes.map((shape) => shape.style.fill)).toEqual(["#00FF00", "#FF0000"]);
+});
+
+test.each([
+  [100, 2],
+  [1, 1],
+])("a pattern at %d points per metre is painted as %d paths", (scale, expectedCount) => {
+  expect(paintElements([buildFill({ mode: "pattern" })], { scale }).shapes).toHaveLength(
+    expectedCount,
+  );
+});
+
+test("the text of a dimension drawn from right to left is upright", () => {
+  const { texts } = paintElements([buildDimension({ start: [4, 0], end: [0, 0] })]);
+
+  expect(texts).toMatchObject([{ text: "4.00", rotation: 0 }]);
+});
+
+test("at most 300 texts are drawn", () => {
+  expect(paintElements(Array.from({ length: 350 }, () => buildLabel())).texts).toHaveLength(300);
+});
