@@ -7,7 +7,7 @@ import {
 } from "@/geometry/segment";
 import { POINT_TOLERANCE } from "@/geometry/tolerances";
 import type { Point2, Segment } from "@/geometry/types";
-import { getScreenDistance, roundPoint } from "@/geometry/vector2";
+import { arePointsEqual, getScreenDistance, roundPoint } from "@/geometry/vector2";
 
 import { type CandidateQuery, collectSnapCandidates } from "./snap-candidates";
 import { type LineCandidate, POINT_SNAP_KINDS, type PointCandidate, type Snap } from "./types";
