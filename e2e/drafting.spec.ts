@@ -27,7 +27,9 @@ test("acceptance 2: a line started within 10 px of an endpoint starts on it", as
   expect((await editor.shareProject()).strokes[1].points[0]).toEqual([2, 0]);
 });
 
-test("acceptance 3: an orthogonal drag moves along one axis and shows the distance", async ({ page }) => {
+test("acceptance 3: an orthogonal drag moves along one axis and shows the distance", async ({
+  page,
+}) => {
   const editor = await EditorPage.createProject(page);
   await drawLine(editor);
   await editor.chooseTool("Select");
@@ -40,7 +42,9 @@ test("acceptance 3: an orthogonal drag moves along one axis and shows the distan
   expect((await editor.shareProject()).strokes[0].points.flat()).toEqual([1.5, 0, 3.5, 0]);
 });
 
-test("acceptance 4: a lassoed rectangle extrudes to 2.8 m and survives a reload", async ({ page }) => {
+test("acceptance 4: a lassoed rectangle extrudes to 2.8 m and survives a reload", async ({
+  page,
+}) => {
   const editor = await EditorPage.createProject(page);
 
   await editor.extrudeRectangle([0, 0], [4, 3]);
@@ -51,7 +55,9 @@ test("acceptance 4: a lassoed rectangle extrudes to 2.8 m and survives a reload"
   expect((await editor.shareProject()).solids[0].profile.flat()).toEqual([0, 0, 4, 0, 4, 3, 0, 3]);
 });
 
-test("acceptance 5: a hole inside the profile is cut and one across its edge is refused", async ({ page }) => {
+test("acceptance 5: a hole inside the profile is cut and one across its edge is refused", async ({
+  page,
+}) => {
   const editor = await EditorPage.createProject(page);
   await editor.extrudeRectangle([0, 0], [4, 3]);
   await editor.chooseTool("Hole", "Circle hole");
@@ -66,7 +72,9 @@ test("acceptance 5: a hole inside the profile is cut and one across its edge is 
 test("acceptance 6: a pattern follows its scale, and open space is refused", async ({ page }) => {
   const editor = await EditorPage.createProject(page);
   const countHatchLines = async () =>
-    (await page.getByTestId("drawing").locator('path[stroke="#5F8375"]').getAttribute("d"))?.match(/M/g)?.length;
+    (await page.getByTestId("drawing").locator('path[stroke="#5F8375"]').getAttribute("d"))?.match(
+      /M/g,
+    )?.length;
   await editor.chooseTool("Polyline");
   await editor.tapPlane([0, 0], [2.8, 0], [2.8, 2], [0, 2], [0, 0]);
   await editor.chooseTool("Fill");
@@ -89,13 +97,19 @@ test("one tap, three typed sides and Close give an exact room", async ({ page })
   await editor.tapPlane([0, 0]);
   await editor.tapControls("Length");
 
-  for (const [length, direction] of [["3.847", "Right"], ["291.5cm", "Up"], ["3847mm", "Left"]]) {
+  for (const [length, direction] of [
+    ["3.847", "Right"],
+    ["291.5cm", "Up"],
+    ["3847mm", "Left"],
+  ]) {
     await editor.pressKeys(length);
     await editor.tapControls(direction);
   }
   await editor.tapControls("Close shape");
 
-  expect((await editor.shareProject()).strokes[0].points.flat()).toEqual([0, 0, 3.847, 0, 3.847, 2.915, 0, 2.915]);
+  expect((await editor.shareProject()).strokes[0].points.flat()).toEqual([
+    0, 0, 3.847, 0, 3.847, 2.915, 0, 2.915,
+  ]);
 });
 
 test("a pinch leaves no mark and keeps the redo stack", async ({ page }) => {
@@ -104,7 +118,10 @@ test("a pinch leaves no mark and keeps the redo stack", async ({ page }) => {
   await editor.tapControls("Undo");
   await editor.chooseTool("Freehand");
 
-  await editor.pinchScreen([toScreen([1, 1]), toScreen([2, 2])], [toScreen([0, 0]), toScreen([3, 3])]);
+  await editor.pinchScreen(
+    [toScreen([1, 1]), toScreen([2, 2])],
+    [toScreen([0, 0]), toScreen([3, 3])],
+  );
 
   await expect(editor.getControl("Undo")).toBeDisabled();
   await expect(editor.getControl("Redo")).toBeEnabled();

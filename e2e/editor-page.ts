@@ -1,4 +1,7 @@
+import { readFileSync } from "node:fs";
+
 import type { CDPSession, Locator, Page } from "@playwright/test";
+import { strFromU8, unzipSync } from "fflate";
 
 import { expect } from "./fixtures";
 
@@ -16,6 +19,7 @@ const KEY_LABELS: Record<string, string> = {
   "/": "Divide",
 };
 const DRAG_STEP_COUNT = 4;
+const REST_DURATION_MS = 120;
 
 function interpolatePoints(start: Point, end: Point, fraction: number): Point {
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
@@ -102,6 +106,12 @@ export class EditorPage {
 
   async dragScreen(...screenPoints: Point[]) {
     await this.holdAlong(...screenPoints);
+    await this.liftFingers();
+  }
+
+  /** A finger that lifts while moving starts a fling, and Chromium drops the tap that follows one. */
+  async liftFingers() {
+    await this.page.waitForTimeout(REST_DURATION_MS);
     await this.sendTouch("touchEnd");
   }
 
@@ -109,7 +119,7 @@ export class EditorPage {
     await this.sendTouch("touchStart", starts.slice(0, 1));
     await this.sendTouch("touchStart", starts);
     await this.moveFingers(starts, ends);
-    await this.sendTouch("touchEnd");
+    await this.liftFingers();
   }
 
   async tapPlane(...points: Point[]) {
@@ -127,6 +137,15 @@ export class EditorPage {
     await this.getControl("Extrude", this.page.getByTestId("option-bar")).tap();
     await expect(this.getControl("Flip")).toBeVisible();
     await this.tapControls("Extrude");
+  }
+
+  /** Leaves the Editor, shares the project's package, and returns its project.json. */
+  async shareProject(name = "Flat A") {
+    await this.tapControls("Back", `Actions for ${name}`);
+    const download = this.page.waitForEvent("download");
+    await this.tapControls("Share package");
+    const entries = unzipSync(readFileSync(await (await download).path()));
+    return JSON.parse(strFromU8(entries["project.json"]));
   }
 
   private async moveFingers(starts: readonly Point[], ends: readonly Point[]) {

@@ -48,19 +48,17 @@ export class ToolController {
     return temporaryTool ?? this.tools[activeToolId];
   }
 
-  /** The tool does not change when the active one refuses to finish its draft. */
+  /** A tool that refuses to finish its draft keeps it, for when the user returns to that tool. */
   activateTool(toolId: ToolId): void {
     const { toolStore, feedbackStore } = this.options;
     const { activeToolId } = toolStore.getState();
     this.activateTemporaryTool(null);
     if (toolId === activeToolId) return;
-    this.runCommand(() => {
-      this.getActiveTool().deactivate();
-      this.previousToolId = activeToolId;
-      toolStore.setState({ activeToolId: toolId, isInspectorOpen: false });
-      feedbackStore.setState({ readout: null });
-      this.getActiveTool().activate();
-    });
+    this.runCommand(() => this.getActiveTool().deactivate());
+    this.previousToolId = activeToolId;
+    toolStore.setState({ activeToolId: toolId, isInspectorOpen: false });
+    this.getActiveTool().activate();
+    this.cancelPointer();
   }
 
   /** Null returns the touches to the toolbar's tool, which keeps its draft meanwhile. */

@@ -127,12 +127,13 @@ export class DimensionTool extends Tool<DimensionState> {
     };
     const line = getDimensionLine(dimension);
     const distance = getMeasuredLength(dimension);
+    const lengthShape =
+      dimension.offset > 0
+        ? createLengthShape(plane, line.end, line.start)
+        : createLengthShape(plane, line.start, line.end);
     return {
       draft: {
-        shapes: [
-          createHandleShape(plane, points.start),
-          createLengthShape(plane, line.end, line.start),
-        ],
+        shapes: [createHandleShape(plane, points.start), lengthShape],
         previewElements: [dimension],
         readout: { distance },
       },
