@@ -1,5 +1,5 @@
 import type { Bounds3, Matrix4 } from "@/geometry/types";
-import type { ParsedDrawing } from "@/model/parsed-drawing";
+import { muteDrawingColor, type ParsedDrawing } from "@/model/parsed-drawing";
 import { getAssetMatrix, getLayerVisibility, type ResolvedAsset } from "@/model/resolved-elements";
 
 import { createLineMesh, getBoxEdges } from "./line-mesh";
@@ -45,6 +45,7 @@ function buildDrawingLines(
     writeOffsets[colorIndex] = offset;
   }
   return drawing.colors
+    .map(muteDrawingColor)
     .map((color, index) => ({ segments: segmentArrays[index], color, width: IMPORTED_LINE_WIDTH }))
     .filter((lineSet) => lineSet.segments.length > 0);
 }

@@ -9,7 +9,13 @@ import { createPlaneMapping } from "./element-transform";
 import type { ElementIdentity } from "./elements";
 import { ImportError } from "./import-error";
 import { CAP_HEIGHT_RATIO, estimateTextWidth, LINE_HEIGHT_RATIO } from "./label";
-import { type DrawingText, getDrawingPathPoints, type ParsedDrawing } from "./parsed-drawing";
+import {
+  type DrawingText,
+  getDrawingPathPoints,
+  isForegroundColor,
+  muteDrawingColor,
+  type ParsedDrawing,
+} from "./parsed-drawing";
 import { type IdFactory, LAYER_LINE_COLOR } from "./project";
 import { getAssetMatrix, getLayerVisibility } from "./resolved-elements";
 import type { ImportedAsset, Label, Stroke } from "./schemas/elements";
@@ -19,9 +25,6 @@ export const CONVERSION_LIMITS = { maxElementCount: 5000, maxPointCount: 100_000
 
 /** In points. */
 const CONVERTED_LINE_WIDTH = 1;
-
-/** CAD programs draw these in the opposite of the background, as Lintel does a layer's colour. */
-const FOREGROUND_COLORS = ["#FFFFFF", "#000000"];
 
 /** Measures the content of the drawing's layers that `asset` shows. */
 export function measureConversion(asset: ImportedAsset, drawing: ParsedDrawing) {
@@ -83,7 +86,7 @@ export function convertDrawing(
   const createIdentity = () => ({ id: createId(), layerId: asset.layerId });
   const styles = drawing.colors.map((color): StrokeStyle => ({
     width: CONVERTED_LINE_WIDTH,
-    color: FOREGROUND_COLORS.includes(color) ? LAYER_LINE_COLOR : color,
+    color: isForegroundColor(color) ? LAYER_LINE_COLOR : muteDrawingColor(color),
     lineStyle: "solid",
   }));
 

@@ -2,6 +2,11 @@ import type Flatbush from "flatbush";
 
 import type { Bounds, Point2 } from "@/geometry/types";
 
+import { mixColors } from "./color";
+
+const MUTING_COLOR = "#787A82";
+const MUTING_FRACTION = 0.7;
+
 /** Bits of `ParsedDrawing.vertexFlags`. */
 export const VERTEX_IS_CORNER = 1;
 export const VERTEX_STARTS_STRAIGHT_SEGMENT = 2;
@@ -74,4 +79,14 @@ export function getDrawingPathPoints(drawing: ParsedDrawing, pathIndex: number):
     points.push([coordinates[2 * index], coordinates[2 * index + 1]]);
   }
   return points;
+}
+
+/** CAD programs draw black and white in the opposite of their background. */
+export function isForegroundColor(color: string): boolean {
+  return color === "#FFFFFF" || color === "#000000";
+}
+
+/** Mutes a saturated CAD colour, so that the user's own work stands out on light and dark paper. */
+export function muteDrawingColor(color: string): string {
+  return isForegroundColor(color) ? color : mixColors(color, MUTING_COLOR, MUTING_FRACTION);
 }

@@ -121,7 +121,7 @@ function createElement(request: ImportRequest, stored: StoredElement, view: View
 
 /** A model among other content keeps the user's view. Anything else is fitted. */
 function showElement({ context, viewController }: Editor, request: ImportRequest, id: string) {
-  context.selectElements(request.kind === "model" ? [id] : [], { openInspector: false });
+  context.selectElements(request.kind === "model" ? [id] : [], { openInspector: true });
   if (request.kind === "model" && context.getVisibleElements().length > 1) {
     const bounds = getWorldBounds(context.getSelectedElements());
     viewController.revealBounds(bounds, { canZoomOut: true });

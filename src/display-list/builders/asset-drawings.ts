@@ -4,11 +4,14 @@ import { transformPoints2 } from "@/geometry/matrix2";
 import { getSignedDistance } from "@/geometry/plane";
 import { createRectangle } from "@/geometry/shapes";
 import { getElementMesh } from "@/meshes/element-mesh";
+import { toClosedPolylines } from "@/model/element-shape";
 import type { ParsedDrawing } from "@/model/parsed-drawing";
+import type { ParsedModel } from "@/model/parsed-model";
 import { getAssetMatrix, getLayerVisibility, type ResolvedAsset } from "@/model/resolved-elements";
 import type { ReferenceImage } from "@/model/schemas/elements";
 
 import { getFramePlacement } from "../drawing-view";
+import { getModelSection } from "../section/model-section";
 import { getSurfaceOutlines } from "../section/surface-outlines";
 import type { DrawingView, ElementDrawing } from "../types";
 import { buildSectionDrawing } from "./section-drawing";
@@ -37,29 +40,34 @@ function buildImportedDrawing(
   };
 }
 
-function buildModelDrawing(asset: ResolvedAsset, view: DrawingView): ElementDrawing {
+/** A model too detailed for hidden-line removal shows the convex hull of each of its meshes. */
+function buildModelDrawing(
+  asset: ResolvedAsset,
+  model: ParsedModel,
+  view: DrawingView,
+): ElementDrawing {
   const mesh = getElementMesh(asset);
   const hulls = getSurfaceOutlines(mesh, view.plane, view.cutDistance);
-  const polygons = hulls.map((boundary) => ({ boundary, holes: [] }));
+  const areas = hulls.map((boundary) => ({ boundary, holes: [] }));
+  const section = getModelSection(model, getAssetMatrix(asset), view);
+  const cutPolygons = section?.cutPolygons ?? [];
+  const outlines = section
+    ? section.visibleEdges.concat(cutPolygons.flatMap(toClosedPolylines))
+    : areas.flatMap(toClosedPolylines);
   const depths = getBounds3Corners(mesh.bounds).map((point) =>
     getSignedDistance(view.plane, point),
   );
+  const symbol = { kind: "shape", pass: "symbol" } as const;
   return {
     element: asset,
-    bounds: getBounds(hulls.flat()),
+    bounds: getBounds(hulls.concat(outlines.map((outline) => outline.points)).flat()),
     items: [
-      {
-        kind: "shape",
-        pass: "symbol",
-        polygons,
-        fill: "paper",
-        fillOpacity: 0.85,
-        stroke: "muted",
-        strokeWidth: 1,
-      },
+      { ...symbol, polygons: areas, fill: "paper", fillOpacity: 0.85 },
+      { ...symbol, polygons: cutPolygons, fill: "muted", fillOpacity: 0.45 },
+      { ...symbol, polylines: outlines, stroke: "muted", strokeWidth: 1 },
     ],
-    outlines: hulls.map((points) => ({ points, closed: true })),
-    areas: polygons,
+    outlines,
+    areas,
     stackingOrder: Math.max(...depths),
   };
 }
@@ -69,7 +77,7 @@ export function buildAssetDrawing(asset: ResolvedAsset, view: DrawingView): Elem
     case "drawing":
       return buildImportedDrawing(asset, asset.content.drawing, view);
     case "model":
-      return buildModelDrawing(asset, view);
+      return buildModelDrawing(asset, asset.content.model, view);
     case "missing":
       return buildSectionDrawing(asset, view);
     case "loading":

@@ -1,4 +1,5 @@
 import { getLuminance, mixColors } from "@/model/color";
+import { muteDrawingColor } from "@/model/parsed-drawing";
 
 import type { Paint } from "../types";
 import type { Palette } from "./types";
@@ -6,7 +7,8 @@ import type { Palette } from "./types";
 /** A line with a lower contrast ratio against the paper is hard to see. */
 const MIN_LINE_CONTRAST = 1.9;
 
-const UNDERLAY_MUTING = 0.6;
+/** How far an imported drawing's colours, ink included, move toward the muted colour. */
+const UNDERLAY_MUTING = 0.3;
 
 function getContrastRatio(a: string, b: string): number {
   const ratio = (getLuminance(a) + 0.05) / (getLuminance(b) + 0.05);
@@ -26,9 +28,10 @@ export function getLegibleColor(color: string, palette: Palette): string {
   return isInvisible ? palette.ink : mixColors(color, palette.ink, 0.35);
 }
 
-/** Mutes the saturated colours of a CAD drawing, so that the user's own work stands out on it. */
+/** Returns the colour in which an imported drawing shows its own `color`. */
 export function getUnderlayColor(color: string, palette: Palette): string {
-  return mixColors(getLegibleColor(color, palette), palette.muted, UNDERLAY_MUTING);
+  const legibleColor = getLegibleColor(muteDrawingColor(color), palette);
+  return mixColors(legibleColor, palette.muted, UNDERLAY_MUTING);
 }
 
 /** `layerColor` is the colour of the layer that the painted element lies on. */

@@ -1,4 +1,4 @@
-import { getBoundsSize } from "@/geometry/bounds";
+import { getBoundsCenter, getBoundsSize } from "@/geometry/bounds";
 import type { Point2 } from "@/geometry/types";
 import type { ParsedDrawing } from "@/model/parsed-drawing";
 import { LENGTH_UNITS, type LengthUnit, METERS_PER_UNIT } from "@/model/units";
@@ -13,6 +13,13 @@ const UNIT_PENALTIES: Record<LengthUnit, number> = { mm: 0, cm: 1, m: 0, in: 1.6
 const IMPERIAL_UNIT_PENALTIES: Record<LengthUnit, number> = { mm: 2, cm: 2, m: 2, in: 0, ft: 0.5 };
 const FEET_AND_INCHES = /\d['’][ -]{0,3}\d[\d /]{0,8}["”]/;
 
+/** Eastings and northings in metres, a zone prefix included. */
+const MIN_MAP_COORDINATE = 100_000;
+const MAX_MAP_COORDINATE = 61_000_000;
+
+/** A survey lies at least this many times its own size from the origin. */
+const MIN_MAP_DISTANCE_RATIO = 100;
+
 type UnitEvidence = Pick<ParsedDrawing, "bounds" | "texts" | "headerMetersPerUnit">;
 
 export interface DrawingUnitAssessment {
@@ -21,7 +28,7 @@ export interface DrawingUnitAssessment {
   readonly unit: LengthUnit | null;
   /** The resulting width and height, in metres. */
   readonly size: Point2;
-  readonly plausibility: "plausible" | "too-small" | "too-large";
+  readonly plausibility: "plausible" | "too-small" | "too-large" | "map-coordinates";
   /** The most plausible unit, when `size` is implausible and that unit gives a plausible one. */
   readonly alternativeUnit: LengthUnit | null;
 }
@@ -35,7 +42,22 @@ function getPlausibility(planSize: number): DrawingUnitAssessment["plausibility"
   return planSize > MAX_PLAN_SIZE ? "too-large" : "plausible";
 }
 
+function hasMapCoordinates(drawing: UnitEvidence): boolean {
+  const center = getBoundsCenter(drawing.bounds);
+  return (
+    center.every((value) => value >= MIN_MAP_COORDINATE && value <= MAX_MAP_COORDINATE) &&
+    Math.max(...center) >= MIN_MAP_DISTANCE_RATIO * getPlanSize(drawing, 1)
+  );
+}
+
+/** A map is in metres or feet, whatever its size. */
+function assessPlausibility(drawing: UnitEvidence, metersPerUnit: number) {
+  if (!hasMapCoordinates(drawing)) return getPlausibility(getPlanSize(drawing, metersPerUnit));
+  return metersPerUnit < METERS_PER_UNIT.ft ? "map-coordinates" : "plausible";
+}
+
 function findMostPlausibleUnit(drawing: UnitEvidence): LengthUnit | null {
+  if (hasMapCoordinates(drawing)) return "m";
   const isImperial = drawing.texts.some(({ text }) => FEET_AND_INCHES.test(text));
   const penalties = isImperial ? IMPERIAL_UNIT_PENALTIES : UNIT_PENALTIES;
   const getSize = (unit: LengthUnit) => getPlanSize(drawing, METERS_PER_UNIT[unit]);
@@ -51,7 +73,7 @@ export function assessDrawingUnit(
   metersPerUnit: number,
 ): DrawingUnitAssessment {
   const [width, height] = getBoundsSize(drawing.bounds);
-  const plausibility = getPlausibility(getPlanSize(drawing, metersPerUnit));
+  const plausibility = assessPlausibility(drawing, metersPerUnit);
   return {
     metersPerUnit,
     unit: LENGTH_UNITS.find((unit) => METERS_PER_UNIT[unit] === metersPerUnit) ?? null,

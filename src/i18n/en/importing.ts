@@ -17,6 +17,7 @@ export const importing = {
   unitRemarks: {
     "too-small": "That is small for a plan.",
     "too-large": "That is large for a plan.",
+    "map-coordinates": "This drawing seems to use map coordinates.",
     alternative: "Drawn in {{unit}}, it would be {{size}}.",
     guessed: "The file names no unit. Check that this size is right.",
   },

@@ -1,0 +1,65 @@
+import { composeMatrix2, transformPoints2, transformPolygon } from "@/geometry/matrix2";
+import { createTranslation, getMatrixColumn, multiplyMatrices4 } from "@/geometry/matrix4";
+import { GROUND_PLANE } from "@/geometry/plane";
+import type { Matrix4, Polygon, Polyline } from "@/geometry/types";
+import { findCreaseEdges } from "@/meshes/crease-edges";
+import { transformPositions } from "@/meshes/mesh-transform";
+import { buildModelMesh } from "@/meshes/model-mesh";
+import { memoizeByIdentity } from "@/model/identity-cache";
+import { memoizeByValue } from "@/model/memoize-by-value";
+import { transformModelBounds } from "@/model/model-placement";
+import type { ParsedModel } from "@/model/parsed-model";
+
+import type { DrawingView } from "../types";
+import { projectMesh } from "./project-mesh";
+import { getViewMatrix } from "./view-space";
+import { findVisibleEdges } from "./visible-edges";
+
+/** Hidden-line removal of a larger model would block a phone for over half a second. */
+const MAX_TRIANGLE_COUNT = 10_000;
+
+interface ModelSection {
+  readonly visibleEdges: readonly Polyline[];
+  readonly cutPolygons: readonly Polygon[];
+}
+
+/** Returns a function that draws `model` under a view-space `matrix` that has no translation. */
+const getSectionBuilder = memoizeByIdentity((model: ParsedModel) => {
+  const creaseEdges = model.meshes.flatMap(findCreaseEdges);
+  return memoizeByValue((matrix: Matrix4, cutDistance: number): ModelSection => {
+    const mesh = {
+      ...buildModelMesh(model, matrix),
+      edges: transformPositions(matrix, creaseEdges),
+    };
+    const projection = projectMesh(mesh, GROUND_PLANE, cutDistance);
+    const visibleEdges = findVisibleEdges(projection, [projection]);
+    return { visibleEdges, cutPolygons: projection.cutPolygons };
+  });
+});
+
+/**
+ * Returns the model's own visible edges and cut faces, or null when it has too many triangles.
+ * Moved and duplicated models share one result. `worldMatrix` maps the model's units to the world.
+ */
+export function getModelSection(
+  model: ParsedModel,
+  worldMatrix: Matrix4,
+  view: DrawingView,
+): ModelSection | null {
+  const triangleCount = model.meshes.reduce((sum, mesh) => sum + mesh.indices.length / 3, 0);
+  if (triangleCount > MAX_TRIANGLE_COUNT) return null;
+
+  const viewMatrix = multiplyMatrices4(getViewMatrix(view.plane), worldMatrix);
+  const [x, y, z] = getMatrixColumn(viewMatrix, 3);
+  const linearMatrix = multiplyMatrices4(createTranslation([-x, -y, -z]), viewMatrix);
+  const nearestZ = transformModelBounds(model, linearMatrix).max[2];
+  const section = getSectionBuilder(model)(linearMatrix, Math.min(view.cutDistance - z, nearestZ));
+  const translation = composeMatrix2([x, y]);
+  return {
+    visibleEdges: section.visibleEdges.map(({ points, closed }) => ({
+      points: transformPoints2(translation, points),
+      closed,
+    })),
+    cutPolygons: section.cutPolygons.map((polygon) => transformPolygon(translation, polygon)),
+  };
+}
