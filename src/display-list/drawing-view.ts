@@ -2,11 +2,9 @@ import { getFrameOrigin, isFrameParallel } from "@/geometry/frame";
 import { getProjectionMatrix, getSignedDistance } from "@/geometry/plane";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Matrix2, Matrix4, Plane } from "@/geometry/types";
+import { PLAN_CUT_HEIGHT } from "@/model/building/room-boundaries";
 
 import type { DrawingView } from "./types";
-
-/** A plan is cut this many metres above its level, through doors and windows. */
-const PLAN_CUT_HEIGHT = 1.2;
 
 export function createDrawingView(plane: Plane): DrawingView {
   return { plane, cutDistance: plane.kind === "ground" ? PLAN_CUT_HEIGHT : 0 };

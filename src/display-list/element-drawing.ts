@@ -3,13 +3,16 @@ import type { Matrix2, Plane } from "@/geometry/types";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
 import { buildAssetDrawing, buildImageDrawing } from "./builders/asset-drawings";
+import { buildFurniturePlan, buildMoldingPlan, buildOpeningPlan } from "./builders/plan-symbols";
 import {
   buildDimensionDrawing,
   buildFillDrawing,
   buildLabelDrawing,
   buildStrokeDrawing,
 } from "./builders/planar-drawings";
-import { buildSectionDrawing } from "./builders/section-drawing";
+import { buildRoomPlan } from "./builders/room-plan";
+import { buildFurnitureSection, buildSectionDrawing } from "./builders/section-drawing";
+import { buildSolidDrawing, buildWallDrawing } from "./builders/wall-drawings";
 import { getFramePlacement } from "./drawing-view";
 import type { DrawingView, ElementDrawing } from "./types";
 
@@ -28,6 +31,7 @@ export function buildElementDrawing(
   element: ResolvedElement,
   view: DrawingView,
 ): ElementDrawing | null {
+  const isPlan = view.plane.kind === "ground";
   switch (element.elementType) {
     case "stroke": {
       const drawing = buildWhenOnPlane(element, view, buildStrokeDrawing);
@@ -42,7 +46,17 @@ export function buildElementDrawing(
     case "label":
       return buildWhenOnPlane(element, view, buildLabelDrawing);
     case "solid":
-      return buildSectionDrawing(element, view);
+      return buildSolidDrawing(element, view);
+    case "wall":
+      return buildWallDrawing(element, view);
+    case "opening":
+      return (isPlan ? buildOpeningPlan : buildSectionDrawing)(element, view);
+    case "room":
+      return (isPlan ? buildRoomPlan : buildSectionDrawing)(element, view);
+    case "molding":
+      return (isPlan ? buildMoldingPlan : buildSectionDrawing)(element, view);
+    case "furniture":
+      return (isPlan ? buildFurniturePlan : buildFurnitureSection)(element, view);
     case "importedAsset":
       return buildAssetDrawing(element, view);
     case "referenceImage":

@@ -40,6 +40,8 @@ export interface FillItem {
   readonly fill: Fill;
   /** From the fill's plane to the view's. */
   readonly matrix: Matrix2;
+  /** True for a floor, whose colour only tints the paper so that the plan on it stays legible. */
+  readonly isTint?: boolean;
 }
 
 export interface ImportedDrawingItem {
@@ -75,8 +77,18 @@ export interface TextItem {
   readonly rotation: number;
 }
 
+export interface RoomTagItem {
+  readonly kind: "room-tag";
+  readonly name: string;
+  /** In square metres. Null for a room that is not enclosed. */
+  readonly area: number | null;
+  readonly center: Point2;
+  /** Of the room's bounds, in metres. */
+  readonly roomSize: Point2;
+}
+
 export type DisplayItem =
-  ShapeItem | FillItem | ImportedDrawingItem | ImageItem | DimensionItem | TextItem;
+  ShapeItem | FillItem | ImportedDrawingItem | ImageItem | DimensionItem | TextItem | RoomTagItem;
 
 /** What one element shows in one view, and what tools can find of it there. */
 export interface ElementDrawing {

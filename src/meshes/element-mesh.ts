@@ -2,18 +2,28 @@ import { EMPTY_BOUNDS3, mergeBounds3 } from "@/geometry/bounds3";
 import { getSegments } from "@/geometry/segment";
 import type { Bounds3 } from "@/geometry/types";
 import { getElementShape } from "@/model/element-shape";
+import { getFurnitureMatrix } from "@/model/furniture/placement";
 import { memoizeByIdentity } from "@/model/identity-cache";
 import { getLabelContour } from "@/model/label";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
 import { buildDimensionMesh, buildLabelMesh } from "./annotation-mesh";
 import { buildAssetMesh, getAssetBoxEdges } from "./asset-mesh";
+import {
+  buildMoldingRunsMesh,
+  buildOpeningMesh,
+  buildOpeningVoid,
+  buildRoomMesh,
+  getRoomWireframe,
+} from "./building-meshes";
 import { buildFillMesh } from "./fill-mesh";
+import { buildFurnitureMesh } from "./furniture-mesh";
 import { buildImageMesh } from "./image-mesh";
 import { toWorldSegments } from "./line-mesh";
 import { buildSolidMesh } from "./solid-mesh";
 import { buildStrokeMesh } from "./stroke-mesh";
 import type { ElementMesh } from "./types";
+import { buildWallMesh } from "./wall-mesh";
 
 export const getElementMesh = memoizeByIdentity((element: ResolvedElement): ElementMesh => {
   switch (element.elementType) {
@@ -31,6 +41,16 @@ export const getElementMesh = memoizeByIdentity((element: ResolvedElement): Elem
       return buildAssetMesh(element);
     case "referenceImage":
       return buildImageMesh(element);
+    case "wall":
+      return buildWallMesh(element);
+    case "opening":
+      return buildOpeningMesh(element);
+    case "room":
+      return buildRoomMesh(element);
+    case "molding":
+      return buildMoldingRunsMesh(element);
+    case "furniture":
+      return buildFurnitureMesh(element, getFurnitureMatrix(element));
   }
 });
 
@@ -50,6 +70,10 @@ export const getElementWireframe = memoizeByIdentity((element: ResolvedElement):
       return getElementMesh(element).lines[0].segments;
     case "importedAsset":
       return getAssetBoxEdges(element);
+    case "opening":
+      return buildOpeningVoid(element).edges;
+    case "room":
+      return getRoomWireframe(element);
     default:
       return getElementMesh(element).edges;
   }

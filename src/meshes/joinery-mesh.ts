@@ -17,6 +17,7 @@ import { X_AXIS, Y_AXIS } from "@/geometry/vector3";
 import { createCylinder } from "@/model/furniture/primitives";
 import { memoizeByValue } from "@/model/memoize-by-value";
 import {
+  ARCHITRAVE_MARGIN,
   DOOR_LEAF_THICKNESS,
   type DoorOperation,
   getFrameWidth,
@@ -36,8 +37,6 @@ export interface Joinery {
   readonly materialId: string;
 }
 
-/** An architrave reaches this far beyond the opening, so skirting stops there. */
-export const ARCHITRAVE_MARGIN = 0.05;
 const ARCHITRAVE_THICKNESS = 0.022;
 const STILE_WIDTH = 0.11;
 const PANEL_RECESS = 0.011;

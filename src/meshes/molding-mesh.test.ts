@@ -3,11 +3,7 @@ import fc from "fast-check";
 import { sampleArc } from "@/geometry/arc-sampling";
 import { findSelfIntersection } from "@/geometry/contour-intersection";
 import { createRectangle } from "@/geometry/shapes";
-import {
-  getDefaultMoldingLevel,
-  MOLDING_PROFILE_IDS,
-  MOLDING_PROFILES,
-} from "@/model/molding-profiles";
+import { MOLDING_PROFILE_IDS, MOLDING_PROFILES } from "@/model/molding-profiles";
 import { getEdges, getSignedVolume, getTriangles } from "@test/mesh-measures";
 
 import { buildMoldingMesh, type MoldingSweep } from "./molding-mesh";
@@ -156,7 +152,7 @@ test.each(MOLDING_PROFILE_IDS)("the %s profile does not cross itself", (profileI
 test("a cornice at its default level touches the ceiling", () => {
   const mesh = buildMolding({
     profile: MOLDING_PROFILES["cove-cornice"].contour,
-    level: getDefaultMoldingLevel("cove-cornice", 2.7),
+    level: 2.6,
   });
 
   expect(mesh.bounds.max[2]).toBeCloseTo(2.7, 9);

@@ -1,24 +1,16 @@
-import { multiplyMatrices4 } from "@/geometry/matrix4";
-import { getPlaneMatrix } from "@/geometry/plane";
-import type { Solid } from "@/model/schemas/elements";
+import { getHostPrism, getHostShape } from "@/model/building/host-faces";
+import type { ResolvedSolid } from "@/model/building/opening-fit";
 
-import type { SideCut } from "./extrusion/cuts";
 import { buildExtrusion } from "./extrusion/extrusion";
-import type { ExtrusionShape } from "./extrusion/prism";
-import type { ElementMesh } from "./types";
+import { mergeShellMeshes } from "./mesh-assembly";
+import type { ElementMesh, Finish } from "./types";
 
-export function getSolidShape(solid: Solid): ExtrusionShape {
-  return {
-    profile: { boundary: solid.profile, holes: solid.holes },
-    height: solid.height,
-    frame: multiplyMatrices4(solid.transform, getPlaneMatrix(solid.plane)),
-  };
-}
-
-export function buildSolidMesh(solid: Solid, cuts: readonly SideCut[] = []): ElementMesh {
-  return buildExtrusion({
-    ...getSolidShape(solid),
-    finish: { kind: "material", materialId: solid.materialId },
-    cuts,
-  });
+export function buildSolidMesh(solid: ResolvedSolid, cuts = solid.cuts): ElementMesh {
+  const finish: Finish = { kind: "material", materialId: solid.materialId };
+  if (!solid.cutProfiles) return buildExtrusion({ ...getHostShape(solid), finish, cuts });
+  const { frame, bottom, top } = getHostPrism(solid);
+  const height = bottom + top;
+  return mergeShellMeshes(
+    solid.cutProfiles.map((profile) => buildExtrusion({ profile, height, frame, finish })),
+  );
 }

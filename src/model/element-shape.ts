@@ -1,3 +1,4 @@
+import { createTranslation, IDENTITY_MATRIX4 } from "@/geometry/matrix4";
 import { getPlaneMatrix } from "@/geometry/plane";
 import { getPolygonContours, removeRepeatedPoints } from "@/geometry/polygon";
 import { POINT_TOLERANCE } from "@/geometry/tolerances";
@@ -6,6 +7,7 @@ import { arePointsEqual, roundPoint } from "@/geometry/vector2";
 
 import { getMeasuredLength } from "./dimension";
 import { EditError } from "./edit-error";
+import { getFurnitureMatrix } from "./furniture/placement";
 import { memoizeByIdentity } from "./identity-cache";
 import type { Dimension } from "./schemas/elements";
 import type { Element } from "./schemas/project";
@@ -21,6 +23,10 @@ export interface ElementShape {
 
 export function toClosedPolylines(polygon: Polygon): Polyline[] {
   return getPolygonContours(polygon).map((points) => ({ points, closed: true }));
+}
+
+function createLevelShape({ level }: { level: number }, contours: Polyline[]): ElementShape {
+  return { frame: createTranslation([0, 0, level]), contours };
 }
 
 export const getElementShape = memoizeByIdentity((element: Element): ElementShape => {
@@ -44,6 +50,18 @@ export const getElementShape = memoizeByIdentity((element: Element): ElementShap
     case "importedAsset":
     case "referenceImage":
       return { frame: element.transform, contours: [] };
+    case "wall":
+      return createLevelShape(element, [{ points: [element.start, element.end], closed: false }]);
+    case "room": {
+      const { boundary, holes } = element;
+      return createLevelShape(element, boundary ? toClosedPolylines({ boundary, holes }) : []);
+    }
+    case "molding":
+      return createLevelShape(element, element.points.length >= 2 ? [element] : []);
+    case "furniture":
+      return { frame: getFurnitureMatrix(element, 0), contours: [] };
+    case "opening":
+      return { frame: IDENTITY_MATRIX4, contours: [] };
   }
 });
 
@@ -99,6 +117,18 @@ export function setElementContour(
     }
     case "dimension":
       return setDimensionPoints(element, points);
+    case "wall":
+      if (points.length < 2) throw new EditError("too-few-points");
+      return { ...element, start: roundPoint(points[0]), end: roundPoint(points[1]) };
+    case "room": {
+      const polygon = { boundary: element.boundary ?? points, holes: element.holes };
+      return { ...element, ...setPolygonContour(polygon, contourIndex, points, frame) };
+    }
+    case "molding": {
+      const path = removeRepeatedPoints({ points, closed: element.closed }).map(roundPoint);
+      if (path.length < (element.closed ? 3 : 2)) throw new EditError("too-few-points");
+      return { ...element, points: path };
+    }
     default:
       throw new Error(`An element of type ${element.elementType} has no contour ${contourIndex}`);
   }

@@ -6,9 +6,19 @@ import type { Matrix4, Plane, Point2, Point3 } from "@/geometry/types";
 import { getAngle, getUnitVector, roundPoint, subtractVectors } from "@/geometry/vector2";
 import { Z_AXIS } from "@/geometry/vector3";
 
+import {
+  transformFurniture,
+  transformMolding,
+  transformOpeningOnHost,
+  transformOpeningWithHost,
+  transformRoom,
+  transformWall,
+} from "./building/building-transform";
+import { isResolvedOpening } from "./building/opening-fit";
 import { getDimensionLine, getMeasuredDirection, getOffsetThroughPoint } from "./dimension";
 import { EditError } from "./edit-error";
 import { getElementShape } from "./element-shape";
+import { getElementIds } from "./elements";
 import type { Dimension, Label } from "./schemas/elements";
 import type { Element } from "./schemas/project";
 import { getRealHeight } from "./solid";
@@ -95,7 +105,27 @@ export function transformElement(element: Element, matrix: Matrix4): Element {
     case "importedAsset":
     case "referenceImage":
       return { ...element, transform: multiplyMatrices4(matrix, element.transform) };
+    case "wall":
+      return transformWall(element, matrix);
+    case "opening":
+      return isResolvedOpening(element) ? transformOpeningOnHost(element, matrix) : element;
+    case "room":
+      return transformRoom(element, matrix);
+    case "molding":
+      return transformMolding(element, matrix);
+    case "furniture":
+      return transformFurniture(element, matrix);
   }
+}
+
+/** As `transformElement`, except that an opening whose host is in `elements` rides on that host. */
+export function transformGroup(elements: readonly Element[], matrix: Matrix4): Element[] {
+  const ids = new Set(getElementIds(elements));
+  return elements.map((element) =>
+    isResolvedOpening(element) && ids.has(element.hostId)
+      ? transformOpeningWithHost(element, matrix)
+      : transformElement(element, matrix),
+  );
 }
 
 export interface ElementOrientation {
@@ -112,9 +142,10 @@ export function getElementOrientation(element: Element): ElementOrientation {
     const scale = Math.cbrt(Math.abs(getDeterminant4(transform)));
     return { rotationAxis: Z_AXIS, rotation: getAngle([transform[0], transform[1]]), scale };
   }
-  const rotationAxis = element.plane.normal;
-  if (element.elementType === "label")
+  const rotationAxis = "plane" in element ? element.plane.normal : Z_AXIS;
+  if (element.elementType === "label" || element.elementType === "furniture")
     return { rotationAxis, rotation: element.rotation, scale: 1 };
-  const [start, end] = getElementShape(element).contours[0].points;
-  return { rotationAxis, rotation: getAngle(subtractVectors(end, start)), scale: 1 };
+  const points = getElementShape(element).contours.at(0)?.points;
+  const rotation = points ? getAngle(subtractVectors(points[1], points[0])) : 0;
+  return { rotationAxis, rotation, scale: 1 };
 }

@@ -17,3 +17,11 @@ export const MAX_SCALE_FACTOR = 1000;
 
 /** The number of elements that one linear array can add. */
 export const MAX_ARRAY_ELEMENT_COUNT = 5000;
+
+/** In metres. */
+export const MIN_WALL_LENGTH = 0.01;
+export const MIN_WALL_THICKNESS = 0.01;
+export const MAX_WALL_THICKNESS = 5;
+export const MIN_OPENING_SIZE = 0.05;
+export const MAX_OPENING_SIZE = 50;
+export const MAX_FURNITURE_SIZE = 20;

@@ -1,7 +1,5 @@
 import { sampleArc } from "@/geometry/arc-sampling";
-import { getBounds } from "@/geometry/bounds";
 import { removeRepeatedPoints } from "@/geometry/polygon";
-import { roundCoordinate } from "@/geometry/tolerances";
 import type { Contour, Point2 } from "@/geometry/types";
 import { roundPoint, scaleVector } from "@/geometry/vector2";
 
@@ -96,10 +94,3 @@ export const MOLDING_PROFILES = {
 export type MoldingProfileId = keyof typeof MOLDING_PROFILES;
 
 export const MOLDING_PROFILE_IDS = Object.keys(MOLDING_PROFILES) as MoldingProfileId[];
-
-/** Returns the height above the floor of the profile's y = 0. */
-export function getDefaultMoldingLevel(profileId: MoldingProfileId, ceilingHeight: number): number {
-  const { contour, defaultLevel } = MOLDING_PROFILES[profileId];
-  if (defaultLevel !== "ceiling") return defaultLevel;
-  return roundCoordinate(ceilingHeight - getBounds(contour).maxY);
-}

@@ -26,6 +26,8 @@ export interface OpeningFootprint {
   readonly wallThickness: number;
 }
 
+/** An architrave reaches this far beyond the opening, so skirting stops there. */
+export const ARCHITRAVE_MARGIN = 0.05;
 export const DOOR_LEAF_THICKNESS = 0.04;
 const FRAME_WIDTH = 0.035;
 const WINDOW_FRAME_DEPTH = 0.07;

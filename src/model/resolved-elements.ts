@@ -2,7 +2,12 @@ import { createUniformScale, multiplyMatrices4 } from "@/geometry/matrix4";
 import type { Matrix4 } from "@/geometry/types";
 import { WORLD_ORIGIN } from "@/geometry/vector3";
 
-import { ELEMENT_TYPES } from "./elements";
+import { resolveBuilding } from "./building/building-index";
+import type { ResolvedMolding } from "./building/molding";
+import type { ResolvedOpening, ResolvedSolid } from "./building/opening-fit";
+import type { ResolvedRoom } from "./building/room";
+import type { ResolvedWall } from "./building/wall-seams";
+import { ELEMENT_TYPES, type ElementOfType } from "./elements";
 import { memoizeByIdentity } from "./identity-cache";
 import type { ParsedDrawing } from "./parsed-drawing";
 import type { ParsedModel } from "./parsed-model";
@@ -26,11 +31,15 @@ export type AssetContents = ReadonlyMap<string, AssetContent>;
 
 export type ResolvedAsset = ImportedAsset & { readonly content: AssetContent };
 
+type DependentElement =
+  ResolvedAsset | ResolvedSolid | ResolvedWall | ResolvedOpening | ResolvedRoom | ResolvedMolding;
+
 /**
  * An element together with everything that its geometry depends on. Its identity changes exactly
  * when that geometry does, so builders cache their results on it.
  */
-export type ResolvedElement = Exclude<Element, ImportedAsset> | ResolvedAsset;
+export type ResolvedElement =
+  Exclude<Element, ElementOfType<DependentElement["elementType"]>> | DependentElement;
 
 const LOADING_CONTENT: AssetContent = { kind: "loading" };
 
@@ -59,8 +68,18 @@ function resolveCollection(
   elementType: ElementType,
   assetContents: AssetContents,
 ): readonly ResolvedElement[] {
-  if (elementType === "importedAsset") return resolveAssets(project.importedAssets, assetContents);
-  return project[COLLECTION_NAMES[elementType]];
+  switch (elementType) {
+    case "importedAsset":
+      return resolveAssets(project.importedAssets, assetContents);
+    case "solid":
+    case "wall":
+    case "opening":
+    case "room":
+    case "molding":
+      return resolveBuilding(project)[COLLECTION_NAMES[elementType]];
+    default:
+      return project[COLLECTION_NAMES[elementType]];
+  }
 }
 
 const removeHiddenElements = memoizeByIdentity(

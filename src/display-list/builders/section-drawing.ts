@@ -10,10 +10,11 @@ import type { DrawingView, ElementDrawing, ShapeItem } from "../types";
 /** A cut thicker than this many metres is a mass: a tone, so that the plan under it stays legible. */
 const MAX_OPAQUE_CUT_THICKNESS = 0.7;
 const MASS_OPACITY = 0.3;
+const FURNITURE_CUT_OPACITY = 0.15;
 
-function buildCutItem(polygon: Polygon): ShapeItem {
+function buildCutItem(polygon: Polygon, isWall: boolean): ShapeItem {
   const perimeter = getPolygonContours(polygon).reduce((sum, ring) => sum + getPerimeter(ring), 0);
-  const isMass = (2 * getPolygonArea(polygon)) / perimeter > MAX_OPAQUE_CUT_THICKNESS;
+  const isMass = !isWall && (2 * getPolygonArea(polygon)) / perimeter > MAX_OPAQUE_CUT_THICKNESS;
   return {
     kind: "shape",
     pass: "cut",
@@ -32,10 +33,26 @@ export function buildSectionDrawing(element: ResolvedElement, view: DrawingView)
   return {
     element,
     bounds: projection.bounds,
-    items: projection.cutPolygons.map(buildCutItem),
+    items: projection.cutPolygons.map((polygon) =>
+      buildCutItem(polygon, element.elementType === "wall"),
+    ),
     outlines: projection.cutPolygons.flatMap(toClosedPolylines),
     isRegionBoundary: mesh.surfaces.length > 0,
     areas: projection.cutPolygons,
     projection,
   };
+}
+
+/** Furniture is lighter than the building: outlined where it is cut, and no boundary of a region. */
+export function buildFurnitureSection(element: ResolvedElement, view: DrawingView): ElementDrawing {
+  const drawing = buildSectionDrawing(element, view);
+  const cutItem: ShapeItem = {
+    kind: "shape",
+    pass: "line",
+    polygons: drawing.areas,
+    fill: "muted",
+    fillOpacity: FURNITURE_CUT_OPACITY,
+    stroke: "muted",
+  };
+  return { ...drawing, items: [cutItem], isRegionBoundary: false };
 }

@@ -1,13 +1,15 @@
 import { multiplyMatrices2 } from "@/geometry/matrix2";
+import { mixColors } from "@/model/color";
 
-import type { DisplayItem, ImageItem, Paint, ShapeItem } from "../types";
+import type { DisplayItem, FillItem, ImageItem, Paint, ShapeItem } from "../types";
 import { MEDIUM_LIMITS } from "./media";
 import { paintDimension } from "./paint-dimension";
 import { paintFill } from "./paint-fill";
 import { paintImportedDrawing } from "./paint-imported-drawing";
+import { paintRoomTag } from "./paint-room-tag";
 import { PathWriter } from "./path-writer";
 import { layOutText, type TextBlock } from "./text-layout";
-import type { PaintedItem, PictureImage, PictureOptions, PicturePath } from "./types";
+import type { PaintedItem, Palette, PictureImage, PictureOptions, PicturePath } from "./types";
 
 type PaintResolver = (paint: Paint) => string;
 
@@ -33,6 +35,15 @@ function paintShape(
   };
 }
 
+function tintPaper(item: FillItem, { paper, ink }: Palette): FillItem {
+  const colorB = mixColors(paper, item.fill.colorA, 0.3);
+  const colorA = mixColors(mixColors(paper, item.fill.colorA, 0.4), ink, 0.07);
+  return {
+    ...item,
+    fill: { ...item.fill, colorA: item.fill.mode === "solid" ? colorB : colorA, colorB },
+  };
+}
+
 function paintImage({ image, matrix }: ImageItem, options: PictureOptions): PictureImage {
   const { width, height, storedPath, opacity } = image;
   const unitSquareToPlane = multiplyMatrices2(matrix, [width, 0, 0, -height, 0, height]);
@@ -53,13 +64,18 @@ export function paintItem(
     case "shape":
       return { pass: item.pass, shapes: [paintShape(item, getColor, options)] };
     case "fill":
-      return { pass: "fill", shapes: paintFill(item, options) };
+      return {
+        pass: "fill",
+        shapes: paintFill(item.isTint ? tintPaper(item, options.palette) : item, options),
+      };
     case "imported-drawing":
       return paintImportedDrawing(item, options);
     case "image":
       return { pass: "underlay", shapes: [paintImage(item, options)] };
     case "dimension":
       return paintDimension(item, getColor("layer"), options);
+    case "room-tag":
+      return { pass: "annotation", texts: paintRoomTag(item, options) };
     case "text": {
       const block: TextBlock = {
         ...item,

@@ -2,6 +2,20 @@ import { getPositionBounds } from "@/geometry/bounds3";
 import { createBasisMatrix, getMatrixColumn, transformPoint3 } from "@/geometry/matrix4";
 import { getPolygonContours } from "@/geometry/polygon";
 import { subtractInnerContours } from "@/geometry/polygon-assembly";
+import {
+  createPrism,
+  createRing,
+  type ExtrusionShape,
+  type Prism,
+  type SideFace,
+} from "@/geometry/prism";
+import {
+  fitCuts,
+  type FittedCut,
+  getFootprint,
+  type PlacedCut,
+  type SideCut,
+} from "@/geometry/prism-cuts";
 import { createRectangle } from "@/geometry/shapes";
 import { POINT_TOLERANCE } from "@/geometry/tolerances";
 import { triangulatePolygon } from "@/geometry/triangulation";
@@ -9,8 +23,6 @@ import type { Contour, Matrix2, Point3 } from "@/geometry/types";
 import { getDotProduct3, scaleVector3, subtractVectors3 } from "@/geometry/vector3";
 
 import type { ElementMesh, Finish } from "../types";
-import { fitCuts, type FittedCut, getFootprint, type PlacedCut, type SideCut } from "./cuts";
-import { createPrism, createRing, type ExtrusionShape, type Prism, type SideFace } from "./prism";
 import {
   createSideStrip,
   getSideUvMatrix,
@@ -27,6 +39,8 @@ export interface SideFinish extends SideFace {
 export interface Extrusion extends ExtrusionShape {
   /** Of the two caps, the reveals, and every side face that is not in `sideFinishes`. */
   readonly finish: Finish;
+  /** Replaces `finish` on the top cap. */
+  readonly topFinish?: Finish;
   readonly sideFinishes?: readonly SideFinish[];
   /** A cut that does not fit is left out. `fitCuts` gives the reason. */
   readonly cuts?: readonly SideCut[];
@@ -90,13 +104,14 @@ function findCapGaps(cuts: readonly FittedCut[], height: number): Contour[] {
   return gaps;
 }
 
-function addCaps(build: ExtrusionBuild): void {
-  const { prism, parts, edgePaths, finish } = build;
+function addCaps(build: ExtrusionBuild, topFinish = build.finish): void {
+  const { prism, parts, edgePaths } = build;
   const contours = prism.rings.map((ring) => ring.points);
   const profile = { boundary: contours[0], holes: contours.slice(1) };
   const triangulation = triangulatePolygon(profile);
   for (const facing of [1, -1]) {
     const height = facing > 0 ? prism.top : prism.bottom;
+    const finish = facing > 0 ? topFinish : build.finish;
     const { frame, uvMatrix } = getCapPlacement(build, height, facing);
     const gaps = findCapGaps(build.cuts, height);
     if (gaps.length === 0) {
@@ -248,7 +263,7 @@ export function buildExtrusion(extrusion: Extrusion): ElementMesh {
     parts: [],
     edgePaths: [],
   };
-  addCaps(build);
+  addCaps(build, extrusion.topFinish);
   prism.rings.forEach((_, ringIndex) => addSides(build, ringIndex));
   for (const cut of build.cuts) addReveals(build, cut);
 

@@ -1,4 +1,5 @@
 import { getMatrixColumn, transformPoint3 } from "@/geometry/matrix4";
+import type { Prism, PrismRing } from "@/geometry/prism";
 import { roundToStep } from "@/geometry/scalar";
 import { detectEllipse, getCornerFlags } from "@/geometry/shapes";
 import type { Contour, Matrix2, Point3 } from "@/geometry/types";
@@ -9,7 +10,6 @@ import {
   subtractVectors3,
 } from "@/geometry/vector3";
 
-import type { Prism, PrismRing } from "./prism";
 import type { SurfaceWriter } from "./surface-writer";
 
 /** A multiple of the usual texture sizes, at which 32-bit floats still resolve 0.01 mm. */

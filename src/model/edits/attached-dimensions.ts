@@ -1,3 +1,4 @@
+import { getBounds3Corners } from "@/geometry/bounds3";
 import { transformFramePoint } from "@/geometry/frame";
 import { invertMatrix4, multiplyMatrices4, transformPoint3 } from "@/geometry/matrix4";
 import { toPlanePoint, toWorldPoint } from "@/geometry/plane";
@@ -5,6 +6,9 @@ import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Plane, Point2, Point3 } from "@/geometry/types";
 import { arePointsEqual, roundPoint } from "@/geometry/vector2";
 
+import { isResolvedOpening, type ResolvedOpening } from "../building/opening-fit";
+import { getFaceSegment, WALL_SIDES } from "../building/wall";
+import { isResolvedWall, type ResolvedWall } from "../building/wall-seams";
 import { getElementShape } from "../element-shape";
 import type { Dimension } from "../schemas/elements";
 import type { Element } from "../schemas/project";
@@ -14,7 +18,27 @@ export interface ElementChange {
   readonly after: Element;
 }
 
+/** The number and order of these do not depend on how the wall is joined. */
+function getWallVertices(wall: ResolvedWall): Point3[] {
+  const lines = [
+    ...WALL_SIDES.map((side) => getFaceSegment(wall, side, wall.faceIntervals[side])),
+    ...WALL_SIDES.map((side) => getFaceSegment(wall, side)),
+    wall,
+  ];
+  const points = lines.flatMap(({ start, end }) => [start, end]);
+  return [wall.level, wall.level + wall.height].flatMap((z) =>
+    points.map(([x, y]): Point3 => [x, y, z]),
+  );
+}
+
+function getOpeningVertices({ frame, width, height, depth }: ResolvedOpening): Point3[] {
+  const corners = getBounds3Corners({ min: [0, 0, -depth], max: [width, height, 0] });
+  return corners.map((corner) => transformPoint3(frame, corner));
+}
+
 function getWorldVertices(element: Element): Point3[] {
+  if (isResolvedWall(element)) return getWallVertices(element);
+  if (isResolvedOpening(element)) return getOpeningVertices(element);
   const { frame, contours } = getElementShape(element);
   const points = contours.flatMap((contour) => contour.points);
   const baseVertices = points.map((point) => transformFramePoint(frame, point));

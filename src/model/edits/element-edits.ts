@@ -1,11 +1,17 @@
+import { createTranslation } from "@/geometry/matrix4";
 import type { Matrix4 } from "@/geometry/types";
 
+import { includeUsedMaterials } from "../building/used-materials";
 import { EditError } from "../edit-error";
-import { transformElement } from "../element-transform";
+import { transformGroup } from "../element-transform";
 import { ELEMENT_TYPES, getCollection, getElementIds, setCollection } from "../elements";
+import { areItemsIdentical } from "../identity-cache";
 import { assertLayerEditable, getLayer } from "../layers";
 import type { IdFactory } from "../project";
-import { type ElementChange, updateAttachedEnds } from "./attached-dimensions";
+import type { ElementChange } from "./attached-dimensions";
+import { updateDependents } from "./dependent-updates";
+import { assertOpeningsFit, findHostedElements, includeHostedElements } from "./hosted-elements";
+import { getStretchedElements, isWallChange, stretchJoinedWalls } from "./joined-walls";
 import {
   COLLECTION_NAMES,
   type Element,
@@ -38,15 +44,19 @@ function updateCollections(
   }, project);
 }
 
-/** Refuses an element whose layer is locked or hidden. */
+/** Refuses an element whose layer is locked or hidden, or that leaves an opening no room. */
 export function addElements(project: Project, elements: readonly Element[]): Project {
   for (const element of elements) assertLayerEditable(getLayer(project, element.layerId));
-  return updateCollections(project, elements, (collection, added) =>
-    collection.concat(parseElements(added[0].elementType, added)),
+  const result = updateCollections(
+    includeUsedMaterials(project, elements),
+    elements,
+    (collection, added) => collection.concat(parseElements(added[0].elementType, added)),
   );
+  assertOpeningsFit(project, result);
+  return result;
 }
 
-/** Replaces the elements that have the same ids. Attached dimensions follow their vertices. */
+/** Replaces the elements that have the same ids. What depends on them follows. */
 export function replaceElements(project: Project, elements: readonly Element[]): Project {
   const changes = new Map<string, ElementChange>();
   const result = updateCollections(project, elements, (collection, replacements) => {
@@ -58,48 +68,57 @@ export function replaceElements(project: Project, elements: readonly Element[]):
       return after ?? before;
     });
   });
-  const dimensions = result.dimensions.map((dimension) => updateAttachedEnds(dimension, changes));
-  return { ...result, dimensions };
+  return updateDependents(project, result, changes);
 }
 
+/** Also removes the openings and moldings that `elements` host. */
 export function removeElements(project: Project, elements: readonly Element[]): Project {
-  const removedIds = new Set(getElementIds(elements));
-  return updateCollections(project, elements, (collection) =>
+  const removedElements = elements.concat(findHostedElements(project, elements));
+  const removedIds = new Set(getElementIds(removedElements));
+  return updateCollections(project, removedElements, (collection) =>
     collection.filter((element) => !removedIds.has(element.id)),
   );
 }
 
+/** A wall that moves across the plan stretches the walls that are joined to it. */
 export function transformElements(
   project: Project,
   elements: readonly Element[],
   matrix: Matrix4,
 ): Project {
+  const group = includeHostedElements(project, elements);
+  const transformedGroup = transformGroup(group, matrix);
+  const isPlanMove = areItemsIdentical(matrix, createTranslation([matrix[12], matrix[13], 0]));
+  const changes = group.map((before, index) => ({ before, after: transformedGroup[index] }));
+  const stretches = isPlanMove ? stretchJoinedWalls(project, changes.filter(isWallChange)) : [];
   return replaceElements(
     project,
-    elements.map((element) => transformElement(element, matrix)),
+    transformedGroup.concat(getStretchedElements(project, stretches)),
   );
 }
 
-/** Returns transformed copies with new ids. A copied dimension follows the copies only. */
+/**
+ * Returns transformed copies with new ids. A copied dimension follows the copies only, and a copied
+ * opening or molding passes to the copy of its host if there is one.
+ */
 export function copyElements(
   elements: readonly Element[],
   matrix: Matrix4,
   createId: IdFactory,
 ): Element[] {
-  const copies = elements.map((element) => ({
-    ...transformElement(element, matrix),
-    id: createId(),
-  }));
+  const copies = transformGroup(elements, matrix).map((copy) => ({ ...copy, id: createId() }));
   const copyIds = new Map<string | null, string>(
     elements.map((element, index) => [element.id, copies[index].id]),
   );
-  return copies.map((copy) =>
-    copy.elementType === "dimension"
-      ? {
-          ...copy,
-          startElementId: copyIds.get(copy.startElementId) ?? null,
-          endElementId: copyIds.get(copy.endElementId) ?? null,
-        }
-      : copy,
-  );
+  return copies.map((copy) => {
+    if (copy.elementType === "dimension") {
+      return {
+        ...copy,
+        startElementId: copyIds.get(copy.startElementId) ?? null,
+        endElementId: copyIds.get(copy.endElementId) ?? null,
+      };
+    }
+    const hostId = "hostId" in copy && copyIds.get(copy.hostId);
+    return hostId ? { ...copy, hostId } : copy;
+  });
 }

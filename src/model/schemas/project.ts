@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { MAX_GRID_SPACING, MAX_NAME_LENGTH, MIN_GRID_SPACING } from "../limits";
 import { PROJECT_UNITS } from "../units";
+import { furnitureSchema, moldingSchema, openingSchema, roomSchema, wallSchema } from "./building";
 import {
   dimensionSchema,
   fillSchema,
@@ -54,6 +55,11 @@ const elementCollectionsSchema = z.object({
   importedAssets: z.array(importedAssetSchema).readonly(),
   labels: z.array(labelSchema).readonly().default([]),
   referenceImages: z.array(referenceImageSchema).readonly().default([]),
+  walls: z.array(wallSchema).readonly().default([]),
+  openings: z.array(openingSchema).readonly().default([]),
+  rooms: z.array(roomSchema).readonly().default([]),
+  moldings: z.array(moldingSchema).readonly().default([]),
+  furniture: z.array(furnitureSchema).readonly().default([]),
 });
 
 /** The structure of project.json. */
@@ -85,6 +91,11 @@ export const COLLECTION_NAMES = {
   importedAsset: "importedAssets",
   stroke: "strokes",
   solid: "solids",
+  wall: "walls",
+  opening: "openings",
+  room: "rooms",
+  molding: "moldings",
+  furniture: "furniture",
   dimension: "dimensions",
   label: "labels",
 } as const satisfies Record<ElementType, keyof ElementCollections>;

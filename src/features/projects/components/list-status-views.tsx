@@ -8,6 +8,7 @@ import { CenteredScrollView } from "@/components/centered-scroll-view";
 import { Row } from "@/components/row";
 import { StatusIcon, StatusView } from "@/components/status-view";
 import { useTabBarLayout } from "@/features/app-shell/hooks/use-tab-bar-layout";
+import { SampleFlatButton } from "@/features/building/components/sample-flat-button";
 
 import { RoomIllustration } from "./room-illustration";
 
@@ -40,6 +41,7 @@ export function EmptyListView({
           style={styles.button}
         />
       </Row>
+      <SampleFlatButton />
     </ListStatusView>
   );
 }

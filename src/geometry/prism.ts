@@ -1,20 +1,15 @@
-import { transformPoints2 } from "@/geometry/matrix2";
-import {
-  createBasisMatrix,
-  getMatrixColumn,
-  transformPoint3,
-  transformVector3,
-} from "@/geometry/matrix4";
-import { getPolygonContours, getSignedArea } from "@/geometry/polygon";
-import type { Contour, Matrix2, Matrix4, Polygon } from "@/geometry/types";
-import { getDirection, getDistance } from "@/geometry/vector2";
+import { transformPoints2 } from "./matrix2";
+import { createBasisMatrix, getMatrixColumn, transformPoint3, transformVector3 } from "./matrix4";
+import { getPolygonContours, getSignedArea } from "./polygon";
+import type { Contour, Matrix2, Matrix4, Polygon } from "./types";
+import { getDirection, getDistance } from "./vector2";
 import {
   getCrossProduct3,
   getDotProduct3,
   getLength3,
   normalizeVector3,
   scaleVector3,
-} from "@/geometry/vector3";
+} from "./vector3";
 
 export interface ExtrusionShape {
   readonly profile: Polygon;

@@ -1,9 +1,9 @@
-import { createAxisScale, IDENTITY_MATRIX4 } from "@/geometry/matrix4";
-import { createCircle, createRectangle } from "@/geometry/shapes";
-import { WORLD_ORIGIN, Y_AXIS } from "@/geometry/vector3";
-
-import { fitCuts } from "./cuts";
+import { createAxisScale, IDENTITY_MATRIX4 } from "./matrix4";
 import { createPrism } from "./prism";
+import { fitCuts } from "./prism-cuts";
+import { createCircle, createRectangle } from "./shapes";
+import { WORLD_ORIGIN, Y_AXIS } from "./vector3";
+
 
 const WALL_RING = {
   boundary: createRectangle([0, 0], [5, 4]),

@@ -1,17 +1,7 @@
-import { containsBounds, doBoundsIntersect, expandBounds, getBounds } from "@/geometry/bounds";
-import { findContourContact } from "@/geometry/contour-intersection";
-import {
-  invertMatrix2,
-  multiplyMatrices2,
-  transformPoint2,
-  transformPoints2,
-} from "@/geometry/matrix2";
-import { isPointInContour } from "@/geometry/polygon";
-import { clampNumber } from "@/geometry/scalar";
-import { clipSegmentToBounds } from "@/geometry/segment";
-import { PLANE_TOLERANCE, POINT_TOLERANCE } from "@/geometry/tolerances";
-import type { Bounds, Contour, Point2 } from "@/geometry/types";
-
+import { containsBounds, doBoundsIntersect, expandBounds, getBounds } from "./bounds";
+import { findContourContact } from "./contour-intersection";
+import { invertMatrix2, multiplyMatrices2, transformPoint2, transformPoints2 } from "./matrix2";
+import { isPointInContour } from "./polygon";
 import {
   getSideFaceLayout,
   isSameFace,
@@ -19,6 +9,11 @@ import {
   type SideFace,
   type SideFaceLayout,
 } from "./prism";
+import { clampNumber } from "./scalar";
+import { clipSegmentToBounds } from "./segment";
+import { PLANE_TOLERANCE, POINT_TOLERANCE } from "./tolerances";
+import type { Bounds, Contour, Point2 } from "./types";
+
 
 /** An opening from one side face through to the parallel face behind it. */
 export interface SideCut extends SideFace {

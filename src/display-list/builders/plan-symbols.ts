@@ -1,0 +1,165 @@
+import { getBounds } from "@/geometry/bounds";
+import { getFrameOrigin } from "@/geometry/frame";
+import { multiplyMatrices2, transformPoints2, transformPolygon } from "@/geometry/matrix2";
+import { createTranslation, getMatrixColumn, IDENTITY_MATRIX4 } from "@/geometry/matrix4";
+import { offsetPolyline } from "@/geometry/offset";
+import { getProjectionMatrix, getSignedDistance, GROUND_PLANE } from "@/geometry/plane";
+import { getSignedArea } from "@/geometry/polygon";
+import { PLANE_TOLERANCE } from "@/geometry/tolerances";
+import type { Matrix2, Point2, Polygon, Polyline } from "@/geometry/types";
+import { areVectorsParallel3, Z_AXIS } from "@/geometry/vector3";
+import { getMoldingContour, type ResolvedMolding } from "@/model/building/molding";
+import {
+  getOpeningFootprint,
+  type ResolvedOpening,
+  toPlanPoint,
+} from "@/model/building/opening-fit";
+import { toClosedPolylines } from "@/model/element-shape";
+import { getFurnitureMatrix } from "@/model/furniture/placement";
+import { getFurnitureSymbol } from "@/model/furniture/symbol";
+import { getDoorSymbol, getWindowSymbol } from "@/model/opening-shapes";
+import type { Furniture } from "@/model/schemas/building";
+
+import { getFramePlacement } from "../drawing-view";
+import type { DrawingView, ElementDrawing, ShapeItem } from "../types";
+
+const SYMBOL_LINE = { kind: "shape", pass: "symbol", stroke: "muted", strokeWidth: 0.8 } as const;
+
+/** Returns the matrix from world X and Y to a plan, or null when it does not show `level`. */
+export function getLevelMatrix(level: number, view: DrawingView): Matrix2 | null {
+  const placement = getFramePlacement(createTranslation([0, 0, level]), view);
+  return placement && !placement.isBehindPlane ? placement.matrix : null;
+}
+
+function transformPolylines(matrix: Matrix2, polylines: readonly Polyline[]): Polyline[] {
+  return polylines.map(({ points, closed }) => ({
+    points: transformPoints2(matrix, points),
+    closed,
+  }));
+}
+
+function isAboveCut(level: number, view: DrawingView): boolean {
+  return getSignedDistance(view.plane, [0, 0, level]) > view.cutDistance;
+}
+
+/** Returns the symbol with x along the opening and y behind its front face. */
+function getOpeningSymbol(opening: ResolvedOpening): Polyline[] {
+  const { width, depth } = opening;
+  switch (opening.kind) {
+    case "door":
+      return getDoorSymbol({ ...opening, wallThickness: depth });
+    case "window": {
+      const symbol = getWindowSymbol({ width, wallThickness: depth });
+      return opening.swing === "front"
+        ? symbol
+        : transformPolylines([1, 0, 0, -1, 0, depth], symbol);
+    }
+    case "opening":
+      return [0, depth].map((y) => ({
+        points: [0, width].map((x): Point2 => [x, y]),
+        closed: false,
+      }));
+  }
+}
+
+/** An opening of this storey that the cut misses is drawn dashed, over its wall. */
+export function buildOpeningPlan(
+  opening: ResolvedOpening,
+  view: DrawingView,
+): ElementDrawing | null {
+  if (!areVectorsParallel3(getMatrixColumn(opening.frame, 1), Z_AXIS)) return null;
+  const sillHeight = getSignedDistance(view.plane, getFrameOrigin(opening.frame));
+  const floorHeight = sillHeight - opening.sill;
+  const isCut = sillHeight <= view.cutDistance && sillHeight + opening.height > view.cutDistance;
+  const isOnStorey = floorHeight > -PLANE_TOLERANCE && floorHeight <= view.cutDistance;
+  if (!isCut && !isOnStorey) return null;
+
+  const matrix = getProjectionMatrix(IDENTITY_MATRIX4, view.plane);
+  const footprint = transformPolygon(matrix, { boundary: getOpeningFootprint(opening), holes: [] });
+  const polylines = transformPolylines(
+    matrix,
+    getOpeningSymbol(opening).map(({ points, closed }) => ({
+      points: points.map((point) => toPlanPoint(opening, point)),
+      closed,
+    })),
+  );
+  const pass = isCut ? "line" : "annotation";
+  const isDashed = !isCut || opening.kind === "opening";
+  const items: ShapeItem[] = [{ ...SYMBOL_LINE, pass, stroke: "layer", polylines, isDashed }];
+  if (!isCut || opening.kind === "window") {
+    items.push({ kind: "shape", pass, polygons: [footprint], fill: "paper" });
+  }
+  return {
+    element: opening,
+    bounds: getBounds(polylines.flatMap(({ points }) => points)),
+    items,
+    outlines: toClosedPolylines(footprint).concat(
+      opening.kind === "door" ? polylines.slice(-1) : [],
+    ),
+    areas: [footprint],
+  };
+}
+
+/** A piece above the cut, such as a wall cabinet, is dashed and hides nothing. */
+export function buildFurniturePlan(furniture: Furniture, view: DrawingView): ElementDrawing | null {
+  const levelMatrix = getLevelMatrix(furniture.level, view);
+  if (!levelMatrix) return null;
+  const toWorld = getProjectionMatrix(getFurnitureMatrix(furniture), GROUND_PLANE);
+  const matrix = multiplyMatrices2(levelMatrix, toWorld);
+  const symbol = getFurnitureSymbol(furniture);
+  const outline = transformPolygon(matrix, symbol.outline);
+  const baseLevel = furniture.level + furniture.elevation;
+  const isDashed = isAboveCut(baseLevel, view);
+  // A chair's back is higher than its table, but its seat lies under the table.
+  const stackingHeight = furniture.size.height / (furniture.catalogId === "chair" ? 2 : 1);
+  return {
+    element: furniture,
+    bounds: getBounds(outline.boundary),
+    items: [
+      { ...SYMBOL_LINE, polygons: [outline], fill: isDashed ? undefined : "paper", isDashed },
+      {
+        ...SYMBOL_LINE,
+        polylines: transformPolylines(matrix, symbol.details),
+        strokeWidth: 0.6,
+        isDashed,
+      },
+    ],
+    outlines: toClosedPolylines(outline),
+    areas: [outline],
+    stackingOrder: baseLevel + stackingHeight,
+  };
+}
+
+function getStrip(path: Polyline, width: number): Polygon[] {
+  const isCounterClockwise = path.closed && getSignedArea(path.points) > 0;
+  const edge = offsetPolyline(path, isCounterClockwise ? -width : width);
+  if (!edge) return [];
+  if (!path.closed) return [{ boundary: path.points.concat(edge.reverse()), holes: [] }];
+  const [boundary, hole] = isCounterClockwise ? [path.points, edge] : [edge, path.points];
+  return [{ boundary, holes: [hole] }];
+}
+
+/** A molding around a room is a hairline, which takes no taps or snaps from its walls. */
+export function buildMoldingPlan(
+  molding: ResolvedMolding,
+  view: DrawingView,
+): ElementDrawing | null {
+  const matrix = getLevelMatrix(molding.level, view);
+  if (!matrix) return null;
+  const width = getBounds(getMoldingContour(molding)).maxX;
+  const areas = molding.runs
+    .flatMap(({ path }) => getStrip(path, width))
+    .map((strip) => transformPolygon(matrix, strip));
+  const polylines = areas.flatMap(toClosedPolylines);
+  const isDashed = isAboveCut(molding.baseLevel, view);
+  const isAroundRoom = molding.hostId !== null;
+  return {
+    element: molding,
+    bounds: getBounds(areas.flatMap(({ boundary }) => boundary)),
+    items: [
+      { ...SYMBOL_LINE, pass: "fill", polylines, strokeWidth: isAroundRoom ? 0.3 : 0.8, isDashed },
+    ],
+    outlines: isAroundRoom ? undefined : polylines,
+    areas,
+  };
+}

@@ -1,0 +1,59 @@
+import { isBoundsEmpty } from "@/geometry/bounds";
+import { transformPoints2 } from "@/geometry/matrix2";
+import { IDENTITY_MATRIX4 } from "@/geometry/matrix4";
+import { getProjectionMatrix } from "@/geometry/plane";
+import { GAP_TOLERANCE } from "@/geometry/tolerances";
+import type { Point2 } from "@/geometry/types";
+import type { ResolvedSolid } from "@/model/building/opening-fit";
+import { getFaceSegment, getWallLength, WALL_SIDES } from "@/model/building/wall";
+import type { ResolvedWall } from "@/model/building/wall-seams";
+
+import type { DrawingView, ElementDrawing } from "../types";
+import { buildSectionDrawing } from "./section-drawing";
+
+/**
+ * Returns the footprint in open pieces. A face is divided where the drawn line ends, because the
+ * next room's inner corner lies there and has to be a snap point.
+ */
+function getFootprintPaths(wall: ResolvedWall): (readonly Point2[])[] {
+  const { footprint, innerSegmentIndex } = wall;
+  const faces = WALL_SIDES.flatMap((side) => {
+    const [min, max] = wall.faceIntervals[side];
+    const lineEnds = [0, getWallLength(wall)].filter(
+      (distance) => distance > min + GAP_TOLERANCE && distance < max - GAP_TOLERANCE,
+    );
+    const distances = [min, ...lineEnds, max];
+    return distances
+      .slice(1)
+      .map((distance, index) => getFaceSegment(wall, side, [distances[index], distance]));
+  });
+  const lines = wall.alignment === "center" ? [...faces, wall] : faces;
+  return [
+    ...lines.map(({ start, end }) => [start, end]),
+    footprint.slice(1, innerSegmentIndex + 1),
+    [...footprint.slice(innerSegmentIndex + 1), footprint[0]],
+  ];
+}
+
+/** In plan, tools find the uncut footprint, so a doorway does not open a region. */
+export function buildWallDrawing(wall: ResolvedWall, view: DrawingView): ElementDrawing {
+  const drawing = buildSectionDrawing(wall, view);
+  if (view.plane.kind !== "ground" || isBoundsEmpty(drawing.bounds)) return drawing;
+  const matrix = getProjectionMatrix(IDENTITY_MATRIX4, view.plane);
+  const isCut = drawing.items.length > 0;
+  return {
+    ...drawing,
+    outlines: getFootprintPaths(wall).map((points) => ({
+      points: transformPoints2(matrix, points),
+      closed: false,
+    })),
+    areas: isCut ? [{ boundary: transformPoints2(matrix, wall.footprint), holes: [] }] : [],
+  };
+}
+
+export function buildSolidDrawing(solid: ResolvedSolid, view: DrawingView): ElementDrawing {
+  const drawing = buildSectionDrawing(solid, view);
+  if (view.plane.kind !== "ground" || !solid.cuts) return drawing;
+  const uncutSolid = { ...solid, cuts: undefined, cutProfiles: undefined };
+  return { ...drawing, outlines: buildSectionDrawing(uncutSolid, view).outlines };
+}

@@ -1,0 +1,51 @@
+import { getMeanScale2, transformPoint2 } from "@/geometry/matrix2";
+import { scaleVector } from "@/geometry/vector2";
+import { mixColors } from "@/model/color";
+import { CAP_HEIGHT_RATIO, estimateTextWidth, LINE_HEIGHT_RATIO } from "@/model/label";
+import { formatArea } from "@/model/units";
+
+import type { RoomTagItem } from "../types";
+import { MEDIUM_LIMITS } from "./media";
+import type { PictureOptions, PictureText } from "./types";
+
+/** Fractions of the annotation font size. */
+const MIN_FONT_SCALE = 0.7;
+const AREA_FONT_SCALE = 0.9;
+
+/**
+ * The tag has a fixed size in the picture, so it is legible at every zoom. In a room that is too
+ * small for that it shrinks a little, then loses its area, and then its name.
+ */
+export function paintRoomTag(item: RoomTagItem, options: PictureOptions): PictureText[] {
+  const { palette, matrix, lengthFormat } = options;
+  const { annotationFontSize } = MEDIUM_LIMITS[options.medium];
+  const [roomWidth, roomHeight] = scaleVector(item.roomSize, getMeanScale2(matrix));
+  const lines = [{ text: item.name, scale: 1, color: palette.ink, isBold: true }];
+  if (item.area !== null) {
+    lines.push({
+      text: formatArea(item.area, lengthFormat.decimalSeparator),
+      scale: AREA_FONT_SCALE,
+      color: mixColors(palette.ink, palette.muted, 0.6),
+      isBold: false,
+    });
+  }
+
+  const minFontSize = annotationFontSize * MIN_FONT_SCALE;
+  const fittingLineCount = Math.floor(Math.min(roomWidth / 2, roomHeight / 1.5) / minFontSize);
+  const shownLines = lines.slice(0, fittingLineCount);
+  const fittingSizes = shownLines.map(
+    ({ text, scale }) => roomWidth / estimateTextWidth(text, scale),
+  );
+  const fontSize = Math.max(Math.min(annotationFontSize, ...fittingSizes), minFontSize);
+  const lineHeight = fontSize * LINE_HEIGHT_RATIO;
+  const [x, y] = transformPoint2(matrix, item.center);
+  const firstBaseline =
+    y + (fontSize * CAP_HEIGHT_RATIO - (shownLines.length - 1) * lineHeight) / 2;
+  return shownLines.map(({ scale, ...line }, index) => ({
+    ...line,
+    position: [x, firstBaseline + index * lineHeight],
+    anchor: "middle",
+    rotation: 0,
+    fontSize: fontSize * scale,
+  }));
+}

@@ -1,0 +1,64 @@
+import type { Point2 } from "@/geometry/types";
+
+import { resolveBuilding } from "../building/building-index";
+import { areItemsIdentical, diffByIdentity } from "../identity-cache";
+import { type ElementChange, updateAttachedEnds } from "./attached-dimensions";
+import { assertOpeningsFit, renumberOpeningFace } from "./hosted-elements";
+import { findDisplacedRoomPosition, isWallChange } from "./joined-walls";
+import type { Element, Project } from "../schemas/project";
+
+type ChangesById = ReadonlyMap<string, ElementChange>;
+
+/** Returns `items` itself when `update` changes none of them. */
+function updateItems<Item>(items: readonly Item[], update: (item: Item) => Item): readonly Item[] {
+  const updatedItems = items.map(update);
+  return areItemsIdentical(items, updatedItems) ? items : updatedItems;
+}
+
+/** Adds the walls and openings whose corners moved, though the edit may not have named them. */
+function includeResolvedChanges(before: Project, after: Project, changes: ChangesById) {
+  const allChanges = new Map(changes);
+  for (const collectionName of ["walls", "openings"] as const) {
+    const { removed, added } = diffByIdentity<Element>(
+      resolveBuilding(before)[collectionName],
+      resolveBuilding(after)[collectionName],
+    );
+    const removedById = new Map(removed.map((element) => [element.id, element]));
+    for (const element of added) {
+      const previous = removedById.get(element.id);
+      if (previous) allChanges.set(element.id, { before: previous, after: element });
+    }
+  }
+  return allChanges;
+}
+
+function updateRoomPositions(before: Project, after: Project, changes: ChangesById) {
+  const wallChanges = Array.from(changes.values()).filter(isWallChange);
+  if (wallChanges.length === 0) return after.rooms;
+  const { removed } = diffByIdentity(resolveBuilding(before).rooms, resolveBuilding(after).rooms);
+  const positionsById = new Map<string, Point2 | null>(
+    removed
+      .filter((room) => !changes.has(room.id))
+      .map((room) => [room.id, findDisplacedRoomPosition(after, room, wallChanges)]),
+  );
+  return updateItems(after.rooms, (room) => {
+    const position = positionsById.get(room.id);
+    return position ? { ...room, position } : room;
+  });
+}
+
+/**
+ * Brings what depends on the elements in `changes` up to date in `edited`: openings keep their
+ * faces, rooms stay inside their walls, and dimensions follow their vertices.
+ */
+export function updateDependents(before: Project, edited: Project, changes: ChangesById): Project {
+  const openings = updateItems(edited.openings, (opening) => renumberOpeningFace(opening, changes));
+  const after = { ...edited, openings };
+  assertOpeningsFit(before, after);
+  const allChanges = includeResolvedChanges(before, after, changes);
+  return {
+    ...after,
+    rooms: updateRoomPositions(before, after, changes),
+    dimensions: updateItems(after.dimensions, (item) => updateAttachedEnds(item, allChanges)),
+  };
+}
