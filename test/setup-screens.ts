@@ -13,3 +13,10 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
   default: jest.requireActual("./fakes/fake-bottom-sheet").FakeBottomSheet,
 }));
+
+// With Node's Buffer in scope, @exodus/bytes takes Expo's UTF-8-only TextDecoder for a complete one.
+// A phone has no Buffer, so the library detects its platform without it here too.
+const nodeBuffer = globalThis.Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual("@exodus/bytes/utf8.js");
+globalThis.Buffer = nodeBuffer;

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { strToU8, zipSync } from "fflate";
 
 import type { Project } from "@/model/schemas/project";
@@ -18,7 +18,8 @@ async function createDevice(...projects: Project[]) {
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openNewProjectSheet() {
