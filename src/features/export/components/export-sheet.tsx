@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionButton } from "@/components/action-button";
+import { Notice } from "@/components/notice";
 import { Sheet } from "@/components/sheet";
 import { SwitchRow } from "@/components/switch-row";
 
@@ -9,7 +10,6 @@ import type { ExportOptions } from "../create-export-file";
 import { describeCropping } from "../describe-warnings";
 import { type ExportFormat, getEmptyErrorCode } from "../export-formats";
 import { FormatList } from "./format-list";
-import { Notice } from "./notice";
 import { PagePreview } from "./page-preview";
 import { PageSetupFields } from "./page-setup-fields";
 import { ShareControls } from "./share-controls";

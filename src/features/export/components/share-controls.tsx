@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/action-button";
 import { AppText } from "@/components/app-text";
+import { Notice } from "@/components/notice";
 import { ProgressBar } from "@/components/progress-bar";
 import { Row } from "@/components/row";
 import { useDocumentState } from "@/features/editor/editor-context";
 import { createFileName } from "@/persistence/shared-files";
 
 import type { FileFormat } from "../create-export-file";
-import { Notice } from "./notice";
 import type { FileSharing } from "../hooks/use-file-sharing";
 
 interface ShareControlsProps {

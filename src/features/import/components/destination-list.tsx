@@ -4,12 +4,11 @@ import { View } from "react-native";
 
 import { FieldGroup } from "@/components/field";
 import { ListItem } from "@/components/list-item";
+import { Notice } from "@/components/notice";
 import { useApp } from "@/features/app-shell/app-context";
 import { formatModifiedDate } from "@/features/projects/format-modified-date";
 import { getDateLocale } from "@/i18n/languages";
 import type { ProjectSummary } from "@/persistence/project-store";
-
-import { Notice } from "./notice";
 
 interface DestinationListProps {
   openProjectId?: string;
@@ -59,7 +58,7 @@ export function DestinationList({ openProjectId, onSelect }: DestinationListProp
           />
         ))}
       </View>
-      {summaries === null && <Notice text={t("projects.loadError.description")} />}
+      {summaries === null && <Notice tone="error" message={t("projects.loadError.description")} />}
     </FieldGroup>
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Notice } from "@/components/notice";
 import { paintImportedDrawing } from "@/display-list/picture/paint-imported-drawing";
 import type { Palette, Picture } from "@/display-list/picture/types";
 import { useCanvasPalette } from "@/features/canvas-2d/palettes";
@@ -13,7 +14,6 @@ import type { DrawingSource } from "@/persistence/import-source";
 import { getScreenMatrix } from "@/tools/viewport/orthographic";
 
 import { useSizeFormat } from "../../hooks/use-size-format";
-import { Notice } from "../notice";
 import { UnitField } from "../unit-field";
 import { ValueRow } from "../value-row";
 import {
@@ -66,10 +66,12 @@ export function DrawingForm({
   function renderRemark() {
     if (plausibility === "plausible") {
       const isGuessed = drawing.headerMetersPerUnit === null;
-      return isGuessed && <Notice text={t("importing.unitRemarks.guessed")} />;
+      return (
+        isGuessed && <Notice tone="information" message={t("importing.unitRemarks.guessed")} />
+      );
     }
     const remark = t(`importing.unitRemarks.${plausibility}`);
-    if (alternativeUnit === null) return <Notice text={remark} />;
+    if (alternativeUnit === null) return <Notice tone="warning" message={remark} />;
     const alternative = assessDrawingUnit(drawing, METERS_PER_UNIT[alternativeUnit]);
     const parameters = {
       unit: t(`importing.unitNames.${alternativeUnit}`),
@@ -77,7 +79,8 @@ export function DrawingForm({
     };
     return (
       <Notice
-        text={`${remark} ${t("importing.unitRemarks.alternative", parameters)}`}
+        tone="warning"
+        message={`${remark} ${t("importing.unitRemarks.alternative", parameters)}`}
         action={{
           label: t("importing.useUnit", parameters),
           onPress: () => setUnitScale(alternative.metersPerUnit),

@@ -5,6 +5,7 @@ import { ActivityIndicator } from "react-native";
 import { ChipGroup } from "@/components/chip";
 import { useColors } from "@/components/color-scheme";
 import { FieldGroup } from "@/components/field";
+import { Notice } from "@/components/notice";
 import { paintModelPreview } from "@/display-list/picture/paint-model-preview";
 import type { Picture } from "@/display-list/picture/types";
 import { runInTimeSlices, TaskCancelledError } from "@/formats/time-slices";
@@ -22,7 +23,6 @@ import type { ProjectUnit } from "@/model/units";
 import type { ModelSource } from "@/persistence/import-source";
 
 import { useSizeFormat } from "../../hooks/use-size-format";
-import { Notice } from "../notice";
 import { UnitField } from "../unit-field";
 import { ValueRow } from "../value-row";
 import {
@@ -79,15 +79,16 @@ function ResourceNotices({ source, onPickFiles }: Pick<ModelFormProps, "source" 
     <>
       {names !== "" && source.type === "obj" && (
         <Notice
-          text={t("importing.missingFiles", { names })}
+          tone="warning"
+          message={t("importing.missingFiles", { names })}
           action={{ label: t("importing.chooseAgain"), onPress: onPickFiles }}
         />
       )}
       {names !== "" && source.type === "usdz" && (
-        <Notice text={t("importing.missingTextures", { names })} />
+        <Notice tone="warning" message={t("importing.missingTextures", { names })} />
       )}
       {Array.from(textureErrors ?? [], ([name, error]) => (
-        <Notice key={name} text={`${name}: ${describeError(error, t)}`} />
+        <Notice key={name} tone="warning" message={`${name}: ${describeError(error, t)}`} />
       ))}
     </>
   );

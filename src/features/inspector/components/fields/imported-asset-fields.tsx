@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
+import { Notice } from "@/components/notice";
 import { useEditor, useRunCommand } from "@/features/editor/editor-context";
 import { DrawingActions } from "@/features/import/components/drawing-actions";
 import { LoadingFileRow } from "@/features/import/components/loading-file-row";
 import { ModelActions } from "@/features/import/components/model-actions";
-import { Notice } from "@/features/import/components/notice";
 import { UnitField } from "@/features/import/components/unit-field";
 import { getModelBase, setModelBase } from "@/model/model-placement";
 import type { ResolvedAsset } from "@/model/resolved-elements";
@@ -28,7 +28,7 @@ export function ImportedAssetFields({ assets }: { assets: readonly ResolvedAsset
   const [asset] = assets;
   const content = assets.length === 1 ? asset.content : null;
   if (content?.kind === "loading") return <LoadingFileRow fileName={asset.fileName} />;
-  if (content?.kind === "missing") return <Notice text={t("importing.missing")} />;
+  if (content?.kind === "missing") return <Notice tone="error" message={t("importing.missing")} />;
 
   function changeUnit(unitScale: number) {
     updateAssets((selectedAsset) => setUnitScale(selectedAsset, unitScale));

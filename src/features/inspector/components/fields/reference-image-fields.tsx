@@ -4,9 +4,9 @@ import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/action-button";
 import { AppText } from "@/components/app-text";
 import { FieldGroup } from "@/components/field";
+import { Notice } from "@/components/notice";
 import { Row } from "@/components/row";
 import { useEditor, useProjectUnit } from "@/features/editor/editor-context";
-import { Notice } from "@/features/import/components/notice";
 import { useSizeFormat } from "@/features/import/hooks/use-size-format";
 import { useStoredImageUri } from "@/features/tracing/hooks/use-stored-image-uri";
 import { startImageScaling } from "@/features/tracing/image-scaling";
@@ -18,7 +18,7 @@ function ImageScaleField({ image }: { image: ReferenceImage }) {
   const editor = useEditor();
   const formatSize = useSizeFormat(useProjectUnit());
   const isMissing = useStoredImageUri(image.storedPath) === null;
-  if (isMissing) return <Notice text={t("importing.missing")} />;
+  if (isMissing) return <Notice tone="error" message={t("importing.missing")} />;
 
   const size = getFrameSize(image.transform, [image.width, image.height]);
   return (

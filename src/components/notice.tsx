@@ -1,9 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/app-text";
-import { useColors } from "@/components/color-scheme";
-import { Icon } from "@/components/icon";
 import { TILE_RADIUS } from "@/constants/layout";
+
+import { AppText } from "./app-text";
+import { Chip } from "./chip";
+import { useColors } from "./color-scheme";
+import { Icon } from "./icon";
 
 const TONES = {
   information: { icon: "information-outline", colorName: "mutedForeground" },
@@ -15,9 +17,11 @@ interface NoticeProps {
   tone: keyof typeof TONES;
   /** Null shows nothing. */
   message: string | null;
+  /** A one-tap remedy. */
+  action?: { label: string; onPress: () => void };
 }
 
-export function Notice({ tone, message }: NoticeProps) {
+export function Notice({ tone, message, action }: NoticeProps) {
   const colors = useColors();
   if (message === null) return null;
   const { icon, colorName } = TONES[tone];
@@ -29,9 +33,12 @@ export function Notice({ tone, message }: NoticeProps) {
       ]}
     >
       <Icon name={icon} size={20} color={colors[colorName]} />
-      <AppText role="alert" variant="caption" style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.content}>
+        <AppText role="alert" variant="caption">
+          {message}
+        </AppText>
+        {action && <Chip {...action} />}
+      </View>
     </View>
   );
 }
@@ -43,8 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: TILE_RADIUS,
     borderWidth: 1,
     flexDirection: "row",
-    alignItems: "center",
     gap: 10,
   },
-  message: { flex: 1 },
+  content: { flex: 1, alignItems: "flex-start", justifyContent: "center", gap: 8 },
 });
