@@ -8,15 +8,25 @@ interface SheetTitleBarProps {
   title: string;
   onClose?: () => void;
   onConfirm?: () => void;
+  /** For a sheet that opens collapsed. Its button takes the position of the close button. */
+  expansion?: { isExpanded: boolean; onToggle: () => void };
 }
 
-export function SheetTitleBar({ title, onClose, onConfirm }: SheetTitleBarProps) {
+export function SheetTitleBar({ title, onClose, onConfirm, expansion }: SheetTitleBarProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
       <View style={[styles.buttonSlot, styles.closeSlot]}>
         {onClose && (
           <IconButton label={t("common.close")} icon="close" variant="plain" onPress={onClose} />
+        )}
+        {expansion && !onClose && (
+          <IconButton
+            label={t(expansion.isExpanded ? "common.collapse" : "common.expand")}
+            icon={expansion.isExpanded ? "chevron-down" : "chevron-up"}
+            variant="plain"
+            onPress={expansion.onToggle}
+          />
         )}
       </View>
       <AppText role="heading" variant="sheetTitle" numberOfLines={1} style={styles.title}>

@@ -29,7 +29,7 @@ const CLOSE_DURATION_MS = 150;
 const SIDE_PANEL_MARGIN = 12;
 
 /** An expanded collapsible sheet leaves the rest of the height to its subject. */
-const COLLAPSIBLE_HEIGHT_FRACTION = 0.68;
+const COLLAPSIBLE_HEIGHT_FRACTION = 0.59;
 
 export const SHEET_PADDING = 20;
 
@@ -123,11 +123,16 @@ function SheetPanel({
     reportCoverage(isSidePanel ? { bottom: 0, right: panelOffset } : { bottom, right: 0 });
   }, [snappedTop, windowSize.height, isSidePanel, panelOffset]);
 
+  const snappedHeight = snappedTop === null ? 0 : windowSize.height - keyboardHeight - snappedTop;
+  const isExpanded = snapPoints !== undefined && snappedHeight > Math.ceil(snapPoints[0]);
+  const toggleExpansion = () =>
+    isExpanded ? sheetRef.current?.collapse() : sheetRef.current?.expand();
   const titleBar = title !== undefined && (
     <SheetTitleBar
       title={title}
       onClose={closeButton === "close" ? closeSheet : undefined}
       onConfirm={closeButton === "done" ? closeSheet : undefined}
+      expansion={isCollapsible ? { isExpanded, onToggle: toggleExpansion } : undefined}
     />
   );
 

@@ -6,6 +6,8 @@ export const common = {
   backToProjects: "Zurück zu den Projekten",
   cancel: "Abbrechen",
   close: "Schließen",
+  collapse: "Einklappen",
+  expand: "Ausklappen",
   delete: "Löschen",
   done: "Fertig",
   duplicate: "Duplizieren",

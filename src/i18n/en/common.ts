@@ -4,6 +4,8 @@ export const common = {
   backToProjects: "Back to Projects",
   cancel: "Cancel",
   close: "Close",
+  collapse: "Collapse",
+  expand: "Expand",
   delete: "Delete",
   done: "Done",
   duplicate: "Duplicate",

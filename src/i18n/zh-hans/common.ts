@@ -6,6 +6,8 @@ export const common = {
   backToProjects: "返回项目列表",
   cancel: "取消",
   close: "关闭",
+  collapse: "收起",
+  expand: "展开",
   delete: "删除",
   done: "完成",
   duplicate: "复制",

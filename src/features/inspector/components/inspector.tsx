@@ -20,7 +20,7 @@ import { PlacementFields } from "./placement-fields";
 import { SelectionActions } from "./selection-actions";
 
 /** Shows the title and the main value. It excludes the bottom safe-area inset. */
-export const INSPECTOR_COLLAPSED_HEIGHT = 152;
+export const INSPECTOR_COLLAPSED_HEIGHT = 160;
 
 export function useIsInspectorVisible(): boolean {
   const hasSelection = useDocumentState((state) => getSelectedElements(state).length > 0);
@@ -29,15 +29,17 @@ export function useIsInspectorVisible(): boolean {
 
 function InspectorSheet() {
   const { t } = useTranslation();
-  const { toolStore, viewController } = useEditor();
+  const { toolStore, viewStore, viewController, touchRouter } = useEditor();
   const elements = useDocumentState(getSelectedElements);
   const sheetInsets = useViewState((state) => state.sheetInsets);
   const lengthFormat = useLengthFormat();
   const reportCoverage = useSheetCoverage();
 
-  const revealSelection = useEffectEvent(() =>
-    viewController.revealBounds(getWorldBounds(elements)),
-  );
+  const revealSelection = useEffectEvent(() => {
+    if (touchRouter.hasActiveTouch()) return;
+    const isExpanded = sheetInsets.bottom > viewStore.getState().controlInsets.bottom;
+    viewController.revealBounds(getWorldBounds(elements), { canZoomOut: isExpanded });
+  });
   useEffect(() => revealSelection(), [sheetInsets]);
 
   return (
@@ -63,5 +65,5 @@ export function Inspector() {
 }
 
 const styles = StyleSheet.create({
-  content: { marginTop: -6, gap: 12 },
+  content: { gap: 12 },
 });
