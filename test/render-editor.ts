@@ -3,7 +3,6 @@ import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { GROUND_PLANE } from "@/geometry/plane";
 import type { Project } from "@/model/schemas/project";
-import { AUTOSAVE_DELAY_MS } from "@/persistence/autosave";
 import { createPersistence } from "@/persistence/persistence";
 import type { Touch } from "@/tools/touch-router";
 import {
@@ -18,6 +17,7 @@ import { renderApp } from "./render-app";
 import { CANVAS_SIZE, createTouchDriver } from "./touch-driver";
 
 const TOP_BAR_HEIGHT = 144;
+const AUTOSAVE_DELAY_MS = 2000;
 
 const INITIAL_VIEWPORT = createOrthographicViewport(
   DEFAULT_ORTHOGRAPHIC_CAMERA,
@@ -79,7 +79,8 @@ export async function renderEditor(
 
   /** Waits for the autosave, and reads the project back from storage. */
   async function loadSavedProject() {
-    await act(() => jest.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS));
+    act(() => jest.advanceTimersByTime(AUTOSAVE_DELAY_MS));
+    await screen.findByText("Saved");
     return (await app.projectStore.load(project.id)).project;
   }
 
