@@ -21,7 +21,14 @@ import {
   scaleVector,
 } from "@/geometry/vector2";
 
-import { areLevelsEqual, getFaceNormal, getFaceSegment, WALL_SIDES, type WallSide } from "./wall";
+import {
+  areLevelsEqual,
+  getFaceNormal,
+  getFaceSegment,
+  toWallPoint,
+  WALL_SIDES,
+  type WallSide,
+} from "./wall";
 import type { JoinedWall } from "./wall-joins";
 import type { Element } from "../schemas/project";
 
@@ -96,9 +103,10 @@ export function resolveWall(wall: JoinedWall, nearbyWalls: readonly JoinedWall[]
     const contacts = findContacts(segment, normal, neighbors);
     if (index === 0 || index === wall.innerSegmentIndex) {
       const side = index === 0 ? "outer" : "inner";
-      const toLine = (distance: number) => roundCoordinate(distance + wall.faceIntervals[side][0]);
       for (const { interval, height } of contacts) {
-        junctions.push({ side, interval: [toLine(interval[0]), toLine(interval[1])], height });
+        const { start, end } = getSubsegment(segment, interval);
+        const [a, b] = [start, end].map((point) => roundCoordinate(toWallPoint(wall, point)[0]));
+        junctions.push({ side, interval: [Math.min(a, b), Math.max(a, b)], height });
       }
     }
 

@@ -113,8 +113,8 @@ export const FURNITURE: readonly FurnitureLayout[] = [
   { catalogId: "wall-cabinet", position: [6.65, 2.6], width: 2 },
   { catalogId: "wall-cabinet", position: [6.65, 4.5], width: 0.6 },
 
-  { catalogId: "double-bed", position: [1, 8], rotation: 90 },
-  { catalogId: "bedside-table", position: [0.2, 9.1], rotation: 90 },
+  { catalogId: "double-bed", position: [1, 8.1], rotation: 90 },
+  { catalogId: "bedside-table", position: [0.2, 9.15], rotation: 90 },
   { catalogId: "wardrobe", position: [1.75, 6], width: 2.2 },
   { catalogId: "desk", position: [3.7, 8.7], rotation: -90, width: 1.2, depth: 0.55 },
   { catalogId: "chair", position: [3.35, 8.75], rotation: 90 },
