@@ -25,12 +25,16 @@ import { getPlaneBounds, projectPlanePoint, type Viewport } from "./viewport/vie
 /** A tap within this many screen points of a line hits it. */
 export const HIT_TOLERANCE = 14;
 
-/** Of the elements that share a line, a stroke is hit first and a fill last. In screen points. */
+/** Of the elements that share a line, an opening is hit first and a fill last. In screen points. */
 const DISTANCE_PENALTIES: Partial<Record<ResolvedElement["elementType"], number>> = {
+  opening: -4,
   stroke: -0.5,
   importedAsset: HIT_TOLERANCE,
   fill: 2 * HIT_TOLERANCE,
 };
+
+/** Of a wall and the wardrobe against it, the one under the finger is hit. In screen points. */
+const INSIDE_BONUS = 0.25;
 
 interface RankedHit {
   readonly element: ResolvedElement;
@@ -151,13 +155,16 @@ function findPerspectiveHits(context: ToolContext, input: PointerInput): Resolve
 }
 
 function findDrawingHits(context: ToolContext, input: PointerInput): ResolvedElement[] {
+  const areaHits = findAreaHits(context, input.point).map((drawing) => drawing.element);
   const lineHits = sortHits(
     findSegmentHits(context, input).map(({ element, distance }) => ({
       element,
-      rank: distance + (DISTANCE_PENALTIES[element.elementType] ?? 0),
+      rank:
+        distance +
+        (DISTANCE_PENALTIES[element.elementType] ?? 0) -
+        (areaHits.includes(element) ? INSIDE_BONUS : 0),
     })),
   );
-  const areaHits = findAreaHits(context, input.point).map((drawing) => drawing.element);
   const isStroke = (element: ResolvedElement) => element.elementType === "stroke";
   const isBackground = (element: ResolvedElement) =>
     element.elementType === "referenceImage" ||

@@ -2,6 +2,12 @@ import type { Contour, Plane } from "@/geometry/types";
 import { EditError } from "@/model/edit-error";
 import { filterClosedStrokes } from "@/model/stroke";
 
+import { FurnitureTool } from "./building/furniture-tool";
+import { LevelPathTool } from "./building/level-path-tool";
+import { MoldingTool } from "./building/molding-tool";
+import { OpeningTool } from "./building/opening-tool";
+import { RoomTool } from "./building/room-tool";
+import { WallTool } from "./building/wall-tool";
 import { DimensionTool } from "./drawing/dimension-tool";
 import { FillTool } from "./drawing/fill-tool";
 import { FreehandTool } from "./drawing/freehand-tool";
@@ -29,6 +35,8 @@ export function createTools(context: ToolContext, onPlanePicked: (plane: Plane) 
       isContour: true,
       onComplete: (plane, { points }) => onComplete(plane, points),
     });
+  const room = new RoomTool(context);
+  const molding = new MoldingTool(context, room);
 
   return {
     select: new SelectTool(context),
@@ -41,6 +49,16 @@ export function createTools(context: ToolContext, onPlanePicked: (plane: Plane) 
     rectangleLasso: new ShapeTool(context, "rectangle", addContour),
     circleLasso: new ShapeTool(context, "circle", addContour),
     ellipseLasso: new ShapeTool(context, "ellipse", addContour),
+    wall: new WallTool(context),
+    door: new OpeningTool(context, "door"),
+    window: new OpeningTool(context, "window"),
+    opening: new OpeningTool(context, "opening"),
+    room,
+    molding,
+    moldingPath: new LevelPathTool(context, {
+      onComplete: (plane, polyline) => molding.addPathMolding(plane, polyline),
+    }),
+    furniture: new FurnitureTool(context),
     extrude: new ExtrudeTool(context),
     polygonHole: createPolygonTool(addHole),
     rectangleHole: new ShapeTool(context, "rectangle", addHole),

@@ -6,18 +6,14 @@ import { offsetPolyline } from "@/geometry/offset";
 import { getProjectionMatrix, getSignedDistance, GROUND_PLANE } from "@/geometry/plane";
 import { getSignedArea } from "@/geometry/polygon";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
-import type { Matrix2, Point2, Polygon, Polyline } from "@/geometry/types";
+import type { Matrix2, Polygon, Polyline } from "@/geometry/types";
 import { areVectorsParallel3, Z_AXIS } from "@/geometry/vector3";
 import { getMoldingContour, type ResolvedMolding } from "@/model/building/molding";
-import {
-  getOpeningFootprint,
-  type ResolvedOpening,
-  toPlanPoint,
-} from "@/model/building/opening-fit";
+import { getOpeningFootprint, type ResolvedOpening } from "@/model/building/opening-fit";
+import { getOpeningSymbol } from "@/model/building/opening-symbol";
 import { toClosedPolylines } from "@/model/element-shape";
 import { getFurnitureMatrix } from "@/model/furniture/placement";
 import { getFurnitureSymbol } from "@/model/furniture/symbol";
-import { getDoorSymbol, getWindowSymbol } from "@/model/opening-shapes";
 import type { Furniture } from "@/model/schemas/building";
 
 import { getFramePlacement } from "../drawing-view";
@@ -42,26 +38,6 @@ function isAboveCut(level: number, view: DrawingView): boolean {
   return getSignedDistance(view.plane, [0, 0, level]) > view.cutDistance;
 }
 
-/** Returns the symbol with x along the opening and y behind its front face. */
-function getOpeningSymbol(opening: ResolvedOpening): Polyline[] {
-  const { width, depth } = opening;
-  switch (opening.kind) {
-    case "door":
-      return getDoorSymbol({ ...opening, wallThickness: depth });
-    case "window": {
-      const symbol = getWindowSymbol({ width, wallThickness: depth });
-      return opening.swing === "front"
-        ? symbol
-        : transformPolylines([1, 0, 0, -1, 0, depth], symbol);
-    }
-    case "opening":
-      return [0, depth].map((y) => ({
-        points: [0, width].map((x): Point2 => [x, y]),
-        closed: false,
-      }));
-  }
-}
-
 /** An opening of this storey that the cut misses is drawn dashed, over its wall. */
 export function buildOpeningPlan(
   opening: ResolvedOpening,
@@ -76,13 +52,7 @@ export function buildOpeningPlan(
 
   const matrix = getProjectionMatrix(IDENTITY_MATRIX4, view.plane);
   const footprint = transformPolygon(matrix, { boundary: getOpeningFootprint(opening), holes: [] });
-  const polylines = transformPolylines(
-    matrix,
-    getOpeningSymbol(opening).map(({ points, closed }) => ({
-      points: points.map((point) => toPlanPoint(opening, point)),
-      closed,
-    })),
-  );
+  const polylines = transformPolylines(matrix, getOpeningSymbol(opening));
   const pass = isCut ? "line" : "annotation";
   const isDashed = !isCut || opening.kind === "opening";
   const items: ShapeItem[] = [{ ...SYMBOL_LINE, pass, stroke: "layer", polylines, isDashed }];

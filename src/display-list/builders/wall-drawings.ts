@@ -4,7 +4,7 @@ import { IDENTITY_MATRIX4 } from "@/geometry/matrix4";
 import { getProjectionMatrix } from "@/geometry/plane";
 import { GAP_TOLERANCE } from "@/geometry/tolerances";
 import type { Point2 } from "@/geometry/types";
-import type { ResolvedSolid } from "@/model/building/opening-fit";
+import { removeCuts, type ResolvedSolid } from "@/model/building/opening-fit";
 import { getFaceSegment, getWallLength, WALL_SIDES } from "@/model/building/wall";
 import type { ResolvedWall } from "@/model/building/wall-seams";
 
@@ -54,6 +54,5 @@ export function buildWallDrawing(wall: ResolvedWall, view: DrawingView): Element
 export function buildSolidDrawing(solid: ResolvedSolid, view: DrawingView): ElementDrawing {
   const drawing = buildSectionDrawing(solid, view);
   if (view.plane.kind !== "ground" || !solid.cuts) return drawing;
-  const uncutSolid = { ...solid, cuts: undefined, cutProfiles: undefined };
-  return { ...drawing, outlines: buildSectionDrawing(uncutSolid, view).outlines };
+  return { ...drawing, outlines: buildSectionDrawing(removeCuts(solid), view).outlines };
 }

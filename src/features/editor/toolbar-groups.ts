@@ -27,6 +27,20 @@ export const TOOLBAR_GROUPS: readonly ToolbarGroup[] = [
       { id: "ellipseLasso", icon: "vector-ellipse" },
     ],
   },
+  {
+    name: "build",
+    icon: "wall",
+    tools: [
+      { id: "wall", icon: "wall" },
+      { id: "door", icon: "door" },
+      { id: "window", icon: "window-closed-variant" },
+      { id: "opening", icon: "tunnel-outline" },
+      { id: "room", icon: "floor-plan" },
+      { id: "molding", icon: "image-frame" },
+      { id: "moldingPath", icon: "vector-line" },
+      { id: "furniture", icon: "sofa-outline" },
+    ],
+  },
   createSingleToolGroup("extrude", "arrow-expand-up"),
   {
     name: "hole",

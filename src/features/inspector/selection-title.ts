@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 
+import { getMoldingTitle, getRoomTitle } from "@/features/building/building-titles";
 import { detectRegularShape } from "@/geometry/contour-editing";
 import { getPolygonArea, getSignedArea } from "@/geometry/polygon";
 import { getPolylineLength } from "@/geometry/segment";
@@ -30,6 +31,16 @@ export function getSelectionTitle(
     case "importedAsset":
     case "referenceImage":
       return element.fileName;
+    case "wall":
+      return t("tools.names.wall");
+    case "opening":
+      return t(`tools.names.${element.kind}`);
+    case "room":
+      return getRoomTitle(element, format, t);
+    case "molding":
+      return getMoldingTitle(element, format, t);
+    case "furniture":
+      return t(`catalog.furniture.${element.catalogId}`);
     default:
       return t(`inspector.types.${element.elementType}`);
   }

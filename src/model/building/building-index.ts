@@ -118,9 +118,13 @@ class BuildingIndex {
     getOutlineBounds(molding.runs[0]?.path.points),
   );
   private settings: Pick<Project, "materials" | "defaultHeight"> | null = null;
+  private boundedProjectId: string | null = null;
 
-  /** A project with no rooms or moldings skips `boundaries`, unless `needsBoundaries` is true. */
+  /** `boundaries` stays empty until the project has a room or a molding, or `needsBoundaries`. */
   update(project: Project, needsBoundaries = false): ResolvedBuilding {
+    if (needsBoundaries || project.rooms.length + project.moldings.length > 0) {
+      this.boundedProjectId = project.id;
+    }
     this.updateWalls(project.walls);
     const walls = cutWalls(this.walls.values, project.openings);
     const solids = cutSolids(project.solids, project.openings);
@@ -130,7 +134,7 @@ class BuildingIndex {
       (opening) => opening,
     );
     const boundarySources =
-      needsBoundaries || project.rooms.length + project.moldings.length > 0
+      project.id === this.boundedProjectId
         ? getBoundarySources(this.joinedWalls.values, project.solids, project.strokes)
         : NO_SOURCES;
     const boundaryChanges = this.boundaries.update(boundarySources, [], createRoomBoundary);

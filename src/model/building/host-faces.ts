@@ -25,6 +25,7 @@ import { Z_AXIS } from "@/geometry/vector3";
 import { memoizeByIdentity } from "../identity-cache";
 import type { Opening } from "../schemas/building";
 import type { Solid } from "../schemas/elements";
+import type { Element } from "../schemas/project";
 import { getSolidFrame, getSolidProfile } from "../solid";
 import { getWallLength } from "./wall";
 import type { ResolvedWall } from "./wall-seams";
@@ -43,6 +44,12 @@ export interface HostFace {
 }
 
 const WALL_FACE = { ringIndex: 0, segmentIndex: 0, rotation: 0 };
+
+export function isOpeningHost<Item extends Element>(
+  element: Item,
+): element is Extract<Item, { elementType: "wall" | "solid" }> {
+  return element.elementType === "wall" || element.elementType === "solid";
+}
 
 export function getHostShape(host: OpeningHost): ExtrusionShape {
   const { height } = host;

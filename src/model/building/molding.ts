@@ -1,9 +1,9 @@
 import { expandBounds, getBounds } from "@/geometry/bounds";
 import { clipContourToBounds } from "@/geometry/contour-clipping";
 import { getFrameOrigin } from "@/geometry/frame";
-import type { Interval } from "@/geometry/interval";
+import { getIntervalLength, type Interval, subtractIntervals } from "@/geometry/interval";
 import { orientContour } from "@/geometry/polygon";
-import { getSegments } from "@/geometry/segment";
+import { getPolylineLength, getSegments } from "@/geometry/segment";
 import { findOverlapIntervals } from "@/geometry/segment-intervals";
 import { PLANE_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
 import type { Bounds, Contour, Polyline, Segment } from "@/geometry/types";
@@ -141,4 +141,11 @@ export function resolveMolding(
     .concat(room?.openSides ?? []);
   const runs = paths.map((path) => ({ path, gaps: findGaps(path, interruptions) }));
   return { ...molding, level, baseLevel, runs };
+}
+
+/** Returns the length along the walls, less the gaps. */
+export function getMoldingLength({ runs }: ResolvedMolding): number {
+  return runs
+    .flatMap(({ path, gaps }) => subtractIntervals([0, getPolylineLength(path)], gaps))
+    .reduce((length, interval) => length + getIntervalLength(interval), 0);
 }

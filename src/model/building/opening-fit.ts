@@ -61,6 +61,11 @@ export function isResolvedOpening(element: Element): element is ResolvedOpening 
   return element.elementType === "opening" && "frame" in element;
 }
 
+/** Returns `host` as it is without its openings. */
+export function removeCuts<Host extends ResolvedWall | ResolvedSolid>(host: Host): Host {
+  return host.cuts ? { ...host, cuts: undefined, cutProfiles: undefined } : host;
+}
+
 function getOpeningContour({ shape, width, height }: Opening): Contour {
   if (typeof shape === "string") return createOpeningContour(shape, width, height);
   return transformPoints2([width, 0, 0, height, 0, 0], shape);

@@ -13,6 +13,7 @@ import { EditError } from "../edit-error";
 import type { ElementIdentity } from "../elements";
 import { MAX_OPENING_SIZE, MIN_OPENING_SIZE } from "../limits";
 import { findHostFace, getHostFace, type OpeningHost } from "./host-faces";
+import type { ResolvedOpening } from "./opening-fit";
 import { getFaceClearance, WALL_SIDES } from "./wall";
 import { getClearInterval } from "./wall-seams";
 import type { Opening } from "../schemas/building";
@@ -58,6 +59,33 @@ export function slideOpening(
   const freeOffset = start + roundDistance(centerOffset - opening.width / 2 - start);
   const offset = min <= max ? clampNumber(freeOffset, min, max) : getIntervalCenter([min, max]);
   return { ...opening, offset: roundCoordinate(offset) };
+}
+
+/** Returns the distances from the opening to the corner before it and the corner after it. */
+export function getCornerDistances({ offset, width, cornerOffsets }: ResolvedOpening): Point2 {
+  return roundPoint([offset - cornerOffsets[0], cornerOffsets[1] - offset - width]);
+}
+
+export function getNearerCornerIndex(opening: ResolvedOpening): number {
+  const [distanceBefore, distanceAfter] = getCornerDistances(opening);
+  return distanceBefore <= distanceAfter ? 0 : 1;
+}
+
+export function setCornerDistance(
+  opening: ResolvedOpening,
+  cornerIndex: number,
+  distance: number,
+): Opening {
+  const [start, end] = opening.cornerOffsets;
+  const offset = cornerIndex === 0 ? start + distance : end - distance - opening.width;
+  return { ...opening, offset: roundCoordinate(offset) };
+}
+
+/** A change of width keeps the distance from the nearer corner. */
+export function restyleOpening(opening: ResolvedOpening, changes: Partial<OpeningStyle>): Opening {
+  const cornerIndex = getNearerCornerIndex(opening);
+  const distance = getCornerDistances(opening)[cornerIndex];
+  return setCornerDistance({ ...opening, ...changes }, cornerIndex, distance);
 }
 
 function locateOnHost(host: OpeningHost, worldPoint: Point3) {

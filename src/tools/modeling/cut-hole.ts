@@ -7,11 +7,12 @@ import { isPointInContour, removeRepeatedPoints } from "@/geometry/polygon";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Contour, Plane } from "@/geometry/types";
 import { EditError } from "@/model/edit-error";
-import { removeElements, replaceElements } from "@/model/edits/element-edits";
+import { addElements, removeElements, replaceElements } from "@/model/edits/element-edits";
 import { filterByType } from "@/model/elements";
 import type { Solid, Stroke } from "@/model/schemas/elements";
 import { addHole, getSolidFrame } from "@/model/solid";
 
+import { findContourOpening } from "../building/contour-opening";
 import { isSelectable } from "../hit-testing";
 import type { ToolContext } from "../tool";
 
@@ -47,25 +48,34 @@ function findHoleTarget(context: ToolContext, plane: Plane, contour: Contour) {
   return targets.length > 0 ? targets[0] : null;
 }
 
-/** Cuts `contour` through the solid under it. `sourceStroke` is removed in the same undo step. */
+/**
+ * Cuts `contour` through the solid under it, or makes an opening of it in the side face behind it.
+ * `sourceStroke` is removed in the same undo step.
+ */
 export function cutHole(
   context: ToolContext,
   plane: Plane,
   contour: Contour,
   sourceStroke?: Stroke,
 ): void {
-  const target = findHoleTarget(
-    context,
-    plane,
-    removeRepeatedPoints({ points: contour, closed: true }),
-  );
+  const points = removeRepeatedPoints({ points: contour, closed: true });
+  const sourceStrokes = sourceStroke ? [sourceStroke] : [];
+  const opening = findContourOpening(context, plane, points);
+  if (opening) {
+    context.applyEdit("opening", (project) =>
+      addElements(removeElements(project, sourceStrokes), [opening]),
+    );
+    context.selectElements([opening.id]);
+    return;
+  }
+  const target = findHoleTarget(context, plane, points);
   if (!target) {
     const location = { contour: contour.map((point) => toWorldPoint(plane, point)) };
     throw new EditError("hole-without-solid", {}, location);
   }
   const solid = addHole(target.solid, target.hole);
   context.applyEdit("hole", (project) =>
-    replaceElements(removeElements(project, sourceStroke ? [sourceStroke] : []), [solid]),
+    replaceElements(removeElements(project, sourceStrokes), [solid]),
   );
   context.selectElements([solid.id]);
 }

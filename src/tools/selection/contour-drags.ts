@@ -6,8 +6,10 @@ import { detectEllipse } from "@/geometry/shapes";
 import type { Point2, Polyline } from "@/geometry/types";
 import { addVectors, getDistance } from "@/geometry/vector2";
 import { replaceElements } from "@/model/edits/element-edits";
+import { reshapeWalls } from "@/model/edits/wall-edits";
 import type { Fill } from "@/model/schemas/elements";
 
+import { getStretchShapes } from "../building/element-drags";
 import { addSnapFeedback, createHandleShape, createLengthShape, createPathShape } from "../draft";
 import { getSegmentReadout, snapPoint } from "../point-input";
 import type { PointerInput, ToolContext, TouchHandler } from "../tool";
@@ -21,7 +23,11 @@ export function commitContour(
   points: readonly Point2[],
 ): void {
   const element = shape.setContour(contourIndex, points);
-  context.applyEdit("reshape", (project) => replaceElements(project, [element]));
+  context.applyEdit("reshape", (project) =>
+    element.elementType === "wall"
+      ? reshapeWalls(project, [element])
+      : replaceElements(project, [element]),
+  );
 }
 
 /** Dragging an ellipse's handle resizes that axis, and a circle stays a circle. */
@@ -44,6 +50,17 @@ function getNeighbors({ points, closed }: Polyline, vertexIndex: number): Point2
     .map((index) => points[(index + points.length) % points.length]);
 }
 
+function getJoinedWallShapes(
+  context: ToolContext,
+  shape: EditableShape,
+  points: readonly Point2[],
+) {
+  const [before] = context.getSelectedElements();
+  if (before.elementType !== "wall") return [];
+  const after = shape.setContour(0, points);
+  return after.elementType === "wall" ? getStretchShapes(context, before, after) : [];
+}
+
 export function dragVertex(
   context: ToolContext,
   shape: EditableShape,
@@ -63,6 +80,7 @@ export function dragVertex(
     const shapes = [
       createPathShape(plane, { points, closed: contour.closed }),
       ...neighbors.map((neighbor) => createLengthShape(plane, neighbor, snap.point)),
+      ...getJoinedWallShapes(context, shape, points),
     ];
     return {
       draft: addSnapFeedback(

@@ -4,11 +4,13 @@ import { detectEllipse } from "@/geometry/shapes";
 import type { Point2, Polyline, ScreenPoint } from "@/geometry/types";
 import { getScreenDistance } from "@/geometry/vector2";
 import { replaceElements } from "@/model/edits/element-edits";
+import { setWallLength } from "@/model/edits/wall-edits";
 import { removeElementHole } from "@/model/element-shape";
 import { getElementIds } from "@/model/elements";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import { assertPositiveLength } from "@/model/validation";
 
+import { trackElementDrag } from "../building/element-drags";
 import { createAreaShape, createHandleShape, type Draft, EMPTY_DRAFT } from "../draft";
 import { dragDimensionOffset } from "../drawing/dimension-offset-drag";
 import { findElementsAt } from "../hit-testing";
@@ -24,7 +26,6 @@ import {
 import { dragTopFace, findTopFace } from "../modeling/height-drag";
 import { type PointerInput, Tool, type ToolContext, type TouchHandler } from "../tool";
 import { previewTransform } from "../transform/transform-commands";
-import { trackFreeTranslation } from "../transform/translation-trackers";
 
 /** A hole, vertex or segment of the selected element that the user has tapped. */
 interface PartReference {
@@ -134,6 +135,13 @@ export class SelectTool extends Tool<SelectState> {
 
   setActiveSegmentLength(length: number, movingEnd: SegmentEnd): void {
     assertPositiveLength(length);
+    const element = this.getSingleElement();
+    if (element?.elementType === "wall") {
+      this.context.applyEdit("reshape", (project) =>
+        setWallLength(project, element, length, movingEnd),
+      );
+      return;
+    }
     this.setActiveContour((contour, index) => setSegmentLength(contour, index, length, movingEnd));
   }
 
@@ -154,7 +162,9 @@ export class SelectTool extends Tool<SelectState> {
   private getSegmentHandles(shape: EditableShape): readonly SegmentHandle[] {
     const elementType = this.context.getSelectedElements()[0].elementType;
     const hasHandles =
-      this.state.mode === "add-points" || !TYPES_WITHOUT_LENGTHS.includes(elementType);
+      this.state.mode === "add-points"
+        ? elementType !== "wall"
+        : !TYPES_WITHOUT_LENGTHS.includes(elementType);
     return hasHandles ? shape.segments : [];
   }
 
@@ -193,7 +203,7 @@ export class SelectTool extends Tool<SelectState> {
     if (element?.elementType === "dimension" && shape) return dragDimensionOffset(context, element);
     const topFace = findTopFace(context, start);
     if (topFace && topFace.solid === element) return dragTopFace(context, start, topFace);
-    const trackTranslation = trackFreeTranslation(context, elements, start);
+    const trackTranslation = trackElementDrag(context, elements, start);
     return (input) => previewTransform(context, elements, trackTranslation(input));
   }
 

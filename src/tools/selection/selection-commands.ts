@@ -7,6 +7,8 @@ import type { Matrix4, Point2 } from "@/geometry/types";
 import { getUnitVector, scaleVector } from "@/geometry/vector2";
 import { roundPoint3 } from "@/geometry/vector3";
 import { getWorldBounds } from "@/meshes/element-mesh";
+import { getNearerCornerIndex } from "@/model/building/opening";
+import type { ResolvedOpening } from "@/model/building/opening-fit";
 import { type BooleanOperation, combineContours } from "@/model/contour-boolean";
 import { EditError } from "@/model/edit-error";
 import {
@@ -15,6 +17,7 @@ import {
   removeElements,
   replaceElements,
 } from "@/model/edits/element-edits";
+import { includeHostedElements } from "@/model/edits/hosted-elements";
 import { filterByType, getElementIds } from "@/model/elements";
 import { MAX_ARRAY_ELEMENT_COUNT } from "@/model/limits";
 import { filterClosedStrokes, setStrokePolyline } from "@/model/stroke";
@@ -22,10 +25,23 @@ import { assertPositiveLength } from "@/model/validation";
 
 import { snapLength } from "../point-input";
 import type { ToolContext } from "../tool";
-import { commitTransform } from "../transform/transform-commands";
+import { assertTransformable, commitTransform } from "../transform/transform-commands";
 
 /** A duplicate appears this many screen points to the right of and below its original. */
 const DUPLICATE_SCREEN_OFFSET = 24;
+
+/** A duplicate of an opening leaves this many metres of wall beside its original. */
+const DUPLICATE_OPENING_GAP = 0.2;
+
+function createOpeningStep(opening: ResolvedOpening): Matrix4 {
+  const sign = getNearerCornerIndex(opening) === 0 ? 1 : -1;
+  const distance = sign * (opening.width + DUPLICATE_OPENING_GAP);
+  return createTranslation(transformVector3(opening.frame, [distance, 0, 0]));
+}
+
+function getSelectionWithHosted(context: ToolContext) {
+  return includeHostedElements(context.getProject(), context.getSelectedElements());
+}
 
 function createPlaneTranslation(context: ToolContext, [u, v]: Point2): Matrix4 {
   const planeMatrix = getPlaneMatrix(context.getViewport().plane);
@@ -40,6 +56,10 @@ export function deleteSelection(context: ToolContext): void {
 
 export function duplicateSelection(context: ToolContext): void {
   const elements = context.getSelectedElements();
+  if (elements.length === 1 && elements[0].elementType === "opening") {
+    commitTransform(context, elements, createOpeningStep(elements[0]), true);
+    return;
+  }
   const center = getBounds3Center(getWorldBounds(elements));
   const distance = DUPLICATE_SCREEN_OFFSET / context.getViewport().getPixelsPerMeter(center);
   const offset = snapLength(context, distance) || distance;
@@ -58,7 +78,7 @@ export function mirrorSelection(context: ToolContext, axisName: "u" | "v"): void
 }
 
 export function assertValidArrayCount(context: ToolContext, count: number): void {
-  const maxCount = Math.floor(MAX_ARRAY_ELEMENT_COUNT / context.getSelectedElements().length);
+  const maxCount = Math.floor(MAX_ARRAY_ELEMENT_COUNT / getSelectionWithHosted(context).length);
   if (!Number.isInteger(count) || count < 2 || count > maxCount) {
     throw new EditError("array-count-out-of-range", { maxCount });
   }
@@ -73,7 +93,8 @@ export function createLinearArray(
 ): void {
   assertValidArrayCount(context, count);
   assertPositiveLength(Math.abs(spacing));
-  const elements = context.getSelectedElements();
+  assertTransformable(context.getSelectedElements());
+  const elements = getSelectionWithHosted(context);
   const copies = Array.from({ length: count - 1 }, (_, index) => {
     const offset = scaleVector(getUnitVector(angleDegrees), spacing * (index + 1));
     return copyElements(elements, createPlaneTranslation(context, offset), context.createId);

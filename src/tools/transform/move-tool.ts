@@ -5,14 +5,11 @@ import { addVectors, getUnitVector, scaleVector, subtractVectors } from "@/geome
 import { roundPoint3 } from "@/geometry/vector3";
 import { getWorldBounds } from "@/meshes/element-mesh";
 
+import { trackElementDrag } from "../building/element-drags";
 import { createArrowGizmo, type GizmoPart } from "./gizmo";
 import type { TransformTracker } from "./transform-commands";
 import { type TransformDrag, TransformTool } from "./transform-tool";
-import {
-  trackAxisTranslation,
-  trackFreeTranslation,
-  trackSnappedTranslation,
-} from "./translation-trackers";
+import { trackAxisTranslation, trackSnappedTranslation } from "./translation-trackers";
 
 export class MoveTool extends TransformTool {
   /** Moves the selection on the working plane. */
@@ -37,7 +34,7 @@ export class MoveTool extends TransformTool {
       const axis = { origin: pivot, direction: gizmoAxis };
       return trackAxisTranslation(context, elements, start, axis, getWorldBounds(elements).min);
     }
-    if (!this.state.basePoint) return trackFreeTranslation(context, elements, start);
+    if (!this.state.basePoint) return trackElementDrag(context, elements, start);
 
     // A tapped base point follows a drag from anywhere, so the finger need not cover it.
     const base = toPlanePoint(context.getViewport().plane, pivot);

@@ -1,3 +1,8 @@
+import { FurnitureFields } from "@/features/building/components/furniture-fields";
+import { MoldingFields } from "@/features/building/components/molding-fields";
+import { OpeningFields } from "@/features/building/components/opening-fields";
+import { RoomFields } from "@/features/building/components/room-fields";
+import { WallFields } from "@/features/building/components/wall-fields";
 import { filterByType } from "@/model/elements";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
@@ -23,6 +28,16 @@ export function ElementFields({ elements }: { elements: readonly ResolvedElement
       return <FillFields fills={filterByType(elements, elementType)} />;
     case "solid":
       return <SolidFields solids={filterByType(elements, elementType)} />;
+    case "wall":
+      return <WallFields walls={filterByType(elements, elementType)} />;
+    case "opening":
+      return <OpeningFields openings={filterByType(elements, elementType)} />;
+    case "room":
+      return <RoomFields rooms={filterByType(elements, elementType)} />;
+    case "molding":
+      return <MoldingFields moldings={filterByType(elements, elementType)} />;
+    case "furniture":
+      return <FurnitureFields pieces={filterByType(elements, elementType)} />;
     case "importedAsset":
       return <ImportedAssetFields assets={filterByType(elements, elementType)} />;
     case "referenceImage":

@@ -26,7 +26,10 @@ export function PlacementFields({ elements }: { elements: readonly ResolvedEleme
   const { context } = useEditor();
   const unit = useProjectUnit();
   const bounds = getWorldBounds(elements);
-  if (isBounds3Empty(bounds)) return null;
+  const isPlacedByHost = elements.every(
+    (element) => "hostId" in element && element.hostId !== null,
+  );
+  if (isPlacedByHost || isBounds3Empty(bounds)) return null;
 
   const { rotationAxis, rotation, scale } =
     elements.length === 1

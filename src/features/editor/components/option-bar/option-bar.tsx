@@ -1,5 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
+import { FurnitureOptions } from "@/features/building/components/furniture-options";
+import { MoldingOptions, MoldingPathOptions } from "@/features/building/components/molding-options";
+import { OpeningOptions } from "@/features/building/components/opening-options";
+import { RoomOptions } from "@/features/building/components/room-options";
+import { WallOptions } from "@/features/building/components/wall-options";
+import { OpeningTool } from "@/tools/building/opening-tool";
 import { DimensionTool } from "@/tools/drawing/dimension-tool";
 import { PathTool } from "@/tools/drawing/path-tool";
 import { ShapeTool } from "@/tools/drawing/shape-tool";
@@ -20,6 +26,9 @@ export const OPTION_BAR_HEIGHT = 60;
 function ActiveToolOptions() {
   const toolId = useToolState((state) => state.activeToolId);
   const tool = useEditor().toolController.tools[toolId];
+  if (toolId === "wall") return <WallOptions />;
+  if (toolId === "moldingPath") return <MoldingPathOptions />;
+  if (tool instanceof OpeningTool) return <OpeningOptions key={toolId} tool={tool} />;
   if (tool instanceof PathTool) {
     return (
       <PathOptions key={toolId} tool={tool}>
@@ -34,6 +43,12 @@ function ActiveToolOptions() {
       return <SelectOptions />;
     case "freehand":
       return <FreehandOptions />;
+    case "room":
+      return <RoomOptions />;
+    case "molding":
+      return <MoldingOptions />;
+    case "furniture":
+      return <FurnitureOptions />;
     case "extrude":
       return <ExtrudeOptions />;
     case "contourHole":

@@ -69,7 +69,7 @@ export function SelectOptions() {
       </>
     );
   }
-  const hasPoints = hasShape && elements[0].elementType !== "dimension";
+  const hasPoints = hasShape && !["dimension", "wall"].includes(elements[0].elementType);
   const isVertexActive = hasPoints && part?.kind === "vertex";
   return (
     <>

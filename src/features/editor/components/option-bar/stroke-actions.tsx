@@ -18,9 +18,18 @@ export function useHasStrokeActions(): boolean {
 /** What the selected strokes can become next. */
 export function StrokeActions() {
   const { t } = useTranslation();
-  const { context, toolController } = useEditor();
+  const { context, toolController, viewController } = useEditor();
   const strokes = useSelectedStrokes();
   const closedCount = strokes.filter((stroke) => stroke.closed).length;
+  const isInPlan = strokes.length > 0 && strokes.every(({ plane }) => plane.kind === "ground");
+  const isProfile = strokes.length === 1 && closedCount === 1 && !isInPlan;
+
+  function sweepProfile() {
+    toolController.tools.molding.setDrawnProfile(strokes[0]);
+    toolController.activateTool("molding");
+    viewController.setViewMode("top");
+  }
+
   return (
     <>
       {strokes.some((stroke) => stroke.kind === "freehand") && (
@@ -43,6 +52,16 @@ export function StrokeActions() {
             onPress={() => combineSelection(context, "subtract")}
           />
         </>
+      )}
+      {isInPlan && (
+        <CommandChip
+          label={t("building.wall.convert")}
+          icon="wall"
+          onPress={() => toolController.tools.wall.convertSelectedStrokes()}
+        />
+      )}
+      {isProfile && (
+        <CommandChip label={t("tools.names.molding")} icon="image-frame" onPress={sweepProfile} />
       )}
       {closedCount > 0 && (
         <>

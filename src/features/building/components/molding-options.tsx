@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { AppText } from "@/components/app-text";
+import { PathOptions } from "@/features/editor/components/option-bar/drawing-options";
+import { InspectorChip } from "@/features/editor/components/option-bar/select-options";
+import { ToolPrompt } from "@/features/editor/components/option-bar/tool-prompt";
+import { useDocumentState, useEditor } from "@/features/editor/editor-context";
+import { getBounds } from "@/geometry/bounds";
+import { roundCoordinate } from "@/geometry/tolerances";
+import { getMoldingContour } from "@/model/building/molding";
+import { getSelectedElements } from "@/store/document-store";
+
+import { getProfileName } from "../building-titles";
+import { useRoomNaming } from "../hooks/use-room-naming";
+import { MoldingStyleFields, ProfilePicture } from "./molding-style-fields";
+import { SettingsChip } from "./settings-chip";
+
+function ProfileChip() {
+  const { t } = useTranslation();
+  const tool = useEditor().toolController.tools.molding;
+  const style = useStore(tool.store);
+  const defaultHeight = useDocumentState((state) => state.project.defaultHeight);
+  return (
+    <SettingsChip
+      title={getProfileName(style, t)}
+      label={t("building.molding.profile")}
+      accessory={<ProfilePicture profile={style.profile} size={18} />}
+    >
+      <MoldingStyleFields
+        moldingStyles={[style]}
+        ceilingElevation={roundCoordinate(defaultHeight - getBounds(getMoldingContour(style)).maxY)}
+        onChange={(changes) => tool.setStyle(changes)}
+      />
+      <AppText variant="caption" isMuted>
+        {t("building.molding.ownProfileHint")}
+      </AppText>
+    </SettingsChip>
+  );
+}
+
+export function MoldingOptions() {
+  const hasSelection = useDocumentState((state) => getSelectedElements(state).length > 0);
+  useRoomNaming();
+  return (
+    <>
+      <ToolPrompt step="room" />
+      <ProfileChip />
+      {hasSelection && <InspectorChip />}
+    </>
+  );
+}
+
+export function MoldingPathOptions() {
+  return (
+    <PathOptions tool={useEditor().toolController.tools.moldingPath}>
+      <ProfileChip />
+    </PathOptions>
+  );
+}
