@@ -126,3 +126,34 @@ test("a pinch leaves no mark and keeps the redo stack", async ({ page }) => {
   await expect(editor.getControl("Undo")).toBeDisabled();
   await expect(editor.getControl("Redo")).toBeEnabled();
 });
+
+test("acceptance 11: a profile on an elevation extrudes 5 m and takes a texture", async ({
+  page,
+}) => {
+  const editor = await EditorPage.createProject(page);
+  await editor.tapControls("Elevation");
+  await editor.chooseTool("Lasso", "Straight lines");
+  await editor.tapPlane([0, 2], [0.5, 2.4], [0.5, 2.8], [0, 2.8], [0, 2]);
+  await editor.getControl("Extrude", page.getByTestId("option-bar")).tap();
+
+  await editor.enterNumber("Depth", "5");
+  await editor.tapControls("Extrude", "Material", "Oak");
+  await editor.closeSheet();
+
+  const expectedSolid = { plane: { normal: [0, -1, 0] }, height: 5, materialId: "oak" };
+  expect((await editor.shareProject()).solids).toMatchObject([expectedSolid]);
+});
+
+test("dragging a layer's handle reorders the layers", async ({ page }) => {
+  const editor = await EditorPage.createProject(page);
+  await editor.tapControls("Layers", "Add layer", "Layer 1");
+  const { x, y } = await page.getByTestId("layer-handle-Layer 1").boundingBox();
+
+  await editor.dragScreen([x + 20, y + 30], [x + 20, y + 28], [x + 20, y - 50]);
+  await editor.closeSheet();
+
+  expect((await editor.shareProject()).layers).toMatchObject([
+    { name: "Layer 1", order: 1 },
+    { name: "Layer 2", order: 0 },
+  ]);
+});

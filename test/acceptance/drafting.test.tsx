@@ -107,7 +107,7 @@ test("acceptance 6: the brush refuses open space", async () => {
   expect(screen.getByText("No closed area here")).toBeOnTheScreen();
 });
 
-test("acceptance 11: a profile on an elevation extrudes 5 m with a textured material", async () => {
+test("acceptance 11: a profile on an elevation extrudes 5 m", async () => {
   const { loadSavedProject } = await renderEditor();
   pressControl("Elevation");
   chooseTool("Lasso", "Straight lines");

@@ -94,9 +94,7 @@ export function CanvasControls() {
           </View>
           {isPerspective && <PerspectiveControls />}
           <CanvasStatusControls />
-          <View style={styles.planeSlot}>
-            <WorkingPlaneControl />
-          </View>
+          <View style={styles.planeSlot}>{!isAboveInspector && <WorkingPlaneControl />}</View>
         </View>
       </View>
       <OptionBar />

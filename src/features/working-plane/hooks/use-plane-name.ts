@@ -16,6 +16,6 @@ export function usePlaneName(): (plane: Plane) => string {
       plane.kind === "ground"
         ? t("planes.level")
         : t(`planes.sides.${getElevationSide(plane) ?? "angled"}`);
-    return `${name} · ${formatDimensionLength(position, format)} ${format.unit}`;
+    return `${name} · ${formatDimensionLength(position, format).replace("-", "−")} ${format.unit}`;
   };
 }
