@@ -80,7 +80,7 @@ export async function renderEditor(
   /** Waits for the autosave, and reads the project back from storage. */
   async function loadSavedProject() {
     act(() => jest.advanceTimersByTime(AUTOSAVE_DELAY_MS));
-    await screen.findByText("Saved");
+    await screen.findByText("Saved", { includeHiddenElements: true });
     return (await app.projectStore.load(project.id)).project;
   }
 
