@@ -28,6 +28,8 @@ export interface LightingState {
   readonly bounds: Bounds3;
   readonly background: Background;
   readonly mode: "modelling" | "render";
+  /** The Z of a camera that stands under a ceiling that casts shadows. */
+  readonly eyeZ?: number;
 }
 
 /** The three.js intensity at which a white face that is turned to a white light renders white. */
@@ -52,6 +54,9 @@ const HORIZON_INTENSITY = 0.3 * UNIT_INTENSITY;
 const NIGHT_SKY_FRACTION = 0.08;
 /** The sine of the altitude below which direct sunlight fades out. */
 const SUNSET_SINE = 0.06;
+
+/** The sun through a window is this much stronger, as the exposure for an interior makes it. */
+const INTERIOR_SUN_GAIN = 1.8;
 
 /** Spaces the shades of walls that face south, west, east and north evenly. */
 const HORIZON_DIRECTION: Point3 = [-1, -3, 0];
@@ -126,7 +131,7 @@ export class SceneLighting {
     this.group.add(this.skyLight, this.horizonLight, this.renderGroup);
   }
 
-  update({ lights, bounds, background, mode }: LightingState): void {
+  update({ lights, bounds, background, mode, eyeZ }: LightingState): void {
     this.renderGroup.visible = mode === "render";
     if (mode === "modelling") {
       this.skyLight.color.copy(MODELLING_SKY_COLOR);
@@ -140,6 +145,7 @@ export class SceneLighting {
     const direction = normalizeVector3(sun.direction);
     this.updateDaylight({ ...sun, direction });
     this.updateShadows(direction, isBounds3Empty(bounds) ? EMPTY_SCENE_BOUNDS : bounds);
+    if (eyeZ !== undefined) this.adaptToInterior(eyeZ);
     const sunFraction = Math.min(this.sunLight.intensity / SUN_INTENSITY, 1);
     this.groundShadowOpacity = GROUND_SHADOW_OPACITIES[background] * sunFraction;
 
@@ -183,6 +189,14 @@ export class SceneLighting {
     const groundSize = 2 * (getLength3(getBounds3Size(bounds)) + shadowLength);
     this.ground.position.set(centerX, centerY, groundZ);
     this.ground.scale.set(groundSize, groundSize, 1);
+  }
+
+  /** Brightens the sun, and starts the zenith light's shadows below the ceiling. */
+  private adaptToInterior(eyeZ: number): void {
+    this.sunLight.intensity *= INTERIOR_SUN_GAIN;
+    const { camera } = this.zenithLight.shadow;
+    camera.near = Math.max(camera.near, this.zenithLight.position.z - eyeZ);
+    camera.updateProjectionMatrix();
   }
 
   private updatePointLights(lights: readonly Light[]): void {

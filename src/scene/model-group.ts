@@ -34,6 +34,7 @@ export interface ModelStyle {
   /** Underlays show together with the `drawing` role. */
   readonly visibleLineRoles: readonly LineRole[];
   readonly clippingPlanes: Plane[];
+  readonly hasCeilingShadows: boolean;
 }
 
 const EDGE_STYLE = { color: "#4A4A50", width: 1 };
@@ -141,7 +142,8 @@ export class ModelGroup {
     this.surfaces.updateObjects((object, surface) => {
       const material = this.getSurfaceMaterial(surface, style);
       object.material = material;
-      object.castShadow = getSurfaceVariant(surface) === "solid" && !material.transparent;
+      const isShadowCaster = surface.isOneSided ? style.hasCeilingShadows : !surface.isDecal;
+      object.castShadow = isShadowCaster && !material.transparent;
       usedMaterials.add(material);
     });
     this.underlays.updateObjects((object, { storedPath, opacity }) => {

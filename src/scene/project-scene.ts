@@ -6,9 +6,12 @@ import type { Matrix4, Plane, Point3, Size } from "@/geometry/types";
 import { getDistance3, scaleVector3 } from "@/geometry/vector3";
 import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
 import { areItemsIdentical } from "@/model/identity-cache";
-import { getRenderBackdrop } from "@/model/presentation";
+import { getLampLights } from "@/model/lamp-lights";
+import { getRenderBackdrop, getSun } from "@/model/presentation";
 import type { ResolvedElement } from "@/model/resolved-elements";
+import type { Light } from "@/model/schemas/presentation";
 import type { Project } from "@/model/schemas/project";
+import { getDaylightFraction } from "@/model/sun";
 
 import { applyCameraPose, type CameraPose } from "./camera-pose";
 import { HighlightGroup } from "./highlight-group";
@@ -39,6 +42,8 @@ export interface SceneState {
   readonly visibleLineRoles: readonly LineRole[];
   /** The world Z above which the model is cut away, or null for no section. */
   readonly sectionHeight: number | null;
+  /** The world Z of a camera at eye level. Ceilings then keep the sun out. */
+  readonly eyeZ?: number;
   readonly editingAids?: EditingAids;
 }
 
@@ -47,6 +52,21 @@ const ORIGIN_STEP = 1000;
 
 const SELECTION_OPACITY = 0.3;
 const PREVIEW_OPACITY = 0.25;
+
+/** How much brighter lamps are at night, as a camera's exposure would make them. */
+const NIGHT_LAMP_GAIN = 1.6;
+
+/** Lamps come on at dusk. By day they would only flatten the sun's shading. */
+function getSceneLights(
+  { lights }: Project,
+  elements: readonly ResolvedElement[],
+): readonly Light[] {
+  const lampGain = NIGHT_LAMP_GAIN * (1 - getDaylightFraction(getSun(lights).direction));
+  if (lampGain === 0) return lights;
+  return lights.concat(
+    getLampLights(elements).map((lamp) => ({ ...lamp, intensity: lamp.intensity * lampGain })),
+  );
+}
 
 /** The three.js scene of one project. It can be rebuilt from a `SceneState` at any time. */
 export class ProjectScene {
@@ -107,16 +127,32 @@ export class ProjectScene {
     lightingMode,
     visibleLineRoles,
     sectionHeight,
+    eyeZ,
   }: SceneState): void {
-    const inputs = [project, elements, palette, lightingMode, sectionHeight, ...visibleLineRoles];
+    const inputs = [
+      project,
+      elements,
+      palette,
+      lightingMode,
+      sectionHeight,
+      eyeZ,
+      ...visibleLineRoles,
+    ];
     if (areItemsIdentical(inputs, this.modelInputs)) return;
     this.modelInputs = inputs;
     this.scene.background = new Color(palette.paper);
     this.section.update(elements, sectionHeight);
     const { clippingPlanes } = this.section;
-    this.model.update(elements, { project, palette, visibleLineRoles, clippingPlanes });
+    this.model.update(elements, {
+      project,
+      palette,
+      visibleLineRoles,
+      clippingPlanes,
+      hasCeilingShadows: eyeZ !== undefined,
+    });
     this.lighting.update({
-      lights: project.lights,
+      lights: getSceneLights(project, elements),
+      eyeZ,
       background: getRenderBackdrop(project),
       bounds: getBodyBounds(elements),
       mode: lightingMode,

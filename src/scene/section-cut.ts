@@ -7,30 +7,32 @@ import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import { triangulatePolygon } from "@/geometry/triangulation";
 import { getElementMesh } from "@/meshes/element-mesh";
 import { createFlatPart, writeSurfaces } from "@/meshes/extrusion/surface-writer";
-import type { Surface } from "@/meshes/types";
+import type { Finish, Surface } from "@/meshes/types";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
+import { createColorAttribute } from "./batch-geometry";
 import { createTriangleObject } from "./model-group";
 
-const CAP_FINISH = { kind: "color", color: "#2A2A2E" } as const;
+const STRUCTURE_CAP_FINISH: Finish = { kind: "color", color: "#2A2A2E" };
+/** Lighter, so that a wardrobe does not read as a wall. */
+const FURNITURE_CAP_FINISH: Finish = { kind: "color", color: "#CFC8BC" };
 
 /** The cut lies this many metres below its height, so that a face at that height does not flicker. */
 const CUT_CLEARANCE = 10 * PLANE_TOLERANCE;
 
 /** An imported model need not be a closed body, so it has no cap. */
-function buildCaps(elements: readonly ResolvedElement[], cutZ: number): Surface[] {
+function buildCaps(element: ResolvedElement, cutZ: number): Surface[] {
+  const mesh = getElementMesh(element);
+  const isCut = mesh.bounds.min[2] < cutZ && cutZ < mesh.bounds.max[2];
+  if (!isCut || element.elementType === "importedAsset") return [];
   const plane = createGroundPlane(cutZ);
-  const frame = getPlaneMatrix(plane);
-  const parts = elements
-    .filter((element) => element.elementType !== "importedAsset")
-    .map((element) => getElementMesh(element))
-    .filter(({ bounds }) => bounds.min[2] < cutZ && cutZ < bounds.max[2])
-    .flatMap((mesh) => projectMesh(mesh, plane, 0).cutPolygons)
-    .map(triangulatePolygon)
-    .map((triangulation) =>
-      createFlatPart({ triangulation, frame, uvMatrix: IDENTITY_MATRIX2 }, CAP_FINISH),
-    );
-  return writeSurfaces(parts);
+  const face = { frame: getPlaneMatrix(plane), uvMatrix: IDENTITY_MATRIX2 };
+  const finish = element.elementType === "furniture" ? FURNITURE_CAP_FINISH : STRUCTURE_CAP_FINISH;
+  return writeSurfaces(
+    projectMesh(mesh, plane, 0).cutPolygons.map((polygon) =>
+      createFlatPart({ ...face, triangulation: triangulatePolygon(polygon) }, finish),
+    ),
+  );
 }
 
 /** A horizontal section: the plane that removes what lies above it, and the caps of cut bodies. */
@@ -38,7 +40,7 @@ export class SectionCut {
   readonly group = new Group();
   clippingPlanes: Plane[] = [];
   private readonly capMaterial = new MeshBasicMaterial({
-    color: CAP_FINISH.color,
+    vertexColors: true,
     side: DoubleSide,
   });
   private caps: Mesh | null = null;
@@ -57,12 +59,13 @@ export class SectionCut {
 
     const cutZ = height - CUT_CLEARANCE;
     this.clippingPlanes = [new Plane(new Vector3(0, 0, -1), cutZ)];
-    const surfaces = buildCaps(elements, cutZ);
+    const surfaces = elements.flatMap((element) => buildCaps(element, cutZ));
     if (surfaces.length === 0) return;
     this.caps = Object.assign(createTriangleObject(surfaces), {
       material: this.capMaterial,
       castShadow: true,
     });
+    this.caps.geometry.setAttribute("color", createColorAttribute(surfaces));
     this.group.add(this.caps);
   }
 

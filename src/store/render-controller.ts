@@ -1,6 +1,7 @@
 import { isBounds3Empty } from "@/geometry/bounds3";
 import { clampNumber } from "@/geometry/scalar";
-import type { Bounds3, Point3, Size } from "@/geometry/types";
+import { roundCoordinate } from "@/geometry/tolerances";
+import type { Bounds3, Point3, Ray, Size } from "@/geometry/types";
 import { addScaledVector3, getDistance3 } from "@/geometry/vector3";
 import { getBodyBounds } from "@/meshes/element-mesh";
 import { addPointLight } from "@/model/edits/light-edits";
@@ -16,6 +17,7 @@ import {
   toRenderCamera,
   toStoredCamera,
 } from "@/tools/render/render-camera";
+import { pickSurface } from "@/tools/render/surface-picking";
 import type { ToolContext } from "@/tools/tool";
 import { getCameraBasis, getFocalLength } from "@/tools/viewport/orbit-camera";
 import { getClearArea } from "@/tools/viewport/viewport";
@@ -29,6 +31,7 @@ const STEP_DURATION_MS = 250;
 // In metres.
 const STEP_LENGTH = 0.75;
 const NEW_LIGHT_HEIGHT = 2.1;
+const NEW_LIGHT_CLEARANCE = 0.5;
 const NEW_LIGHT_DISTANCE = 2;
 const NEW_LIGHT_SPACING = 1;
 
@@ -126,17 +129,30 @@ export class RenderController {
   private findLightPosition(): Point3 {
     const camera = this.getCamera();
     const { min, max } = this.getModelBounds();
-    const [x, y] = camera.isEyeLevel
+    const [x, y, z] = camera.isEyeLevel
       ? getCameraBasis(walkCamera(camera, NEW_LIGHT_DISTANCE)).position
       : camera.target.map((value, axis) => clampNumber(value, min[axis], max[axis]));
     const { lights } = this.context.getProject();
     const isOccupied = (point: Point3) =>
       lights.some((light) => getDistance3(light.position, point) < NEW_LIGHT_SPACING / 2);
-    let position: Point3 = [x, y, Math.max(min[2], 0) + NEW_LIGHT_HEIGHT];
+    let position: Point3 = [
+      x,
+      y,
+      camera.isEyeLevel ? z + NEW_LIGHT_CLEARANCE : this.findLightZ(x, y),
+    ];
     while (isOccupied(position)) {
       position = addScaledVector3(position, getCameraBasis(camera).right, NEW_LIGHT_SPACING);
     }
     return position;
+  }
+
+  /** Returns the height of a pendant lamp, or a height above the body that would enclose it. */
+  private findLightZ(x: number, y: number): number {
+    const ray: Ray = { origin: [x, y, this.getModelBounds().max[2] + 1], direction: [0, 0, -1] };
+    const { sectionHeight } = this.renderStore.getState();
+    const surfaceZ =
+      pickSurface(this.context.getVisibleElements(), ray, sectionHeight)?.point[2] ?? 0;
+    return Math.max(NEW_LIGHT_HEIGHT, roundCoordinate(surfaceZ + NEW_LIGHT_CLEARANCE));
   }
 
   private animateCamera(end: RenderCamera, durationMs = TRANSITION_DURATION_MS): void {

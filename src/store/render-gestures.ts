@@ -4,7 +4,7 @@ import { getScreenDistance } from "@/geometry/vector2";
 import { getDistance3, roundPoint3 } from "@/geometry/vector3";
 import { updateLight } from "@/model/edits/light-edits";
 import { getLayer, isLayerEditable } from "@/model/layers";
-import { getMaterialSlots } from "@/model/material-slots";
+import { findSlotIndex } from "@/model/material-slots";
 import { getPointLights } from "@/model/presentation";
 import type { Light } from "@/model/schemas/presentation";
 import { turnCamera, walkCamera } from "@/tools/render/eye-level";
@@ -110,12 +110,11 @@ export class RenderGestures {
       this.renderStore.setState({ pickedSurface: null });
       return;
     }
-    const { element, materialId } = surface;
+    const { element, materialId, normal } = surface;
     const isEditable = isLayerEditable(
       getLayer(this.documentStore.getState().project, element.layerId),
     );
-    const slots = isEditable ? getMaterialSlots(element) : [];
-    const slotIndex = slots.findIndex((slot) => slot.materialId === materialId);
+    const slotIndex = isEditable ? findSlotIndex(element, materialId, normal) : -1;
     this.renderStore.setState({ pickedSurface: { elementId: element.id, slotIndex, materialId } });
   }
 

@@ -17,8 +17,9 @@ export interface PickedSurface {
 export interface RenderState {
   /** True while the canvas shows Render Preview. */
   readonly isActive: boolean;
-  /** Null while the sheet shows only its tabs. */
-  readonly panel: RenderPanel | null;
+  readonly panel: RenderPanel;
+  /** True while the sheet shows only its tabs. */
+  readonly isFolded: boolean;
   /** Null keeps the whole model in the frame. Read it through `RenderController.getCamera`. */
   readonly camera: RenderCamera | null;
   /** The world Z above which the model is cut away, or null for no section. */
@@ -38,6 +39,7 @@ export function createRenderStore(): RenderStore {
   return createStore<RenderState>(() => ({
     isActive: false,
     panel: "sun",
+    isFolded: false,
     camera: null,
     sectionHeight: null,
     insets: NO_INSETS,

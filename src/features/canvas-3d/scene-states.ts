@@ -1,7 +1,7 @@
 import { COLORS } from "@/constants/colors";
 import { CANVAS_PALETTES, RENDER_PALETTES } from "@/features/canvas-2d/palettes";
 import { getBounds3Size, isBounds3Empty } from "@/geometry/bounds3";
-import { PLANE_TOLERANCE } from "@/geometry/tolerances";
+import { PLANE_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
 import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
 import { getRenderBackdrop } from "@/model/presentation";
 import type { SceneState } from "@/scene/project-scene";
@@ -49,13 +49,16 @@ function getPerspectiveState(editor: Editor): SceneState {
 
 function getRenderPreviewState(editor: Editor): SceneState {
   const state = getBaseState(editor);
+  const { camera, sectionHeight } = editor.renderStore.getState();
+  const { pose } = editor.renderController.getViewport();
   return {
     ...state,
-    camera: editor.renderController.getViewport().pose,
+    camera: pose,
+    eyeZ: camera?.isEyeLevel ? roundCoordinate(pose.position[2]) : undefined,
     palette: RENDER_PALETTES[getRenderBackdrop(state.project)],
     lightingMode: "render",
     visibleLineRoles: ["hatch"],
-    sectionHeight: editor.renderStore.getState().sectionHeight,
+    sectionHeight,
   };
 }
 

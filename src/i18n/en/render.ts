@@ -6,7 +6,7 @@ export const render = {
   empty: {
     title: "Nothing to render yet",
     description:
-      "Draw walls, extrude a shape or import a model, then come back to light it. Hidden layers are left out.",
+      "Draw walls, extrude a shape or import a model, then come back to light it. Anything on a hidden layer is left out.",
     action: "Back to drawing",
   },
   sun: {

@@ -29,8 +29,8 @@ type Triangle = readonly [Point3, Point3, Point3];
 const EYE_HEIGHT = 1.6;
 const TARGET_DISTANCE = 5;
 
-/** A fraction of the canvas's shorter side, which then spans about 67°. */
-const FOCAL_LENGTH_RATIO = 0.75;
+/** A fraction of the canvas's shorter side, which then spans about 61°. */
+const FOCAL_LENGTH_RATIO = 0.85;
 const INITIAL_ALTITUDE = 9;
 const MAX_ALTITUDE = 40;
 /** How far from a corner of the floor towards the opposite side the walk starts. */
@@ -53,7 +53,7 @@ function getTriangles({ positions, indices }: Surface): Triangle[] {
 function findLargestFloorTriangle(elements: readonly ResolvedElement[]): Triangle | null {
   const triangles = elements
     .flatMap((element) => getElementMesh(element).surfaces)
-    .filter((surface) => surface.isDecal)
+    .filter((surface) => surface.isDecal || surface.isOneSided)
     .flatMap(getTriangles)
     .filter((triangle) => getPlanArea(triangle) >= 1);
   return triangles.sort((a, b) => getPlanArea(b) - getPlanArea(a))[0] ?? null;

@@ -2,11 +2,11 @@ import { createGroundPlane, intersectRayWithPlane } from "@/geometry/plane";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Ray } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";
-import { intersectRayWithMesh } from "@/meshes/ray-intersection";
+import { intersectRayWithMesh, type MeshHit } from "@/meshes/ray-intersection";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import { getDecalLevels } from "@/scene/decal-levels";
 
-interface SurfaceHit {
+interface SurfaceHit extends Pick<MeshHit, "point" | "normal"> {
   readonly element: ResolvedElement;
   /** Null for a surface that has a plain colour or an imported material. */
   readonly materialId: string | null;
@@ -39,7 +39,9 @@ export function pickSurface(
     const stackHeight = surface.isDecal ? 1 + (levels.get(element) ?? 0) : 0;
     return distance - stackHeight * PLANE_TOLERANCE;
   }
-  const [{ element, surface }] = hits.sort((a, b) => getDrawnDistance(a) - getDrawnDistance(b));
+  const [{ element, surface, point, normal }] = hits.sort(
+    (a, b) => getDrawnDistance(a) - getDrawnDistance(b),
+  );
   const materialId = surface.finish.kind === "material" ? surface.finish.materialId : null;
-  return { element, materialId };
+  return { element, materialId, point, normal };
 }

@@ -50,5 +50,5 @@ export function MaterialRow({ label, ...assignment }: MaterialRowProps) {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  name: { flex: 1, marginLeft: 4 },
 });

@@ -1,13 +1,23 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
 import { SHEET_PADDING } from "@/components/sheet";
 
-/** One row of chips that scrolls from edge to edge of a sheet. */
+/** One row of chips that scrolls from edge to edge of a sheet. It follows a chip that is added. */
 export function ChipScroller({ children }: { children: ReactNode }) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentWidth = useRef(Infinity);
+
+  function revealAddedChip(width: number) {
+    if (width > contentWidth.current) scrollViewRef.current?.scrollToEnd();
+    contentWidth.current = width;
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={revealAddedChip}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}

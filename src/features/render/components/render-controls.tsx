@@ -38,7 +38,7 @@ function EmptyRenderView({ onBack }: { onBack: () => void }) {
 }
 
 /** The material of a tapped surface, or else the panels. The picture is framed clear of either. */
-function ActiveSheet({ onBack }: { onBack: () => void }) {
+function ActiveSheet() {
   const { renderStore } = useEditor();
   const { top, left } = useSafeAreaInsets();
   const surface = useRenderState((state) => state.pickedSurface);
@@ -47,7 +47,7 @@ function ActiveSheet({ onBack }: { onBack: () => void }) {
     renderStore.setState({ insets: { top: top + HEADER_HEIGHT, left, ...coverage } });
   }
 
-  if (!surface) return <RenderSheet onCoverageChange={reportCoverage} onClose={onBack} />;
+  if (!surface) return <RenderSheet onCoverageChange={reportCoverage} />;
   return (
     <SurfaceMaterialSheet
       surface={surface}
@@ -72,7 +72,7 @@ export function RenderControls() {
       {hasModel ? (
         <>
           <CameraButtons />
-          <ActiveSheet onBack={leaveRenderPreview} />
+          <ActiveSheet />
         </>
       ) : (
         <EmptyRenderView onBack={leaveRenderPreview} />

@@ -1,50 +1,106 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector, ScrollView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/app-text";
-import { ChipGroup } from "@/components/chip";
-import { Sheet, type SheetProps } from "@/components/sheet";
+import { Chip } from "@/components/chip";
+import { SHEET_PADDING, type SheetCoverage } from "@/components/sheet";
+import { SheetHandle } from "@/components/sheet-handle";
+import { useFloatingStyle } from "@/components/use-floating-style";
+import { useIsWideLayout } from "@/components/use-is-wide-layout";
+import { SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { useEditor } from "@/features/editor/editor-context";
 import { RENDER_PANELS } from "@/store/render-store";
 
+import { ChipScroller } from "./chip-scroller";
 import { LightsPanel } from "./lights-panel";
 import { SectionPanel } from "./section-panel";
 import { SunPanel } from "./sun-panel";
 import { ViewsPanel } from "./views-panel";
 import { useRenderState } from "../hooks/use-render-state";
 
-/** In a window below this height, the whole Sun panel would leave too little of the picture. */
-const SHORT_WINDOW_HEIGHT = 700;
-const SHORT_WINDOW_SHEET_HEIGHT = 232;
+const PANEL_COMPONENTS = {
+  sun: SunPanel,
+  lights: LightsPanel,
+  views: ViewsPanel,
+  section: SectionPanel,
+};
+const SIDE_MARGIN = 12;
 
-/** A tap on the open panel's tab folds the panel away. Only Android's back button closes the sheet. */
-export function RenderSheet(sheetProps: Pick<SheetProps, "onClose" | "onCoverageChange">) {
+/** The tabs and their panel. Unlike a `Sheet` it never closes: it folds down to its tabs. */
+export function RenderSheet({
+  onCoverageChange,
+}: {
+  onCoverageChange: (coverage: SheetCoverage) => void;
+}) {
   const { t } = useTranslation();
   const { renderStore } = useEditor();
+  const insets = useSafeAreaInsets();
+  const isSidePanel = useIsWideLayout();
+  const floatingStyle = useFloatingStyle();
   const panel = useRenderState((state) => state.panel);
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isFolded = useRenderState((state) => state.isFolded);
+  const Panel = PANEL_COMPONENTS[panel];
+  const right = insets.right + SIDE_MARGIN;
+  const foldGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY([-10, 10])
+    .onEnd(({ translationY }) => renderStore.setState({ isFolded: translationY > 0 }));
+
   return (
-    <Sheet
-      backdrop="none"
-      isDismissible={false}
-      isContentDraggable={false}
-      collapsedHeight={isWindowShort && panel === "sun" ? SHORT_WINDOW_SHEET_HEIGHT : undefined}
-      {...sheetProps}
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        onCoverageChange(
+          isSidePanel
+            ? { bottom: 0, right: right + layout.width }
+            : { bottom: layout.height, right: 0 },
+        )
+      }
+      style={[
+        styles.sheet,
+        floatingStyle,
+        isSidePanel ? [styles.sidePanel, { right }] : styles.bottomPanel,
+      ]}
     >
-      <ChipGroup
-        options={RENDER_PANELS.map((value) => ({ value, label: t(`render.panels.${value}`) }))}
-        value={panel}
-        onChange={(value) => renderStore.setState({ panel: value === panel ? null : value })}
-      />
-      {panel === "sun" && <SunPanel />}
-      {panel === "lights" && <LightsPanel />}
-      {panel === "views" && <ViewsPanel />}
-      {panel === "section" && <SectionPanel />}
-      {panel === null && (
-        <AppText variant="caption" isMuted>
-          {t("render.camera.hint")}
-        </AppText>
-      )}
-    </Sheet>
+      <GestureDetector gesture={foldGesture}>
+        <View collapsable={false} style={styles.header}>
+          <SheetHandle />
+          <ChipScroller>
+            {RENDER_PANELS.map((name) => (
+              <Chip
+                key={name}
+                label={t(`render.panels.${name}`)}
+                isSelected={name === panel}
+                onPress={() =>
+                  renderStore.setState({ panel: name, isFolded: name === panel && !isFolded })
+                }
+              />
+            ))}
+          </ChipScroller>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, 16) }]}
+      >
+        {isFolded ? (
+          <AppText variant="caption" isMuted>
+            {t("render.camera.hint")}
+          </AppText>
+        ) : (
+          <Panel />
+        )}
+      </ScrollView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  sheet: { position: "absolute", bottom: 0, borderTopLeftRadius: 26, borderTopRightRadius: 26 },
+  bottomPanel: { left: 0, right: 0, maxHeight: "47%" },
+  sidePanel: { width: SIDE_PANEL_WIDTH, maxHeight: "78%" },
+  header: { paddingHorizontal: SHEET_PADDING, paddingBottom: 6, gap: 6 },
+  content: { paddingHorizontal: SHEET_PADDING, paddingTop: 8, gap: 12 },
+});

@@ -52,7 +52,7 @@ export function SunPanel() {
   }
 
   return (
-    <View style={styles.panel}>
+    <View>
       <Row style={styles.controls}>
         <View style={styles.dialColumn}>
           <SunDial angles={angles} northAngleDeg={northAngleDeg} onChange={moveSun} />
@@ -114,8 +114,7 @@ export function SunPanel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { marginTop: 2 },
-  controls: { minHeight: 212, alignItems: "flex-start", gap: 20 },
+  controls: { minHeight: 220, alignItems: "flex-start", gap: 20 },
   dialColumn: { alignItems: "center", gap: 2 },
   fieldColumn: { flex: 1 },
 });

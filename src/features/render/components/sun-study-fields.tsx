@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { NumberField } from "@/components/number-field";
 import { Row } from "@/components/row";
 import { SliderField } from "@/components/slider-field";
+import { useApp } from "@/features/app-shell/app-context";
 import { useDocumentState } from "@/features/editor/editor-context";
+import { getDateLocale } from "@/i18n/languages";
 import { updateSunStudy } from "@/model/edits/light-edits";
 import { OutOfRangeError } from "@/model/out-of-range-error";
 import type { SunStudy } from "@/model/schemas/presentation";
@@ -22,6 +24,7 @@ function formatHour(hour: number): string {
 export function SunStudyFields() {
   const { t, i18n } = useTranslation();
   const applyEdit = useDocumentState((state) => state.applyEdit);
+  const locale = getDateLocale(i18n.language, useApp().services.getLanguageTags());
   const study = useDocumentState((state) => state.project.sunStudy);
 
   function changeStudy(changes: Partial<SunStudy>, gestureKey?: object) {
@@ -38,7 +41,7 @@ export function SunStudyFields() {
       <SliderField
         label={t("render.sun.date")}
         value={getDayOfYear(study)}
-        valueText={getStudyDate(study).toLocaleDateString(i18n.language, {
+        valueText={getStudyDate(study).toLocaleDateString(locale, {
           day: "numeric",
           month: "long",
           timeZone: "UTC",
