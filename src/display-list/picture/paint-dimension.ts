@@ -5,16 +5,19 @@ import {
   getAngle,
   getDirection,
   getDistance,
+  getDotProduct,
   getMidpoint,
   getPerpendicular,
   getUnitVector,
+  scaleVector,
 } from "@/geometry/vector2";
-import { estimateTextWidth } from "@/model/label";
+import { CAP_HEIGHT_RATIO, estimateTextWidth } from "@/model/label";
 import { formatDimensionLength, type LengthFormat } from "@/model/units";
 
 import type { DimensionItem } from "../types";
 import { MEDIUM_LIMITS } from "./media";
 import { PathWriter } from "./path-writer";
+import type { MovableText } from "./separate-texts";
 import type { PaintedItem, PictureOptions, PicturePath, PictureText } from "./types";
 
 const LINE_WIDTH = 0.75;
@@ -83,6 +86,30 @@ export function layOutDimensionLines(
   return { lines: [dimensionLine, ...extensionLines], ticks };
 }
 
+/** Handles a text that is too long for its line: paper must show it, and a screen can be zoomed. */
+function fitText(
+  centeredText: PictureText,
+  origins: readonly Point2[],
+  ends: readonly Point2[],
+  medium: PictureOptions["medium"],
+): (PictureText | MovableText)[] {
+  const { text, fontSize, rotation } = centeredText;
+  const lineLength = getDistance(ends[0], ends[1]);
+  if (medium === "screen" && lineLength < estimateTextWidth(text.slice(0, 4), fontSize) / 3)
+    return [];
+  if (medium !== "paper" || lineLength > estimateTextWidth(text, fontSize)) return [centeredText];
+
+  // The text moves past the ends of the extension lines.
+  const downward = getPerpendicular(getUnitVector(rotation));
+  const isBelow = getDotProduct(getDirection(origins[0], ends[0]), downward) > 0;
+  const clearance = OVERSHOOT + EXTENSION_GAP;
+  const baseline = isBelow ? clearance + CAP_HEIGHT_RATIO : -clearance;
+  const position = addScaledVector(getMidpoint(ends[0], ends[1]), downward, baseline * fontSize);
+  return [
+    { ...centeredText, position, step: scaleVector(downward, isBelow ? fontSize : -fontSize) },
+  ];
+}
+
 /** Ticks and text have a fixed size in the picture, so they are legible at every zoom. */
 export function paintDimension(
   { measuredSegment, dimensionLine, textOverride }: DimensionItem,
@@ -96,10 +123,11 @@ export function paintDimension(
 
   const length = getDistance(dimensionLine.start, dimensionLine.end);
   const text = getDimensionText(length, textOverride, options.lengthFormat);
-  // On screen, the text of a line much shorter than a number would collide with its neighbours'.
-  const isCrowded =
-    options.medium === "screen" &&
-    getDistance(ends[0], ends[1]) < estimateTextWidth(text.slice(0, 4), annotationFontSize) / 3;
+  const centeredText = layOutDimensionText(ends[0], ends[1], {
+    text,
+    fontSize: annotationFontSize,
+    color,
+  });
   const createPath = (segments: readonly Segment[], width: number): PicturePath => {
     const writer = new PathWriter({ ...options, matrix: IDENTITY_MATRIX2 });
     for (const { start, end } of segments)
@@ -110,8 +138,6 @@ export function paintDimension(
   return {
     pass: "annotation",
     shapes: [createPath(lines, LINE_WIDTH), createPath(ticks, TICK_WIDTH)],
-    texts: isCrowded
-      ? []
-      : [layOutDimensionText(ends[0], ends[1], { text, fontSize: annotationFontSize, color })],
+    texts: fitText(centeredText, origins, ends, options.medium),
   };
 }

@@ -12,6 +12,7 @@ import { MEDIUM_LIMITS } from "./media";
 import { paintItem } from "./paint-item";
 import { resolvePaint } from "./palette";
 import { getVisibleBounds } from "./path-writer";
+import { separateTexts } from "./separate-texts";
 import type { Picture, PictureOptions, PictureShape, PictureText } from "./types";
 
 /** Shapes that are drawn as one. `sortKey` is compared item by item. */
@@ -94,7 +95,9 @@ export class PicturePainter {
     const { maxTextCount } = MEDIUM_LIMITS[this.options.medium];
     return {
       shapes: Array.from(groups.values()).sort(compareGroups).flatMap(mergeGroup),
-      texts: texts.sort((a, b) => b.fontSize - a.fontSize).slice(0, maxTextCount),
+      texts: separateTexts(texts)
+        .sort((a, b) => b.fontSize - a.fontSize)
+        .slice(0, maxTextCount),
     };
   }
 

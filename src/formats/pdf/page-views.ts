@@ -37,11 +37,12 @@ export const listPageViews = memoizeByIdentity(({ elements, labels }: ExportSour
   }));
   for (const side of hasBodies ? ELEVATION_SIDES : []) {
     const plane = createSidePlane(side, getBodyBounds(elements));
-    const isListed = elevations.some(
-      (other) => getElevationSide(other) === side && arePlanesCoincident(other, plane),
+    const title = labels.getSideTitle(side);
+    const sameView = views.find(
+      (view) => getElevationSide(view.plane) === side && arePlanesCoincident(view.plane, plane),
     );
-    if (!isListed)
-      views.push({ id: side, title: labels.getSideTitle(side), plane, isDefault: false });
+    if (sameView) sameView.title = title;
+    else views.push({ id: side, title, plane, isDefault: false });
   }
   return views;
 });

@@ -25,7 +25,7 @@ export const exporting = {
   missingFiles: "These imported files cannot be read and are left out: {{fileNames}}",
   missingCharacters:
     "The sheet’s fonts do not have these characters, so each is printed as an empty box: {{characters}}",
-  previewSheet: "Preview sheet",
+  openPreview: { pdf: "Preview sheet", png: "Preview render" },
   preview: "Preview of {{title}}",
   pageNumber: "{{title}} · {{number}} of {{total}}",
   previousPage: "Previous page",

@@ -8,7 +8,7 @@ export const paper = {
     right: "Right elevation",
     angled: "Angled elevation",
   },
-  elevationAtPosition: "{{title}} at {{position}}",
+  elevationAtPosition: "{{title}} ({{position}})",
   fields: {
     project: "Project",
     drawing: "Drawing",

@@ -5,6 +5,7 @@ import { ActionButton } from "@/components/action-button";
 import { Notice } from "@/components/notice";
 import { Sheet } from "@/components/sheet";
 import { SwitchRow } from "@/components/switch-row";
+import { RenderImageSheet } from "@/features/render/components/render-image-sheet";
 
 import type { ExportOptions } from "../create-export-file";
 import { describeCropping } from "../describe-warnings";
@@ -46,6 +47,8 @@ export function ExportSheet({ settings, onChange, onClose }: ExportSheetProps) {
     sharing.cancelExport();
     setIsPreviewOpen(false);
   }
+
+  if (isPreviewOpen && format === "png") return <RenderImageSheet onClose={onClose} />;
 
   if (isPreviewOpen) {
     return (
@@ -91,10 +94,10 @@ export function ExportSheet({ settings, onChange, onClose }: ExportSheetProps) {
       )}
       {emptyCode && <Notice tone="information" message={t(`errors.${emptyCode}`)} />}
       {format !== "rjproject" && <Notice tone="warning" message={missingFilesWarning} />}
-      {format === "pdf" ? (
+      {format === "pdf" || format === "png" ? (
         <ActionButton
-          label={t("exporting.previewSheet")}
-          icon="file-eye-outline"
+          label={t(`exporting.openPreview.${format}`)}
+          icon="eye-outline"
           isDisabled={emptyCode !== null}
           onPress={() => setIsPreviewOpen(true)}
         />

@@ -13,6 +13,7 @@ const FORMAT_ICONS: Record<ExportFormat, IconName> = {
   dxf: "file-cad",
   pdf: "file-pdf-box",
   usdz: "cube-outline",
+  png: "image-outline",
 };
 
 interface FormatListProps {
