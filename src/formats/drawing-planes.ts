@@ -1,9 +1,9 @@
 import { DrawingIndex } from "@/display-list/drawing-index";
-import { createDrawingView } from "@/display-list/drawing-view";
 import type { ElementDrawing } from "@/display-list/types";
-import { getPlaneOffset, GROUND_PLANE } from "@/geometry/plane";
+import { getPlaneOffset } from "@/geometry/plane";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Plane } from "@/geometry/types";
+import { PLAN_CUT_HEIGHT } from "@/model/building/room-boundaries";
 import { findContentPlanes } from "@/model/elevation-planes";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { ElementType } from "@/model/schemas/project";
@@ -26,14 +26,15 @@ function findLevels(elements: readonly ResolvedElement[]): number[] {
 
 /** Returns the level of each storey, from the lowest. Their plans show all that is drawn in plan. */
 export function findPlanLevels(elements: readonly ResolvedElement[]): number[] {
-  const { cutDistance } = createDrawingView(GROUND_PLANE);
   const isShownOn = (planLevel: number, level: number) =>
-    level > planLevel - PLANE_TOLERANCE && level <= planLevel + cutDistance;
+    level > planLevel - PLANE_TOLERANCE && level <= planLevel + PLAN_CUT_HEIGHT;
   // A slab or a footing just below the ground shows on the ground's plan.
-  const bodyLevels = findLevels(elements.filter((element) => "plane" in element)).map((level) =>
-    Math.abs(level) <= cutDistance ? 0 : level,
+  const solids = elements.filter((element) => element.elementType === "solid");
+  const solidLevels = findLevels(solids).map((level) =>
+    Math.abs(level) <= PLAN_CUT_HEIGHT ? 0 : level,
   );
-  const levels = findLevels(elements.filter(isFlatElement)).concat(bodyLevels);
+  const floorElements = elements.filter((element) => isFlatElement(element) || "level" in element);
+  const levels = findLevels(floorElements).concat(solidLevels);
 
   const planLevels = levels.length === 0 || levels.includes(0) ? [0] : [];
   for (const level of levels.sort((a, b) => a - b)) {

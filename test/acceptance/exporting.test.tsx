@@ -8,13 +8,13 @@ import { createRectangle } from "@/geometry/shapes";
 import { buildDimension, buildLabel, buildLayer, buildSolid, buildStroke } from "../builders";
 import { canvas, chooseTool, pressControl, renderEditor } from "../render-editor";
 
-function chooseFormat(label) {
-  pressControl("Export");
+async function chooseFormat(label) {
+  fireEvent.press(await screen.findByLabelText("Export"));
   pressControl(label);
 }
 
 async function openSheetPreview() {
-  chooseFormat("Sheet to scale");
+  await chooseFormat("Sheet to scale");
   pressControl("Preview sheet");
   await waitFor(() => expect(screen.getByLabelText("Share Flat A.pdf")).toBeEnabled());
 }
@@ -35,7 +35,7 @@ test("acceptance 7: a DXF holds only the visible layer's entities, with its dime
   pressControl("Hide Notes");
   pressControl("Done");
 
-  chooseFormat("CAD drawing");
+  await chooseFormat("CAD drawing");
   const file = await shareFile(services, "Share Flat A.dxf");
 
   expect(new DxfParser().parseSync(strFromU8(file.bytes)).entities).toMatchObject([
@@ -50,7 +50,7 @@ test("a package has the latest edit when saving has failed", async () => {
   chooseTool("Lasso", "Rectangle");
   canvas.dragPlane([0, 0], [4, 3]);
 
-  chooseFormat("Project package");
+  await chooseFormat("Project package");
   const file = await shareFile(services, "Share Flat A.rjproject");
 
   expect(JSON.parse(strFromU8(unzipSync(file.bytes)["project.json"])).strokes).toHaveLength(1);
@@ -59,7 +59,7 @@ test("a package has the latest edit when saving has failed", async () => {
 test("a format with nothing to export says so and cannot be shared", async () => {
   await renderEditor({ strokes: [buildStroke()] });
 
-  chooseFormat("3D scene");
+  await chooseFormat("3D scene");
 
   expect(await screen.findByText(/nothing to export in 3D/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Share Flat A.usdz")).toBeDisabled();
@@ -68,7 +68,7 @@ test("a format with nothing to export says so and cannot be shared", async () =>
 test("a full device shows an error, and a retry shares the file", async () => {
   const { services } = await renderEditor({ solids: [buildSolid()] });
   services.fileSystem.setFreeSpace(100);
-  chooseFormat("3D scene");
+  await chooseFormat("3D scene");
   pressControl("Share Flat A.usdz");
   await screen.findByText(/out of space/);
 
@@ -82,7 +82,7 @@ test("a full device shows an error, and a retry shares the file", async () => {
 
 test("a cancelled export shares nothing", async () => {
   const { services } = await renderEditor({ strokes: [buildStroke()] });
-  chooseFormat("CAD drawing");
+  await chooseFormat("CAD drawing");
   pressControl("Share Flat A.dxf");
 
   pressControl("Cancel");

@@ -8,7 +8,7 @@ import { decodePDFRawStream, PDFDocument, PDFRawStream } from "@cantoo/pdf-lib";
 
 import { getBounds, getBoundsSize } from "@/geometry/bounds";
 import { buildFill, buildLabel, buildStroke } from "@test/builders";
-import { buildExportSource } from "@test/export-sources";
+import { buildExportSource, buildSampleFlat } from "@test/export-sources";
 
 import { nodeBundledAssets } from "../../../dev/services/node-bundled-assets";
 import { TaskCancelledError } from "../time-slices";
@@ -58,6 +58,10 @@ test.each([
 
   const { width, height } = (await PDFDocument.load(bytes)).getPage(0).getSize();
   expect([width, height].map(toMillimeters)).toEqual(expectedSize);
+});
+
+test("keeps the sample flat's sheet under 1 MB", async () => {
+  expect((await exportProject(buildSampleFlat())).bytes.length).toBeLessThan(1_000_000);
 });
 
 test("writes a gradient fill as a vector shading", async () => {

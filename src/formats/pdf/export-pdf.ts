@@ -2,24 +2,34 @@ import type { BundledAssets } from "@/services/services";
 
 import { ExportError } from "../export-error";
 import type { ExportSource } from "../export-source";
-import { type PausableTask, runInTimeSlices, type TaskOptions } from "../time-slices";
+import {
+  type PausableTask,
+  runInTimeSlices,
+  scaleProgress,
+  type TaskOptions,
+} from "../time-slices";
 import { layOutPages, type PageLayout, type PageSetup } from "./page-layout";
 import { paintPage } from "./paint-page";
 import type { Page } from "./paper";
-import type { PdfFile } from "./pdf-writer";
+import type { PdfFile } from "./write-pdf";
 
 /** An inline `require` keeps the PDF and font libraries from being evaluated at launch. */
-function loadPdfWriter(): typeof import("./pdf-writer") {
+function loadPdfWriter(): typeof import("./write-pdf") {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require("./pdf-writer");
+  return require("./write-pdf");
 }
 
-function* createPaintTask(
+function* paintPages(
   source: ExportSource,
-  layout: PageLayout,
-  pageIndex: number,
-): PausableTask<Page> {
-  return paintPage(source, layout, pageIndex);
+  setup: PageSetup,
+): PausableTask<{ layout: PageLayout; pages: Page[] }> {
+  const layout = yield* scaleProgress(layOutPages(source, setup), 0, 0.5);
+  const pages: Page[] = [];
+  while (pages.length < layout.contents.length) {
+    pages.push(paintPage(source, layout, pages.length));
+    yield (1 + pages.length / layout.contents.length) / 2;
+  }
+  return { layout, pages };
 }
 
 /** Writes one page per chosen view. Throws an `ExportError` when none shows anything. */
@@ -29,15 +39,18 @@ export async function exportPdf(
   bundledAssets: BundledAssets,
   { signal, onProgress }: TaskOptions = {},
 ): Promise<PdfFile & { layout: PageLayout }> {
-  const layout = await runInTimeSlices(layOutPages(source, setup), { signal });
-  const pageCount = layout.contents.length;
-  if (pageCount === 0) throw new ExportError("pdf-nothing-to-export");
-  const writer = await loadPdfWriter().createPdfWriter(source.project.name, bundledAssets);
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    onProgress?.((pageIndex + 1) / (pageCount + 1));
-    await writer.addPage(
-      await runInTimeSlices(createPaintTask(source, layout, pageIndex), { signal }),
-    );
-  }
-  return { ...(await writer.finishFile()), layout };
+  const { layout, pages } = await runInTimeSlices(paintPages(source, setup), {
+    signal,
+    onProgress: (fraction) => onProgress?.(fraction / 2),
+  });
+  if (pages.length === 0) throw new ExportError("pdf-nothing-to-export");
+  const file = await loadPdfWriter().writePdf(
+    { title: source.project.name, pages },
+    bundledAssets,
+    {
+      signal,
+      onProgress: (fraction) => onProgress?.((1 + fraction) / 2),
+    },
+  );
+  return { ...file, layout };
 }

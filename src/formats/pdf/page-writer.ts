@@ -10,6 +10,7 @@ import { getBoundsSize } from "@/geometry/bounds";
 import type { Bounds } from "@/geometry/types";
 import { addScaledVector, getUnitVector } from "@/geometry/vector2";
 
+import type { PausableTask } from "../time-slices";
 import type { FontSet } from "./font-set";
 
 /** The fraction of a text's width that lies before its position. */
@@ -30,7 +31,7 @@ function toColor(hexColor: string): pdfLib.Color {
 /** Writes pictures into the content stream of one page. */
 export class PageWriter {
   private readonly operators: (pdfLib.PDFOperator | string)[] = [];
-  private readonly fontKeys = new Map<pdfLib.PDFFont, pdfLib.PDFName>();
+  private readonly fontKeys = new Map<pdfLib.PDFRef, pdfLib.PDFName>();
   private readonly shadings: Record<string, pdfLib.PDFDict> = {};
 
   constructor(
@@ -45,7 +46,7 @@ export class PageWriter {
     );
   }
 
-  async addPicture({ shapes, texts }: Picture, clipBounds?: Bounds): Promise<void> {
+  *addPicture({ shapes, texts }: Picture, clipBounds?: Bounds): PausableTask<void> {
     const { operators } = this;
     operators.push(pdfLib.pushGraphicsState());
     if (clipBounds) {
@@ -62,7 +63,10 @@ export class PageWriter {
       if (shape.kind === "gradient") this.addGradient(shape);
       operators.push(pdfLib.popGraphicsState());
     }
-    for (const text of texts) await this.addText(text);
+    for (let index = 0; index < texts.length; index++) {
+      this.addText(texts[index]);
+      yield index / texts.length;
+    }
     operators.push(pdfLib.popGraphicsState());
   }
 
@@ -107,13 +111,10 @@ export class PageWriter {
     this.operators.push(toPathOperators(pathData), pdfLib.clip(), pdfLib.endPath(), `/${name} sh`);
   }
 
-  private async addText(line: PictureText): Promise<void> {
+  private addText(line: PictureText): void {
     const { fontSize } = line;
-    const runs = await this.fonts.splitIntoRuns(line.text, line.isBold);
-    const width = runs.reduce(
-      (sum, run) => sum + run.font.widthOfTextAtSize(run.text, fontSize),
-      0,
-    );
+    const runs = this.fonts.splitIntoRuns(line);
+    const width = runs.reduce((sum, run) => sum + run.font.measureWidth(run.text), 0) * fontSize;
     const [cosine, sine] = getUnitVector(line.rotation);
     const start = addScaledVector(
       line.position,
@@ -126,8 +127,9 @@ export class PageWriter {
       pdfLib.setTextMatrix(cosine, sine, sine, -cosine, ...start),
     );
     for (const { font, text } of runs) {
-      const fontKey = this.fontKeys.get(font) ?? this.page.node.newFontDictionary("Font", font.ref);
-      this.fontKeys.set(font, fontKey);
+      const { ref } = font.pdfFont;
+      const fontKey = this.fontKeys.get(ref) ?? this.page.node.newFontDictionary("Font", ref);
+      this.fontKeys.set(ref, fontKey);
       this.operators.push(
         pdfLib.setFontAndSize(fontKey, fontSize),
         pdfLib.showText(font.encodeText(text)),

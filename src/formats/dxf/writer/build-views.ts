@@ -44,14 +44,20 @@ export function isDxfElement(element: ResolvedElement, includesOutlines: boolean
   return isLineWork(element) || (includesOutlines && !isFlatElement(element));
 }
 
+function getBaseLevel(element: ResolvedElement): number {
+  if ("level" in element) return element.level;
+  if (isLineWork(element)) return element.plane.origin[2];
+  return getElementMesh(element).bounds.min[2];
+}
+
 /** Plans share their coordinates, so each element is drawn on that of its own storey alone. */
 function getPlanContents(elements: readonly ResolvedElement[]): ViewContent[] {
   const levels = findPlanLevels(elements);
   const storeys = levels.map((): ResolvedElement[] => []);
   for (const element of elements) {
     if (isLineWork(element) && element.plane.kind !== "ground") continue;
-    const base = isLineWork(element) ? element.plane.origin : getElementMesh(element).bounds.min;
-    const storeyIndex = levels.findLastIndex((level) => level <= base[2] + PLANE_TOLERANCE);
+    const baseLevel = getBaseLevel(element);
+    const storeyIndex = levels.findLastIndex((level) => level <= baseLevel + PLANE_TOLERANCE);
     storeys[Math.max(storeyIndex, 0)].push(element);
   }
   return levels.map((level, index) => ({
@@ -88,7 +94,7 @@ function* collectItems(drawings: readonly ElementDrawing[]): PausableTask<LayerI
   const unitedCuts = yield* mapTasks(Array.from(cutsByLayerId.values()), uniteCuts);
   const cutItems = Array.from(cutsByLayerId.keys(), (layerId, index): LayerItem => ({
     layerId,
-    item: { kind: "shape", pass: "cut", polygons: unitedCuts[index] },
+    item: { kind: "shape", pass: "cut", polygons: unitedCuts[index], stroke: "layer" },
   }));
   return items.concat(cutItems);
 }

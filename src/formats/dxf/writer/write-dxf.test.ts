@@ -13,7 +13,7 @@ import {
   buildStroke,
 } from "@test/builders";
 import { parseDxfBytes } from "@test/dxf-builder";
-import { buildExportSource } from "@test/export-sources";
+import { buildExportSource, buildSampleFlat } from "@test/export-sources";
 import { FRONT_PLANE } from "@test/mesh-builders";
 
 import { suggestDrawingUnit } from "../drawing-units";
@@ -140,6 +140,34 @@ test("unites solids that meet into one closed outline", () => {
   const entities = readEntities({ solids });
 
   expect(entities.map((entity) => [entity.shape, entity.vertices.length])).toEqual([[true, 6]]);
+});
+
+test("unites the walls of a flat into one outer outline and one for each room", () => {
+  const { layers, walls } = buildSampleFlat();
+
+  const entities = readEntities({ layers, walls });
+
+  expect(entities.map((entity) => entity.vertices.length).sort()).toEqual([4, 4, 4, 6]);
+});
+
+test("writes a room's name and area as TEXT", () => {
+  const { texts } = parseDxfBytes(writeBytes(buildSampleFlat()));
+
+  expect(texts.map(({ text }) => text)).toEqual(expect.arrayContaining(["Bedroom", "14.80 m²"]));
+});
+
+test("writes a building element of an upper storey as it does one on the ground", () => {
+  const flat = buildSampleFlat();
+  const raiseElements = (elements) => elements.map((element) => ({ ...element, level: 3 }));
+  const raisedFlat = {
+    ...flat,
+    walls: raiseElements(flat.walls),
+    rooms: raiseElements(flat.rooms),
+    moldings: raiseElements(flat.moldings),
+    furniture: raiseElements(flat.furniture),
+  };
+
+  expect(getTypes(readEntities(raisedFlat)).sort()).toEqual(getTypes(readEntities(flat)).sort());
 });
 
 test("leaves out solids when outlines are off", () => {

@@ -1,4 +1,4 @@
-import type { DisplayItem } from "@/display-list/types";
+import type { DisplayItem, RoomTagItem, TextItem } from "@/display-list/types";
 import { findLargestScale } from "@/formats/drawing-scales";
 import { ExportError } from "@/formats/export-error";
 import type { ExportSource } from "@/formats/export-source";
@@ -17,7 +17,7 @@ import type { Bounds, Point2 } from "@/geometry/types";
 import { addVectors } from "@/geometry/vector2";
 import { toClosedPolylines } from "@/model/element-shape";
 import { CAP_HEIGHT_RATIO, estimateTextWidth } from "@/model/label";
-import { METERS_PER_UNIT } from "@/model/units";
+import { formatArea, type LengthFormat, METERS_PER_UNIT } from "@/model/units";
 
 import { buildViews, type DxfView, isDxfElement } from "./build-views";
 import { DimensionWriter } from "./dimension-writer";
@@ -44,6 +44,15 @@ function chooseFontSize(views: readonly DxfView[]): number {
   const sizes = views.flatMap((view) => getBoundsSize(view.bounds));
   const doesFit = (scale: number) => sizes.every((size) => size / scale <= PLOTTED_VIEW_SIZE);
   return PLOTTED_FONT_SIZE * findLargestScale(doesFit);
+}
+
+function toTextItem(
+  { name, area, center }: RoomTagItem,
+  fontSize: number,
+  format: LengthFormat,
+): TextItem {
+  const text = area === null ? name : `${name}\n${formatArea(area, format.decimalSeparator)}`;
+  return { kind: "text", text, center, height: fontSize * CAP_HEIGHT_RATIO, rotation: 0 };
 }
 
 /** Adds `title` above the view, on the layer of its first item. */
@@ -115,9 +124,11 @@ export function* writeDxf(
       dimensionWriter.addDimension(item, offset, { layerName });
     } else if (item.kind === "text") {
       writeText(entities, { ...item, center: addVectors(item.center, offset) }, { layerName });
-    } else if (item.kind === "shape") {
+    } else if (item.kind === "room-tag") {
+      writeItem(toTextItem(item, fontSize, lengthFormat), layerName, offset);
+    } else if (item.kind === "shape" && item.stroke) {
       const { polylines = [], polygons = [], stroke, isDashed } = item;
-      const colorIndex = stroke?.startsWith("#") ? getColorIndex(stroke) : undefined;
+      const colorIndex = stroke.startsWith("#") ? getColorIndex(stroke) : undefined;
       for (const { points, closed } of polylines.concat(polygons.flatMap(toClosedPolylines))) {
         const movedPoints = points.map((point) => addVectors(point, offset));
         writePolyline(
