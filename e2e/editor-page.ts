@@ -51,8 +51,15 @@ export class EditorPage {
     return scope.getByLabel(label, { exact: true }).filter({ visible: true }).last();
   }
 
+  /** Waits for an opening sheet first, because Playwright would scroll to its off-screen content. */
+  async tapControl(label: string, scope: Page | Locator = this.page) {
+    await this.getControl(label, scope).waitFor();
+    await expect(this.page.getByTestId("opening-sheet")).toHaveCount(0);
+    await this.getControl(label, scope).tap();
+  }
+
   async tapControls(...labels: string[]) {
-    for (const label of labels) await this.getControl(label).tap();
+    for (const label of labels) await this.tapControl(label);
   }
 
   async chooseTool(group: string, variant?: string) {
@@ -63,13 +70,13 @@ export class EditorPage {
   /** Presses keypad keys, as in `3.6-12cm`. */
   async pressKeys(text: string) {
     for (const key of text.match(/[a-z]+|\S/g) ?? []) {
-      await this.getControl(KEY_LABELS[key] ?? key, this.page.getByTestId("keypad").last()).tap();
+      await this.tapControl(KEY_LABELS[key] ?? key, this.page.getByTestId("keypad").last());
     }
   }
 
   /** Taps a field or chip, types `text` on its keypad, and confirms. */
   async enterNumber(label: string, text: string) {
-    await this.getControl(label).tap();
+    await this.tapControl(label);
     await this.pressKeys(text);
     await this.getControl("Done", this.page.getByTestId("keypad").last()).tap();
   }

@@ -137,7 +137,11 @@ function SheetPanel({
   );
 
   return (
-    <View style={styles.overlay} accessibilityViewIsModal={backdrop === "dimmed" && isTopSheet}>
+    <View
+      testID={snappedTop === null ? "opening-sheet" : "sheet"}
+      style={styles.overlay}
+      accessibilityViewIsModal={backdrop === "dimmed" && isTopSheet}
+    >
       {backdrop !== "none" && (
         <Pressable
           accessible={false}
