@@ -40,3 +40,12 @@ export function getAreaVectors({ positions, indices }: ModelMesh): number[][] {
     );
   });
 }
+
+/** An OBJ box from the origin to (`width`, `height`, `depth`), with Y up. */
+export function buildObjBox(width: number, height: number, depth: number, header = "") {
+  const vertices = [0, 1, 2, 3, 4, 5, 6, 7].map(
+    (index) => `v ${index & 1 ? width : 0} ${index & 2 ? height : 0} ${index & 4 ? depth : 0}`,
+  );
+  const faces = ["1 3 4 2", "5 6 8 7", "1 2 6 5", "3 7 8 4", "1 5 7 3", "2 4 8 6"];
+  return strToU8([header, ...vertices, ...faces.map((face) => `f ${face}`)].join("\n"));
+}

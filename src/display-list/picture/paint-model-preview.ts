@@ -24,12 +24,22 @@ const OUTLINE_TONE = 1;
 
 /** A larger depth difference between adjacent pixels, in pixels, is drawn as an outline. */
 const OUTLINE_DEPTH = 9;
-const TRIANGLES_PER_STEP = 500;
+const TRIANGLES_PER_STEP = 20;
 
 /** Rows run from the bottom up. */
 interface Raster extends Size {
   readonly depths: Float32Array;
   readonly tones: Uint8Array;
+}
+
+/** Returns the x at which the side between two offsets of `positions` crosses `row`, or null. */
+function getCrossing(positions: Float64Array, start: number, end: number, row: number) {
+  const startY = positions[start + 1];
+  const endY = positions[end + 1];
+  if (startY <= row === endY <= row) return null;
+  return (
+    positions[start] + ((positions[end] - positions[start]) * (row - startY)) / (endY - startY)
+  );
 }
 
 /** `a`, `b` and `c` are offsets into `positions`, which are in pixels. */
@@ -59,19 +69,19 @@ function rasterizeTriangle(
     (normalX * LIGHT_DIRECTION[0] + normalY * LIGHT_DIRECTION[1] + normalZ * LIGHT_DIRECTION[2]) /
     (Math.hypot(normalX, normalY, normalZ) * Math.sign(normalZ));
   const tone = Math.round(TONE_COUNT * (0.58 + 0.42 * incidence));
-  const minColumn = Math.ceil(x + Math.min(0, abX, acX));
-  const maxColumn = x + Math.max(0, abX, acX);
+  const depthStep = -normalX / normalZ;
   const maxRow = y + Math.max(0, abY, acY);
   for (let row = Math.ceil(y + Math.min(0, abY, acY)); row <= maxRow; row++) {
-    for (let column = minColumn; column <= maxColumn; column++) {
-      const weightB = ((column - x) * acY - (row - y) * acX) / normalZ;
-      const weightC = (abX * (row - y) - abY * (column - x)) / normalZ;
-      if (weightB < 0 || weightC < 0 || weightB + weightC > 1) continue;
-      const depth = z + weightB * abZ + weightC * acZ;
-      const pixelIndex = row * width + column;
-      if (depth <= depths[pixelIndex]) continue;
-      depths[pixelIndex] = depth;
-      tones[pixelIndex] = tone;
+    const firstX = getCrossing(positions, a, b, row) ?? getCrossing(positions, b, c, row);
+    const secondX = getCrossing(positions, c, a, row) ?? getCrossing(positions, b, c, row);
+    if (firstX === null || secondX === null) continue;
+    const startColumn = Math.ceil(Math.min(firstX, secondX));
+    const endIndex = row * width + Math.max(firstX, secondX);
+    let depth = z + (startColumn - x) * depthStep - ((row - y) * normalY) / normalZ;
+    for (let index = row * width + startColumn; index <= endIndex; index++, depth += depthStep) {
+      if (depth <= depths[index]) continue;
+      depths[index] = depth;
+      tones[index] = tone;
     }
   }
 }

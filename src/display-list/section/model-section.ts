@@ -12,6 +12,7 @@ import type { ParsedModel } from "@/model/parsed-model";
 
 import type { DrawingView } from "../types";
 import { projectMesh } from "./project-mesh";
+import { findSilhouettes } from "./silhouettes";
 import { getViewMatrix } from "./view-space";
 import { findVisibleEdges } from "./visible-edges";
 
@@ -27,11 +28,19 @@ interface ModelSection {
 const getSectionBuilder = memoizeByIdentity((model: ParsedModel) => {
   const creaseEdges = model.meshes.flatMap(findCreaseEdges);
   return memoizeByValue((matrix: Matrix4, cutDistance: number): ModelSection => {
-    const mesh = {
-      ...buildModelMesh(model, matrix),
-      edges: transformPositions(matrix, creaseEdges),
-    };
-    const projection = projectMesh(mesh, GROUND_PLANE, cutDistance);
+    const mesh = buildModelMesh(model, matrix);
+    const edges = Float64Array.from(
+      [transformPositions(matrix, creaseEdges), ...mesh.surfaces.map(findSilhouettes)].flatMap(
+        (segments) => Array.from(segments),
+      ),
+    );
+    // `projectMesh` finds silhouettes only where normals vary, which misses a flat-shaded curve.
+    // Equal normals keep it from adding the others twice.
+    const surfaces = mesh.surfaces.map((surface) => ({
+      ...surface,
+      normals: new Float32Array(surface.normals.length),
+    }));
+    const projection = projectMesh({ ...mesh, surfaces, edges }, GROUND_PLANE, cutDistance);
     const visibleEdges = findVisibleEdges(projection, [projection]);
     return { visibleEdges, cutPolygons: projection.cutPolygons };
   });

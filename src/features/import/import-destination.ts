@@ -1,8 +1,6 @@
-import { router } from "expo-router";
 import type { TFunction } from "i18next";
 
 import type { AppDependencies } from "@/features/app-shell/app-context";
-import { openProject } from "@/features/projects/open-project";
 import { truncateText } from "@/features/projects/project-names";
 import { removeExtension } from "@/formats/file-type";
 import { MAX_NAME_LENGTH } from "@/model/limits";
@@ -10,12 +8,6 @@ import { createProject, DEFAULT_GRID_SPACING, DEFAULT_WALL_HEIGHT } from "@/mode
 import type { ImportRequest } from "@/store/import-commands";
 
 import { useImportQueue } from "./import-queue";
-
-/** Closes any open Editor first, so that the stack never holds two. */
-export function switchProject(projectId: string): void {
-  if (router.canDismiss()) router.dismissAll();
-  openProject(projectId);
-}
 
 async function createProjectForFile(app: AppDependencies, fileName: string, t: TFunction) {
   const { defaultUnit, background } = app.settingsStore.getState();
@@ -38,14 +30,17 @@ async function createProjectForFile(app: AppDependencies, fileName: string, t: T
   return project.id;
 }
 
-/** Opens a project, whose Editor then places `request`. A null `projectId` creates the project. */
-export async function openProjectWithImport(
+/**
+ * Leaves `request` for the Editor of a project to place when it opens, and resolves to that
+ * project's id. A null `projectId` creates the project.
+ */
+export async function queueImport(
   app: AppDependencies,
   request: ImportRequest,
   projectId: string | null,
   t: TFunction,
-): Promise<void> {
+): Promise<string> {
   const destinationId = projectId ?? (await createProjectForFile(app, request.fileName, t));
   useImportQueue.setState({ pendingImport: { projectId: destinationId, request } });
-  switchProject(destinationId);
+  return destinationId;
 }

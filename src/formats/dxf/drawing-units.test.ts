@@ -62,3 +62,15 @@ test("keeps a header unit that the app does not offer", () => {
     metersPerUnit: 0.9144,
   });
 });
+
+test("offers metres for a survey in map coordinates under a millimetres header", () => {
+  const survey = parseDxfContent({
+    header: { $INSUNITS: { 70: UNIT_CODES.millimeters } },
+    entities: [buildDxfLine([512_000, 5_400_000], [520_000, 5_403_000])],
+  });
+
+  expect(suggestDrawingUnit(survey)).toMatchObject({
+    plausibility: "map-coordinates",
+    alternativeUnit: "m",
+  });
+});

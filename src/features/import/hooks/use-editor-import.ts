@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -5,16 +6,23 @@ import { showToast } from "@/components/toast";
 import { useApp } from "@/features/app-shell/app-context";
 import { useThumbnailUpdate } from "@/features/canvas-3d/hooks/use-thumbnail-update";
 import { useDocumentState, useEditor, useViewState } from "@/features/editor/editor-context";
+import { openProject } from "@/features/projects/open-project";
 import { startImageScaling } from "@/features/tracing/image-scaling";
 import { describeError } from "@/i18n/describe-error";
 import { ImportError } from "@/model/import-error";
 import { type ImportRequest, placeImport } from "@/store/import-commands";
 import { NO_INSETS } from "@/tools/viewport/viewport";
 
-import { openProjectWithImport, switchProject } from "../import-destination";
+import { queueImport } from "../import-destination";
 import { useImportQueue } from "../import-queue";
 import { CLOSED_STATE, type ImportState, useImportFlow } from "./use-import-flow";
 import { useIncomingFiles } from "./use-incoming-files";
+
+/** Closes the open Editor first, so that the stack never holds two. */
+function switchProject(projectId: string): void {
+  router.dismissTo("/");
+  openProject(projectId);
+}
 
 /** Imports into the open project, and leaves it for another one only once it has been saved. */
 export function useEditorImport() {
@@ -62,7 +70,7 @@ export function useEditorImport() {
     return flow.runStoringTask(request.fileName, async () => {
       if (projectId === openProjectId) return placeRequest(request);
       await saveOpenProject();
-      await openProjectWithImport(app, request, projectId, t);
+      switchProject(await queueImport(app, request, projectId, t));
     });
   }
 

@@ -5,7 +5,7 @@ import { showToast } from "@/components/toast";
 import { useApp } from "@/features/app-shell/app-context";
 import { useImportFlow } from "@/features/import/hooks/use-import-flow";
 import { useIncomingFiles } from "@/features/import/hooks/use-incoming-files";
-import { openProjectWithImport } from "@/features/import/import-destination";
+import { queueImport } from "@/features/import/import-destination";
 import type { ImportRequest } from "@/store/import-commands";
 
 import { openProject } from "../open-project";
@@ -14,7 +14,7 @@ import { openProject } from "../open-project";
 export function useFileImport(reloadList: () => Promise<void>) {
   const { t } = useTranslation();
   const app = useApp();
-  const isEditorOpen = useSegments()[0] === "editor";
+  const [routeGroup] = useSegments();
 
   const flow = useImportFlow(async ({ id, name }) => {
     await reloadList();
@@ -24,15 +24,15 @@ export function useFileImport(reloadList: () => Promise<void>) {
     });
   });
 
-  useIncomingFiles(!isEditorOpen && flow.isIdle, (url) => {
-    if (router.canDismiss()) router.dismissAll();
+  useIncomingFiles(routeGroup !== "editor" && flow.isIdle, (url) => {
+    if (routeGroup !== "(tabs)") router.dismissTo("/");
     void flow.openIncomingFile(url);
   });
 
   /** A null `projectId` starts a new project. */
   function importRequest(request: ImportRequest, projectId: string | null) {
-    return flow.runStoringTask(request.fileName, () =>
-      openProjectWithImport(app, request, projectId, t),
+    return flow.runStoringTask(request.fileName, async () =>
+      openProject(await queueImport(app, request, projectId, t)),
     );
   }
 

@@ -41,7 +41,11 @@ function ScaleSteps({ tool }: { tool: ImageScaleTool }) {
   const { t } = useTranslation();
   const { toolController } = useEditor();
   const pointCount = useStore(tool.store, (state) => state.points.length);
-  const stopScaling = () => toolController.activateTemporaryTool(null);
+
+  function stopScaling() {
+    if (toolController.getActiveTool() === tool) toolController.activateTemporaryTool(null);
+  }
+
   return (
     <>
       <TemporaryOptions tool={tool} onCancel={stopScaling}>
