@@ -55,7 +55,8 @@ const NIGHT_SKY_FRACTION = 0.08;
 /** The sine of the altitude below which direct sunlight fades out. */
 const SUNSET_SINE = 0.06;
 
-/** The sun through a window is this much stronger, as the exposure for an interior makes it. */
+// Indoors the sky and the sun are this much stronger, as a camera's exposure would make them.
+const INTERIOR_SKY_GAIN = 1.45;
 const INTERIOR_SUN_GAIN = 1.8;
 
 /** Spaces the shades of walls that face south, west, east and north evenly. */
@@ -191,8 +192,9 @@ export class SceneLighting {
     this.ground.scale.set(groundSize, groundSize, 1);
   }
 
-  /** Brightens the sun, and starts the zenith light's shadows below the ceiling. */
+  /** Raises the exposure, and starts the zenith light's shadows below the ceiling. */
   private adaptToInterior(eyeZ: number): void {
+    this.skyLight.color.multiplyScalar(INTERIOR_SKY_GAIN);
     this.sunLight.intensity *= INTERIOR_SUN_GAIN;
     const { camera } = this.zenithLight.shadow;
     camera.near = Math.max(camera.near, this.zenithLight.position.z - eyeZ);

@@ -2,6 +2,7 @@ import { COLORS } from "@/constants/colors";
 import { CANVAS_PALETTES, RENDER_PALETTES } from "@/features/canvas-2d/palettes";
 import { getBounds3Size, isBounds3Empty } from "@/geometry/bounds3";
 import { PLANE_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
+import type { Size } from "@/geometry/types";
 import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
 import { getRenderBackdrop } from "@/model/presentation";
 import type { SceneState } from "@/scene/project-scene";
@@ -70,21 +71,31 @@ export function getLiveSceneState(editor: Editor): SceneState | null {
     : null;
 }
 
+function getEnclosingSize(size: Size, aspectRatio: number): Size {
+  const height = Math.max(size.height, size.width / aspectRatio);
+  return { width: height * aspectRatio, height };
+}
+
 /**
  * Returns Render Preview with its subject centred. It fills the canvas or, with `aspectRatio`, the
- * smallest picture of that shape that holds what the preview's controls leave clear.
+ * smallest picture of that shape that holds what the preview's controls leave clear. A camera that
+ * the user has not moved is fitted to the picture.
  */
 export function getRenderImageState(editor: Editor, aspectRatio?: number): SceneState {
   const state = getRenderPreviewState(editor);
-  let camera = editor.renderController.getCamera();
-  let { size } = state;
-  if (aspectRatio !== undefined) {
-    const frameSize = editor.renderController.getFrameSize();
-    const height = Math.max(frameSize.height, frameSize.width / aspectRatio);
-    camera = { ...camera, fovDeg: getFieldOfView(height, getFocalLength(camera, size)) };
-    size = { width: height * aspectRatio, height };
-  }
-  return { ...state, size, camera: createRenderViewport(camera, size, NO_INSETS).pose };
+  const size =
+    aspectRatio === undefined
+      ? state.size
+      : getEnclosingSize(editor.renderController.getFrameSize(), aspectRatio);
+  const camera =
+    editor.renderStore.getState().camera ??
+    fitRenderCamera(DEFAULT_RENDER_CAMERA, getBodyBounds(state.elements), state.size, size);
+  const fovDeg = getFieldOfView(size.height, getFocalLength(camera, state.size));
+  return {
+    ...state,
+    size,
+    camera: createRenderViewport({ ...camera, fovDeg }, size, NO_INSETS).pose,
+  };
 }
 
 /** Frames the rendered model, or else the plan, in the canvas's central square. Null when empty. */

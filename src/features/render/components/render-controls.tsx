@@ -1,13 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionButton } from "@/components/action-button";
 import { ColorSchemeProvider } from "@/components/color-scheme";
-import type { SheetCoverage } from "@/components/sheet";
 import { StatusIcon, StatusView } from "@/components/status-view";
 import { useBackButton } from "@/components/use-back-button";
-import { GUTTER, HEADER_HEIGHT } from "@/constants/layout";
+import { GUTTER } from "@/constants/layout";
 import { SaveFailureBanner } from "@/features/editor/components/top-bar/save-status";
 import { useDocumentState, useEditor } from "@/features/editor/editor-context";
 import { isBounds3Empty } from "@/geometry/bounds3";
@@ -37,30 +35,11 @@ function EmptyRenderView({ onBack }: { onBack: () => void }) {
   );
 }
 
-/** The material of a tapped surface, or else the panels. The picture is framed clear of either. */
-function ActiveSheet() {
-  const { renderStore } = useEditor();
-  const { top, left } = useSafeAreaInsets();
-  const surface = useRenderState((state) => state.pickedSurface);
-
-  function reportCoverage(coverage: SheetCoverage) {
-    renderStore.setState({ insets: { top: top + HEADER_HEIGHT, left, ...coverage } });
-  }
-
-  if (!surface) return <RenderSheet onCoverageChange={reportCoverage} />;
-  return (
-    <SurfaceMaterialSheet
-      surface={surface}
-      onCoverageChange={reportCoverage}
-      onClose={() => renderStore.setState({ pickedSurface: null })}
-    />
-  );
-}
-
 /** Everything that lies over the canvas in Render Preview. */
 export function RenderControls() {
   const { renderStore } = useEditor();
   const hasModel = !isBounds3Empty(useRenderedBounds());
+  const surface = useRenderState((state) => state.pickedSurface);
   const leaveRenderPreview = () => renderStore.setState({ isActive: false, pickedSurface: null });
   useBackButton(leaveRenderPreview);
   return (
@@ -72,7 +51,7 @@ export function RenderControls() {
       {hasModel ? (
         <>
           <CameraButtons />
-          <ActiveSheet />
+          {surface ? <SurfaceMaterialSheet surface={surface} /> : <RenderSheet />}
         </>
       ) : (
         <EmptyRenderView onBack={leaveRenderPreview} />

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
 
 import { ActionButton } from "@/components/action-button";
@@ -14,6 +14,9 @@ import { getRenderBackdrop } from "@/model/presentation";
 
 import { RenderImageSheet } from "./render-image-sheet";
 import { useRenderState } from "../hooks/use-render-state";
+
+/** A narrower window has room for the buttons only. */
+const MIN_TITLED_WIDTH = 360;
 
 /** Each shows only while it has a step to take, to keep the picture clear. */
 function HistoryButtons() {
@@ -48,7 +51,8 @@ export function RenderHeader({ canSave, onBack }: { canSave: boolean; onBack: ()
   const { t } = useTranslation();
   const backdrop = useDocumentState((state) => getRenderBackdrop(state.project));
   // Indoors the title would lie on surfaces of any colour.
-  const isTitleVisible = useRenderState((state) => !state.camera?.isEyeLevel);
+  const isEyeLevel = useRenderState((state) => state.camera?.isEyeLevel);
+  const isTitleVisible = useWindowDimensions().width >= MIN_TITLED_WIDTH && !isEyeLevel;
   const [isSaving, setIsSaving] = useState(false);
   return (
     <ColorSchemeProvider value={backdrop}>
@@ -64,7 +68,7 @@ export function RenderHeader({ canSave, onBack }: { canSave: boolean; onBack: ()
           {canSave && <HistoryButtons />}
         </Row>
         {isTitleVisible && (
-          <AppText role="heading" variant="screenTitle" numberOfLines={1} style={styles.title}>
+          <AppText role="heading" variant="screenTitle" numberOfLines={1}>
             {t("render.title")}
           </AppText>
         )}
@@ -85,6 +89,5 @@ export function RenderHeader({ canSave, onBack }: { canSave: boolean; onBack: ()
 
 const styles = StyleSheet.create({
   leftSide: { flexGrow: 1, flexBasis: 136 },
-  title: { flexShrink: 1 },
   rightSide: { flexGrow: 1, flexShrink: 1, flexBasis: 136, minWidth: 100, alignItems: "flex-end" },
 });

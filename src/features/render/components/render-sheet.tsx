@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, ScrollView } from "react-native-gesture-handler";
@@ -5,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
-import { SHEET_PADDING, type SheetCoverage } from "@/components/sheet";
+import { SHEET_PADDING } from "@/components/sheet";
 import { SheetHandle } from "@/components/sheet-handle";
 import { useFloatingStyle } from "@/components/use-floating-style";
 import { useIsWideLayout } from "@/components/use-is-wide-layout";
@@ -18,6 +19,7 @@ import { LightsPanel } from "./lights-panel";
 import { SectionPanel } from "./section-panel";
 import { SunPanel } from "./sun-panel";
 import { ViewsPanel } from "./views-panel";
+import { useRenderInsets } from "../hooks/use-render-insets";
 import { useRenderState } from "../hooks/use-render-state";
 
 const PANEL_COMPONENTS = {
@@ -29,11 +31,7 @@ const PANEL_COMPONENTS = {
 const SIDE_MARGIN = 12;
 
 /** The tabs and their panel. Unlike a `Sheet` it never closes: it folds down to its tabs. */
-export function RenderSheet({
-  onCoverageChange,
-}: {
-  onCoverageChange: (coverage: SheetCoverage) => void;
-}) {
+export function RenderSheet() {
   const { t } = useTranslation();
   const { renderStore } = useEditor();
   const insets = useSafeAreaInsets();
@@ -43,6 +41,10 @@ export function RenderSheet({
   const isFolded = useRenderState((state) => state.isFolded);
   const Panel = PANEL_COMPONENTS[panel];
   const right = insets.right + SIDE_MARGIN;
+  const [height, setHeight] = useState(0);
+  useRenderInsets(
+    isSidePanel ? { bottom: 0, right: right + SIDE_PANEL_WIDTH } : { bottom: height, right: 0 },
+  );
   const foldGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-10, 10])
@@ -50,13 +52,7 @@ export function RenderSheet({
 
   return (
     <View
-      onLayout={({ nativeEvent: { layout } }) =>
-        onCoverageChange(
-          isSidePanel
-            ? { bottom: 0, right: right + layout.width }
-            : { bottom: layout.height, right: 0 },
-        )
-      }
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={[
         styles.sheet,
         floatingStyle,

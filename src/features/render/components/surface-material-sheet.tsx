@@ -1,8 +1,9 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/app-text";
-import { Sheet, type SheetProps } from "@/components/sheet";
-import { useDocumentState } from "@/features/editor/editor-context";
+import { Sheet, type SheetCoverage } from "@/components/sheet";
+import { useDocumentState, useEditor } from "@/features/editor/editor-context";
 import { MaterialEditor } from "@/features/materials/components/material-editor";
 import { MaterialSheet } from "@/features/materials/components/material-sheet";
 import { getMaterialName } from "@/features/materials/material-name";
@@ -11,13 +12,18 @@ import { getMaterialSlots } from "@/model/material-slots";
 import { getMaterial } from "@/model/materials";
 import type { PickedSurface } from "@/store/render-store";
 
-interface SurfaceMaterialSheetProps extends Pick<SheetProps, "onClose" | "onCoverageChange"> {
-  surface: PickedSurface;
-}
+import { useRenderInsets } from "../hooks/use-render-insets";
 
 /** The material of a tapped surface. Where the surface can take no other, it can still be edited. */
-export function SurfaceMaterialSheet({ surface, ...sheetProps }: SurfaceMaterialSheetProps) {
+export function SurfaceMaterialSheet({ surface }: { surface: PickedSurface }) {
   const { t } = useTranslation();
+  const { renderStore } = useEditor();
+  const [coverage, setCoverage] = useState<SheetCoverage>({ bottom: 0, right: 0 });
+  useRenderInsets(coverage);
+  const sheetProps = {
+    onCoverageChange: setCoverage,
+    onClose: () => renderStore.setState({ pickedSurface: null }),
+  };
   const project = useDocumentState((state) => state.project);
   const slots = filterElements(project, ({ id }) => id === surface.elementId).flatMap(
     getMaterialSlots,
