@@ -64,7 +64,7 @@ export function buildOpeningPlan(
     bounds: getBounds(polylines.flatMap(({ points }) => points)),
     items,
     outlines: toClosedPolylines(footprint).concat(
-      opening.kind === "door" ? polylines.slice(-1) : [],
+      opening.kind === "door" ? polylines.slice(-2) : [],
     ),
     areas: [footprint],
   };

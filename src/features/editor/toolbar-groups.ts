@@ -36,7 +36,7 @@ export const TOOLBAR_GROUPS: readonly ToolbarGroup[] = [
       { id: "window", icon: "window-closed-variant" },
       { id: "opening", icon: "tunnel-outline" },
       { id: "room", icon: "floor-plan" },
-      { id: "molding", icon: "image-frame" },
+      { id: "molding", icon: "pillar" },
       { id: "moldingPath", icon: "vector-line" },
       { id: "furniture", icon: "sofa-outline" },
     ],

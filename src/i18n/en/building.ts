@@ -6,7 +6,7 @@ export const building = {
     settings: "New walls",
     convert: "Walls",
     thickness: "Thickness",
-    alignment: "Lengths are measured along the",
+    alignment: "Measure along",
     alignments: { inner: "Inner face", center: "Centre", outer: "Outer face" },
     flip: "Flip side",
     flipDescription: "Builds this run on the other side of its line",

@@ -22,7 +22,7 @@ function getLocalSymbol(opening: ResolvedOpening): Polyline[] {
   }
 }
 
-/** Returns the plan symbol in world X and Y. The last line of a door is the arc of its swing. */
+/** Returns the plan symbol in world X and Y. A door's last two lines are its leaf and swing. */
 export function getOpeningSymbol(opening: ResolvedOpening): Polyline[] {
   return getLocalSymbol(opening).map(({ points, closed }) => ({
     points: points.map((point) => toPlanPoint(opening, point)),

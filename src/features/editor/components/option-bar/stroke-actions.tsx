@@ -61,7 +61,7 @@ export function StrokeActions() {
         />
       )}
       {isProfile && (
-        <CommandChip label={t("tools.names.molding")} icon="image-frame" onPress={sweepProfile} />
+        <CommandChip label={t("tools.names.molding")} icon="pillar" onPress={sweepProfile} />
       )}
       {closedCount > 0 && (
         <>
