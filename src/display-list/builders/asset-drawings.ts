@@ -13,6 +13,7 @@ import type { ReferenceImage } from "@/model/schemas/elements";
 import { getFramePlacement } from "../drawing-view";
 import { getModelSection } from "../section/model-section";
 import { getSurfaceOutlines } from "../section/surface-outlines";
+import { getMaxKeptZ } from "../section/view-space";
 import type { DrawingView, ElementDrawing } from "../types";
 import { buildSectionDrawing } from "./section-drawing";
 
@@ -57,6 +58,7 @@ function buildModelDrawing(
   const depths = getBounds3Corners(mesh.bounds).map((point) =>
     getSignedDistance(view.plane, point),
   );
+  const nearestDepth = Math.max(...depths);
   const symbol = { kind: "shape", pass: "symbol" } as const;
   return {
     element: asset,
@@ -68,7 +70,9 @@ function buildModelDrawing(
     ],
     outlines,
     areas,
-    stackingOrder: Math.max(...depths),
+    // A cut model, such as a room scan, goes under the furniture that stands in it.
+    stackingOrder:
+      nearestDepth > getMaxKeptZ(view.cutDistance) ? Math.min(...depths) : nearestDepth,
   };
 }
 

@@ -16,17 +16,25 @@ import { findSilhouettes } from "./silhouettes";
 import { getViewMatrix } from "./view-space";
 import { findVisibleEdges } from "./visible-edges";
 
-/** Hidden-line removal of a larger model would block a phone for over half a second. */
+/** Hidden-line removal blocks the thread, and costs most on loose faces such as foliage. */
 const MAX_TRIANGLE_COUNT = 10_000;
+const MAX_CREASE_COUNT = 3000;
 
 interface ModelSection {
   readonly visibleEdges: readonly Polyline[];
   readonly cutPolygons: readonly Polygon[];
 }
 
-/** Returns a function that draws `model` under a view-space `matrix` that has no translation. */
+/**
+ * Returns a function that draws `model` under a view-space `matrix` that has no translation, or
+ * null for a model past the limits.
+ */
 const getSectionBuilder = memoizeByIdentity((model: ParsedModel) => {
+  const triangleCount = model.meshes.reduce((sum, mesh) => sum + mesh.indices.length / 3, 0);
+  if (triangleCount > MAX_TRIANGLE_COUNT) return null;
   const creaseEdges = model.meshes.flatMap(findCreaseEdges);
+  if (creaseEdges.length / 6 > MAX_CREASE_COUNT) return null;
+
   return memoizeByValue((matrix: Matrix4, cutDistance: number): ModelSection => {
     const mesh = buildModelMesh(model, matrix);
     const edges = Float64Array.from(
@@ -47,7 +55,7 @@ const getSectionBuilder = memoizeByIdentity((model: ParsedModel) => {
 });
 
 /**
- * Returns the model's own visible edges and cut faces, or null when it has too many triangles.
+ * Returns the model's own visible edges and cut faces, or null when it is too detailed.
  * Moved and duplicated models share one result. `worldMatrix` maps the model's units to the world.
  */
 export function getModelSection(
@@ -55,14 +63,14 @@ export function getModelSection(
   worldMatrix: Matrix4,
   view: DrawingView,
 ): ModelSection | null {
-  const triangleCount = model.meshes.reduce((sum, mesh) => sum + mesh.indices.length / 3, 0);
-  if (triangleCount > MAX_TRIANGLE_COUNT) return null;
+  const buildSection = getSectionBuilder(model);
+  if (!buildSection) return null;
 
   const viewMatrix = multiplyMatrices4(getViewMatrix(view.plane), worldMatrix);
   const [x, y, z] = getMatrixColumn(viewMatrix, 3);
   const linearMatrix = multiplyMatrices4(createTranslation([-x, -y, -z]), viewMatrix);
   const nearestZ = transformModelBounds(model, linearMatrix).max[2];
-  const section = getSectionBuilder(model)(linearMatrix, Math.min(view.cutDistance - z, nearestZ));
+  const section = buildSection(linearMatrix, Math.min(view.cutDistance - z, nearestZ));
   const translation = composeMatrix2([x, y]);
   return {
     visibleEdges: section.visibleEdges.map(({ points, closed }) => ({
