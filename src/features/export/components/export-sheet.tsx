@@ -48,67 +48,65 @@ export function ExportSheet({ settings, onChange, onClose }: ExportSheetProps) {
     setIsPreviewOpen(false);
   }
 
-  if (isPreviewOpen && format === "png") return <RenderImageSheet onClose={onClose} />;
-
-  if (isPreviewOpen) {
-    return (
-      <Sheet key="preview" title={t("exporting.formats.pdf")} onClose={closePreview}>
-        <PagePreview
-          source={source}
-          layout={isLoadingAssets ? undefined : layout}
-          error={layoutError}
-        />
-        <PageSetupFields
-          source={source}
-          setup={settings}
-          layout={layout}
-          onChange={changeSettings}
-        />
-        <Notice tone="warning" message={describeCropping(layout, t)} />
-        <ShareControls
-          format="pdf"
-          sharing={sharing}
-          isDisabled={!layout?.contents.length}
-          isLoading={isLoadingAssets}
-        />
-      </Sheet>
-    );
-  }
-
   return (
-    <Sheet key="formats" title={t("common.export")} onClose={onClose}>
-      <FormatList
-        project={source.project}
-        pageLayout={layout}
-        isEmpty={(rowFormat) => findEmptyCode(rowFormat) !== null}
-        value={format}
-        onChange={(selectedFormat) => changeSettings({ format: selectedFormat })}
-      />
-      {format === "dxf" && (
-        <SwitchRow
-          label={t("exporting.outlines")}
-          description={t("exporting.outlinesDescription")}
-          value={settings.includesOutlines}
-          onChange={(includesOutlines) => changeSettings({ includesOutlines })}
+    <>
+      <Sheet title={t("common.export")} onClose={onClose}>
+        <FormatList
+          project={source.project}
+          pageLayout={layout}
+          isEmpty={(rowFormat) => findEmptyCode(rowFormat) !== null}
+          value={format}
+          onChange={(selectedFormat) => changeSettings({ format: selectedFormat })}
         />
+        {format === "dxf" && (
+          <SwitchRow
+            label={t("exporting.outlines")}
+            description={t("exporting.outlinesDescription")}
+            value={settings.includesOutlines}
+            onChange={(includesOutlines) => changeSettings({ includesOutlines })}
+          />
+        )}
+        {emptyCode && <Notice tone="information" message={t(`errors.${emptyCode}`)} />}
+        {format !== "rjproject" && <Notice tone="warning" message={missingFilesWarning} />}
+        {format === "pdf" || format === "png" ? (
+          <ActionButton
+            label={t(`exporting.openPreview.${format}`)}
+            icon="eye-outline"
+            isDisabled={emptyCode !== null}
+            onPress={() => setIsPreviewOpen(true)}
+          />
+        ) : (
+          <ShareControls
+            format={format}
+            sharing={sharing}
+            isDisabled={emptyCode !== null}
+            isLoading={isLoadingAssets && format !== "rjproject"}
+          />
+        )}
+      </Sheet>
+      {isPreviewOpen && format === "pdf" && (
+        <Sheet title={t("exporting.formats.pdf")} onClose={closePreview}>
+          <PagePreview
+            source={source}
+            layout={isLoadingAssets ? undefined : layout}
+            error={layoutError}
+          />
+          <PageSetupFields
+            source={source}
+            setup={settings}
+            layout={layout}
+            onChange={changeSettings}
+          />
+          <Notice tone="warning" message={describeCropping(layout, t)} />
+          <ShareControls
+            format="pdf"
+            sharing={sharing}
+            isDisabled={!layout?.contents.length}
+            isLoading={isLoadingAssets}
+          />
+        </Sheet>
       )}
-      {emptyCode && <Notice tone="information" message={t(`errors.${emptyCode}`)} />}
-      {format !== "rjproject" && <Notice tone="warning" message={missingFilesWarning} />}
-      {format === "pdf" || format === "png" ? (
-        <ActionButton
-          label={t(`exporting.openPreview.${format}`)}
-          icon="eye-outline"
-          isDisabled={emptyCode !== null}
-          onPress={() => setIsPreviewOpen(true)}
-        />
-      ) : (
-        <ShareControls
-          format={format}
-          sharing={sharing}
-          isDisabled={emptyCode !== null}
-          isLoading={isLoadingAssets && format !== "rjproject"}
-        />
-      )}
-    </Sheet>
+      {isPreviewOpen && format === "png" && <RenderImageSheet onClose={onClose} />}
+    </>
   );
 }

@@ -30,7 +30,9 @@ export function PageSetupFields({ source, setup, layout, onChange }: PageSetupFi
   const scaleOptions = [
     {
       value: BEST_SCALE_VALUE,
-      label: layout ? t("exporting.fitAtScale", { scale: layout.bestScale }) : t("exporting.fit"),
+      label: layout?.contents.length
+        ? t("exporting.fitAtScale", { scale: layout.bestScale })
+        : t("exporting.fit"),
     },
     ...DRAWING_SCALES.map((scale) => ({ value: String(scale), label: `1:${scale}` })),
   ];
