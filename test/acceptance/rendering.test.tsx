@@ -1,14 +1,17 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { AppState, Dimensions } from "react-native";
 
 import { buildSolid } from "../builders";
 import { fakeRenderer, getRenderedScene } from "../fakes/fake-fiber";
 import { PNG_BYTES } from "../fakes/fake-services";
 import { canvas, pressControl, renderEditor } from "../render-editor";
+import { CANVAS_SIZE } from "../touch-driver";
 
 jest.mock("@react-three/fiber/native", () => jest.requireActual("../fakes/fake-fiber"));
 
 const CANVAS_CENTER = { x: 195, y: 422 };
+
+beforeAll(() => Dimensions.set({ window: { ...CANVAS_SIZE, scale: 3, fontScale: 1 } }));
 
 beforeEach(() => {
   AppState.currentState = "active";
