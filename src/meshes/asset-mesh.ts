@@ -11,7 +11,7 @@ export const IMPORTED_LINE_WIDTH = 0.7;
 
 /** The box that stands in for an asset whose file cannot be read. */
 const PLACEHOLDER_BOUNDS: Bounds3 = { min: [0, 0, 0], max: [1, 1, 1] };
-const PLACEHOLDER_COLOR = "#E5484D";
+export const PLACEHOLDER_COLOR = "#E5484D";
 
 function buildDrawingLines(
   drawing: ParsedDrawing,

@@ -1,8 +1,9 @@
-import { getBounds, mergeBounds, transformBounds } from "@/geometry/bounds";
+import { getBounds, getBoundsCorners, mergeBounds, transformBounds } from "@/geometry/bounds";
 import { getBounds3Corners } from "@/geometry/bounds3";
 import { transformPoints2 } from "@/geometry/matrix2";
-import { getSignedDistance } from "@/geometry/plane";
+import { getSignedDistance, toPlanePoint } from "@/geometry/plane";
 import { createRectangle } from "@/geometry/shapes";
+import { PLACEHOLDER_COLOR } from "@/meshes/asset-mesh";
 import { getElementMesh } from "@/meshes/element-mesh";
 import { toClosedPolylines } from "@/model/element-shape";
 import type { ParsedDrawing } from "@/model/parsed-drawing";
@@ -14,8 +15,7 @@ import { getFramePlacement } from "../drawing-view";
 import { getModelSection } from "../section/model-section";
 import { getSurfaceOutlines } from "../section/surface-outlines";
 import { getMaxKeptZ } from "../section/view-space";
-import type { DrawingView, ElementDrawing } from "../types";
-import { buildSectionDrawing } from "./section-drawing";
+import type { DrawingView, ElementDrawing, ShapeItem } from "../types";
 
 function buildImportedDrawing(
   asset: ResolvedAsset,
@@ -76,6 +76,25 @@ function buildModelDrawing(
   };
 }
 
+/** A crossed-out box for an asset whose file is missing. */
+function buildPlaceholderDrawing(asset: ResolvedAsset, view: DrawingView): ElementDrawing {
+  const corners = getBounds3Corners(getElementMesh(asset).bounds);
+  const bounds = getBounds(corners.map((corner) => toPlanePoint(view.plane, corner)));
+  const boundary = getBoundsCorners(bounds);
+  const areas = [{ boundary, holes: [] }];
+  const item: ShapeItem = {
+    kind: "shape",
+    pass: "annotation",
+    polygons: areas,
+    polylines: [0, 1].map((index) => ({
+      points: [boundary[index], boundary[index + 2]],
+      closed: false,
+    })),
+    stroke: PLACEHOLDER_COLOR,
+  };
+  return { element: asset, bounds, items: [item], areas };
+}
+
 export function buildAssetDrawing(asset: ResolvedAsset, view: DrawingView): ElementDrawing | null {
   switch (asset.content.kind) {
     case "drawing":
@@ -83,7 +102,7 @@ export function buildAssetDrawing(asset: ResolvedAsset, view: DrawingView): Elem
     case "model":
       return buildModelDrawing(asset, asset.content.model, view);
     case "missing":
-      return buildSectionDrawing(asset, view);
+      return buildPlaceholderDrawing(asset, view);
     case "loading":
       return null;
   }

@@ -20,6 +20,6 @@ export function useSizeFormat(unit: ProjectUnit): (sides: readonly number[]) => 
       MAX_DECIMAL_COUNT,
     );
     const texts = values.map((value) => formatNumber(value, separator, decimalCount, decimalCount));
-    return `${texts.join(" × ")} ${unit}`;
+    return `${texts.join(" × ")}\u00A0${unit}`;
   };
 }
