@@ -1,4 +1,3 @@
-import { Portal } from "@gorhom/portal";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
@@ -6,6 +5,7 @@ import { BACKDROP_OPACITY, CARD_RADIUS } from "@/constants/layout";
 
 import { AppText } from "./app-text";
 import { useColors } from "./color-scheme";
+import { ScreenPortal } from "./screen-portal";
 import { useFloatingStyle } from "./use-floating-style";
 
 /** Work that finishes sooner shows nothing. */
@@ -16,7 +16,7 @@ export function BusyOverlay({ label }: { label: string }) {
   const colors = useColors();
   const floatingStyle = useFloatingStyle();
   return (
-    <Portal>
+    <ScreenPortal>
       <View style={StyleSheet.absoluteFill} accessibilityViewIsModal>
         <Animated.View entering={FadeIn.delay(REVEAL_DELAY_MS)} style={styles.backdrop}>
           <View
@@ -30,7 +30,7 @@ export function BusyOverlay({ label }: { label: string }) {
           </View>
         </Animated.View>
       </View>
-    </Portal>
+    </ScreenPortal>
   );
 }
 

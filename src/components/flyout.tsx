@@ -1,4 +1,3 @@
-import { Portal } from "@gorhom/portal";
 import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -18,6 +17,7 @@ import { ActiveGradient } from "./active-gradient";
 import { AppText } from "./app-text";
 import { useColors } from "./color-scheme";
 import { Icon, type IconName } from "./icon";
+import { ScreenPortal } from "./screen-portal";
 import { Touchable } from "./touchable";
 import { useBackButton } from "./use-back-button";
 import { useFloatingStyle } from "./use-floating-style";
@@ -101,9 +101,9 @@ export function Flyout({
     <View ref={anchorRef} collapsable={false}>
       {anchor}
       {isOpen && (
-        <Portal>
+        <ScreenPortal>
           <FlyoutPanel anchorRef={anchorRef} {...panelProps} />
-        </Portal>
+        </ScreenPortal>
       )}
     </View>
   );

@@ -2,7 +2,6 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { Portal } from "@gorhom/portal";
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -17,6 +16,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { BACKDROP_OPACITY, SHADOWS, SIDE_PANEL_WIDTH } from "@/constants/layout";
 
 import { useColors } from "./color-scheme";
+import { ScreenPortal } from "./screen-portal";
 import { SheetHandle, SheetHandleContext } from "./sheet-handle";
 import { SheetTitleBar } from "./sheet-title-bar";
 import { useBackButton } from "./use-back-button";
@@ -64,9 +64,9 @@ export interface SheetProps {
  */
 export function Sheet(props: SheetProps) {
   return (
-    <Portal>
+    <ScreenPortal>
       <SheetPanel {...props} />
-    </Portal>
+    </ScreenPortal>
   );
 }
 

@@ -37,7 +37,7 @@ export interface ModelStyle {
   readonly hasCeilingShadows: boolean;
 }
 
-const EDGE_STYLE = { color: "#4A4A50", width: 1 };
+const EDGE_STYLE = { color: "#55555B", width: 0.6 };
 
 /** Parts further apart than this many metres are not merged, so 32-bit positions stay exact. */
 const CELL_SIZE = 2000;

@@ -58,7 +58,7 @@ const FRAGMENT_SHADER = `
 /** The radius of the grid, as a fraction of the camera's distance. */
 const GROUND_RADIUS_RATIO = 0.9;
 const RAISED_RADIUS_RATIO = 0.3;
-const RAISED_TINT = 0.07;
+const RAISED_TINT = 0.04;
 
 export interface GridState {
   readonly plane: Plane;
