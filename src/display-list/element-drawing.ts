@@ -12,6 +12,7 @@ import {
 } from "./builders/planar-drawings";
 import { buildRoomPlan } from "./builders/room-plan";
 import { buildFurnitureSection, buildSectionDrawing } from "./builders/section-drawing";
+import { addSurfaceTone } from "./builders/surface-tones";
 import { buildSolidDrawing, buildWallDrawing } from "./builders/wall-drawings";
 import { getFramePlacement } from "./drawing-view";
 import type { DrawingView, ElementDrawing } from "./types";
@@ -26,11 +27,7 @@ function buildWhenOnPlane<Planar extends { readonly plane: Plane }>(
   return placement && !placement.isBehindPlane ? buildDrawing(element, placement.matrix) : null;
 }
 
-/** Returns null for an element that the view does not show. */
-export function buildElementDrawing(
-  element: ResolvedElement,
-  view: DrawingView,
-): ElementDrawing | null {
+function buildUntonedDrawing(element: ResolvedElement, view: DrawingView): ElementDrawing | null {
   const isPlan = view.plane.kind === "ground";
   switch (element.elementType) {
     case "stroke": {
@@ -62,4 +59,13 @@ export function buildElementDrawing(
     case "referenceImage":
       return buildImageDrawing(element, view);
   }
+}
+
+/** Returns null for an element that the view does not show. */
+export function buildElementDrawing(
+  element: ResolvedElement,
+  view: DrawingView,
+): ElementDrawing | null {
+  const drawing = buildUntonedDrawing(element, view);
+  return drawing && view.plane.kind === "elevation" ? addSurfaceTone(drawing, view) : drawing;
 }

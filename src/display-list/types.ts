@@ -12,8 +12,16 @@ export interface DrawingView {
   readonly cutDistance: number;
 }
 
-/** In drawing order. Within a pass, layer order decides. */
-export const PASSES = ["underlay", "fill", "symbol", "line", "cut", "annotation"] as const;
+/** In drawing order. Within a pass, layer order decides, but in `surface` depth does. */
+export const PASSES = [
+  "surface",
+  "underlay",
+  "fill",
+  "symbol",
+  "line",
+  "cut",
+  "annotation",
+] as const;
 
 export type Pass = (typeof PASSES)[number];
 
@@ -29,6 +37,8 @@ export interface ShapeItem {
   readonly polygons?: readonly Polygon[];
   readonly fill?: Paint;
   readonly fillOpacity?: number;
+  /** The share of `fill` in an opaque mix with the paper. */
+  readonly tintFraction?: number;
   readonly stroke?: Paint;
   /** In points. */
   readonly strokeWidth?: number;

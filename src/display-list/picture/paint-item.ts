@@ -21,12 +21,16 @@ function paintShape(
   const writer = new PathWriter(options);
   for (const polygon of item.polygons ?? []) writer.addPolygon(polygon);
   for (const polyline of item.polylines ?? []) writer.addPolyline(polyline);
+  const fill = item.fill && getColor(item.fill);
   const strokeWidth = (item.strokeWidth ?? 1) * MEDIUM_LIMITS[options.medium].lineWidthScale;
   return {
     kind: "path",
     pathData: writer.getPathData(),
     style: {
-      fill: item.fill && getColor(item.fill),
+      fill:
+        fill && item.tintFraction
+          ? mixColors(options.palette.paper, fill, item.tintFraction)
+          : fill,
       fillOpacity: item.fillOpacity,
       stroke: item.stroke && getColor(item.stroke),
       strokeWidth,

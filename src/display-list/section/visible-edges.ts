@@ -135,8 +135,11 @@ export function findVisibleEdges(
   projection: MeshProjection,
   occluders: readonly MeshProjection[],
 ): Polyline[] {
-  // A mesh hides most of its own back edges, so testing it first saves the other tests.
-  const orderedOccluders = [projection].concat(occluders.filter((other) => other !== projection));
+  // A hidden edge needs no further test, so the cheapest occluders come first: a wall before the
+  // sofa behind it, and of equal ones the mesh itself, which hides most of its own back edges.
+  const orderedOccluders = [projection]
+    .concat(occluders.filter((other) => other !== projection))
+    .sort((a, b) => a.frontTriangles.length - b.frontTriangles.length);
 
   const visibleParts: Segment[] = [];
   for (const edge of projection.edges) {

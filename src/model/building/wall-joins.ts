@@ -66,10 +66,11 @@ function isOnEndFace({ wall, end }: WallEnd, point: Point2): boolean {
   return Math.abs(distance) <= GAP_TOLERANCE && isBetweenFaces(wall, point);
 }
 
+/** Sorted, so that a join does not depend on the order in which the walls were indexed. */
 function findWallsAtEnd({ wall, end }: WallEnd, searchWalls: WallSearch): Wall[] {
-  return searchWalls(expandBounds(getBounds([wall[end]]), wall.thickness)).filter(
-    (other) => other.id !== wall.id && areLevelsEqual(other.level, wall.level),
-  );
+  return searchWalls(expandBounds(getBounds([wall[end]]), wall.thickness))
+    .filter((other) => other.id !== wall.id && areLevelsEqual(other.level, wall.level))
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
 /** Returns the ends that form one corner with `firstEnd`, which comes first. */

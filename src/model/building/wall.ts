@@ -3,7 +3,7 @@ import type { Interval } from "@/geometry/interval";
 import { GAP_TOLERANCE, PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Bounds, Point2, Segment } from "@/geometry/types";
 import {
-  addScaledVector,
+  getCrossProduct,
   getDirection,
   getDistance,
   getDotProduct,
@@ -34,10 +34,14 @@ export function getWallDirection({ start, end }: Wall): Point2 {
   return getDirection(start, end);
 }
 
+function getInnerSign({ innerSide }: Wall): number {
+  return innerSide === "left" ? 1 : -1;
+}
+
 /** Returns the unit vector that points away from the wall on `side`. */
 export function getFaceNormal(wall: Wall, side: WallSide): Point2 {
-  const isLeft = (wall.innerSide === "left") === (side === "inner");
-  return scaleVector(getPerpendicular(getWallDirection(wall)), isLeft ? 1 : -1);
+  const sign = side === "inner" ? getInnerSign(wall) : -getInnerSign(wall);
+  return scaleVector(getPerpendicular(getWallDirection(wall)), sign);
 }
 
 const INNER_FACE_FRACTIONS = { inner: 0, center: 0.5, outer: 1 };
@@ -50,15 +54,20 @@ export function getFaceOffset({ alignment, thickness }: Wall, side: WallSide): n
 /** Returns the distances of `point` along the drawn line, and from it toward the inner side. */
 export function toWallPoint(wall: Wall, point: Point2): Point2 {
   const offset = subtractVectors(point, wall.start);
+  const direction = getWallDirection(wall);
   return [
-    getDotProduct(offset, getWallDirection(wall)),
-    getDotProduct(offset, getFaceNormal(wall, "inner")),
+    getDotProduct(direction, offset),
+    getCrossProduct(direction, offset) * getInnerSign(wall),
   ];
 }
 
 export function fromWallPoint(wall: Wall, wallPoint: Point2): Point2 {
-  const linePoint = addScaledVector(wall.start, getWallDirection(wall), wallPoint[0]);
-  return addScaledVector(linePoint, getFaceNormal(wall, "inner"), wallPoint[1]);
+  const direction = getWallDirection(wall);
+  const leftward = wallPoint[1] * getInnerSign(wall);
+  return [
+    wall.start[0] + direction[0] * wallPoint[0] - direction[1] * leftward,
+    wall.start[1] + direction[1] * wallPoint[0] + direction[0] * leftward,
+  ];
 }
 
 /** Returns a face in plan, over an `interval` of the drawn line. */

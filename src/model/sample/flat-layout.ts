@@ -1,3 +1,4 @@
+import { createElevationPlane, GROUND_PLANE } from "@/geometry/plane";
 import { createRectangle } from "@/geometry/shapes";
 import type { Point2, Polyline } from "@/geometry/types";
 
@@ -6,6 +7,7 @@ import type { CatalogId } from "../furniture/catalog";
 import type { FurnitureSize } from "../furniture/types";
 import type { LibraryMaterialId } from "../material-library";
 import type { MoldingProfileId } from "../molding-profiles";
+import type { Dimension } from "../schemas/elements";
 import type { CameraView } from "../schemas/presentation";
 
 // Coordinates are metres from the inner south-west corner. Wall lines follow inner faces.
@@ -127,12 +129,15 @@ export const FURNITURE: readonly FurnitureLayout[] = [
   { catalogId: "pendant-lamp", position: [5.6, 7.5], width: 0.3, depth: 0.3, height: 0.4 },
 ];
 
-export const DIMENSIONS: readonly { start: Point2; end: Point2; offset: number }[] = [
-  { start: [0, 9.4], end: [4, 9.4], offset: 0.75 },
-  { start: [4.12, 9.4], end: [6.8, 9.4], offset: 0.75 },
-  { start: [0, 0], end: [0, 5.58], offset: 0.75 },
-  { start: [0, 5.7], end: [0, 9.4], offset: 0.75 },
-  { start: [-0.24, -0.24], end: [7.04, -0.24], offset: -0.75 },
+const FRONT_PLANE = createElevationPlane([0, -0.24, 0], [0, -1, 0]);
+
+export const DIMENSIONS: readonly Pick<Dimension, "plane" | "start" | "end" | "offset">[] = [
+  { plane: GROUND_PLANE, start: [0, 9.4], end: [4, 9.4], offset: 0.75 },
+  { plane: GROUND_PLANE, start: [4.12, 9.4], end: [6.8, 9.4], offset: 0.75 },
+  { plane: GROUND_PLANE, start: [0, 0], end: [0, 5.58], offset: 0.75 },
+  { plane: GROUND_PLANE, start: [0, 5.7], end: [0, 9.4], offset: 0.75 },
+  { plane: GROUND_PLANE, start: [-0.24, -0.24], end: [7.04, -0.24], offset: -0.75 },
+  { plane: FRONT_PLANE, start: [-0.24, 0], end: [-0.24, CEILING_HEIGHT], offset: 0.4 },
 ];
 
 export type SampleViewName = "overview" | "living" | "bedroom";
@@ -142,12 +147,12 @@ const EYE_LEVEL = { fovDeg: 80, isEyeLevel: true, sectionHeight: null };
 export const CAMERA_VIEWS: readonly (Omit<CameraView, "id"> & { name: SampleViewName })[] = [
   {
     name: "overview",
-    position: [13.5, -11, 21],
+    position: [14.5, -13, 25],
     target: [3.4, 4.7, 0.6],
     fovDeg: 50,
     isEyeLevel: false,
-    sectionHeight: null,
+    sectionHeight: 1.65,
   },
-  { name: "living", position: [5.9, 0.5, 1.5], target: [1, 3.9, 1.2], ...EYE_LEVEL },
-  { name: "bedroom", position: [3.7, 6.6, 1.5], target: [0.7, 8.6, 1.1], ...EYE_LEVEL },
+  { name: "living", position: [4.3, 5.2, 1.4], target: [0.9, 0.9, 1.2], ...EYE_LEVEL },
+  { name: "bedroom", position: [3.8, 6, 1.4], target: [1, 8.8, 1.1], ...EYE_LEVEL },
 ];

@@ -1,7 +1,7 @@
 import { getBounds } from "@/geometry/bounds";
-import { GROUND_PLANE } from "@/geometry/plane";
+import { GROUND_PLANE, toPlanePoint, toWorldPoint } from "@/geometry/plane";
 import { getDistanceToSegment } from "@/geometry/segment";
-import type { Point2 } from "@/geometry/types";
+import type { Plane, Point2 } from "@/geometry/types";
 import { arePointsEqual } from "@/geometry/vector2";
 
 import {
@@ -31,7 +31,7 @@ import type { Project, ProjectSettings } from "../schemas/project";
 
 /** From the bottom up. The top layer is the active one when the project opens. */
 const LAYERS = [
-  { name: "finishes", color: "#5F8375" },
+  { name: "finishes", color: "#8A8072" },
   { name: "furniture", color: "#B76B48" },
   { name: "dimensions", color: "#6C6C70" },
   { name: "walls", color: LAYER_LINE_COLOR },
@@ -118,19 +118,21 @@ function addFurniture(project: Project, createIdentity: IdentityFactory): Projec
 }
 
 function addDimensions(project: Project, createIdentity: IdentityFactory): Project {
-  const findCornerWallId = (point: Point2) =>
-    findWalls(project, getBounds([point]), 0).find(({ footprint }) =>
+  function findCornerWallId(plane: Plane, planePoint: Point2): string | null {
+    const point = toPlanePoint(GROUND_PLANE, toWorldPoint(plane, planePoint));
+    const wall = findWalls(project, getBounds([point]), 0).find(({ footprint }) =>
       footprint.some((vertex) => arePointsEqual(vertex, point)),
-    )?.id ?? null;
+    );
+    return wall?.id ?? null;
+  }
   const dimensions = DIMENSIONS.map((line): Dimension => ({
     elementType: "dimension",
     ...createIdentity(),
     ...line,
-    plane: GROUND_PLANE,
     orientation: "aligned",
     textOverride: null,
-    startElementId: findCornerWallId(line.start),
-    endElementId: findCornerWallId(line.end),
+    startElementId: findCornerWallId(line.plane, line.start),
+    endElementId: findCornerWallId(line.plane, line.end),
   }));
   return addElements(project, dimensions);
 }
