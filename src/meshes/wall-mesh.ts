@@ -4,14 +4,13 @@ import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Segment } from "@/geometry/types";
 import { arePointsEqual } from "@/geometry/vector2";
 import { getHostShape } from "@/model/building/host-faces";
-import { areLevelsEqual } from "@/model/building/wall";
+import { areLevelsEqual, MIN_STOREY_HEIGHT } from "@/model/building/wall";
 import type { ResolvedWall } from "@/model/building/wall-seams";
 
 import { buildExtrusion } from "./extrusion/extrusion";
 import type { ElementMesh, Finish } from "./types";
 
-/** From this height in metres a wall carries a ceiling, so its top is drawn as a section. */
-const MIN_STOREY_HEIGHT = 2;
+/** The top of a wall that is high enough to carry a ceiling is drawn as a section. */
 const SECTION_FINISH: Finish = { kind: "color", color: "#2E2E31" };
 
 /** Leaves out the edges between joined walls, so that they read as one body. */

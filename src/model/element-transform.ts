@@ -7,6 +7,7 @@ import { getAngle, getUnitVector, roundPoint, subtractVectors } from "@/geometry
 import { Z_AXIS } from "@/geometry/vector3";
 
 import {
+  keepFloorLevel,
   transformFurniture,
   transformMolding,
   transformOpeningOnHost,
@@ -121,11 +122,16 @@ export function transformElement(element: Element, matrix: Matrix4): Element {
 /** As `transformElement`, except that an opening whose host is in `elements` rides on that host. */
 export function transformGroup(elements: readonly Element[], matrix: Matrix4): Element[] {
   const ids = new Set(getElementIds(elements));
-  return elements.map((element) =>
-    isResolvedOpening(element) && ids.has(element.hostId)
-      ? transformOpeningWithHost(element, matrix)
-      : transformElement(element, matrix),
+  const movesFloor = elements.some(
+    ({ elementType }) => elementType === "wall" || elementType === "room",
   );
+  return elements.map((element) => {
+    if (isResolvedOpening(element) && ids.has(element.hostId)) {
+      return transformOpeningWithHost(element, matrix);
+    }
+    const transformedElement = transformElement(element, matrix);
+    return movesFloor ? transformedElement : keepFloorLevel(element, transformedElement);
+  });
 }
 
 export interface ElementOrientation {

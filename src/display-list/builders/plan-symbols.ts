@@ -1,13 +1,18 @@
 import { getBounds } from "@/geometry/bounds";
 import { getFrameOrigin } from "@/geometry/frame";
-import { multiplyMatrices2, transformPoints2, transformPolygon } from "@/geometry/matrix2";
+import {
+  multiplyMatrices2,
+  transformPoint2,
+  transformPoints2,
+  transformPolygon,
+} from "@/geometry/matrix2";
 import { createTranslation, getMatrixColumn, IDENTITY_MATRIX4 } from "@/geometry/matrix4";
-import { offsetPolyline } from "@/geometry/offset";
 import { getProjectionMatrix, getSignedDistance, GROUND_PLANE } from "@/geometry/plane";
-import { getSignedArea } from "@/geometry/polygon";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
-import type { Matrix2, Polygon, Polyline } from "@/geometry/types";
+import type { Matrix2, Polyline } from "@/geometry/types";
+import { addScaledVector } from "@/geometry/vector2";
 import { areVectorsParallel3, Z_AXIS } from "@/geometry/vector3";
+import { getSweepRuns, type SweepRun } from "@/meshes/molding-path";
 import { getMoldingContour, type ResolvedMolding } from "@/model/building/molding";
 import { getOpeningFootprint, type ResolvedOpening } from "@/model/building/opening-fit";
 import { getOpeningSymbol } from "@/model/building/opening-symbol";
@@ -72,13 +77,13 @@ export function buildOpeningPlan(
 
 /** A piece above the cut, such as a wall cabinet, is dashed and hides nothing. */
 export function buildFurniturePlan(furniture: Furniture, view: DrawingView): ElementDrawing | null {
-  const levelMatrix = getLevelMatrix(furniture.level, view);
+  const baseLevel = furniture.level + furniture.elevation;
+  const levelMatrix = getLevelMatrix(furniture.level, view) ?? getLevelMatrix(baseLevel, view);
   if (!levelMatrix) return null;
   const toWorld = getProjectionMatrix(getFurnitureMatrix(furniture), GROUND_PLANE);
   const matrix = multiplyMatrices2(levelMatrix, toWorld);
   const symbol = getFurnitureSymbol(furniture);
   const outline = transformPolygon(matrix, symbol.outline);
-  const baseLevel = furniture.level + furniture.elevation;
   const isDashed = isAboveCut(baseLevel, view);
   // A chair's back is higher than its table, but its seat lies under the table.
   const stackingHeight = furniture.size.height / (furniture.catalogId === "chair" ? 2 : 1);
@@ -100,13 +105,18 @@ export function buildFurniturePlan(furniture: Furniture, view: DrawingView): Ele
   };
 }
 
-function getStrip(path: Polyline, width: number): Polygon[] {
-  const isCounterClockwise = path.closed && getSignedArea(path.points) > 0;
-  const edge = offsetPolyline(path, isCounterClockwise ? -width : width);
-  if (!edge) return [];
-  if (!path.closed) return [{ boundary: path.points.concat(edge.reverse()), holes: [] }];
-  const [boundary, hole] = isCounterClockwise ? [path.points, edge] : [edge, path.points];
-  return [{ boundary, holes: [hole] }];
+/** Returns the strip that a run covers in plan, and its edge that is clear of the wall. */
+function getRunShapes({ sections, closed }: SweepRun, width: number, matrix: Matrix2) {
+  const [back, front] = [0, width].map((distance) =>
+    sections.map(({ point, offset }) =>
+      transformPoint2(matrix, addScaledVector(point, offset, distance)),
+    ),
+  );
+  const edgePoints = closed ? front : [back[0], ...front, back[back.length - 1]];
+  return {
+    strip: { boundary: back.concat(front.slice().reverse()), holes: [] },
+    edge: { points: edgePoints, closed: false },
+  };
 }
 
 /** A molding around a room is a hairline, which takes no taps or snaps from its walls. */
@@ -117,10 +127,11 @@ export function buildMoldingPlan(
   const matrix = getLevelMatrix(molding.level, view);
   if (!matrix) return null;
   const width = getBounds(getMoldingContour(molding)).maxX;
-  const areas = molding.runs
-    .flatMap(({ path }) => getStrip(path, width))
-    .map((strip) => transformPolygon(matrix, strip));
-  const polylines = areas.flatMap(toClosedPolylines);
+  const runShapes = molding.runs
+    .flatMap(({ path, gaps }) => getSweepRuns(path, gaps, width))
+    .map((run) => getRunShapes(run, width, matrix));
+  const areas = runShapes.map(({ strip }) => strip);
+  const polylines = runShapes.map(({ edge }) => edge);
   const isDashed = isAboveCut(molding.baseLevel, view);
   const isAroundRoom = molding.hostId !== null;
   return {
@@ -131,5 +142,6 @@ export function buildMoldingPlan(
     ],
     outlines: isAroundRoom ? undefined : polylines,
     areas,
+    stackingOrder: molding.baseLevel,
   };
 }

@@ -16,6 +16,7 @@ import { getLevelMatrix } from "./plan-symbols";
 
 // In metres.
 const DIMENSION_OFFSET = 0.25;
+const TEXT_CLEARANCE = 0.3;
 const MIN_DIMENSIONED_LENGTH = 0.5;
 const OPEN_ROOM_HALF_SIZE = 0.75;
 
@@ -49,7 +50,7 @@ function getDimensionItems(boundary: Contour): DimensionItem[] {
       dimensionLine: getDimensionLine({
         ...side,
         orientation: "aligned",
-        offset: DIMENSION_OFFSET,
+        offset: DIMENSION_OFFSET + (hasTextInside(side) ? 0 : TEXT_CLEARANCE),
       }),
       textOverride: null,
     }));

@@ -14,8 +14,10 @@ import { getAngle, getLength, getUnitVector, roundPoint, scaleVector } from "@/g
 import { getLength3 } from "@/geometry/vector3";
 
 import { EditError } from "../edit-error";
+import type { Element } from "../schemas/project";
+import { isResolvedMolding } from "./molding";
 import type { ResolvedOpening } from "./opening-fit";
-import { getFaceNormal } from "./wall";
+import { getFaceNormal, MIN_STOREY_HEIGHT } from "./wall";
 import type { Furniture, Molding, Opening, Room, Wall } from "../schemas/building";
 
 /** How a world transform acts on upright content. It refuses one that would tilt or invert it. */
@@ -93,6 +95,16 @@ export function transformFurniture(furniture: Furniture, matrix: Matrix4): Furni
       height: mapping.mapHeight(size.height),
     },
   };
+}
+
+/** Turns a rise of less than a storey into height above the floor, so the plan still shows it. */
+export function keepFloorLevel(before: Element, after: Element): Element {
+  if (!("level" in before) || !("elevation" in after)) return after;
+  const { level } = before;
+  const rise = after.level - level;
+  if (rise === 0 || Math.abs(rise) >= MIN_STOREY_HEIGHT) return after;
+  const elevation = after.elevation ?? (isResolvedMolding(before) ? before.baseLevel - level : 0);
+  return { ...after, level, elevation: roundCoordinate(elevation + rise) };
 }
 
 /** An opening whose host is transformed too changes only where the host is scaled. */

@@ -12,6 +12,7 @@ import { getDistance, roundPoint } from "@/geometry/vector2";
 import type { ElementIdentity } from "../elements";
 import { MOLDING_PROFILES, type MoldingProfileId } from "../molding-profiles";
 import { ARCHITRAVE_MARGIN } from "../opening-shapes";
+import type { Element } from "../schemas/project";
 import { type ResolvedOpening, toPlanPoint } from "./opening-fit";
 import type { ResolvedRoom } from "./room";
 import type { Molding, Room } from "../schemas/building";
@@ -36,6 +37,10 @@ interface MoldingSurroundings {
 export const MOLDING_REACH = 0.03;
 
 const DEFAULT_MATERIAL_ID = "paint-white";
+
+export function isResolvedMolding(element: Element): element is ResolvedMolding {
+  return element.elementType === "molding" && "runs" in element;
+}
 
 export function getBuiltInMoldingStyle(profile: MoldingProfileId): MoldingStyle {
   const { defaultLevel } = MOLDING_PROFILES[profile];

@@ -16,6 +16,9 @@ import { EditError } from "../edit-error";
 import { MAX_WALL_THICKNESS, MIN_WALL_THICKNESS } from "../limits";
 import type { Wall } from "../schemas/building";
 
+/** In metres. */
+export const MIN_STOREY_HEIGHT = 2;
+
 export const WALL_SIDES = ["inner", "outer"] as const;
 
 export type WallSide = (typeof WALL_SIDES)[number];

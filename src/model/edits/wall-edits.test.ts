@@ -34,7 +34,7 @@ const door = buildOpening(southWall.id);
 const project = buildProject({ walls, openings: [door], rooms: [buildRoom()] });
 
 function drawWalls(points, closed) {
-  return addWalls(project, { points, closed, level: 0 }, WALL_STYLE, createIdentity);
+  return addWalls(project, [{ points, closed, level: 0 }], WALL_STYLE, createIdentity);
 }
 
 function getDoorSpan(editedProject) {

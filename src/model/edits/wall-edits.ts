@@ -70,25 +70,29 @@ function findUnbuiltSegments(project: Project, wall: Wall): Segment[] {
     .map((interval) => getSubsegment(wall, interval));
 }
 
-/** Builds walls along `path`. Where it follows an existing wall, the two rooms share that wall. */
+/** Builds walls along `paths`. Where one follows an existing wall, the two rooms share that wall. */
 export function addWalls(
   project: Project,
-  path: WallPath,
+  paths: readonly WallPath[],
   style: WallStyle,
   createIdentity: () => ElementIdentity,
 ): Project {
-  const drawnWalls = createWalls(path, style, createIdentity);
-  if (drawnWalls.length === 0) throw new EditError("wall-too-short");
-  const walls = drawnWalls.flatMap((wall) =>
-    findUnbuiltSegments(project, wall).map(({ start, end }, index) => ({
-      ...wall,
-      ...(index > 0 && createIdentity()),
-      start: roundPoint(start),
-      end: roundPoint(end),
-    })),
-  );
-  if (walls.length === 0) throw new EditError("wall-exists");
-  return addElements(project, walls);
+  const runs = paths.map((path) => createWalls(path, style, createIdentity));
+  if (runs.every((run) => run.length === 0)) throw new EditError("wall-too-short");
+  let result = project;
+  for (const run of runs) {
+    const walls = run.flatMap((wall) =>
+      findUnbuiltSegments(result, wall).map(({ start, end }, index) => ({
+        ...wall,
+        ...(index > 0 && createIdentity()),
+        start: roundPoint(start),
+        end: roundPoint(end),
+      })),
+    );
+    result = addElements(result, walls);
+  }
+  if (result.walls === project.walls) throw new EditError("wall-exists");
+  return result;
 }
 
 /** Replaces `walls`. Walls that are joined to them stay joined, and openings stay where they are. */

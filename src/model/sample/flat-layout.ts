@@ -147,12 +147,12 @@ const EYE_LEVEL = { fovDeg: 80, isEyeLevel: true, sectionHeight: null };
 export const CAMERA_VIEWS: readonly (Omit<CameraView, "id"> & { name: SampleViewName })[] = [
   {
     name: "overview",
-    position: [14.5, -13, 25],
-    target: [3.4, 4.7, 0.6],
+    position: [13.2, -13, 25.4],
+    target: [3.2, 4.5, 0.6],
     fovDeg: 50,
     isEyeLevel: false,
     sectionHeight: 1.65,
   },
-  { name: "living", position: [4.3, 5.2, 1.4], target: [0.9, 0.9, 1.2], ...EYE_LEVEL },
+  { name: "living", position: [3.5, 0.25, 1.35], target: [0.6, 4.2, 0.95], ...EYE_LEVEL },
   { name: "bedroom", position: [3.8, 6, 1.4], target: [1, 8.8, 1.1], ...EYE_LEVEL },
 ];

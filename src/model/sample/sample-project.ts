@@ -33,7 +33,7 @@ import type { Project, ProjectSettings } from "../schemas/project";
 const LAYERS = [
   { name: "finishes", color: "#8A8072" },
   { name: "furniture", color: "#B76B48" },
-  { name: "dimensions", color: "#6C6C70" },
+  { name: "dimensions", color: LAYER_LINE_COLOR },
   { name: "walls", color: LAYER_LINE_COLOR },
 ] as const;
 
@@ -70,7 +70,7 @@ function addShell(emptyProject: Project, createIdentity: IdentityFactory): Proje
   let project = emptyProject;
   for (const { thickness, ...path } of WALL_RUNS) {
     const style = { thickness, height: CEILING_HEIGHT, alignment: "inner" } as const;
-    project = addWalls(project, { ...path, level: 0 }, style, createIdentity);
+    project = addWalls(project, [{ ...path, level: 0 }], style, createIdentity);
   }
   const openings = OPENINGS.map(({ position, ...overrides }) => {
     const [wall] = findWalls(project, getBounds([position]), 0).sort(

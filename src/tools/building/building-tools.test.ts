@@ -296,6 +296,17 @@ describe("furniture", () => {
     expect(editor.getProject().furniture).toMatchObject([{ position: [3.7, 1.5], rotation: -90 }]);
   });
 
+  test("a cabinet that is lowered in Elevation stays on its floor", () => {
+    const editor = createEditor("furniture");
+    editor.tools.furniture.choosePiece("wall-cabinet");
+    editor.tapPlane([2, 2.8]);
+    showFront(editor);
+
+    editor.tools.move.moveSelection(0.2, 270);
+
+    expect(editor.getProject().furniture).toMatchObject([{ level: 0, elevation: 1.25 }]);
+  });
+
   test("a pendant lamp hangs from the height of the walls around it", () => {
     const editor = createEditor("furniture", { walls: buildRoomWalls({ height: 3.2 }) });
     editor.tools.furniture.choosePiece("pendant-lamp");

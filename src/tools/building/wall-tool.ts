@@ -5,9 +5,9 @@ import { straightenPolyline } from "@/geometry/straighten";
 import type { Plane, Polyline } from "@/geometry/types";
 import { joinWall } from "@/model/building/wall-joins";
 import { removeElements } from "@/model/edits/element-edits";
-import { addWalls, createWalls, type WallStyle } from "@/model/edits/wall-edits";
+import { addWalls, createWalls, type WallPath, type WallStyle } from "@/model/edits/wall-edits";
 import { filterByType } from "@/model/elements";
-import type { Project } from "@/model/schemas/project";
+import type { Stroke } from "@/model/schemas/elements";
 
 import { createAreaShape, type DraftShape } from "../draft";
 import type { ToolContext } from "../tool";
@@ -32,8 +32,9 @@ export class WallTool extends LevelPathTool {
 
   constructor(context: ToolContext) {
     super(context, {
-      onComplete: (plane, polyline) => this.commitWalls(plane, polyline),
-      getPreviewShapes: (plane, points) => this.previewWalls(plane, { points, closed: false }),
+      onComplete: (plane, polyline) => this.commitWalls([this.createPath(plane, polyline)]),
+      getPreviewShapes: (plane, points) =>
+        this.previewWalls(this.createPath(plane, { points, closed: false })),
     });
   }
 
@@ -50,42 +51,41 @@ export class WallTool extends LevelPathTool {
   /** Replaces the selected strokes with walls along them. A sketch is straightened first. */
   convertSelectedStrokes(): void {
     const strokes = filterByType(this.context.getSelectedElements(), "stroke");
-    this.context.applyEdit("walls", (project) =>
-      strokes.reduce(
-        (result, stroke) =>
-          this.addWallsAlong(
-            result,
-            stroke.plane,
-            stroke.kind === "freehand" ? straightenPolyline(stroke).polyline : stroke,
-          ),
-        removeElements(project, strokes),
+    const paths = strokes.map((stroke) =>
+      this.createPath(
+        stroke.plane,
+        stroke.kind === "freehand" ? straightenPolyline(stroke).polyline : stroke,
       ),
     );
+    this.commitWalls(paths, strokes);
     this.context.selectElements([]);
   }
 
-  private getWallInput(plane: Plane, polyline: Polyline) {
-    const { thickness, height, alignment, isFlipped } = this.settingsStore.getState();
-    return {
-      path: { ...toLevelPath(plane, polyline), isFlipped },
-      style: { thickness, alignment, height: height ?? this.context.getProject().defaultHeight },
-    };
+  private createPath(plane: Plane, polyline: Polyline): WallPath {
+    return { ...toLevelPath(plane, polyline), isFlipped: this.settingsStore.getState().isFlipped };
   }
 
-  private addWallsAlong(project: Project, plane: Plane, polyline: Polyline): Project {
-    const { path, style } = this.getWallInput(plane, polyline);
-    return addWalls(project, path, style, () => this.context.createIdentity());
+  private getStyle(): WallStyle {
+    const { thickness, height, alignment } = this.settingsStore.getState();
+    return { thickness, alignment, height: height ?? this.context.getProject().defaultHeight };
   }
 
-  private commitWalls(plane: Plane, polyline: Polyline): void {
-    this.context.applyEdit("walls", (project) => this.addWallsAlong(project, plane, polyline));
+  private commitWalls(paths: readonly WallPath[], sourceStrokes: readonly Stroke[] = []): void {
+    const { context } = this;
+    context.applyEdit("walls", (project) =>
+      addWalls(removeElements(project, sourceStrokes), paths, this.getStyle(), () =>
+        context.createIdentity(),
+      ),
+    );
     this.settingsStore.setState({ isFlipped: false });
   }
 
-  private previewWalls(plane: Plane, polyline: Polyline): DraftShape[] {
-    const { path, style } = this.getWallInput(plane, polyline);
+  private previewWalls(path: WallPath): DraftShape[] {
     let wallCount = 0;
-    const walls = createWalls(path, style, () => ({ id: String(wallCount++), layerId: "" }));
+    const walls = createWalls(path, this.getStyle(), () => ({
+      id: String(wallCount++),
+      layerId: "",
+    }));
     return walls.map((wall) =>
       createAreaShape(createGroundPlane(path.level), {
         boundary: joinWall(wall, () => walls).footprint,
