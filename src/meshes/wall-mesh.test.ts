@@ -4,10 +4,10 @@ import { composeMatrix2, transformPoints2 } from "@/geometry/matrix2";
 import { resolveBuilding } from "@/model/building/building-index";
 import { WALL_ALIGNMENTS } from "@/model/schemas/building";
 
+import { buildWallMesh } from "./wall-mesh";
 import { buildProject } from "../../test/builders";
 import { buildOpening, buildRoomWalls, buildWalls } from "../../test/building-fixtures";
 import { getEdges, getSignedVolume } from "../../test/mesh-measures";
-import { buildWallMesh } from "./wall-mesh";
 
 function buildMeshes(walls, openings = []) {
   return resolveBuilding(buildProject({ walls, openings })).walls.map(buildWallMesh);

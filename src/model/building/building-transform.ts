@@ -14,11 +14,11 @@ import { getAngle, getLength, getUnitVector, roundPoint, scaleVector } from "@/g
 import { getLength3 } from "@/geometry/vector3";
 
 import { EditError } from "../edit-error";
-import type { Element } from "../schemas/project";
 import { isResolvedMolding } from "./molding";
 import type { ResolvedOpening } from "./opening-fit";
 import { getFaceNormal, MIN_STOREY_HEIGHT } from "./wall";
 import type { Furniture, Molding, Opening, Room, Wall } from "../schemas/building";
+import type { Element } from "../schemas/project";
 
 /** How a world transform acts on upright content. It refuses one that would tilt or invert it. */
 function createUprightMapping(matrix: Matrix4) {

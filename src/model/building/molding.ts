@@ -12,10 +12,10 @@ import { getDistance, roundPoint } from "@/geometry/vector2";
 import type { ElementIdentity } from "../elements";
 import { MOLDING_PROFILES, type MoldingProfileId } from "../molding-profiles";
 import { ARCHITRAVE_MARGIN } from "../opening-shapes";
-import type { Element } from "../schemas/project";
 import { type ResolvedOpening, toPlanPoint } from "./opening-fit";
 import type { ResolvedRoom } from "./room";
 import type { Molding, Room } from "../schemas/building";
+import type { Element } from "../schemas/project";
 
 export type MoldingStyle = Pick<Molding, "profile" | "elevation">;
 

@@ -5,9 +5,9 @@ import { getPolygonArea, getSignedArea } from "@/geometry/polygon";
 import { unitePolygons } from "@/geometry/polygon-boolean";
 import { getUnitVector, scaleVector } from "@/geometry/vector2";
 
+import { resolveBuilding } from "./building-index";
 import { buildProject } from "../../../test/builders";
 import { buildRoomWalls, buildWalls } from "../../../test/building-fixtures";
-import { resolveBuilding } from "./building-index";
 
 function resolveWalls(walls) {
   return resolveBuilding(buildProject({ walls })).walls;

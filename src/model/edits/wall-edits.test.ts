@@ -7,6 +7,9 @@ import {
 import { createRectangle } from "@/geometry/shapes";
 import { WORLD_ORIGIN, X_AXIS } from "@/geometry/vector3";
 
+import { addElements, removeElements, replaceElements, transformElements } from "./element-edits";
+import { addWalls, reshapeWalls, setWallLength } from "./wall-edits";
+import { applyMaterialToRegion, splitWall } from "./wall-splitting";
 import { buildDimension, buildProject, createSequentialIds } from "../../../test/builders";
 import {
   buildOpening,
@@ -20,9 +23,6 @@ import {
 import { findRoomRegion, resolveBuilding } from "../building/building-index";
 import { getOpeningBounds } from "../building/opening-fit";
 import { getOpeningSymbol } from "../building/opening-symbol";
-import { addElements, removeElements, replaceElements, transformElements } from "./element-edits";
-import { addWalls, reshapeWalls, setWallLength } from "./wall-edits";
-import { applyMaterialToRegion, splitWall } from "./wall-splitting";
 
 const walls = buildRoomWalls();
 const [southWall, eastWall, northWall, westWall] = walls;

@@ -95,7 +95,7 @@ export function findFacingRegion(
 }
 
 /** Returns the wall faces that look into `region`. */
-export function findRegionFaces(project: Project, region: Polygon, level: number) {
+function findRegionFaces(project: Project, region: Polygon, level: number) {
   return findWalls(project, getBounds(region.boundary), level).flatMap((wall) =>
     WALL_SIDES.filter((side) =>
       getFaceStretches(wall, side).some(({ probe }) => isPointInPolygon(probe, region)),

@@ -61,7 +61,7 @@ export function getFurnitureMatrix(furniture: Furniture, elevation = furniture.e
   ]);
 }
 
-export function isLamp({ catalogId }: Furniture): boolean {
+function isLamp({ catalogId }: Furniture): boolean {
   return FURNITURE_CATALOG[catalogId].lightPosition !== undefined;
 }
 

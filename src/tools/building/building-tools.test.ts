@@ -4,6 +4,7 @@ import { createRectangle } from "@/geometry/shapes";
 import { getElementMesh } from "@/meshes/element-mesh";
 import { resolveBuilding } from "@/model/building/building-index";
 
+import { selectJoinedWalls } from "./wall-commands";
 import { buildSolid, buildStroke } from "../../../test/builders";
 import {
   buildOpening,
@@ -18,7 +19,6 @@ import {
   duplicateSelection,
   mirrorSelection,
 } from "../selection/selection-commands";
-import { selectJoinedWalls } from "./wall-commands";
 
 const walls = buildRoomWalls();
 const door = buildOpening(walls[0].id);

@@ -8,6 +8,7 @@ import {
   transformVector3,
 } from "@/geometry/matrix4";
 import { createGroundPlane, intersectRayWithPlane, toWorldPoint } from "@/geometry/plane";
+import type { Matrix4 } from "@/geometry/types";
 import { getDotProduct, roundPoint, scaleVector } from "@/geometry/vector2";
 import { resolveBuilding } from "@/model/building/building-index";
 import { transformFurniture, transformWall } from "@/model/building/building-transform";
@@ -19,14 +20,13 @@ import { stretchJoinedWalls } from "@/model/edits/joined-walls";
 import { alignFurniture, getFurnitureMatrix } from "@/model/furniture/placement";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { Furniture, Wall } from "@/model/schemas/building";
-import type { Matrix4 } from "@/geometry/types";
 
 import { createLengthShape, createPathShape, type DraftShape } from "../draft";
 import { snapLength } from "../point-input";
 import type { PointerInput, ToolContext } from "../tool";
+import { createOpeningDraft, isPlanView } from "./opening-draft";
 import type { TransformTracker } from "../transform/transform-commands";
 import { trackFreeTranslation } from "../transform/translation-trackers";
-import { createOpeningDraft, isPlanView } from "./opening-draft";
 
 /** Returns the world transform that takes a piece from `before` to `after`. */
 export function getFurnitureMove(before: Furniture, after: Furniture): Matrix4 {

@@ -17,9 +17,9 @@ import { createAreaShape, createPathShape, type DraftShape } from "../draft";
 import { findElementsAt } from "../hit-testing";
 import { snapLength } from "../point-input";
 import { type PointerInput, Tool, type ToolContext, type TouchHandler } from "../tool";
-import { previewTransform } from "../transform/transform-commands";
 import { getFurnitureMove, trackElementDrag } from "./element-drags";
 import { createRefusalStep, toWorldPlanPoint } from "./plan-input";
+import { previewTransform } from "../transform/transform-commands";
 
 interface FurnitureState {
   readonly catalogId: CatalogId;

@@ -6,8 +6,8 @@ import {
   getProjectionMatrix,
   GROUND_PLANE,
 } from "@/geometry/plane";
-import { findEnclosingRegion } from "@/geometry/regions/find-enclosing-region";
 import { isPointInPolygon } from "@/geometry/polygon";
+import { findEnclosingRegion } from "@/geometry/regions/find-enclosing-region";
 import type { Point2, Polygon } from "@/geometry/types";
 import { findRoomRegion } from "@/model/building/building-index";
 import { createRoom, getRegionCenter } from "@/model/building/room";

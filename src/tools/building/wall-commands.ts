@@ -1,10 +1,10 @@
 import { expandBounds, getBounds } from "@/geometry/bounds";
+import { getIntervalCenter } from "@/geometry/interval";
 import { getDistanceToSegment, getSegments, intersectSegments } from "@/geometry/segment";
 import { GAP_TOLERANCE } from "@/geometry/tolerances";
 import { findWalls } from "@/model/building/building-index";
 import { getWallLength } from "@/model/building/wall";
 import type { ResolvedWall } from "@/model/building/wall-seams";
-import { getIntervalCenter } from "@/geometry/interval";
 import { splitWall } from "@/model/edits/wall-splitting";
 
 import type { ToolContext } from "../tool";

@@ -5,11 +5,11 @@ import { addVectors, getUnitVector, scaleVector, subtractVectors } from "@/geome
 import { roundPoint3 } from "@/geometry/vector3";
 import { getWorldBounds } from "@/meshes/element-mesh";
 
-import { trackElementDrag } from "../building/element-drags";
 import { createArrowGizmo, type GizmoPart } from "./gizmo";
 import type { TransformTracker } from "./transform-commands";
 import { type TransformDrag, TransformTool } from "./transform-tool";
 import { trackAxisTranslation, trackSnappedTranslation } from "./translation-trackers";
+import { trackElementDrag } from "../building/element-drags";
 
 export class MoveTool extends TransformTool {
   /** Moves the selection on the working plane. */

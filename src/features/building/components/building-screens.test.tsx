@@ -26,7 +26,7 @@ test("the empty Projects screen opens the sample flat, whose rooms are listed", 
   chooseTool("Build", "Room");
   pressControl("Room areas");
 
-  expect(screen.getByTestId("room-list")).toHaveTextContent(/Total62\.66 m²/);
+  expect(await screen.findByTestId("room-list")).toHaveTextContent(/Total62\.66 m²/);
 });
 
 test("a door takes a typed distance from its corner", async () => {

@@ -12,9 +12,9 @@ import { getMoldingContour } from "@/model/building/molding";
 import { getSelectedElements } from "@/store/document-store";
 
 import { getProfileName } from "../building-titles";
-import { useRoomNaming } from "../hooks/use-room-naming";
 import { MoldingStyleFields, ProfilePicture } from "./molding-style-fields";
 import { SettingsChip } from "./settings-chip";
+import { useRoomNaming } from "../hooks/use-room-naming";
 
 function ProfileChip() {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Polygon } from "react-native-svg";
 
+import { Chip } from "@/components/chip";
 import { useColors } from "@/components/color-scheme";
 import { NumberField } from "@/components/number-field";
-import { Chip } from "@/components/chip";
 import { Row } from "@/components/row";
 import { useProjectUnit } from "@/features/editor/editor-context";
 import { getSharedValue } from "@/features/inspector/hooks/use-element-update";

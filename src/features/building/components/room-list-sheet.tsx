@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { useColors } from "@/components/color-scheme";
+import { Icon } from "@/components/icon";
 import { Sheet } from "@/components/sheet";
 import { StatusIcon, StatusView } from "@/components/status-view";
 import { Touchable } from "@/components/touchable";
 import { useDocumentState, useEditor, useLengthFormat } from "@/features/editor/editor-context";
 import { MaterialSwatch } from "@/features/materials/components/material-swatch";
-import { Icon } from "@/components/icon";
 import { getWorldBounds } from "@/meshes/element-mesh";
 import type { ResolvedRoom } from "@/model/building/room";
 import { getRoomSchedule, type ScheduleRow } from "@/model/building/room-schedule";

@@ -8,9 +8,9 @@ import { useDocumentState } from "@/features/editor/editor-context";
 import { filterByType } from "@/model/elements";
 import { getSelectedElements } from "@/store/document-store";
 
-import { useRoomNaming } from "../hooks/use-room-naming";
 import { RoomPartChips } from "./room-fields";
 import { RoomListSheet } from "./room-list-sheet";
+import { useRoomNaming } from "../hooks/use-room-naming";
 
 export function RoomOptions() {
   const { t } = useTranslation();
