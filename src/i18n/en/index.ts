@@ -7,6 +7,7 @@ import { editor } from "./editor";
 import { exportErrors } from "./export-errors";
 import { exporting } from "./exporting";
 import { fills } from "./fills";
+import { guide } from "./guide";
 import { importErrors } from "./import-errors";
 import { importing } from "./importing";
 import { inspector } from "./inspector";
@@ -28,6 +29,7 @@ export const en = {
   common,
   projects,
   settings,
+  guide,
   editor,
   tools,
   inspector,
