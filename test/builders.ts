@@ -143,6 +143,7 @@ export function buildImportedAsset(overrides: Partial<ImportedAsset> = {}): Impo
     unitScale: 1,
     companionFiles: [],
     hiddenLayerNames: [],
+    materialId: null,
     ...overrides,
   };
 }

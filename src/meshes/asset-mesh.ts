@@ -67,7 +67,7 @@ export function buildAssetMesh(asset: ResolvedAsset): ElementMesh {
       return createLineMesh(buildDrawingLines(content.drawing, visibility, getAssetMatrix(asset)));
     }
     case "model":
-      return buildModelMesh(content.model, getAssetMatrix(asset));
+      return buildModelMesh(content.model, getAssetMatrix(asset), asset.materialId);
     case "missing":
       return createLineMesh([
         { segments: getAssetBoxEdges(asset), color: PLACEHOLDER_COLOR, width: 1.5 },

@@ -31,3 +31,9 @@ test("keeps normals perpendicular to their faces under shear", () => {
 
   expect(Math.max(...errors)).toBeLessThan(1e-6);
 });
+
+test("a replacing material is mapped in metres", () => {
+  const [surface] = buildModelMesh(BOX_MODEL, MIRRORING_SCALE, "oak").surfaces;
+
+  expect([surface.finish.materialId, Math.min(...surface.uvs)]).toEqual(["oak", -8]);
+});

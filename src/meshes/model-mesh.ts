@@ -1,16 +1,28 @@
 import { EMPTY_BOUNDS3, getPositionBounds, mergeBounds3 } from "@/geometry/bounds3";
+import { getFrameOrigin } from "@/geometry/frame";
 import type { Matrix4 } from "@/geometry/types";
 import type { ParsedModel } from "@/model/parsed-model";
 
 import { transformTriangleMesh } from "./mesh-transform";
+import { projectBoxUvs } from "./texture-coordinates";
 import type { ElementMesh, Surface } from "./types";
 
-/** `matrix` maps the model's own units to the world. */
-export function buildModelMesh(model: ParsedModel, matrix: Matrix4): ElementMesh {
-  const surfaces = model.meshes.map((mesh): Surface => ({
-    ...transformTriangleMesh(matrix, mesh),
-    finish: { kind: "imported", material: mesh.material },
-  }));
+/** `matrix` maps the model's own units to the world. `materialId` replaces its own materials. */
+export function buildModelMesh(
+  model: ParsedModel,
+  matrix: Matrix4,
+  materialId: string | null = null,
+): ElementMesh {
+  const surfaces = model.meshes.map((modelMesh): Surface => {
+    const mesh = transformTriangleMesh(matrix, modelMesh);
+    if (materialId === null)
+      return { ...mesh, finish: { kind: "imported", material: modelMesh.material } };
+    return {
+      ...mesh,
+      uvs: projectBoxUvs(mesh, getFrameOrigin(matrix)),
+      finish: { kind: "material", materialId },
+    };
+  });
   const bounds = surfaces
     .map((surface) => getPositionBounds(surface.positions))
     .reduce(mergeBounds3, EMPTY_BOUNDS3);

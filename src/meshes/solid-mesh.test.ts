@@ -188,3 +188,16 @@ test("gives finite normals to a profile with a repeated point", () => {
 
   expect(normals.every(Number.isFinite)).toBe(true);
 });
+
+test("the texture of a cornice runs along its length", () => {
+  const plane = { kind: "elevation", origin: [0, 0, 0], normal: [0, -1, 0] };
+  const profile = [
+    [0, 0],
+    [0.2, 0.2],
+    [0, 0.2],
+  ];
+
+  const { uvs } = buildSolidMesh(buildSolid({ plane, profile, height: 5 })).surfaces[0];
+
+  expect(Math.max(...uvs.filter((_, index) => index % 2 === 0))).toBe(5);
+});

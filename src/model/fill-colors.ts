@@ -18,13 +18,19 @@ const BACKGROUND_FRACTION = 0.14;
 const TINT_FRACTION = 0.3;
 
 /** Returns the colour behind a pattern's lines, which is also the end of a gradient. */
-export function getPatternBackground(fill: Pick<Fill, "colorA" | "colorB">): string {
-  return fill.colorB ?? mixColors(PAPER_COLOR, fill.colorA, BACKGROUND_FRACTION);
+export function getPatternBackground(
+  fill: Pick<Fill, "colorA" | "colorB">,
+  paperColor = PAPER_COLOR,
+): string {
+  return fill.colorB ?? mixColors(paperColor, fill.colorA, BACKGROUND_FRACTION);
 }
 
 /** Returns the flat colour that replaces a pattern too dense to draw. */
-export function getPatternTint(fill: Pick<Fill, "colorA" | "colorB">): string {
-  return mixColors(getPatternBackground(fill), fill.colorA, TINT_FRACTION);
+export function getPatternTint(
+  fill: Pick<Fill, "colorA" | "colorB">,
+  paperColor = PAPER_COLOR,
+): string {
+  return mixColors(getPatternBackground(fill, paperColor), fill.colorA, TINT_FRACTION);
 }
 
 /**

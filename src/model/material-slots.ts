@@ -32,6 +32,7 @@ export function getMaterialSlots(element: Element): MaterialSlot[] {
     case "room":
       return [createSlot(element, "floorMaterialId"), createSlot(element, "ceilingMaterialId")];
     case "fill":
+    case "importedAsset":
       return [
         {
           ...createSlot(element, "materialId"),

@@ -1,9 +1,9 @@
 import { IDENTITY_MATRIX4, multiplyMatrices4, transformVector3 } from "@/geometry/matrix4";
 import { getPlaneMatrix } from "@/geometry/plane";
 import { roundCoordinate } from "@/geometry/tolerances";
-import type { Contour, Matrix4, Plane, Polygon } from "@/geometry/types";
+import type { Contour, Matrix4, Plane, Point3, Polygon } from "@/geometry/types";
 import { roundPoint } from "@/geometry/vector2";
-import { getLength3 } from "@/geometry/vector3";
+import { getLength3, normalizeVector3 } from "@/geometry/vector3";
 
 import type { ElementIdentity } from "./elements";
 import { DEFAULT_MATERIAL } from "./materials";
@@ -36,6 +36,10 @@ export function getSolidFrame(solid: Solid): Matrix4 {
 
 export function getSolidProfile(solid: Solid): Polygon {
   return { boundary: solid.profile, holes: solid.holes };
+}
+
+export function getExtrusionDirection(solid: Solid): Point3 {
+  return normalizeVector3(transformVector3(solid.transform, solid.plane.normal));
 }
 
 function getHeightScale(solid: Solid): number {

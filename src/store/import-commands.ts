@@ -57,6 +57,7 @@ function createDrawingAsset(
     unitScale,
     transform: getPlaneMatrix(getWorkingPlane(view)),
     hiddenLayerNames: drawing.layers.filter((layer) => !layer.visible).map((layer) => layer.name),
+    materialId: null,
   };
 }
 
@@ -74,6 +75,7 @@ function createModelAsset(
     unitScale,
     transform: UP_AXIS_MATRICES[upAxis],
     hiddenLayerNames: [],
+    materialId: null,
   };
   const [width, depth] = getBounds3Size(transformModelBounds(model, getAssetMatrix(asset)));
   const setback = view.viewMode === "elevation" ? Math.hypot(width, depth) / 2 : 0;

@@ -1,14 +1,16 @@
 import { getMeanScale2, transformPoint2 } from "@/geometry/matrix2";
-import { buildFillHatch, getHatchSpacing } from "@/meshes/fill-hatch";
+import {
+  buildFillHatch,
+  getHatchSpacing,
+  HATCH_WIDTH,
+  MAX_HATCH_SEGMENT_COUNT,
+} from "@/meshes/fill-hatch";
 import { getGradientLine, getPatternBackground, getPatternTint } from "@/model/fill-colors";
 
 import type { FillItem } from "../types";
 import { MEDIUM_LIMITS } from "./media";
 import { getVisibleBounds, PathWriter } from "./path-writer";
 import type { PictureOptions, PictureShape } from "./types";
-
-const HATCH_WIDTH = 0.7;
-const MAX_HATCH_SEGMENT_COUNT = 10_000;
 
 /** Returns null for a pattern that is too dense to read. */
 function buildHatchPathData({ fill, matrix }: FillItem, options: PictureOptions): string | null {
@@ -45,11 +47,13 @@ export function paintFill(item: FillItem, options: PictureOptions): PictureShape
   }
   const hatchPathData = buildHatchPathData(item, options);
   if (hatchPathData === null) {
-    return [{ kind: "path", pathData, style: { fill: getPatternTint(fill) } }];
+    return [
+      { kind: "path", pathData, style: { fill: getPatternTint(fill, options.palette.paper) } },
+    ];
   }
   const strokeWidth = HATCH_WIDTH * MEDIUM_LIMITS[options.medium].lineWidthScale;
   return [
-    { kind: "path", pathData, style: { fill: getPatternBackground(fill) } },
+    { kind: "path", pathData, style: { fill: getPatternBackground(fill, options.palette.paper) } },
     { kind: "path", pathData: hatchPathData, style: { stroke: fill.colorA, strokeWidth } },
   ];
 }

@@ -12,7 +12,7 @@ export const materials = {
   opacity: "Opacity",
   textureSize: "Pattern size",
   editHint: "Changes apply to everything in this project that has this material.",
-  fixedHint: "An imported model keeps the materials of its own file.",
+  lockedHint: "Unlock this item’s layer to give it a material.",
   names: {
     plaster: "Plaster",
     "paint-white": "White paint",

@@ -104,6 +104,8 @@ export const importedAssetSchema = z.object({
     .default([]),
   /** The drawing's own layers that are switched off. */
   hiddenLayerNames: z.array(z.string()).readonly().default([]),
+  /** Replaces a model's own materials. */
+  materialId: idSchema.nullable().default(null),
 });
 
 export const referenceImageSchema = z.object({

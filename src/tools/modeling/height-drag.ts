@@ -1,14 +1,13 @@
 import { getFrameOrigin } from "@/geometry/frame";
-import { getMatrixColumn } from "@/geometry/matrix4";
 import { projectRayOntoAxis, toWorldPoint } from "@/geometry/plane";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Point3, Ray } from "@/geometry/types";
-import { getDotProduct3, normalizeVector3, subtractVectors3 } from "@/geometry/vector3";
+import { getDotProduct3, subtractVectors3 } from "@/geometry/vector3";
 import { replaceElements } from "@/model/edits/element-edits";
 import { filterByType } from "@/model/elements";
 import type { Solid } from "@/model/schemas/elements";
 import { isValidHeight } from "@/model/schemas/primitives";
-import { getRealHeight, getSolidFrame, setRealHeight } from "@/model/solid";
+import { getExtrusionDirection, getRealHeight, getSolidFrame, setRealHeight } from "@/model/solid";
 
 import { findElementsAt, findSurfaceHits, HIT_TOLERANCE, isSelectable } from "../hit-testing";
 import { snapLength } from "../point-input";
@@ -36,10 +35,6 @@ export function trackHeight(
     if (input.hasMoved && isValidHeight(height)) lastValidHeight = height;
     return lastValidHeight;
   };
-}
-
-function getExtrusionDirection(solid: Solid): Point3 {
-  return normalizeVector3(getMatrixColumn(getSolidFrame(solid), 2));
 }
 
 function getDistanceToTopFace(solid: Solid, point: Point3): number {

@@ -54,7 +54,7 @@ export function SurfaceMaterialSheet({ surface }: { surface: PickedSurface }) {
       {material ? (
         <MaterialEditor key={material.id} material={material} />
       ) : (
-        <AppText isMuted>{t("materials.fixedHint")}</AppText>
+        <AppText isMuted>{t("materials.lockedHint")}</AppText>
       )}
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { DrawingActions } from "@/features/import/components/drawing-actions";
 import { LoadingFileRow } from "@/features/import/components/loading-file-row";
 import { ModelActions } from "@/features/import/components/model-actions";
 import { UnitField } from "@/features/import/components/unit-field";
+import { MaterialRow } from "@/features/materials/components/material-row";
 import { getModelBase, setModelBase } from "@/model/model-placement";
 import type { ResolvedAsset } from "@/model/resolved-elements";
 import type { ImportedAsset } from "@/model/schemas/elements";
@@ -30,6 +31,9 @@ export function ImportedAssetFields({ assets }: { assets: readonly ResolvedAsset
   if (content?.kind === "loading") return <LoadingFileRow fileName={asset.fileName} />;
   if (content?.kind === "missing") return <Notice tone="error" message={t("importing.missing")} />;
 
+  const assignMaterial = (materialId: string | null) =>
+    assets.map((selectedAsset) => ({ ...selectedAsset, materialId }));
+
   function changeUnit(unitScale: number) {
     updateAssets((selectedAsset) => setUnitScale(selectedAsset, unitScale));
     if (assets.some(({ type }) => type === "dxf")) viewController.fitAllViews();
@@ -43,6 +47,13 @@ export function ImportedAssetFields({ assets }: { assets: readonly ResolvedAsset
       />
       {content?.kind === "drawing" && <DrawingActions asset={asset} drawing={content.drawing} />}
       {content?.kind === "model" && <ModelActions asset={asset} model={content.model} />}
+      {assets.every(({ type }) => type !== "dxf") && (
+        <MaterialRow
+          materialId={getSharedValue(assets.map(({ materialId }) => materialId))}
+          assignMaterial={assignMaterial}
+          removeMaterial={() => assignMaterial(null)}
+        />
+      )}
     </>
   );
 }
