@@ -81,6 +81,8 @@ export function findCornerEnds(firstEnd: WallEnd, searchWalls: WallSearch): Wall
       if (ends.some((other) => other.wall.id === wall.id)) continue;
       const point = current.wall[current.end];
       const end = getDistance(point, wall.start) <= getDistance(point, wall.end) ? "start" : "end";
+      const reach = Math.max(wall.thickness, current.wall.thickness) + 2 * GAP_TOLERANCE;
+      if (getDistance(point, wall[end]) > reach) continue;
       if (isOnEndFace(current, wall[end]) || isOnEndFace({ wall, end }, point)) {
         ends.push({ wall, end });
       }

@@ -1,4 +1,4 @@
-import { doBoundsIntersect, getBounds } from "@/geometry/bounds";
+import { doBoundsIntersect, expandBounds, getBounds, isPointInBounds } from "@/geometry/bounds";
 import { getIntervalLength, type Interval, subtractIntervals } from "@/geometry/interval";
 import { getSignedArea } from "@/geometry/polygon";
 import type { SideCut } from "@/geometry/prism-cuts";
@@ -11,7 +11,7 @@ import {
 } from "@/geometry/segment-intervals";
 import { SMOOTH_TURN_DEGREES } from "@/geometry/shapes";
 import { GAP_TOLERANCE, GRID_STEP, roundCoordinate } from "@/geometry/tolerances";
-import type { Point2, Segment } from "@/geometry/types";
+import type { Bounds, Point2, Segment } from "@/geometry/types";
 import {
   addScaledVector,
   arePointsEqual,
@@ -30,6 +30,7 @@ import {
   type WallSide,
 } from "./wall";
 import type { JoinedWall } from "./wall-joins";
+import { memoizeByIdentity } from "../identity-cache";
 import type { Element } from "../schemas/project";
 
 /** The part of a face that another wall meets or crosses. */
@@ -49,18 +50,32 @@ export interface ResolvedWall extends JoinedWall {
   readonly cuts?: readonly SideCut[];
 }
 
+interface Neighbor {
+  readonly wall: JoinedWall;
+  readonly height: number;
+  /** Of its footprint, with a margin. */
+  readonly bounds: Bounds;
+}
+
 const MIN_SMOOTH_COSINE = Math.cos(toRadians(SMOOTH_TURN_DEGREES));
 
 export function isResolvedWall(element: Element): element is ResolvedWall {
   return element.elementType === "wall" && "seams" in element;
 }
 
+const toNeighbor = memoizeByIdentity((wall: JoinedWall): Neighbor => ({
+  wall,
+  height: wall.height,
+  bounds: expandBounds(getBounds(wall.footprint), GAP_TOLERANCE),
+}));
+
 function isSignificant(interval: Interval): boolean {
   return getIntervalLength(interval) > GAP_TOLERANCE;
 }
 
 /** True when a face of `wall` passes through `point` and looks about the same way as `normal`. */
-function doesFaceContinue(wall: JoinedWall, point: Point2, normal: Point2): boolean {
+function doesFaceContinue({ wall, bounds }: Neighbor, point: Point2, normal: Point2): boolean {
+  if (!isPointInBounds(point, bounds)) return false;
   return WALL_SIDES.some(
     (side) =>
       getDotProduct(getFaceNormal(wall, side), normal) > MIN_SMOOTH_COSINE &&
@@ -70,16 +85,16 @@ function doesFaceContinue(wall: JoinedWall, point: Point2, normal: Point2): bool
 }
 
 /** Returns the intervals of a footprint's `segment` that have a neighbour just outside them. */
-function findContacts(segment: Segment, normal: Point2, neighbors: readonly JoinedWall[]) {
+function findContacts(segment: Segment, normal: Point2, neighbors: readonly Neighbor[]) {
   const probe = {
     start: addScaledVector(segment.start, normal, GRID_STEP),
     end: addScaledVector(segment.end, normal, GRID_STEP),
   };
   const probeBounds = getSegmentBounds(probe);
   return neighbors
-    .filter(({ footprint }) => doBoundsIntersect(getBounds(footprint), probeBounds))
-    .flatMap(({ footprint, height }) =>
-      findEnclosedIntervals(probe, footprint).map((interval) => ({ interval, height })),
+    .filter(({ bounds }) => doBoundsIntersect(bounds, probeBounds))
+    .flatMap(({ wall, height }) =>
+      findEnclosedIntervals(probe, wall.footprint).map((interval) => ({ interval, height })),
     )
     .filter(({ interval }) => isSignificant(interval))
     .sort((a, b) => a.interval[0] - b.interval[0]);
@@ -87,9 +102,9 @@ function findContacts(segment: Segment, normal: Point2, neighbors: readonly Join
 
 /** Finds where `wall` touches `nearbyWalls`, so that they can be drawn as one body. */
 export function resolveWall(wall: JoinedWall, nearbyWalls: readonly JoinedWall[]): ResolvedWall {
-  const neighbors = nearbyWalls.filter(
-    (other) => other.id !== wall.id && areLevelsEqual(other.level, wall.level),
-  );
+  const neighbors = nearbyWalls
+    .filter((other) => other.id !== wall.id && areLevelsEqual(other.level, wall.level))
+    .map((other) => toNeighbor(other));
   const hasSameHeight = ({ height }: { height: number }) => areLevelsEqual(height, wall.height);
   const flushNeighbors = neighbors.filter(hasSameHeight);
   const outwardSign = getSignedArea(wall.footprint) > 0 ? -1 : 1;
