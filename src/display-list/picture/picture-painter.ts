@@ -84,7 +84,8 @@ export class PicturePainter {
           // Fills have no stroke width, so they come before the lines on them.
           const strokeWidth =
             (shape.kind === "path" && !shape.style.fill && shape.style.strokeWidth) || 0;
-          const sortKey = [PASSES.indexOf(paintedItem.pass), layer.order, level, strokeWidth];
+          const layerOrder = paintedItem.pass === "surface" ? 0 : layer.order;
+          const sortKey = [PASSES.indexOf(paintedItem.pass), layerOrder, level, strokeWidth];
           const groupKey = sortKey.join() + getStyleKey(shape);
           const group = groups.get(groupKey);
           if (group) group.shapes.push(shape);
