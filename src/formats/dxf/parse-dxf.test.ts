@@ -209,7 +209,7 @@ describe("mutated files", () => {
 
     fc.assert(
       fc.property(mutations, (lines) => isParsedOrRefused(Buffer.from(lines.join("\n")))),
-      { numRuns: 1000 },
+      { numRuns: Number(process.env.FUZZ_CASE_COUNT ?? 1000) },
     );
   });
 
