@@ -20,18 +20,18 @@ export const common = {
   share: "Teilen",
   undo: "Rückgängig",
   redo: "Wiederholen",
-  layerName: "Ebene {{number}}",
+  layerName: "Layer {{number}}",
   units: { mm: "Millimeter", cm: "Zentimeter", m: "Meter", in: "Zoll", ft: "Fuß" },
   unitWithSymbol: "{{name}} ({{symbol}})",
   backgrounds: { light: "Hell", dark: "Dunkel" },
   notFound: {
     title: "Hier gibt es nichts zu öffnen",
-    description: "Dieser Link führt zu keinem Projekt und keiner Ansicht in Lintel.",
+    description: "Dieser Link führt zu keinem Projekt und keiner Seite in Lintel.",
   },
   routeError: {
     title: "Etwas ist schiefgelaufen",
     description:
-      "Diese Ansicht konnte nicht angezeigt werden. Ihre gespeicherten Projekte sind nicht betroffen.",
+      "Diese Seite konnte nicht angezeigt werden. Ihre gespeicherten Projekte sind nicht betroffen.",
   },
   keypad: {
     entry: "Eingabe für {{label}}",
@@ -61,4 +61,4 @@ export const common = {
     blue: "Blau",
     violet: "Violett",
   },
-} satisfies Partial<typeof english>;
+} satisfies typeof english;

@@ -9,4 +9,4 @@ export const numberErrors = {
   "number-divided-by-zero": "Durch null kann nicht geteilt werden",
   "number-too-large": "Diese Zahl ist zu groß",
   "number-out-of-range": "Geben Sie einen Wert von {{minimum}} bis {{maximum}} ein",
-} satisfies Partial<typeof english>;
+} satisfies typeof english;

@@ -63,4 +63,4 @@ export const projects = {
     },
     chooseAnother: "Andere Datei wählen",
   },
-} satisfies Partial<typeof english>;
+} satisfies typeof english;

@@ -6,7 +6,7 @@ export const settings = {
   defaultUnit: "Standardeinheit",
   background: "Hintergrund",
   backgroundHint:
-    "Gilt für diese Ansichten und für neue Projekte. Jedes Projekt behält seinen eigenen.",
+    "Gilt für diese Seiten und für neue Projekte. Jedes Projekt behält seinen eigenen.",
   snapTolerance: "Fangtoleranz",
   pixels: "{{value}} px",
   language: "Sprache",
@@ -25,4 +25,4 @@ export const settings = {
     legal: "Rechtliches",
     licenses: "Open-Source-Lizenzen",
   },
-} satisfies Partial<typeof english>;
+} satisfies typeof english;

@@ -5,7 +5,7 @@ export const storageErrors = {
   "package-unreadable": "Paket nicht lesbar",
   "package-too-large": "Dieses Projekt ist zu groß. Ein Paket fasst bis zu {{megabytes}} MB.",
   "package-too-many-files":
-    "Dieses Projekt hat zu viele Dateien. Ein Paket fasst bis zu {{limit}}.",
+    "Dieses Projekt hat zu viele Dateien. Ein Paket fasst bis zu {{limit, number}}.",
   "package-drawing-too-large":
     "Die Zeichnung dieses Projekts ist zu umfangreich. Ein Paket fasst bis zu {{megabytes}} MB Zeichnungsdaten.",
   "project-not-found": "Dieses Projekt ist nicht mehr auf diesem Gerät",
@@ -15,4 +15,4 @@ export const storageErrors = {
   "storage-full":
     "Der Gerätespeicher ist voll. Geben Sie Speicher frei und versuchen Sie es erneut.",
   "storage-write-failed": "Speichern fehlgeschlagen. Bitte versuchen Sie es erneut.",
-} satisfies Partial<typeof english>;
+} satisfies typeof english;

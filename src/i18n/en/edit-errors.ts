@@ -16,7 +16,7 @@ export const editErrors = {
   "layer-hidden": "“{{name}}” is hidden",
   "layer-locked": "“{{name}}” is locked",
   "length-not-positive": "The length must be more than zero",
-  "molding-follows-room": "This molding follows its room. Set its height in the Inspector",
+  "molding-follows-room": "This molding follows its room. Set its height in the Inspector.",
   "must-stay-upright": "Walls, rooms, moldings and furniture stay upright",
   "name-empty": "Type a name",
   "needs-level-plane": "Switch to Top, or to a level plane in Perspective",

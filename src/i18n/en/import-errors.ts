@@ -15,5 +15,5 @@ export const importErrors = {
   "import-open-project-unsaved":
     "The open project could not be saved, so it stays open. Free some space and try again.",
   "import-conversion-too-large":
-    "Up to {{maxElementCount, number}} lines and texts with {{maxPointCount, number}} points can be converted. Switch off some of the drawing’s layers first.",
+    "Up to {{maxElementCount, number}} lines and texts with {{maxPointCount, number}} points can be converted. Hide some of the drawing’s layers first.",
 } satisfies Record<ImportErrorCode, string>;

@@ -35,7 +35,7 @@ export const importing = {
   destination: {
     question: "Which project does it go into?",
     newProjectDescription: "Named after the file",
-    openProjectDescription: "Open now",
+    openProjectDescription: "Currently open",
   },
   placed: "Placed “{{name}}”",
   report: {
@@ -48,7 +48,7 @@ export const importing = {
   loading: "Loading {{name}}",
   missing:
     "This file is missing from the project or damaged, so a red outline stands in for it. Delete the outline and import the file again.",
-  tilt: { action: "Tip by 90°", description: "For a model that lies on its side" },
+  tilt: { action: "Tilt by 90°", description: "For a model that lies on its side" },
   drawingLayers: "Layers of the drawing",
   visibleLayerCount: "{{visibleCount}} of {{layerCount}} shown",
   showAll: "Show all",

@@ -1,7 +1,7 @@
 export const inspector = {
   title: "Inspector",
-  selectedCount_one: "{{count}} item",
-  selectedCount_other: "{{count}} items",
+  selectedCount_one: "{{count, number}} item",
+  selectedCount_other: "{{count, number}} items",
   types: {
     line: "Line",
     polyline: "Polyline",

@@ -2,8 +2,8 @@ export const layers = {
   title: "Layers",
   add: "Add layer",
   active: "Active",
-  itemCount_one: "{{count}} item",
-  itemCount_other: "{{count}} items",
+  itemCount_one: "{{count, number}} item",
+  itemCount_other: "{{count, number}} items",
   show: "Show",
   unlock: "Unlock",
   showLayer: "Show {{name}}",
@@ -17,9 +17,9 @@ export const layers = {
   delete: "Delete layer",
   deleteTitle: "Delete {{name}}?",
   contentQuestion_one:
-    "This layer holds {{count}} item. Move it to another layer, or delete it too?",
+    "This layer holds {{count, number}} item. Move it to another layer, or delete it too?",
   contentQuestion_other:
-    "This layer holds {{count}} items. Move them to another layer, or delete them too?",
+    "This layer holds {{count, number}} items. Move them to another layer, or delete them too?",
   moveTo: "Move to",
   moveContent: "Move content, delete layer",
   deleteContent: "Delete layer and content",

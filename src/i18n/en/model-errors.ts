@@ -20,8 +20,8 @@ export const modelErrors = {
     "This model is damaged: some of its points are missing or out of range. Export it again.",
   "model-nothing-to-export":
     "There is nothing to export in 3D yet. Draw a wall or extrude a shape first.",
-  "image-unreadable": "This image could not be read. Use a PNG or JPEG.",
-  "image-type-unsupported": "{{type}} images are not supported. Save it as PNG or JPEG.",
+  "image-unreadable": "This picture could not be read. Use a PNG or JPEG.",
+  "image-type-unsupported": "{{type}} pictures are not supported. Save this one as PNG or JPEG.",
   "image-too-large":
-    "This image is {{width}} × {{height}} pixels. Reduce it to {{maxSide}} or fewer on each side.",
+    "This picture is {{width}} × {{height}} pixels. Reduce it to {{maxSide}} or fewer on each side.",
 } satisfies Record<ModelErrorCode | ImageErrorCode, string>;

@@ -3,7 +3,7 @@ import type { OutOfRangeError } from "@/model/out-of-range-error";
 
 export const numberErrors = {
   "number-empty": "Type a number",
-  "number-invalid": "That is not a number or a sum of numbers",
+  "number-invalid": "That is not a number or a calculation",
   "number-ambiguous": "{{text}} could mean {{integer}} or {{decimal}}. Type one of those.",
   "number-unit-unknown": "“{{unit}}” is not a unit. Use mm, cm, m, ft or in.",
   "number-divided-by-zero": "A number cannot be divided by zero",

@@ -63,7 +63,7 @@ export const render = {
     saveToPhotos: "Save to Photos",
     saved: "Saved to Photos",
     denied:
-      "Lintel is not allowed to add to Photos. You can share the picture instead, or allow it in your phone's settings.",
+      "Lintel is not allowed to add to Photos. You can share the picture instead, or allow it in this device’s settings.",
     saveFailed: "The picture could not be saved to Photos. Try again, or share it instead.",
     shareFailed: "The picture could not be shared. Please try again.",
     largeFailed: "This device could not make the large picture, so this one is screen size",

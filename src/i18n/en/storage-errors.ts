@@ -4,7 +4,8 @@ export const storageErrors = {
   "package-too-new": "Made with a newer version",
   "package-unreadable": "Package unreadable",
   "package-too-large": "This project is too large. A package holds up to {{megabytes}} MB.",
-  "package-too-many-files": "This project has too many files. A package holds up to {{limit}}.",
+  "package-too-many-files":
+    "This project has too many files. A package holds up to {{limit, number}}.",
   "package-drawing-too-large":
     "This project has too much drawn in it. A package holds up to {{megabytes}} MB of drawing.",
   "project-not-found": "This project is no longer on this device",

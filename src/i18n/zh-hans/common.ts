@@ -60,4 +60,4 @@ export const common = {
     blue: "蓝色",
     violet: "紫色",
   },
-} satisfies Partial<typeof english>;
+} satisfies typeof english;

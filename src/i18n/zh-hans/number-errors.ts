@@ -8,4 +8,4 @@ export const numberErrors = {
   "number-divided-by-zero": "除数不能为零",
   "number-too-large": "数值过大",
   "number-out-of-range": "请输入 {{minimum}} 至 {{maximum}} 之间的数值",
-} satisfies Partial<typeof english>;
+} satisfies typeof english;

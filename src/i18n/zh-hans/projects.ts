@@ -60,4 +60,4 @@ export const projects = {
     },
     chooseAnother: "选择其他文件",
   },
-} satisfies Partial<typeof english>;
+} satisfies typeof english;

@@ -24,4 +24,4 @@ export const settings = {
     legal: "法律信息",
     licenses: "开源许可",
   },
-} satisfies Partial<typeof english>;
+} satisfies typeof english;

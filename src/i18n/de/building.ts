@@ -1,0 +1,81 @@
+import type { building as english } from "../en/building";
+
+export const building = {
+  elevation: "Höhe über Boden",
+  wall: {
+    settings: "Neue Wände",
+    convert: "Wände",
+    thickness: "Dicke",
+    alignment: "Bezugslinie",
+    alignments: { inner: "Innen", center: "Achse", outer: "Außen" },
+    flip: "Andere Seite",
+    flipDescription: "Setzt diesen Wandzug auf die andere Seite seiner Linie",
+    sides: { inner: "Innenseite", outer: "Außenseite" },
+    facesRoom: "Seite: {{name}}",
+    facesSpace: "Raumseite",
+    applyToRoom: "Für ganzen Raum",
+    split: "Trennen",
+    selectJoined: "Wandzug wählen",
+  },
+  opening: {
+    sill: "Brüstung",
+    shapes: { rectangular: "Rechteck", arched: "Bogen", round: "Rund" },
+    fromCorner: "Eckabstand",
+    corners: {
+      left: "Eckabstand links",
+      right: "Eckabstand rechts",
+      top: "Eckabstand oben",
+      bottom: "Eckabstand unten",
+    },
+    flipHinge: "Anschlag",
+    flipSwing: "Aufschlag",
+    flipSill: "Bankseite",
+  },
+  room: {
+    defaultName: "Raum {{number}}",
+    commonNames: {
+      living: "Wohnen",
+      bedroom: "Schlafen",
+      kitchen: "Küche",
+      bathroom: "Bad",
+      hall: "Flur",
+      dining: "Essen",
+      study: "Arbeiten",
+    },
+    floor: "Boden",
+    ceiling: "Decke",
+    dimensions: "Bemaßung",
+    materials: { floor: "Bodenbelag", ceiling: "Deckenmaterial" },
+    floorRotation: "Verlegerichtung",
+    measurements: "Umfang {{perimeter}} · Raumhöhe {{height}}",
+    notEnclosed: "Nicht umschlossen",
+    notEnclosedHint:
+      "Schließen Sie die Wände um diesen Raum oder ziehen Sie seinen Namen in einen geschlossenen Bereich.",
+    merged: "Teil von {{name}}",
+    list: "Raumflächen",
+    total: "Gesamt",
+    emptyTitle: "Noch keine Räume",
+    emptyDescription:
+      "Tippen Sie zwischen geschlossene Wände, um einen Raum zu benennen und seine Fläche zu messen.",
+  },
+  molding: {
+    profile: "Profil",
+    atCeiling: "An der Decke",
+    ownProfile: "Eigenes Profil",
+    ownProfileHint:
+      "Für ein eigenes Profil zeichnen Sie unter „Ansicht“ eine geschlossene Form und wählen „Leiste“.",
+  },
+  furniture: { turn: "Drehen" },
+  openSample: "Beispielwohnung öffnen",
+  sample: {
+    project: "Beispielwohnung",
+    layers: {
+      finishes: "Oberflächen",
+      furniture: "Möbel",
+      dimensions: "Bemaßung",
+      walls: "Wände",
+    },
+    rooms: { living: "Wohnen", bedroom: "Schlafen", bathroom: "Bad" },
+    views: { overview: "Übersicht", living: "Wohnzimmer", bedroom: "Schlafzimmer" },
+  },
+} satisfies typeof english;

@@ -1,0 +1,62 @@
+import type { OmitSingularForms } from "./omit-singular-forms";
+import type { importing as english } from "../en/importing";
+
+export const importing = {
+  formats: {
+    drawing: { title: "CAD 图纸", description: ".dxf · 可捕捉、可建模的平面图" },
+    model: { title: "三维模型", description: ".usdz，或 .obj 及其 .mtl 和贴图" },
+    image: { title: "描图底图", description: ".png 或 .jpg · 平面图的照片或扫描件" },
+  },
+  activeLayer: "文件将放在图层“{{name}}”上。",
+  chooseFile: "选择文件",
+  chooseAgain: "重新选择",
+  unnamedFile: "导入的文件",
+  reading: "正在读取文件…",
+  preview: "预览",
+  size: "尺寸",
+  modelSize: "宽 × 深 × 高",
+  pixelSize: "{{width}} × {{height}} 像素",
+  fileUnit: "文件单位",
+  unitRemarks: {
+    "too-small": "此尺寸对平面图来说偏小。",
+    "too-large": "此尺寸对平面图来说偏大。",
+    "map-coordinates": "此图纸似乎使用了测绘坐标。",
+    alternative: "若以{{unit}}为单位，则为 {{size}}。",
+    guessed: "文件未注明单位。请确认尺寸是否正确。",
+  },
+  unitNames: { mm: "毫米", cm: "厘米", m: "米", in: "英寸", ft: "英尺" },
+  useUnit: "使用{{unit}}",
+  upAxis: "向上轴",
+  upAxes: { y: "Y 轴向上", z: "Z 轴向上", stated: "按文件设置" },
+  missingFiles: "未找到：{{names}}。可不带这些材质导入模型，或同时选择模型的所有文件。",
+  missingTextures: "未找到：{{names}}。导入的模型将不含这些贴图。",
+  imageHint: "接下来，点按图片上的两个点并输入实际距离，以校准比例。",
+  place: { drawing: "放置图纸", model: "放置模型", image: "放置图片" },
+  startProject: "用它新建项目",
+  chooseProject: "选择项目",
+  destination: {
+    question: "要导入到哪个项目？",
+    newProjectDescription: "以文件名命名",
+    openProjectDescription: "当前已打开",
+  },
+  placed: "已放置“{{name}}”",
+  report: {
+    title: "图纸已放置",
+    skipped_other: "已略过 {{count, number}} 个对象，因为 Lintel 不支持其类型。",
+    count: "{{count, number}}",
+  },
+  loading: "正在加载 {{name}}",
+  missing: "此文件在项目中缺失或已损坏，现以红色轮廓代替。请删除轮廓并重新导入文件。",
+  tilt: { action: "翻转 90°", description: "用于扶正侧倒的模型" },
+  drawingLayers: "图纸的图层",
+  visibleLayerCount: "已显示 {{visibleCount}}/{{layerCount}}",
+  showAll: "全部显示",
+  hideAll: "全部隐藏",
+  moreLayers: "更多图层",
+  conversion: {
+    action: "转为可编辑线条",
+    description:
+      "显示的线条和文字：{{elementCount, number}} 个，上限为 {{maxElementCount, number}} 个。",
+    done: "图纸已转为可编辑的线条和文字",
+  },
+} satisfies OmitSingularForms<typeof english>;
