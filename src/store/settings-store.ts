@@ -20,6 +20,7 @@ const settingsSchema = z.object({
   language: z.string().nullable().catch(null),
   /** Null until the first stylus touch has offered the choice. */
   isStylusOnly: z.boolean().nullable().catch(null),
+  hasOfferedGuide: z.boolean().catch(false),
 });
 
 export type Settings = Readonly<z.infer<typeof settingsSchema>>;

@@ -7,6 +7,7 @@ import { IconButton } from "@/components/icon-button";
 import { Row } from "@/components/row";
 import { SegmentedControl } from "@/components/segmented-control";
 import { useIsWideLayout } from "@/components/use-is-wide-layout";
+import { GuideOffer } from "@/features/guide/components/guide-offer";
 import { CanvasStatusControls } from "@/features/import/components/canvas-status-controls";
 import {
   INSPECTOR_COLLAPSED_HEIGHT,
@@ -92,6 +93,7 @@ export function CanvasControls() {
           <View style={styles.readoutSlot}>
             <Readout />
           </View>
+          <GuideOffer />
           {isPerspective && <PerspectiveControls />}
           <CanvasStatusControls />
           <View style={styles.planeSlot}>{!isAboveInspector && <WorkingPlaneControl />}</View>

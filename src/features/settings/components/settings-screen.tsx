@@ -92,6 +92,7 @@ export function SettingsScreen() {
               onChange={(language) => settingsStore.setState({ language })}
             />
           </SettingsSheetRow>
+          <SettingsRow label={t("guide.title")} onPress={() => router.navigate("/guide")} />
           <SettingsRow
             label={t("settings.about.title")}
             value={Constants.expoConfig?.version}
