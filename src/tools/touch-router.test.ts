@@ -61,6 +61,26 @@ test("a touch that the system cancels leaves no mark", () => {
   expect([editor.getStrokes(), editor.getFeedback().draft.shapes]).toEqual([[], []]);
 });
 
+describe("a touch on a control", () => {
+  function drawWhileControlIsTouched(controlPoint) {
+    const { touchRouter, activateTool, getStrokes } = createTestEditor();
+    activateTool("freehand");
+    touchRouter.handleTouchesDown([{ id: 0, x: 100, y: 300 }]);
+    touchRouter.cancelTouchesAt(controlPoint);
+    touchRouter.handleTouchesMove([{ id: 0, x: 200, y: 300 }]);
+    touchRouter.handleTouchesUp([{ id: 0, x: 200, y: 300 }]);
+    return getStrokes();
+  }
+
+  test("leaves no mark when it also reaches the canvas", () => {
+    expect(drawWhileControlIsTouched({ x: 100, y: 300 })).toHaveLength(0);
+  });
+
+  test("keeps the stroke of another finger", () => {
+    expect(drawWhileControlIsTouched({ x: 30, y: 700 })).toHaveLength(1);
+  });
+});
+
 describe("with stylus only", () => {
   function createStylusEditor() {
     const editor = createTestEditor();

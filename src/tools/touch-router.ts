@@ -146,6 +146,13 @@ export class TouchRouter {
     if (phase === "navigating") this.target.endNavigation();
   }
 
+  /** Cancels the gesture if one of its touches landed at `point`. */
+  cancelTouchesAt(point: ScreenPoint): void {
+    const touches = Array.from(this.touches.values());
+    if (touches.some(({ start }) => getScreenDistance(start, point) <= TAP_SLOP))
+      this.cancelTouches();
+  }
+
   private navigateView(): void {
     const touches = Array.from(this.touches.values());
     const step = getNavigationStep(

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 
 import { Inspector } from "@/features/inspector/components/inspector";
 import { RenderControls } from "@/features/render/components/render-controls";
 import { useRenderState } from "@/features/render/hooks/use-render-state";
 
+import { useEditor } from "../editor-context";
 import { CanvasControls } from "./canvas-controls";
 import { EditorCanvas } from "./editor-canvas";
 import { useRefusalToasts } from "../hooks/use-refusal-toasts";
@@ -12,10 +13,8 @@ import { EditorTopBar } from "./top-bar/editor-top-bar";
 function EditingControls() {
   return (
     <>
-      <View style={styles.overlay}>
-        <EditorTopBar />
-        <CanvasControls />
-      </View>
+      <EditorTopBar />
+      <CanvasControls />
       <Inspector />
     </>
   );
@@ -24,11 +23,20 @@ function EditingControls() {
 /** The canvas fills the window and never resizes. Everything else lies over it. */
 export function EditorLayout() {
   const isRendering = useRenderState((state) => state.isActive);
+  const { touchRouter } = useEditor();
   useRefusalToasts();
+
+  /** On Android, gesture-handler also gives the canvas a touch in a control's `hitSlop`. */
+  function cancelCanvasTouch({ nativeEvent }: GestureResponderEvent) {
+    touchRouter.cancelTouchesAt({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+  }
+
   return (
     <>
       <EditorCanvas />
-      {isRendering ? <RenderControls /> : <EditingControls />}
+      <View onTouchStart={cancelCanvasTouch} style={styles.overlay}>
+        {isRendering ? <RenderControls /> : <EditingControls />}
+      </View>
     </>
   );
 }

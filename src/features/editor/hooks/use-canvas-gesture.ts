@@ -7,7 +7,11 @@ import { useApp } from "@/features/app-shell/app-context";
 
 import { useEditor } from "../editor-context";
 
-/** Sends raw touches to the touch router. Built-in pan and pinch would lose the start of a stroke. */
+/**
+ * Sends raw touches to the touch router, because a pan's own updates lose the start of a stroke.
+ * A pan carries them because it ends with the last finger. `Gesture.Manual` cannot be ended from
+ * the JavaScript thread, and Android then reports the previous gesture's `pointerType`.
+ */
 export function useCanvasGesture() {
   const { t } = useTranslation();
   const { touchRouter } = useEditor();
@@ -23,7 +27,7 @@ export function useCanvasGesture() {
       });
     }
 
-    return Gesture.Manual()
+    return Gesture.Pan()
       .withTestId("canvas-gesture")
       .runOnJS(true)
       .shouldCancelWhenOutside(false)
@@ -34,6 +38,7 @@ export function useCanvasGesture() {
       })
       .onTouchesMove(({ changedTouches }) => touchRouter.handleTouchesMove(changedTouches))
       .onTouchesUp(({ changedTouches }) => touchRouter.handleTouchesUp(changedTouches))
-      .onTouchesCancelled(() => touchRouter.cancelTouches());
+      .onTouchesCancelled(() => touchRouter.cancelTouches())
+      .onFinalize(() => touchRouter.cancelTouches());
   }, [touchRouter, settingsStore, t]);
 }

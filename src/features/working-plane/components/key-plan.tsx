@@ -109,7 +109,9 @@ export function KeyPlan({ size }: { size: Size }) {
     .runOnJS(true)
     .minDistance(4)
     .onUpdate((event) => setDraggedPlane(getPlaneAt(event)))
-    .onEnd((event) => viewController.setWorkingPlane(getPlaneAt(event)))
+    .onEnd((event, isCompleted) => {
+      if (isCompleted) viewController.setWorkingPlane(getPlaneAt(event));
+    })
     .onFinalize(() => setDraggedPlane(null));
 
   const markStyle = {
