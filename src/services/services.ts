@@ -50,10 +50,10 @@ export interface PhotoLibrary {
 
 export interface ViewCapture {
   /**
-   * Calls `renderFrame`, captures `view`, which holds the GL canvas, and resolves to the URI of a
-   * PNG in the cache directory.
+   * Calls `renderFrame`, captures `view`, which holds the canvas of `renderer`, and resolves to the
+   * URI of a PNG in the cache directory.
    */
-  capturePng(view: object, renderFrame: () => void): Promise<string>;
+  capturePng(view: object, renderFrame: () => void, renderer: WebGLRenderer): Promise<string>;
   /** Resolves to the URI of a PNG in the cache directory that holds what `renderer` drew to `target`. */
   captureRenderTarget(renderer: WebGLRenderer, target: WebGLRenderTarget): Promise<string>;
 }

@@ -10,11 +10,15 @@ jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn(), releaseCaptu
 
 Object.assign(globalThis, { requestAnimationFrame: setImmediate });
 
+const context = { finish: jest.fn(), flushEXP: jest.fn() };
+
 async function captureView(libraryResult: string) {
   const services = createFakeServices();
   jest.mocked(captureRef).mockResolvedValue(libraryResult);
   const renderFrame = () => services.fileSystem.addFile("file:///tmp/a%201.png", PNG_BYTES);
-  const uri = await createViewCapture(services).capturePng({}, renderFrame);
+  const uri = await createViewCapture(services).capturePng({}, renderFrame, {
+    getContext: () => context,
+  });
   return { uri, bytes: await services.fileSystem.readBytes(uri) };
 }
 
@@ -26,6 +30,14 @@ test.each([
     uri: "file:///device/cache/uuid-1.png",
     bytes: PNG_BYTES,
   });
+});
+
+test("waits for the GL thread before the capture", async () => {
+  await captureView("/tmp/a 1.png");
+
+  expect(context.flushEXP.mock.invocationCallOrder.at(-1)).toBeLessThan(
+    jest.mocked(captureRef).mock.invocationCallOrder.at(-1),
+  );
 });
 
 test("releases the capture when the copy fails", async () => {

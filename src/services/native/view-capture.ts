@@ -18,9 +18,13 @@ export function createViewCapture({
   createId,
 }: Pick<Services, "fileSystem" | "createId">): ViewCapture {
   return {
-    async capturePng(view, renderFrame) {
+    async capturePng(view, renderFrame, renderer) {
       renderFrame();
-      // The GL thread draws during the first frame, and the view shows the result in the second.
+      // expo-gl queues its calls for another thread. `flushEXP` returns when they have run.
+      const context = renderer.getContext() as ExpoWebGLRenderingContext;
+      context.finish();
+      context.flushEXP();
+      // The view presents the result during the first frame, and shows it in the second.
       await waitForAnimationFrame();
       await waitForAnimationFrame();
 

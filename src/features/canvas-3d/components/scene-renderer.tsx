@@ -22,14 +22,26 @@ interface SceneRendererProps {
 /** A priority above 0 tells react-three-fiber that the frame callback renders the frame. */
 const RENDER_PRIORITY = 1;
 
-/** Draws a frame whenever the stores change what the GL canvas shows. It holds no state of its own. */
+/**
+ * expo-gl resizes its buffers after the layout event. iOS then discards the frame, and Android draws
+ * one more frame at the old size.
+ */
+const RESIZE_REDRAW_DELAY_MS = 250;
+const RESIZE_FRAME_COUNT = 2;
+
+/** Draws a frame whenever the stores change what the GL canvas shows. */
 export function SceneRenderer({ editor, services, viewRef, captureRef }: SceneRendererProps) {
   const renderer = useThree((state) => state.gl);
   const invalidate = useThree((state) => state.invalidate);
   const frameloop = useThree((state) => state.frameloop);
+  const size = useThree((state) => state.size);
   const getRootState = useThree((state) => state.get);
+  const [initialSize] = useState(size);
   const isCapturing = useRef(false);
   const [enqueueTask] = useState(createTaskQueue);
+  // An error that escapes a frame callback closes a release build, so the error boundary gets it.
+  const [frameError, setFrameError] = useState<unknown>(null);
+  if (frameError) throw frameError;
 
   const projectScene = useMemo(
     () =>
@@ -55,14 +67,24 @@ export function SceneRenderer({ editor, services, viewRef, captureRef }: SceneRe
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [editor, invalidate, frameloop]);
 
+  useEffect(() => {
+    if (size === initialSize) return;
+    const timeout = setTimeout(() => invalidate(RESIZE_FRAME_COUNT), RESIZE_REDRAW_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [invalidate, size, initialSize]);
+
   function renderState(state: SceneState) {
     projectScene.update(state);
     renderer.render(projectScene.scene, projectScene.camera);
   }
 
   useFrame(() => {
-    const state = isCapturing.current ? null : getLiveSceneState(editor);
-    if (state) renderState(state);
+    try {
+      const state = isCapturing.current ? null : getLiveSceneState(editor);
+      if (state) renderState(state);
+    } catch (error) {
+      setFrameError(error);
+    }
   }, RENDER_PRIORITY);
 
   /** Suspends live frames while the textures of `state` load and `captureImage` runs. */
@@ -83,7 +105,7 @@ export function SceneRenderer({ editor, services, viewRef, captureRef }: SceneRe
 
   function captureCanvas(state: SceneState) {
     if (!viewRef.current) throw new Error("capturePng was called while the canvas is unmounted");
-    return services.viewCapture.capturePng(viewRef.current, () => renderState(state));
+    return services.viewCapture.capturePng(viewRef.current, () => renderState(state), renderer);
   }
 
   async function renderOffscreen(state: SceneState, { width, height }: Size) {
