@@ -10,7 +10,7 @@ const MIN_LINE_CONTRAST = 1.9;
 /** How far an imported drawing's colours, ink included, move toward the muted colour. */
 const UNDERLAY_MUTING = 0.3;
 
-function getContrastRatio(a: string, b: string): number {
+export function getContrastRatio(a: string, b: string): number {
   const ratio = (getLuminance(a) + 0.05) / (getLuminance(b) + 0.05);
   return Math.max(ratio, 1 / ratio);
 }

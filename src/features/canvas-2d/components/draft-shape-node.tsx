@@ -103,7 +103,7 @@ function ArrowNode({ shape, viewport }: NodeProps<ArrowShape>) {
 }
 
 function LengthNode({ shape, viewport }: NodeProps<LengthShape>) {
-  const color = useToneColor();
+  const { linkForeground, activeForeground } = useColors();
   const format = useLengthFormat();
   const center = getLengthLabelCenter(shape, viewport);
   if (!center) return null;
@@ -111,13 +111,13 @@ function LengthNode({ shape, viewport }: NodeProps<LengthShape>) {
   const width = estimateTextWidth(text, LENGTH_FONT_SIZE) + 16;
   return (
     <G transform={getTranslation(center)}>
-      <Rect x={-width / 2} y={-12} width={width} height={24} rx={12} fill={color} />
+      <Rect x={-width / 2} y={-12} width={width} height={24} rx={12} fill={linkForeground} />
       <Text
         y={4.5}
         textAnchor="middle"
         fontFamily={FONT_FAMILIES.semibold}
         fontSize={LENGTH_FONT_SIZE}
-        fill="white"
+        fill={activeForeground}
       >
         {text}
       </Text>
