@@ -4,6 +4,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { BACKDROP_OPACITY, CARD_RADIUS } from "@/constants/layout";
 
 import { AppText } from "./app-text";
+import { Backdrop } from "./backdrop";
 import { useColors } from "./color-scheme";
 import { ScreenPortal } from "./screen-portal";
 import { useFloatingStyle } from "./use-floating-style";
@@ -17,7 +18,7 @@ export function BusyOverlay({ label }: { label: string }) {
   const floatingStyle = useFloatingStyle();
   return (
     <ScreenPortal>
-      <View style={StyleSheet.absoluteFill} accessibilityViewIsModal>
+      <Backdrop accessibilityViewIsModal>
         <Animated.View entering={FadeIn.delay(REVEAL_DELAY_MS)} style={styles.backdrop}>
           <View
             accessible
@@ -29,7 +30,7 @@ export function BusyOverlay({ label }: { label: string }) {
             <AppText variant="bodyStrong">{label}</AppText>
           </View>
         </Animated.View>
-      </View>
+      </Backdrop>
     </ScreenPortal>
   );
 }

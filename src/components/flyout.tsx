@@ -2,7 +2,6 @@ import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } fro
 import { useTranslation } from "react-i18next";
 import {
   type LayoutRectangle,
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -15,12 +14,14 @@ import { clampNumber } from "@/geometry/scalar";
 
 import { ActiveGradient } from "./active-gradient";
 import { AppText } from "./app-text";
+import { Backdrop } from "./backdrop";
 import { useColors } from "./color-scheme";
 import { Icon, type IconName } from "./icon";
 import { ScreenPortal } from "./screen-portal";
 import { Touchable } from "./touchable";
 import { useBackButton } from "./use-back-button";
 import { useFloatingStyle } from "./use-floating-style";
+import { useModalEffect } from "./use-modal-effect";
 
 const MARGIN = 12;
 
@@ -43,6 +44,7 @@ function FlyoutPanel({
   const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
   const [panel, setPanel] = useState<LayoutRectangle | null>(null);
   useBackButton(onClose);
+  useModalEffect(true);
   useLayoutEffect(() => {
     anchorRef.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
   }, [anchorRef, windowSize]);
@@ -70,12 +72,13 @@ function FlyoutPanel({
 
   const maxHeight = windowSize.height - insets.top - insets.bottom - 2 * MARGIN;
   return (
-    <View style={StyleSheet.absoluteFill} accessibilityViewIsModal>
-      <Pressable
+    <View style={StyleSheet.absoluteFill} accessibilityViewIsModal onAccessibilityEscape={onClose}>
+      <Backdrop
+        accessible
+        focusable
         role="button"
         aria-label={t("common.close")}
         onPress={onClose}
-        style={StyleSheet.absoluteFill}
       />
       <View
         role="menu"
@@ -149,7 +152,7 @@ const styles = StyleSheet.create({
   panel: { position: "absolute", minWidth: 180, borderRadius: 18 },
   content: { padding: 6 },
   item: {
-    height: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 10,
     flexDirection: "row",
     alignItems: "center",

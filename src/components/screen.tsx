@@ -1,13 +1,14 @@
 import { PortalProvider } from "@gorhom/portal";
 import { useFocusEffect } from "expo-router";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
 
 import { COLORS, type ColorScheme } from "@/constants/colors";
 
 import { ColorSchemeProvider } from "./color-scheme";
+import { ModalCountContext } from "./use-modal-effect";
 
 interface ScreenProps {
   colorScheme: ColorScheme;
@@ -20,6 +21,7 @@ interface ScreenProps {
  */
 export function Screen({ colorScheme, children }: ScreenProps) {
   const backgroundColor = COLORS[colorScheme].screenBackground;
+  const [modalCount, setModalCount] = useState(0);
   useFocusEffect(
     useCallback(() => {
       void setBackgroundColorAsync(backgroundColor);
@@ -29,7 +31,17 @@ export function Screen({ colorScheme, children }: ScreenProps) {
     <ColorSchemeProvider value={colorScheme}>
       <SystemBars style={colorScheme === "dark" ? "light" : "dark"} />
       <View style={[styles.screen, { backgroundColor }]}>
-        <PortalProvider>{children}</PortalProvider>
+        <ModalCountContext value={setModalCount}>
+          <PortalProvider>
+            <View
+              collapsable={false}
+              importantForAccessibility={modalCount > 0 ? "no-hide-descendants" : "auto"}
+              style={styles.content}
+            >
+              {children}
+            </View>
+          </PortalProvider>
+        </ModalCountContext>
       </View>
     </ColorSchemeProvider>
   );
@@ -37,4 +49,5 @@ export function Screen({ colorScheme, children }: ScreenProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden" },
+  content: { flex: 1 },
 });

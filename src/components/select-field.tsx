@@ -32,10 +32,11 @@ export function SelectField<Value extends string>({
   const colors = useColors();
   const [isWheelOpen, setIsWheelOpen] = useState(false);
   const hasWheel = Platform.OS === "ios";
+  const valueText = options.find((option) => option.value === value)?.label;
 
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       mode="dropdown"
       selectedValue={value}
       onValueChange={(selectedValue) => onChange(selectedValue)}
@@ -51,7 +52,7 @@ export function SelectField<Value extends string>({
   const box = (
     <FieldBox prefix={isLabelInline ? label : undefined}>
       <AppText variant="field" numberOfLines={1} style={styles.value}>
-        {options.find((option) => option.value === value)?.label}
+        {valueText}
       </AppText>
       <Icon name="unfold-more-horizontal" color={colors.mutedForeground} />
     </FieldBox>
@@ -60,7 +61,7 @@ export function SelectField<Value extends string>({
   return (
     <FieldGroup label={isLabelInline ? undefined : label} style={style}>
       {hasWheel ? (
-        <Touchable label={label} onPress={() => setIsWheelOpen(true)}>
+        <Touchable label={label} aria-valuetext={valueText} onPress={() => setIsWheelOpen(true)}>
           {box}
         </Touchable>
       ) : (
@@ -70,7 +71,12 @@ export function SelectField<Value extends string>({
         </View>
       )}
       {isWheelOpen && (
-        <Sheet title={label} closeButton="done" onClose={() => setIsWheelOpen(false)}>
+        <Sheet
+          title={label}
+          closeButton="done"
+          isContentDraggable={false}
+          onClose={() => setIsWheelOpen(false)}
+        >
           {picker}
         </Sheet>
       )}
@@ -80,5 +86,6 @@ export function SelectField<Value extends string>({
 
 const styles = StyleSheet.create({
   value: { flex: 1 },
-  invisiblePicker: { position: "absolute", width: "100%", height: "100%", opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  invisiblePicker: { position: "absolute", width: "100%", height: "100%", opacity: 0.001 },
 });

@@ -1,9 +1,6 @@
-import BottomSheet, {
-  type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
-} from "@gorhom/bottom-sheet";
+import BottomSheet, { type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, {
   useAnimatedReaction,
@@ -15,13 +12,16 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { BACKDROP_OPACITY, SHADOWS, SIDE_PANEL_WIDTH } from "@/constants/layout";
 
+import { Backdrop } from "./backdrop";
 import { useColors } from "./color-scheme";
 import { ScreenPortal } from "./screen-portal";
 import { SheetHandle, SheetHandleContext } from "./sheet-handle";
+import { SheetScrollView } from "./sheet-scroll-view";
 import { SheetTitleBar } from "./sheet-title-bar";
 import { useBackButton } from "./use-back-button";
 import { useIsTopSheet } from "./use-is-top-sheet";
 import { useIsWideLayout } from "./use-is-wide-layout";
+import { useModalEffect } from "./use-modal-effect";
 import { useSheetGestureHandlers } from "./use-sheet-gesture-handlers";
 
 const SPRING_CONFIG = { damping: 40, stiffness: 380, mass: 0.6, overshootClamping: true };
@@ -30,6 +30,9 @@ const SIDE_PANEL_MARGIN = 12;
 
 /** An expanded collapsible sheet leaves the rest of the height to its subject. */
 const COLLAPSIBLE_HEIGHT_FRACTION = 0.59;
+
+/** @gorhom/bottom-sheet 5.2 ignores a move to position 0 when the keyboard resizes its container. */
+const MIN_TOP_POSITION = 1;
 
 export const SHEET_PADDING = 20;
 
@@ -83,7 +86,7 @@ function SheetPanel({
 }: SheetProps) {
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  const isTopSheet = useIsTopSheet();
+  const isModal = useIsTopSheet() && backdrop === "dimmed";
   const isSidePanel = useIsWideLayout();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const sheetRef = useRef<BottomSheet>(null);
@@ -105,6 +108,7 @@ function SheetPanel({
 
   const closeSheet = () => setIsClosing(true);
   useBackButton(closeSheet);
+  useModalEffect(isModal);
 
   const isCollapsible = collapsedHeight !== undefined && !isSidePanel;
   const snapPoints = useMemo(
@@ -113,7 +117,7 @@ function SheetPanel({
   );
   const panelOffset = SIDE_PANEL_WIDTH + Math.max(SIDE_PANEL_MARGIN, insets.right);
   const topInset = insets.top + SIDE_PANEL_MARGIN;
-  const availableHeight = windowSize.height - topInset - keyboardHeight;
+  const availableHeight = windowSize.height - topInset - keyboardHeight - MIN_TOP_POSITION;
   const maxHeightFraction = isCollapsible && keyboardHeight === 0 ? COLLAPSIBLE_HEIGHT_FRACTION : 1;
 
   const reportCoverage = useEffectEvent((coverage: SheetCoverage) => onCoverageChange?.(coverage));
@@ -139,18 +143,16 @@ function SheetPanel({
   return (
     <View
       testID={snappedTop === null ? "opening-sheet" : "sheet"}
+      // A flattened view reattaches its children when it becomes modal, which blurs a field.
+      collapsable={false}
       style={styles.overlay}
-      accessibilityViewIsModal={backdrop === "dimmed" && isTopSheet}
+      accessibilityViewIsModal={isModal}
+      onAccessibilityEscape={closeSheet}
     >
       {backdrop !== "none" && (
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={isDismissible ? closeSheet : undefined}
-          style={StyleSheet.absoluteFill}
-        >
+        <Backdrop onPress={isDismissible ? closeSheet : undefined}>
           <Animated.View style={[styles.backdrop, backdropStyle]} />
-        </Pressable>
+        </Backdrop>
       )}
       <SheetHandleContext value={titleBar}>
         <BottomSheet
@@ -179,16 +181,9 @@ function SheetPanel({
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
         >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={false}
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: keyboardHeight > 0 ? 16 : Math.max(insets.bottom, 16) },
-            ]}
-          >
+          <SheetScrollView isKeyboardVisible={keyboardHeight > 0} contentStyle={styles.content}>
             {children}
-          </BottomSheetScrollView>
+          </SheetScrollView>
         </BottomSheet>
       </SheetHandleContext>
     </View>

@@ -8,6 +8,8 @@ import { AppText } from "./app-text";
 import { useColors } from "./color-scheme";
 import { Row, Spacer } from "./row";
 
+const VALUE_DECIMAL_COUNT = 4;
+
 interface SliderTrackProps {
   label: string;
   value: number;
@@ -30,6 +32,12 @@ export function SliderTrack({
 }: SliderTrackProps) {
   const colors = useColors();
   const gestureKey = useRef({});
+
+  /** iOS reports 32-bit floats, such as 2.7999999523 for 2.8. */
+  function changeValue(sliderValue: number) {
+    onChange(Number(sliderValue.toFixed(VALUE_DECIMAL_COUNT)), gestureKey.current);
+  }
+
   return (
     <Slider
       accessibilityLabel={label}
@@ -38,7 +46,7 @@ export function SliderTrack({
       maximumValue={maximum}
       step={step}
       tapToSeek
-      onValueChange={(newValue) => onChange(newValue, gestureKey.current)}
+      onValueChange={changeValue}
       onSlidingComplete={() => {
         gestureKey.current = {};
       }}

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, Pressable, StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { COLORS } from "@/constants/colors";
@@ -12,6 +13,7 @@ const TOOLTIP_DURATION_MS = 1400;
 const MIN_TOAST_DURATION_MS = 2800;
 const ACTION_TOAST_DURATION_MS = 6000;
 const READING_MS_PER_CHARACTER = 65;
+const NO_ANIMATION = { type: "timing", duration: 0 } as const;
 
 /** A toast is dark in both colour schemes, because it outlives the screen that showed it. */
 const colors = COLORS.dark;
@@ -83,7 +85,8 @@ function ToastCard({ text1, props, hide }: ToastConfigParams<ToastContent>) {
 const toastRenderers: ToastConfig = { message: (parameters) => <ToastCard {...parameters} /> };
 
 export function ToastHost({ topOffset }: { topOffset: number }) {
-  return <Toast config={toastRenderers} topOffset={topOffset} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return <Toast config={toastRenderers} topOffset={topOffset} animationConfig={animationConfig} />;
 }
 
 const styles = StyleSheet.create({

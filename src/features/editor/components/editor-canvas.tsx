@@ -52,6 +52,7 @@ export function EditorCanvas() {
       <GestureDetector gesture={gesture}>
         <View
           testID="canvas"
+          accessible
           aria-label={t("editor.canvas")}
           collapsable={false}
           onLayout={({ nativeEvent: { layout } }) =>

@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { use, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 
 import { ActionButton } from "@/components/action-button";
+import { SheetScrollContext } from "@/components/sheet-scroll-view";
 import { useDocumentState, useEditor } from "@/features/editor/editor-context";
 import { addLayer, moveLayer } from "@/model/edits/layer-edits";
 import { sortLayers } from "@/model/layers";
@@ -16,6 +17,7 @@ export function LayerList() {
   const { context, documentStore } = useEditor();
   const layers = useDocumentState((state) => sortLayers(state.project.layers));
   const [menuLayerId, setMenuLayerId] = useState<string | null>(null);
+  const scrollRef = use(SheetScrollContext);
   const menuLayer = layers.find((layer) => layer.id === menuLayerId);
 
   function addActiveLayer() {
@@ -40,6 +42,7 @@ export function LayerList() {
             if (fromIndex !== toIndex)
               context.applyEdit("move-layer", (project) => moveLayer(project, key, toIndex));
           }}
+          scrollableRef={scrollRef}
           customHandle
           dragActivationDelay={0}
           activeItemScale={1.02}

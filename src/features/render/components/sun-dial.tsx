@@ -63,7 +63,13 @@ export function SunDial({ angles, northAngleDeg, onChange }: SunDialProps) {
   const sunColor = angles.altitudeDeg > 0 ? DAY_COLOR : NIGHT_COLOR;
   return (
     <GestureDetector gesture={gesture}>
-      <View aria-label={t("render.sun.dial")} collapsable={false} style={styles.dial}>
+      <View
+        accessible
+        role="img"
+        aria-label={t("render.sun.dial")}
+        collapsable={false}
+        style={styles.dial}
+      >
         <Svg width={SIZE} height={SIZE}>
           <Circle
             cx={CENTER}
