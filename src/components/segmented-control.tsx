@@ -1,5 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { MIN_TOUCH_SIZE } from "@/constants/layout";
+
 import { ActiveGradient } from "./active-gradient";
 import { AppText } from "./app-text";
 import type { Option } from "./chip";
@@ -35,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             hitSlop={{ top: 6, bottom: 6 }}
-            style={[styles.segment, { height: isCompact ? 32 : 40 }]}
+            style={[styles.segment, isCompact && styles.compactSegment]}
           >
             {isSelected && <ActiveGradient borderRadius={20} />}
             <AppText
@@ -57,8 +59,11 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: 12,
+    minWidth: MIN_TOUCH_SIZE,
+    height: 40,
+    paddingHorizontal: 4,
     alignItems: "center",
     justifyContent: "center",
   },
+  compactSegment: { height: 32, paddingHorizontal: 12 },
 });

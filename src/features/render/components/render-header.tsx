@@ -15,7 +15,7 @@ import { getRenderBackdrop } from "@/model/presentation";
 import { RenderImageSheet } from "./render-image-sheet";
 import { useRenderState } from "../hooks/use-render-state";
 
-/** A narrower window has room for the buttons only. */
+/** At the default text size, a narrower window has room for the buttons only. */
 const MIN_TITLED_WIDTH = 360;
 
 /** Each shows only while it has a step to take, to keep the picture clear. */
@@ -52,7 +52,8 @@ export function RenderHeader({ canSave, onBack }: { canSave: boolean; onBack: ()
   const backdrop = useDocumentState((state) => getRenderBackdrop(state.project));
   // Indoors the title would lie on surfaces of any colour.
   const isEyeLevel = useRenderState((state) => state.camera?.isEyeLevel);
-  const isTitleVisible = useWindowDimensions().width >= MIN_TITLED_WIDTH && !isEyeLevel;
+  const { width, fontScale } = useWindowDimensions();
+  const isTitleVisible = width >= MIN_TITLED_WIDTH * fontScale && !isEyeLevel;
   const [isSaving, setIsSaving] = useState(false);
   return (
     <ColorSchemeProvider value={backdrop}>
