@@ -5,6 +5,8 @@ import { areItemsIdentical, diffByIdentity } from "../identity-cache";
 import { type ElementChange, updateAttachedEnds } from "./attached-dimensions";
 import { assertOpeningsFit, renumberOpeningFace } from "./hosted-elements";
 import { findDisplacedRoomPosition, isWallChange } from "./joined-walls";
+import { followMovedWall } from "./wall-furniture";
+import { getLayer } from "../layers";
 import type { Element, Project } from "../schemas/project";
 
 type ChangesById = ReadonlyMap<string, ElementChange>;
@@ -47,9 +49,20 @@ function updateRoomPositions(before: Project, after: Project, changes: ChangesBy
   });
 }
 
+function updateFurniturePositions(project: Project, changes: ChangesById) {
+  const wallChanges = Array.from(changes.values()).filter(isWallChange);
+  if (wallChanges.length === 0) return project.furniture;
+  return updateItems(project.furniture, (piece) =>
+    changes.has(piece.id) || getLayer(project, piece.layerId).locked
+      ? piece
+      : followMovedWall(piece, wallChanges),
+  );
+}
+
 /**
  * Brings what depends on the elements in `changes` up to date in `edited`: openings keep their
- * faces, rooms stay inside their walls, and dimensions follow their vertices.
+ * faces, rooms stay inside their walls, furniture stays against them, and dimensions follow their
+ * vertices.
  */
 export function updateDependents(before: Project, edited: Project, changes: ChangesById): Project {
   const openings = updateItems(edited.openings, (opening) => renumberOpeningFace(opening, changes));
@@ -59,6 +72,7 @@ export function updateDependents(before: Project, edited: Project, changes: Chan
   return {
     ...after,
     rooms: updateRoomPositions(before, after, changes),
+    furniture: updateFurniturePositions(after, changes),
     dimensions: updateItems(after.dimensions, (item) => updateAttachedEnds(item, allChanges)),
   };
 }
