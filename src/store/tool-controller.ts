@@ -50,7 +50,7 @@ export class ToolController {
 
   /** A tool that refuses to finish its draft keeps it, for when the user returns to that tool. */
   activateTool(toolId: ToolId): void {
-    const { toolStore, feedbackStore } = this.options;
+    const { toolStore } = this.options;
     const { activeToolId } = toolStore.getState();
     this.activateTemporaryTool(null);
     if (toolId === activeToolId) return;
@@ -115,10 +115,11 @@ export class ToolController {
   /** Publishes the active tool's resting draft, unless a finger is drawing. */
   refreshDraft(): void {
     if (this.touch) return;
-    const draft = this.getActiveTool().getDraft();
+    const tool = this.getActiveTool();
+    const draft = tool.getDraft();
     this.options.feedbackStore.setState(({ readout }) => ({
       draft,
-      readout: draft.readout ?? readout,
+      readout: draft.readout ?? (tool.keepsReadout ? readout : null),
     }));
   }
 

@@ -31,7 +31,6 @@ export function createToolStore(): ToolStore {
 /** The only state that a pointer move changes. */
 export interface FeedbackState {
   readonly draft: Draft;
-  /** The last readout stays after the finger lifts. */
   readonly readout: Readout | null;
   /** The last refused edit, until the next touch or command. */
   readonly refusal: EditError | null;

@@ -66,6 +66,9 @@ export type TouchHandler = (input: PointerInput) => TouchStep;
 export abstract class Tool<State extends object = object> {
   readonly store: StoreApi<State>;
 
+  /** True when the readout of a drag is its result, and so stays after the finger lifts. */
+  readonly keepsReadout: boolean = false;
+
   constructor(
     protected readonly context: ToolContext,
     initialState: State,

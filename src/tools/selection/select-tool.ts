@@ -49,6 +49,8 @@ const REPEAT_TAP_RADIUS = 20;
 const TYPES_WITHOUT_LENGTHS: readonly ResolvedElement["elementType"][] = ["fill", "dimension"];
 
 export class SelectTool extends Tool<SelectState> {
+  override readonly keepsReadout = true;
+
   constructor(context: ToolContext) {
     super(context, { mode: "default", part: null, lastTap: null });
   }

@@ -15,7 +15,15 @@ export class MoveTool extends TransformTool {
   /** Moves the selection on the working plane. */
   moveSelection(distance: number, angleDegrees: number): void {
     const [u, v] = scaleVector(getUnitVector(angleDegrees), distance);
-    const offset = transformVector3(getPlaneMatrix(this.context.getViewport().plane), [u, v, 0]);
+    this.translateSelection([u, v, 0]);
+  }
+
+  moveAlongNormal(distance: number): void {
+    this.translateSelection([0, 0, distance]);
+  }
+
+  private translateSelection(planeOffset: Point3): void {
+    const offset = transformVector3(getPlaneMatrix(this.context.getViewport().plane), planeOffset);
     this.transformSelection(() => createTranslation(roundPoint3(offset)));
   }
 

@@ -43,6 +43,14 @@ test("moves by a typed distance", () => {
   expect(getCorner(0)).toEqual([-0.847, 0]);
 });
 
+test("a typed move along the normal raises the selection", () => {
+  const { editor, tool } = startTransform("move");
+
+  tool.moveAlongNormal(2.7);
+
+  expect(editor.getStrokes()[0].plane.origin).toEqual([0, 0, 2.7]);
+});
+
 test("Copy leaves the original", () => {
   const { editor, tool } = startTransform("move");
   tool.setCopy(true);

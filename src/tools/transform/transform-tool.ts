@@ -40,6 +40,8 @@ export interface TransformDrag {
 
 /** Move, Rotate and Scale: a tap selects or sets the base point, and a drag transforms. */
 export abstract class TransformTool extends Tool<TransformState> {
+  override readonly keepsReadout = true;
+
   constructor(context: ToolContext) {
     super(context, { basePoint: null, isCopy: false });
   }

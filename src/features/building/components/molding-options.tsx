@@ -25,6 +25,7 @@ function ProfileChip() {
     <SettingsChip
       title={getProfileName(style, t)}
       label={t("building.molding.profile")}
+      value={getProfileName(style, t)}
       accessory={<ProfilePicture profile={style.profile} size={18} />}
     >
       <MoldingStyleFields

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { NumberChip } from "@/components/number-field";
-import { InspectorChip } from "@/features/editor/components/option-bar/select-options";
+import { DeleteChip, InspectorChip } from "@/features/editor/components/option-bar/select-options";
 import { ToolPrompt } from "@/features/editor/components/option-bar/tool-prompt";
 import {
   useDocumentState,
@@ -40,7 +40,8 @@ function PlacedOpeningOptions({ opening }: { opening: ResolvedOpening }) {
           updateOpening((item) => setCornerDistance(item, cornerIndex, distance))
         }
       />
-      <FlipChips openings={[opening]} isFloating isLabelHidden />
+      <FlipChips openings={[opening]} isFloating />
+      <DeleteChip />
       <InspectorChip />
     </>
   );

@@ -25,7 +25,6 @@ export function RoomOptions() {
         label={t("building.room.list")}
         icon="format-list-bulleted"
         isFloating
-        isLabelHidden={hasSelection}
         onPress={() => setIsListOpen(true)}
       />
       {hasSelection && <InspectorChip />}

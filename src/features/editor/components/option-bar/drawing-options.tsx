@@ -10,7 +10,7 @@ import type { PathTool } from "@/tools/drawing/path-tool";
 import type { ShapeTool } from "@/tools/drawing/shape-tool";
 
 import { CommandChip } from "./command-chip";
-import { StrokeActions, useHasStrokeActions } from "./stroke-actions";
+import { LengthsChip, StrokeActions, useHasStrokeActions } from "./stroke-actions";
 import { StrokeStyleChip } from "./stroke-style-chip";
 import { type PromptStep, ToolPrompt } from "./tool-prompt";
 import { useEditor, useProjectUnit, useRunCommand, useViewState } from "../../editor-context";
@@ -25,6 +25,7 @@ function IdleOptions({ step }: { step: PromptStep }) {
 export function FreehandOptions() {
   return (
     <>
+      <LengthsChip />
       <IdleOptions step="sketch" />
       <StrokeStyleChip />
     </>

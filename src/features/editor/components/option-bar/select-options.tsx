@@ -6,9 +6,10 @@ import { useIsInspectorVisible } from "@/features/inspector/components/inspector
 import { useSizeControls } from "@/features/inspector/hooks/use-size-controls";
 import { getSegments } from "@/geometry/segment";
 import type { Polyline } from "@/geometry/types";
-import { getSelectedElements } from "@/store/document-store";
+import { getSelectedElements, getVisibleElements } from "@/store/document-store";
 import { getWorkingPlane } from "@/store/view-store";
 import type { SelectMode, SelectTool } from "@/tools/selection/select-tool";
+import { deleteSelection } from "@/tools/selection/selection-commands";
 
 import { CommandChip } from "./command-chip";
 import { StrokeActions } from "./stroke-actions";
@@ -37,6 +38,19 @@ function HoleOptions({ tool, contour }: { tool: SelectTool; contour: Polyline })
   );
 }
 
+export function DeleteChip() {
+  const { t } = useTranslation();
+  const { context } = useEditor();
+  return (
+    <CommandChip
+      label={t("tools.actions.deleteSelection")}
+      icon="trash-can-outline"
+      isLabelHidden
+      onPress={() => deleteSelection(context)}
+    />
+  );
+}
+
 export function InspectorChip() {
   const { t } = useTranslation();
   const { toolStore } = useEditor();
@@ -45,7 +59,6 @@ export function InspectorChip() {
     <CommandChip
       label={t("inspector.title")}
       icon="tune"
-      isLabelHidden
       onPress={() => toolStore.setState({ isInspectorOpen: true })}
     />
   );
@@ -56,6 +69,7 @@ export function SelectOptions() {
   const tool = useEditor().toolController.tools.select;
   const { mode } = useStore(tool.store);
   const elements = useDocumentState(getSelectedElements);
+  const hasContent = useDocumentState((state) => getVisibleElements(state).length > 0);
   const hasShape = useViewState(() => tool.getShape() !== null);
   const part = tool.getActivePart();
   const toggleMode = (newMode: SelectMode) => tool.setMode(mode === newMode ? "default" : newMode);
@@ -69,11 +83,11 @@ export function SelectOptions() {
       </>
     );
   }
+  if (elements.length === 0) return <ToolPrompt step={hasContent ? "select" : "start"} />;
   const hasPoints = hasShape && !["dimension", "wall"].includes(elements[0].elementType);
   const isVertexActive = hasPoints && part?.kind === "vertex";
   return (
     <>
-      {elements.length === 0 && <ToolPrompt step="select" />}
       {isVertexActive ? (
         <CommandChip
           label={t("tools.actions.removePoint")}
@@ -83,23 +97,20 @@ export function SelectOptions() {
       ) : (
         <StrokeActions />
       )}
+      {!isVertexActive && <DeleteChip />}
       {hasPoints && (
         <CommandChip
           label={t("tools.actions.addPoints")}
-          icon="vector-polyline-plus"
-          isLabelHidden
           isSelected={mode === "add-points"}
           onPress={() => toggleMode("add-points")}
         />
       )}
       <CommandChip
         label={t("tools.actions.selectSeveral")}
-        icon="checkbox-multiple-marked-outline"
-        isLabelHidden
         isSelected={mode === "multiple"}
         onPress={() => toggleMode("multiple")}
       />
-      {elements.length > 0 && <InspectorChip />}
+      <InspectorChip />
       {part?.kind === "segment" && (
         <SegmentLengthSheet segment={getSegments({ ...part.contour, closed: true })[part.index]} />
       )}

@@ -15,6 +15,20 @@ export function useHasStrokeActions(): boolean {
   return useSelectedStrokes().some((stroke) => stroke.closed || stroke.kind === "freehand");
 }
 
+/** Shows the lengths of a straightened sketch, each of which can then be typed. */
+export function LengthsChip() {
+  const { t } = useTranslation();
+  const { toolController, toolStore } = useEditor();
+  if (useSelectedStrokes().every((stroke) => stroke.kind === "freehand")) return null;
+
+  function showLengths() {
+    toolController.activateTool("select");
+    toolStore.setState({ isInspectorOpen: true });
+  }
+
+  return <CommandChip label={t("tools.actions.makeExact")} icon="dialpad" onPress={showLengths} />;
+}
+
 /** What the selected strokes can become next. */
 export function StrokeActions() {
   const { t } = useTranslation();

@@ -6,12 +6,13 @@ import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
 import { NumberChip } from "@/components/number-field";
 import { getSelectedElements } from "@/store/document-store";
+import { getWorkingPlane } from "@/store/view-store";
 import type { TransformTool } from "@/tools/transform/transform-tool";
 
 import { CommandChip } from "./command-chip";
 import { InspectorChip } from "./select-options";
 import { ToolPrompt } from "./tool-prompt";
-import { useDocumentState, useEditor } from "../../editor-context";
+import { useDocumentState, useEditor, useProjectUnit, useViewState } from "../../editor-context";
 import { DirectionKeypadSheet } from "../keypads/direction-keypad-sheet";
 
 /** `children` is the control for the typed value. */
@@ -22,6 +23,7 @@ function TransformOptions({ tool, children }: { tool: TransformTool; children: R
   if (!hasSelection) return <ToolPrompt step="subject" />;
   return (
     <>
+      <ToolPrompt step="basePoint" />
       {children}
       <CommandChip
         label={t("tools.actions.copy")}
@@ -37,6 +39,8 @@ function TransformOptions({ tool, children }: { tool: TransformTool; children: R
 export function MoveOptions() {
   const { t } = useTranslation();
   const tool = useEditor().toolController.tools.move;
+  const unit = useProjectUnit();
+  const planeKind = useViewState(getWorkingPlane).kind;
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   const closeKeypad = () => setIsKeypadOpen(false);
   return (
@@ -46,6 +50,13 @@ export function MoveOptions() {
         icon="dialpad"
         isFloating
         onPress={() => setIsKeypadOpen(true)}
+      />
+      <NumberChip
+        label={t(planeKind === "ground" ? "tools.actions.raise" : "tools.actions.forward")}
+        isFloating
+        value={null}
+        unit={unit}
+        onCommit={(distance) => tool.moveAlongNormal(distance)}
       />
       {isKeypadOpen && (
         <DirectionKeypadSheet
