@@ -17,6 +17,17 @@ export const building = {
     split: "Trennen",
     selectJoined: "Wandzug wählen",
   },
+  raise: {
+    title: "Wände aus dem Plan",
+    layer: "Layer mit den Wänden",
+    description:
+      "Gefundene Wände: {{wallCount}}. Eine Lücke mit Türaufschlag wird zur Tür. Andere Lücken werden zu Öffnungen, die sich danach mit Fenster oder Tür antippen lassen.",
+    noWalls:
+      "Dieser Layer enthält keine Wände aus zwei parallelen Linien. Wählen Sie einen anderen Layer oder prüfen Sie die Einheit der Zeichnung.",
+    tooManyLines:
+      "Dieser Layer enthält mehr als {{maxCount, number}} Linien. Wählen Sie einen Layer, der nur die Wände enthält.",
+    action: "Wände erstellen",
+  },
   opening: {
     sill: "Brüstung",
     shapes: { rectangular: "Rechteck", arched: "Bogen", round: "Rund" },

@@ -17,6 +17,17 @@ export const building = {
     split: "Split",
     selectJoined: "Select joined",
   },
+  raise: {
+    title: "Walls from the plan",
+    layer: "Layer with the walls",
+    description:
+      "Walls found: {{wallCount}}. A gap with a door swing becomes a door. Other gaps become openings, which you can then tap with Window or Door.",
+    noWalls:
+      "This layer has no walls drawn as two parallel lines. Choose another layer, or check the drawing’s unit.",
+    tooManyLines:
+      "This layer has more than {{maxCount, number}} lines. Choose a layer that holds only the walls.",
+    action: "Raise walls",
+  },
   opening: {
     sill: "Sill",
     shapes: { rectangular: "Rectangular", arched: "Arched", round: "Round" },

@@ -17,6 +17,15 @@ export const building = {
     split: "拆分",
     selectJoined: "选择相连墙体",
   },
+  raise: {
+    title: "从图纸生成墙体",
+    layer: "墙体所在图层",
+    description:
+      "找到 {{wallCount}} 段墙。画有开启弧线的缺口会成为门，其他缺口会成为洞口，之后可用窗或门工具点按。",
+    noWalls: "此图层没有用两条平行线绘制的墙。请选择其他图层，或检查图纸单位。",
+    tooManyLines: "此图层的线条超过 {{maxCount, number}} 条。请选择只含墙体的图层。",
+    action: "生成墙体",
+  },
   opening: {
     sill: "窗台高",
     shapes: { rectangular: "矩形", arched: "拱形", round: "圆形" },

@@ -43,7 +43,7 @@ export interface HostFace {
   readonly size: Point2;
 }
 
-const WALL_FACE = { ringIndex: 0, segmentIndex: 0, rotation: 0 };
+export const WALL_FACE = { ringIndex: 0, segmentIndex: 0, rotation: 0 };
 
 export function isOpeningHost<Item extends Element>(
   element: Item,

@@ -57,7 +57,7 @@ export function createWalls(
 }
 
 /** Returns the parts of the line of `wall` that run along no existing wall of its height. */
-function findUnbuiltSegments(project: Project, wall: Wall): Segment[] {
+export function findUnbuiltSegments(project: Project, wall: Wall): Segment[] {
   const sharedWalls = findWalls(project, getSegmentBounds(wall), wall.level).filter(
     (other) =>
       other.height === wall.height &&

@@ -1,14 +1,23 @@
-import { toWorldPoint } from "@/geometry/plane";
+import { getFrameOrigin } from "@/geometry/frame";
+import { createGroundPlane, toWorldPoint } from "@/geometry/plane";
 import type { Point3 } from "@/geometry/types";
 import { findHostFace, isOpeningHost, type OpeningHost } from "@/model/building/host-faces";
 import { createOpening, DEFAULT_OPENING_STYLES, type OpeningStyle } from "@/model/building/opening";
-import { addElements } from "@/model/edits/element-edits";
+import { getOpeningFootprint, isResolvedOpening } from "@/model/building/opening-fit";
+import { addElements, replaceElements } from "@/model/edits/element-edits";
 import { assertLayerEditable, getLayer } from "@/model/layers";
 import type { Opening } from "@/model/schemas/building";
 
-import { findAreaHits, findSegmentHits, findSurfaceHits } from "../hit-testing";
+import { createAreaShape } from "../draft";
+import { findAreaHits, findElementsAt, findSegmentHits, findSurfaceHits } from "../hit-testing";
 import { snapLength } from "../point-input";
-import { type PointerInput, Tool, type ToolContext, type TouchHandler } from "../tool";
+import {
+  type PointerInput,
+  Tool,
+  type ToolContext,
+  type TouchHandler,
+  type TouchStep,
+} from "../tool";
 import { createOpeningDraft, isPlanView } from "./opening-draft";
 import { createRefusalStep } from "./plan-input";
 
@@ -46,6 +55,8 @@ export class OpeningTool extends Tool<OpeningStyle> {
     const identity = context.createIdentity();
     let hit: HostHit | undefined;
     return (input) => {
+      const conversion = this.previewConversion(input);
+      if (conversion) return conversion;
       hit = findHostHit(context, input, hit?.host);
       if (!hit || !findHostFace(hit.host, hit.point)) return createRefusalStep("no-wall-here");
       const { host, point } = hit;
@@ -69,5 +80,27 @@ export class OpeningTool extends Tool<OpeningStyle> {
 
   setStyle(changes: Partial<OpeningStyle>): void {
     this.store.setState(changes);
+  }
+
+  /** A door or window fills a plain opening under the finger, and keeps its width and position. */
+  private previewConversion(input: PointerInput): TouchStep | null {
+    const { context } = this;
+    const target = findElementsAt(context, input)
+      .filter(isResolvedOpening)
+      .find(({ kind }) => kind === "opening");
+    if (!target || this.state.kind === "opening") return null;
+    const isDoorway = target.sill === 0 && target.shape === "rectangular";
+    const { kind, sill, height } = this.state;
+    const opening = { ...target, kind, ...(isDoorway && kind === "window" && { sill, height }) };
+    const level = createGroundPlane(getFrameOrigin(target.frame)[2]);
+    return {
+      draft: {
+        shapes: [createAreaShape(level, { boundary: getOpeningFootprint(target), holes: [] })],
+      },
+      commit: () => {
+        context.applyEdit("opening", (project) => replaceElements(project, [opening]));
+        context.selectElements([opening.id]);
+      },
+    };
   }
 }

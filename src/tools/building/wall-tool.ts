@@ -1,10 +1,14 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { createGroundPlane } from "@/geometry/plane";
+import { createGroundPlane, toPlanePoint } from "@/geometry/plane";
 import { straightenPolyline } from "@/geometry/straighten";
-import type { Plane, Polyline } from "@/geometry/types";
+import type { Plane, Point2, Polyline } from "@/geometry/types";
+import { arePointsEqual } from "@/geometry/vector2";
+import type { DrawingWalls } from "@/model/building/drawing-walls";
 import { joinWall } from "@/model/building/wall-joins";
 import { removeElements } from "@/model/edits/element-edits";
+import { moveToRoomFaces } from "@/model/edits/measured-path";
+import { raiseWalls } from "@/model/edits/raised-walls";
 import { addWalls, createWalls, type WallPath, type WallStyle } from "@/model/edits/wall-edits";
 import { filterByType } from "@/model/elements";
 import type { Stroke } from "@/model/schemas/elements";
@@ -35,6 +39,7 @@ export class WallTool extends LevelPathTool {
       onComplete: (plane, polyline) => this.commitWalls([this.createPath(plane, polyline)]),
       getPreviewShapes: (plane, points) =>
         this.previewWalls(this.createPath(plane, { points, closed: false })),
+      positionTypedPath: (plane, points) => this.positionMeasuredPath(plane, points),
     });
   }
 
@@ -59,6 +64,23 @@ export class WallTool extends LevelPathTool {
     );
     this.commitWalls(paths, strokes);
     this.context.selectElements([]);
+  }
+
+  raiseDrawingWalls(walls: DrawingWalls): void {
+    const { context } = this;
+    context.applyEdit("walls", (project) =>
+      raiseWalls(project, walls, this.getStyle().height, () => context.createIdentity()),
+    );
+  }
+
+  private positionMeasuredPath(plane: Plane, points: readonly Point2[]): readonly Point2[] {
+    const { alignment, isFlipped } = this.settingsStore.getState();
+    const isClosed = arePointsEqual(points[0], points[points.length - 1]);
+    if (alignment !== "inner" || isFlipped || isClosed) return points;
+    const path = toLevelPath(plane, { points, closed: false });
+    return moveToRoomFaces(this.context.getProject(), path.points, path.level).map(([x, y]) =>
+      toPlanePoint(plane, [x, y, path.level]),
+    );
   }
 
   private createPath(plane: Plane, polyline: Polyline): WallPath {

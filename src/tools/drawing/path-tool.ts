@@ -42,12 +42,16 @@ export interface PathToolOptions {
   readonly isContour?: boolean;
   /** Returns further shapes that preview what the path will become. */
   readonly getPreviewShapes?: (plane: Plane, points: readonly Point2[]) => DraftShape[];
+  /** Returns where a path belongs whose segments were all typed. */
+  readonly positionTypedPath?: (plane: Plane, points: readonly Point2[]) => readonly Point2[];
 }
 
 const MIN_CONTOUR_POINT_COUNT = 3;
 
 /** Collects straight segments by tap, drag or typed length. */
 export class PathTool extends Tool<PathState> {
+  private lastTappedIndex = 0;
+
   constructor(
     context: ToolContext,
     private readonly options: PathToolOptions,
@@ -69,6 +73,7 @@ export class PathTool extends Tool<PathState> {
         commit: () => {
           if (placedPoints.length === 0) this.deactivate();
           this.setPoints(plane, nextPoints);
+          this.lastTappedIndex = this.state.points.length - 1;
         },
       };
     };
@@ -90,6 +95,7 @@ export class PathTool extends Tool<PathState> {
 
   override undoStep(): void {
     this.store.setState({ points: this.state.points.slice(0, -1) });
+    this.lastTappedIndex = Math.min(this.lastTappedIndex, this.state.points.length - 1);
   }
 
   /** A typed segment is never snapped. */
@@ -97,7 +103,10 @@ export class PathTool extends Tool<PathState> {
     assertPositiveLength(Math.abs(length));
     const { plane, points } = this.state;
     const point = addScaledVector(points[points.length - 1], getUnitVector(angleDegrees), length);
-    this.setPoints(plane, [...points, roundPoint(point)]);
+    const path = [...points, roundPoint(point)];
+    const { positionTypedPath } = this.options;
+    const isTyped = this.lastTappedIndex === 0;
+    this.setPoints(plane, isTyped && positionTypedPath ? positionTypedPath(plane, path) : path);
   }
 
   canClose(): boolean {

@@ -6,6 +6,7 @@ import { PathOptions } from "@/features/editor/components/option-bar/drawing-opt
 import { useDocumentState, useEditor, useLengthFormat } from "@/features/editor/editor-context";
 import { formatLengthWithUnit } from "@/model/units";
 
+import { RaiseWallsChip } from "./raise-walls-chip";
 import { SettingsChip } from "./settings-chip";
 import { WallStyleFields } from "./wall-style-fields";
 
@@ -13,6 +14,7 @@ export function WallOptions() {
   const { t } = useTranslation();
   const tool = useEditor().toolController.tools.wall;
   const settings = useStore(tool.settingsStore);
+  const hasPoints = useStore(tool.store, ({ points }) => points.length > 0);
   const defaultHeight = useDocumentState((state) => state.project.defaultHeight);
   const thicknessText = formatLengthWithUnit(settings.thickness, useLengthFormat());
   return (
@@ -33,6 +35,7 @@ export function WallOptions() {
           onChange={(isFlipped) => tool.changeSettings({ isFlipped })}
         />
       </SettingsChip>
+      {!hasPoints && <RaiseWallsChip />}
     </PathOptions>
   );
 }

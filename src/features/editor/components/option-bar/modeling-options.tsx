@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 
 import { NumberChip } from "@/components/number-field";
 import { useBackButton } from "@/components/use-back-button";
+import { RaiseWallsChip } from "@/features/building/components/raise-walls-chip";
 
 import { CommandChip } from "./command-chip";
 import { type PromptStep, ToolPrompt } from "./tool-prompt";
@@ -13,7 +14,14 @@ export function ExtrudeOptions() {
   const unit = useProjectUnit();
   const tool = useEditor().toolController.tools.extrude;
   const { profiles, height } = useStore(tool.store);
-  if (profiles.length === 0) return <ToolPrompt step="profile" />;
+  if (profiles.length === 0) {
+    return (
+      <>
+        <ToolPrompt step="profile" />
+        <RaiseWallsChip />
+      </>
+    );
+  }
   return (
     <>
       <NumberChip
