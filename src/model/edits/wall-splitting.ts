@@ -1,10 +1,12 @@
 import { getBounds } from "@/geometry/bounds";
 import { getIntervalCenter, getIntervalLength, subtractIntervals } from "@/geometry/interval";
+import { toWorldPoint } from "@/geometry/plane";
 import { isPointInPolygon } from "@/geometry/polygon";
 import { GAP_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
-import type { Point2, Polygon } from "@/geometry/types";
+import type { Plane, Point2, Polygon } from "@/geometry/types";
 import { addScaledVector, getMidpoint, roundPoint } from "@/geometry/vector2";
 
+import { assertOpeningsFit } from "./hosted-elements";
 import { findRoomRegion, findWalls } from "../building/building-index";
 import {
   fromWallPoint,
@@ -48,23 +50,26 @@ export function splitWall(
   }));
   const findPartIndex = (distance: number) =>
     starts.filter((start, index) => index > 0 && start < distance).length;
-  const openings = project.openings
-    .filter(({ hostId }) => hostId === wall.id)
-    .map((opening) => {
-      const index = findPartIndex(opening.offset + opening.width / 2);
-      const offset = roundCoordinate(opening.offset - starts[index]);
-      return { ...opening, hostId: parts[index].id, offset };
-    });
-  const reattach = (elementId: string | null, point: Point2) =>
-    elementId === wall.id ? parts[findPartIndex(toWallPoint(wall, point)[0])].id : elementId;
+  const openings = project.openings.map((opening) => {
+    if (opening.hostId !== wall.id) return opening;
+    const index = findPartIndex(opening.offset + opening.width / 2);
+    const offset = roundCoordinate(opening.offset - starts[index]);
+    return { ...opening, hostId: parts[index].id, offset };
+  });
+  const getAttachedId = (elementId: string | null, plane: Plane, point: Point2) => {
+    if (elementId !== wall.id) return elementId;
+    const [x, y] = toWorldPoint(plane, point);
+    return parts[findPartIndex(toWallPoint(wall, [x, y])[0])].id;
+  };
   const dimensions = project.dimensions
     .filter(({ startElementId, endElementId }) => [startElementId, endElementId].includes(wall.id))
     .map((dimension) => ({
       ...dimension,
-      startElementId: reattach(dimension.startElementId, dimension.start),
-      endElementId: reattach(dimension.endElementId, dimension.end),
+      startElementId: getAttachedId(dimension.startElementId, dimension.plane, dimension.start),
+      endElementId: getAttachedId(dimension.endElementId, dimension.plane, dimension.end),
     }));
-  const result = addElements(removeElements(project, [wall]), [parts, openings].flat());
+  const result = { ...addElements(removeElements(project, [wall]), parts), openings };
+  assertOpeningsFit(project, result);
   return replaceElements(result, dimensions);
 }
 
