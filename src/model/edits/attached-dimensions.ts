@@ -1,15 +1,22 @@
 import { getBounds3Corners } from "@/geometry/bounds3";
 import { transformFramePoint } from "@/geometry/frame";
-import { invertMatrix4, multiplyMatrices4, transformPoint3 } from "@/geometry/matrix4";
+import {
+  createBasisMatrix,
+  invertMatrix4,
+  multiplyMatrices4,
+  transformPoint3,
+} from "@/geometry/matrix4";
 import { toPlanePoint, toWorldPoint } from "@/geometry/plane";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
-import type { Plane, Point2, Point3 } from "@/geometry/types";
+import type { Matrix4, Plane, Point2, Point3 } from "@/geometry/types";
 import { arePointsEqual, roundPoint } from "@/geometry/vector2";
+import { WORLD_ORIGIN } from "@/geometry/vector3";
 
 import { isResolvedOpening, type ResolvedOpening } from "../building/opening-fit";
 import { getFaceSegment, WALL_SIDES } from "../building/wall";
 import { isResolvedWall, type ResolvedWall } from "../building/wall-seams";
 import { getElementShape } from "../element-shape";
+import { getFurnitureMatrix } from "../furniture/placement";
 import type { Dimension } from "../schemas/elements";
 import type { Element } from "../schemas/project";
 
@@ -48,12 +55,20 @@ function getWorldVertices(element: Element): Point3[] {
   );
 }
 
+/** Returns the frame that a point attached to an element without vertices moves with. */
+function getAttachmentFrame(element: Element): Matrix4 {
+  if (element.elementType !== "furniture") return getElementShape(element).frame;
+  const { width, depth, height } = element.size;
+  const scale = createBasisMatrix([width, 0, 0], [0, depth, 0], [0, 0, height], WORLD_ORIGIN);
+  return multiplyMatrices4(getFurnitureMatrix(element), scale);
+}
+
 /** Returns where the vertex that `point` marks on `plane` lies after `change`. */
 function followVertex(point: Point2, plane: Plane, { before, after }: ElementChange): Point2 {
   const verticesBefore = getWorldVertices(before);
   if (verticesBefore.length === 0) {
-    const inverseFrame = invertMatrix4(getElementShape(before).frame);
-    const matrix = multiplyMatrices4(getElementShape(after).frame, inverseFrame);
+    const inverseFrame = invertMatrix4(getAttachmentFrame(before));
+    const matrix = multiplyMatrices4(getAttachmentFrame(after), inverseFrame);
     return roundPoint(toPlanePoint(plane, transformPoint3(matrix, toWorldPoint(plane, point))));
   }
   const verticesAfter = getWorldVertices(after);

@@ -7,9 +7,11 @@ import {
   buildStroke,
   createSequentialIds,
 } from "@test/builders";
+import { createIdentity } from "@test/building-fixtures";
 
 import { setElementContour } from "../element-shape";
 import { addElements, copyElements, replaceElements, transformElements } from "./element-edits";
+import { createFurniture, resizeFurniture } from "../furniture/placement";
 
 const ONE_METER_RIGHT = createTranslation([1, 0, 0]);
 
@@ -56,6 +58,18 @@ test("an end attached to an imported drawing follows it", () => {
   });
 
   expect(transformElements(project, [asset], ONE_METER_RIGHT).dimensions[0].end).toEqual([5, 0]);
+});
+
+test("an end attached to a corner of furniture follows a typed width", () => {
+  const table = createFurniture(createIdentity(), "dining-table", 0, [0, 0]);
+  const project = buildProject({
+    furniture: [table],
+    dimensions: [buildDimension({ end: [0.8, 0.45], endElementId: table.id })],
+  });
+
+  const { dimensions } = replaceElements(project, [resizeFurniture(table, "width", 2)]);
+
+  expect(dimensions[0].end).toEqual([1, 0.45]);
 });
 
 test("a copied dimension is attached to the copy of its element", () => {
