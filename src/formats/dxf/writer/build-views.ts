@@ -8,10 +8,12 @@ import {
 import { mapTasks } from "@/formats/map-tasks";
 import { type PausableTask, scaleProgress } from "@/formats/time-slices";
 import { EMPTY_BOUNDS, mergeBounds } from "@/geometry/bounds";
+import { getFrameOrigin } from "@/geometry/frame";
 import { arePlanesCoincident, createGroundPlane } from "@/geometry/plane";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Bounds, Plane, Polygon } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";
+import { PLAN_CUT_HEIGHT } from "@/model/building/room-boundaries";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { Dimension, Label, Stroke } from "@/model/schemas/elements";
 
@@ -47,7 +49,16 @@ export function isDxfElement(element: ResolvedElement, includesOutlines: boolean
 function getBaseLevel(element: ResolvedElement): number {
   if ("level" in element) return element.level;
   if (isLineWork(element)) return element.plane.origin[2];
+  if (element.elementType === "opening") return getFrameOrigin(element.frame)[2] - element.sill;
   return getElementMesh(element).bounds.min[2];
+}
+
+/** What lies wholly above the cut of one storey, such as a floor slab, belongs to the next. */
+function findStoreyIndex(levels: readonly number[], baseLevel: number): number {
+  const index = levels.findLastIndex((level) => level <= baseLevel + PLANE_TOLERANCE);
+  if (index < 0) return 0;
+  const isAboveCut = baseLevel > levels[index] + PLAN_CUT_HEIGHT + PLANE_TOLERANCE;
+  return isAboveCut ? Math.min(index + 1, levels.length - 1) : index;
 }
 
 /** Plans share their coordinates, so each element is drawn on that of its own storey alone. */
@@ -56,9 +67,7 @@ function getPlanContents(elements: readonly ResolvedElement[]): ViewContent[] {
   const storeys = levels.map((): ResolvedElement[] => []);
   for (const element of elements) {
     if (isLineWork(element) && element.plane.kind !== "ground") continue;
-    const baseLevel = getBaseLevel(element);
-    const storeyIndex = levels.findLastIndex((level) => level <= baseLevel + PLANE_TOLERANCE);
-    storeys[Math.max(storeyIndex, 0)].push(element);
+    storeys[findStoreyIndex(levels, getBaseLevel(element))].push(element);
   }
   return levels.map((level, index) => ({
     plane: createGroundPlane(level),

@@ -18,7 +18,7 @@ import {
 import { CAP_HEIGHT_RATIO } from "@/model/label";
 import type { LengthFormat } from "@/model/units";
 
-import { encodeTextLines } from "./encode-strings";
+import { encodeDimensionText } from "./encode-strings";
 import type { GroupWriter } from "./group-writer";
 import { beginEntity, type EntityStyle, writePolyline, writeText } from "./write-entities";
 import { DEFAULT_LAYER_NAME, DIMENSION_STYLE } from "./write-tables";
@@ -71,7 +71,7 @@ export class DimensionWriter {
       .addPoint(14, origins[1])
       .addNumber(50, getAngle(getDirection(ends[0], ends[1])));
     if (item.textOverride !== null) {
-      this.entities.addString(1, encodeTextLines(item.textOverride.replace(/\s+/g, " "))[0]);
+      this.entities.addString(1, encodeDimensionText(item.textOverride));
     }
   }
 

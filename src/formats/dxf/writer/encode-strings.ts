@@ -27,19 +27,30 @@ function joinCharacters(encodedCharacters: readonly string[], maxLength: number)
   return strings;
 }
 
-function encodeLine(line: string): string[] {
+function encodeCharacters(line: string): string[] {
   // `%%` starts a symbol code, and a caret starts a control code.
   const hasSymbolCode = line.includes("%%");
-  const characters = Array.from(line.replace(CONTROL_CHARACTER, " "), (character) => {
+  return Array.from(line.replace(CONTROL_CHARACTER, " "), (character) => {
     if (character === "%" && hasSymbolCode) return "%%%";
     return character === "^" ? "^ " : escapeCharacter(character);
   });
-  return joinCharacters(characters, MAX_STRING_LENGTH);
 }
 
 /** Returns one ASCII TEXT value per line. A line too long for R12 continues on the next. */
 export function encodeTextLines(text: string): string[] {
-  return text.normalize().split(LINE_BREAK).flatMap(encodeLine);
+  return text
+    .normalize()
+    .split(LINE_BREAK)
+    .flatMap((line) => joinCharacters(encodeCharacters(line), MAX_STRING_LENGTH));
+}
+
+/** Returns one line, in which `<>` does not stand for the measurement. */
+export function encodeDimensionText(text: string): string {
+  const characters = encodeCharacters(text.normalize().replace(/\s+/g, " ")).map(
+    (character, index, all) =>
+      character === "<" && all[index + 1] === ">" ? escapeCodeUnit(character) : character,
+  );
+  return joinCharacters(characters, MAX_STRING_LENGTH)[0];
 }
 
 /** Reduces `names` to what R12 allows, and keeps them distinct whatever their case. */

@@ -12,6 +12,7 @@ import {
   buildSolid,
   buildStroke,
 } from "@test/builders";
+import { buildOpening, buildRoomWalls } from "@test/building-fixtures";
 import { parseDxfBytes } from "@test/dxf-builder";
 import { buildExportSource, buildSampleFlat } from "@test/export-sources";
 import { FRONT_PLANE } from "@test/mesh-builders";
@@ -98,6 +99,12 @@ test("writes a dimension with its measured points and its graphics block", () =>
     { type: "DIMENSION", linearOrAngularPoint1: { x: 0 }, linearOrAngularPoint2: { x: 4 } },
   ]);
   expect(blocks[entities[0].block].entities.at(-1).text).toBe("4.00");
+});
+
+test("escapes a dimension text that CAD programs would replace with the measurement", () => {
+  const [dimension] = readEntities({ dimensions: [buildDimension({ textOverride: "A <> B" })] });
+
+  expect(dimension.text).toBe("A \\U+003C> B");
 });
 
 test.each(["mm", "cm", "m"])("imports back at the same size from a project in %s", (unit) => {
@@ -189,6 +196,29 @@ test.each([-3, -0.2, 0.9, 3])(
     expect(getTypes(entities).sort()).toEqual(["POLYLINE", "TEXT", "TEXT"]);
   },
 );
+
+test("writes a slab that hangs below an upper storey", () => {
+  const entities = readEntities({
+    labels: [buildLabel()],
+    solids: [buildSolid({ plane: createGroundPlane(3), height: -0.2 })],
+  });
+
+  expect(getTypes(entities).sort()).toEqual(["POLYLINE", "TEXT"]);
+});
+
+test("writes a high window when another plan lies below its sill", () => {
+  const walls = buildRoomWalls();
+  const entities = readEntities({
+    layers: [buildLayer(), buildLayer({ id: "windows", name: "Windows" })],
+    walls,
+    openings: [
+      buildOpening(walls[0].id, { kind: "window", sill: 1.5, height: 0.6, layerId: "windows" }),
+    ],
+    labels: [buildLabel({ plane: createGroundPlane(1.4) })],
+  });
+
+  expect(entities.map((entity) => entity.layer)).toContain("Windows");
+});
 
 test("lays an elevation out to the right of the plan, under its title", () => {
   const [plan, elevation, title] = readEntities({
