@@ -36,6 +36,20 @@ test("keeps an asset that only the backup refers to", async () => {
   expect(await readAfterCleanup()).toEqual(ASSET_BYTES);
 });
 
+test("keeps an asset whose name the file system lists with decomposed accents", async () => {
+  const importedAssets = [buildImportedAsset({ storedPath: "assets/K\u00FCche.dxf" })];
+  const { fileSystem, projectFiles, getStoredUri } = await launchStorageWith(
+    buildProject({ importedAssets }),
+  );
+  const uri = getStoredUri(encodeURI("assets/Ku\u0308che.dxf"));
+  await fileSystem.createDirectory(getStoredUri("assets"));
+  await fileSystem.writeBytes(uri, ASSET_BYTES);
+
+  await projectFiles.removeUnusedAssets(PROJECT_ID);
+
+  expect(fileSystem.listFileUris()).toContain(uri);
+});
+
 test("keeps every asset while a version is unreadable", async () => {
   const { writeStoredText, readAfterCleanup } = await saveProjectWithAsset();
   await writeStoredText("project.json", "{");

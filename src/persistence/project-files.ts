@@ -60,8 +60,9 @@ export function createProjectFiles(context: StorageContext): ProjectFiles {
       if (unusedPaths.length === 0 || !(await isFile(fileSystem, versionUri))) continue;
       const project = await readVersion(fileSystem, versionUri);
       if (!project) return [];
-      const usedPaths = getAssetPaths(project);
-      unusedPaths = unusedPaths.filter((path) => !usedPaths.has(path));
+      // iOS can list a name with its accents decomposed.
+      const usedPaths = new Set(Array.from(getAssetPaths(project), (path) => path.normalize()));
+      unusedPaths = unusedPaths.filter((path) => !usedPaths.has(path.normalize()));
     }
     return unusedPaths;
   }

@@ -150,6 +150,7 @@ describe("import", () => {
       "two elements with one id",
       { strokes: [buildStroke({ id: "a" })], fills: [buildFill({ id: "a" })] },
     ],
+    ["an enormous angle", { fills: [buildFill({ rotation: 1e308 })] }],
     ["an element on an unknown layer", { solids: [buildSolid({ layerId: "other" })] }],
     [
       "an enormous coordinate",

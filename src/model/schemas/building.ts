@@ -14,6 +14,7 @@ import {
 import { MOLDING_PROFILE_IDS } from "../molding-profiles";
 import { OPENING_SHAPES } from "../opening-shapes";
 import {
+  angleSchema,
   contourSchema,
   coordinateSchema,
   createElementFields,
@@ -51,7 +52,7 @@ const hostFaceSchema = z.object({
   /** Null for the face that has the shape of the profile. */
   segmentIndex: z.int().min(0).nullable().default(0),
   /** The angle on the face of the opening's horizontal axis. */
-  rotation: z.number().default(0),
+  rotation: angleSchema.default(0),
 });
 
 const openingSizeSchema = z.number().min(MIN_OPENING_SIZE).max(MAX_OPENING_SIZE);
@@ -89,7 +90,7 @@ export const roomSchema = z.object({
   /** Null for no floor, or no ceiling. */
   floorMaterialId: idSchema.nullable(),
   ceilingMaterialId: idSchema.nullable(),
-  floorRotation: z.number(),
+  floorRotation: angleSchema,
   hasDimensions: z.boolean(),
 });
 
@@ -117,7 +118,7 @@ export const furnitureSchema = z.object({
   /** The centre of the footprint. */
   position: point2Schema,
   /** At 0 the back is toward +Y. */
-  rotation: z.number(),
+  rotation: angleSchema,
   isMirrored: z.boolean(),
   size: z.object({
     width: furnitureLengthSchema,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import {
+  angleSchema,
   colorSchema,
   contourSchema,
   coordinateSchema,
@@ -51,7 +52,7 @@ export const labelSchema = z.object({
   text: z.string(),
   /** The height of a capital letter, in metres. */
   textHeight: sizeSchema,
-  rotation: z.number(),
+  rotation: angleSchema,
 });
 
 export const fillSchema = z.object({
@@ -62,12 +63,12 @@ export const fillSchema = z.object({
   mode: z.enum(["solid", "pattern", "gradient"]),
   patternId: z.string(),
   patternScale: sizeSchema,
-  rotation: z.number(),
+  rotation: angleSchema,
   /** The solid colour, the pattern's lines, or the start of the gradient. */
   colorA: colorSchema,
   /** The pattern's background, or the end of the gradient. */
   colorB: colorSchema.nullable(),
-  gradientAngle: z.number(),
+  gradientAngle: angleSchema,
   /** The length and width of one tile or plank. Null uses the pattern's own size. */
   moduleSize: z.tuple([sizeSchema, sizeSchema]).readonly().nullable().default(null),
   /** The point from which the pattern is set out. */

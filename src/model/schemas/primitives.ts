@@ -39,6 +39,8 @@ export const idSchema = z.string().min(1);
 export const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
 export const fractionSchema = z.number().min(0).max(1);
 export const coordinateSchema = z.number().min(-MAX_COORDINATE).max(MAX_COORDINATE);
+/** In degrees. It can exceed a full turn, as a typed angle can. */
+export const angleSchema = coordinateSchema;
 export const sizeSchema = z.number().positive().max(MAX_COORDINATE);
 export const heightSchema = z.number().refine(isValidHeight);
 export const relativePathSchema = z.string().refine(isContainedPath);
