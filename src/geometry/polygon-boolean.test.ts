@@ -19,6 +19,16 @@ test("unites no polygons into none", () => {
   expect(unitePolygons([])).toEqual([]);
 });
 
+test("ignores a polygon whose vertices coincide", () => {
+  expect(unitePolygons([ROOM, buildBox([1, 1], [1, 1])]).map(getPolygonArea)).toEqual([12]);
+});
+
+test("ignores a hole whose vertices coincide", () => {
+  const polygon = { ...ROOM, holes: [createRectangle([1, 1], [1, 1])] };
+
+  expect(subtractPolygons([polygon], []).map(getPolygonArea)).toEqual([12]);
+});
+
 test("subtracting an inner rectangle leaves a hole", () => {
   expect(subtractPolygons([ROOM], [buildBox([1, 1], [2, 2])])[0].holes).toHaveLength(1);
 });

@@ -9,15 +9,44 @@ import { getPolygonContours } from "./polygon";
 import { GRID_STEP, GRID_STEPS_PER_METER } from "./tolerances";
 import type { Point2, Polygon } from "./types";
 
+type Operation = "union" | "difference";
+
+/** polygon-clipping can still throw when many rotated outlines run along one another. */
+class ClippingError extends Error {}
+
 function toGridPoint(point: Point2): Pair {
   return [Math.round(point[0] * GRID_STEPS_PER_METER), Math.round(point[1] * GRID_STEPS_PER_METER)];
 }
 
-/** In the result, the vertices of `polygons` have their exact coordinates, and none is collinear. */
+/** polygon-clipping refuses an empty ring, which is what welding leaves of a collapsed one. */
+function removeEmptyRings(gridPolygons: MultiPolygon): MultiPolygon {
+  return gridPolygons
+    .filter(([boundary]) => boundary.length > 0)
+    .map((rings) => rings.filter((ring) => ring.length > 0));
+}
+
+function runOperation(
+  operation: Operation,
+  subjects: MultiPolygon,
+  clips: MultiPolygon,
+): MultiPolygon {
+  try {
+    return polygonClipping[operation](removeEmptyRings(subjects), removeEmptyRings(clips));
+  } catch (cause) {
+    throw new ClippingError(
+      `The ${operation} of ${subjects.length + clips.length} polygons failed`,
+      { cause },
+    );
+  }
+}
+
+/** In the result, the input vertices have their exact coordinates, and none is collinear. */
 function applyOnGrid(
-  polygons: readonly Polygon[],
-  operate: (gridPolygons: MultiPolygon) => MultiPolygon,
+  operation: Operation,
+  subjects: readonly Polygon[],
+  clips: readonly Polygon[],
 ): Polygon[] {
+  const polygons = subjects.concat(clips);
   const contours = weldContours(polygons.flatMap(getPolygonContours), GRID_STEP);
   let contourIndex = 0;
   const gridPolygons = polygons.map((polygon) =>
@@ -31,7 +60,12 @@ function applyOnGrid(
       point[1] / GRID_STEPS_PER_METER,
     ];
 
-  return operate(gridPolygons).flatMap((rings) => {
+  const result = runOperation(
+    operation,
+    gridPolygons.slice(0, subjects.length),
+    gridPolygons.slice(subjects.length),
+  );
+  return result.flatMap((rings) => {
     const [boundary, ...holes] = rings.map((ring) =>
       removeCollinearPoints(
         { points: ring.slice(0, -1).map(fromGridPoint), closed: true },
@@ -43,17 +77,30 @@ function applyOnGrid(
 }
 
 export function unitePolygons(polygons: readonly Polygon[]): Polygon[] {
-  return applyOnGrid(polygons, (gridPolygons) => polygonClipping.union(gridPolygons));
+  return applyOnGrid("union", polygons, []);
 }
 
 export function subtractPolygons(
   minuends: readonly Polygon[],
   subtrahends: readonly Polygon[],
 ): Polygon[] {
-  return applyOnGrid(minuends.concat(subtrahends), (gridPolygons) =>
-    polygonClipping.difference(
-      gridPolygons.slice(0, minuends.length),
-      gridPolygons.slice(minuends.length),
-    ),
-  );
+  return applyOnGrid("difference", minuends, subtrahends);
+}
+
+/**
+ * Returns null when a boolean operation in `compute` fails. Geometry that is derived from a stored
+ * project needs this, because an exception there would keep the project from opening.
+ */
+export function catchClippingError<Result>(compute: () => Result): Result | null {
+  try {
+    return compute();
+  } catch (error) {
+    if (error instanceof ClippingError) return null;
+    throw error;
+  }
+}
+
+/** Where the union fails, the overlapping `polygons` are returned: they fill the same area. */
+export function tryUnitePolygons(polygons: readonly Polygon[]): readonly Polygon[] {
+  return catchClippingError(() => unitePolygons(polygons)) ?? polygons;
 }

@@ -6,6 +6,7 @@ import {
   createTranslation,
   multiplyMatrices4,
 } from "@/geometry/matrix4";
+import { catchClippingError } from "@/geometry/polygon-boolean";
 import { triangulatePolygon } from "@/geometry/triangulation";
 import type { Point3, Polygon } from "@/geometry/types";
 import { scaleVector } from "@/geometry/vector2";
@@ -35,7 +36,7 @@ export function buildOpeningVoid(opening: ResolvedOpening): ElementMesh {
   });
 }
 
-export function buildOpeningMesh(opening: ResolvedOpening): ElementMesh {
+function buildJoinery(opening: ResolvedOpening): ElementMesh | null {
   const { frame, depth } = opening;
   const joinery = { ...opening, wallThickness: depth };
   switch (opening.kind) {
@@ -47,8 +48,13 @@ export function buildOpeningMesh(opening: ResolvedOpening): ElementMesh {
       return buildWindowMesh(joinery, multiplyMatrices4(frame, reflection));
     }
     case "opening":
-      return { ...createLineMesh([]), bounds: buildOpeningVoid(opening).bounds };
+      return null;
   }
+}
+
+export function buildOpeningMesh(opening: ResolvedOpening): ElementMesh {
+  const joinery = catchClippingError(() => buildJoinery(opening));
+  return joinery ?? { ...createLineMesh([]), bounds: buildOpeningVoid(opening).bounds };
 }
 
 function buildCeiling(region: Polygon, level: number, materialId: string): Surface {

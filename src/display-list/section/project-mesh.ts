@@ -3,7 +3,7 @@ import { getPositionBounds } from "@/geometry/bounds3";
 import { removeCollinearPoints } from "@/geometry/collinear-points";
 import { getPolygonContours } from "@/geometry/polygon";
 import { assemblePolygons } from "@/geometry/polygon-assembly";
-import { unitePolygons } from "@/geometry/polygon-boolean";
+import { tryUnitePolygons } from "@/geometry/polygon-boolean";
 import type { Bounds, Plane, Point2, Polygon, Segment } from "@/geometry/types";
 import { arePointsEqual } from "@/geometry/vector2";
 import { transformPositions } from "@/meshes/mesh-transform";
@@ -111,16 +111,6 @@ function addSurface(build: ProjectionBuild, surface: Surface, positions: Float64
     showsCurve ||= isTriangleSmooth(normals, a, b, c);
   }
   if (showsCurve) addEdges(build, findSilhouettes({ positions, indices }));
-}
-
-/** Where the union fails, the overlapping `polygons` are returned: they fill the same area. */
-function tryUnitePolygons(polygons: readonly Polygon[]): readonly Polygon[] {
-  try {
-    return unitePolygons(polygons);
-  } catch {
-    // polygon-clipping can still throw when many rotated outlines run along one another.
-    return polygons;
-  }
 }
 
 /** Unites only the polygons that may overlap, because a union is slow and rounds coordinates. */

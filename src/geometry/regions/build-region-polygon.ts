@@ -1,6 +1,6 @@
 import { removeCollinearPoints } from "../collinear-points";
 import { getPolygonArea, getSignedArea } from "../polygon";
-import { subtractPolygons } from "../polygon-boolean";
+import { catchClippingError, subtractPolygons } from "../polygon-boolean";
 import { getNearestPointOnSegment, intersectLines } from "../segment";
 import { GAP_TOLERANCE, GRID_STEP, POINT_TOLERANCE } from "../tolerances";
 import type { Contour, Point2, Polygon } from "../types";
@@ -85,10 +85,9 @@ export function buildRegionPolygon(
   const outline = { boundary: normalizeRingStart(corners), holes: [] };
   if (innerRings.length === 0) return outline;
 
-  const islands = separateHoles(outerRing, innerRings).map((hole) => ({
-    boundary: hole,
-    holes: [],
-  }));
-  const parts = subtractPolygons([outline], islands);
+  const holes = separateHoles(outerRing, innerRings);
+  const islands = holes.map((hole) => ({ boundary: hole, holes: [] }));
+  const parts = catchClippingError(() => subtractPolygons([outline], islands));
+  if (!parts) return { ...outline, holes };
   return parts.sort((a, b) => getPolygonArea(b) - getPolygonArea(a))[0] ?? null;
 }

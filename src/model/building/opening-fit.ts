@@ -4,7 +4,7 @@ import type { Interval } from "@/geometry/interval";
 import { composeMatrix2, multiplyMatrices2, transformPoints2 } from "@/geometry/matrix2";
 import { createTranslation, multiplyMatrices4, transformPoint3 } from "@/geometry/matrix4";
 import { getPolygonArea } from "@/geometry/polygon";
-import { subtractPolygons } from "@/geometry/polygon-boolean";
+import { catchClippingError, subtractPolygons } from "@/geometry/polygon-boolean";
 import { type CutFailure, fitCuts, type SideCut } from "@/geometry/prism-cuts";
 import { PLANE_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
 import type { Bounds, Contour, Matrix4, Point2, Point3, Polygon } from "@/geometry/types";
@@ -114,6 +114,17 @@ function isCoveredBy(polygon: Polygon, cover: readonly Polygon[]): boolean {
   return subtractPolygons([polygon], cover).every((rest) => getPolygonArea(rest) < AREA_TOLERANCE);
 }
 
+/** `remainder` is what earlier cuts have left of `profile`, and undefined before the first. */
+function subtractCut(
+  profile: Polygon,
+  remainder: Polygon[] | undefined,
+  cut: Polygon,
+): Polygon[] | EditErrorCode {
+  if (!isCoveredBy(cut, [profile])) return "opening-outside-face";
+  if (remainder && !isCoveredBy(cut, remainder)) return "opening-overlaps-opening";
+  return subtractPolygons(remainder ?? [profile], [cut]);
+}
+
 /** Cuts `openings` through `host`. Of two that overlap, the later one fails. */
 export function fitOpenings(host: OpeningHost, openings: readonly Opening[]): HostFit {
   const prism = getHostPrism(host);
@@ -129,14 +140,12 @@ export function fitOpenings(host: OpeningHost, openings: readonly Opening[]): Ho
   }
 
   function cutProfile(opening: Omit<ResolvedOpening, "depth">, cut: Polygon) {
-    const profiles = [{ boundary, holes }];
-    if (!isCoveredBy(cut, profiles)) addFailure(opening, "opening-outside-face");
-    else if (!isCoveredBy(cut, cutProfiles ?? profiles)) {
-      addFailure(opening, "opening-overlaps-opening");
-    } else {
-      cutProfiles = subtractPolygons(cutProfiles ?? profiles, [cut]);
-      resolvedOpenings.push({ ...opening, depth: prism.top - prism.bottom });
-    }
+    const result =
+      catchClippingError(() => subtractCut({ boundary, holes }, cutProfiles, cut)) ??
+      "opening-outside-face";
+    if (typeof result === "string") return addFailure(opening, result);
+    cutProfiles = result;
+    resolvedOpenings.push({ ...opening, depth: prism.top - prism.bottom });
   }
 
   for (const source of openings) {

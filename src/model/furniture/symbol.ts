@@ -2,7 +2,7 @@ import { doBoundsIntersect, getBounds } from "@/geometry/bounds";
 import { getPositionBounds } from "@/geometry/bounds3";
 import { getConvexHull } from "@/geometry/convex-hull";
 import { type Interval, subtractIntervals } from "@/geometry/interval";
-import { unitePolygons } from "@/geometry/polygon-boolean";
+import { tryUnitePolygons } from "@/geometry/polygon-boolean";
 import { getDistanceToSegment, getOrientation, getSegments } from "@/geometry/segment";
 import { chainSegments } from "@/geometry/segment-chaining";
 import { GAP_TOLERANCE, PLANE_TOLERANCE } from "@/geometry/tolerances";
@@ -101,7 +101,7 @@ const getCachedSymbol = memoizeByValue((catalogId: CatalogId, size: FurnitureSiz
     return visibleSegments;
   });
 
-  const [outline] = unitePolygons(
+  const [outline] = tryUnitePolygons(
     visibleFootprints.map(({ boundary }) => ({ boundary, holes: [] })),
   );
   const outlineEdges = getSegments({ points: outline.boundary, closed: true });

@@ -2,7 +2,7 @@ import Flatbush from "flatbush";
 
 import type { PausableTask } from "@/formats/time-slices";
 import { expandBounds, getBounds } from "@/geometry/bounds";
-import { unitePolygons } from "@/geometry/polygon-boolean";
+import { tryUnitePolygons } from "@/geometry/polygon-boolean";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Polygon } from "@/geometry/types";
 
@@ -31,21 +31,12 @@ function groupTouchingPolygons(polygons: readonly Polygon[]): Polygon[][] {
   return groups;
 }
 
-function uniteGroup(polygons: Polygon[]): Polygon[] {
-  try {
-    return polygons.length === 1 ? polygons : unitePolygons(polygons);
-  } catch {
-    // Where polygon-clipping fails, the separate outlines still show every wall.
-    return polygons;
-  }
-}
-
 /** Unites one or more cut faces where they touch, so that no line crosses a junction of walls. */
 export function* uniteCuts(polygons: readonly Polygon[]): PausableTask<Polygon[]> {
   const groups = groupTouchingPolygons(polygons);
-  const unitedGroups: Polygon[][] = [];
+  const unitedGroups: (readonly Polygon[])[] = [];
   for (const group of groups) {
-    unitedGroups.push(uniteGroup(group));
+    unitedGroups.push(group.length === 1 ? group : tryUnitePolygons(group));
     yield unitedGroups.length / groups.length;
   }
   return unitedGroups.flat();
