@@ -49,6 +49,8 @@ function PathShapeNode({ shape, viewport }: NodeProps<PathShape>) {
   const color = useToneColor(shape.tone);
   return (
     <Path
+      // On iOS, a path keeps its dashes when `strokeDasharray` is removed.
+      key={shape.isDashed ? "dashed" : "solid"}
       d={shape.rings.map((ring) => getRingPathData(ring, shape.closed, viewport)).join("")}
       fill={shape.isFilled ? color : "none"}
       fillOpacity={0.14}

@@ -13,13 +13,15 @@ import type {
 export function PathNode({ pathData, style }: Omit<PicturePath, "kind">) {
   return (
     <Path
+      // On iOS, a path keeps its dashes when `strokeDasharray` is removed.
+      key={style.dashArray ? "dashed" : "solid"}
       d={pathData}
       fill={style.fill ?? "none"}
       fillOpacity={style.fillOpacity}
       fillRule="nonzero"
       stroke={style.stroke}
       strokeOpacity={style.strokeOpacity}
-      strokeWidth={style.strokeWidth}
+      strokeWidth={style.strokeWidth ?? 1}
       strokeDasharray={style.dashArray}
       strokeLinecap="round"
       strokeLinejoin="round"
