@@ -1,6 +1,7 @@
+import { BYTES_PER_MEGABYTE } from "@/model/limits";
+
 import { ModelError } from "./model-error";
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_FILE_MEGABYTES = 50;
 const MAX_UNPACKED_MEGABYTES = 150;
 const MAX_TRIANGLE_COUNT = 500_000;

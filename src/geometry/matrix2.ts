@@ -1,4 +1,4 @@
-import type { Matrix2, Point2, Polygon } from "./types";
+import type { Matrix2, Point2, Polygon, Polyline } from "./types";
 import { getUnitVector } from "./vector2";
 
 export const IDENTITY_MATRIX2: Matrix2 = [1, 0, 0, 1, 0, 0];
@@ -64,6 +64,13 @@ export function transformVector2(matrix: Matrix2, vector: Point2): Point2 {
 export function transformPoints2(matrix: Matrix2, points: readonly Point2[]): readonly Point2[] {
   const isIdentity = matrix.every((value, index) => value === IDENTITY_MATRIX2[index]);
   return isIdentity ? points : points.map((point) => transformPoint2(matrix, point));
+}
+
+export function transformPolylines(matrix: Matrix2, polylines: readonly Polyline[]): Polyline[] {
+  return polylines.map(({ points, closed }) => ({
+    points: transformPoints2(matrix, points),
+    closed,
+  }));
 }
 
 export function transformPolygon(matrix: Matrix2, polygon: Polygon): Polygon {

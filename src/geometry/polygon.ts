@@ -1,5 +1,5 @@
-import { getPolylineLength } from "./segment";
-import type { Contour, Point2, Polygon, Polyline } from "./types";
+import { getPolylineLength, getSegments } from "./segment";
+import type { Contour, Point2, Polygon, Polyline, Segment } from "./types";
 import { arePointsEqual } from "./vector2";
 
 /** Positive for a counter-clockwise contour. Exact far from the origin. */
@@ -18,6 +18,14 @@ export function getSignedArea(contour: Contour): number {
 
 export function getPolygonContours(polygon: Polygon): Contour[] {
   return [polygon.boundary].concat(polygon.holes);
+}
+
+export function toClosedPolylines(polygon: Polygon): Polyline[] {
+  return getPolygonContours(polygon).map((points) => ({ points, closed: true }));
+}
+
+export function getPolygonSegments(polygon: Polygon): Segment[] {
+  return toClosedPolylines(polygon).flatMap(getSegments);
 }
 
 export function getPolygonArea({ boundary, holes }: Polygon): number {

@@ -46,6 +46,10 @@ export function getProjectionFraction(point: Point2, { start, end }: Segment): n
   return ((point[0] - start[0]) * deltaX + (point[1] - start[1]) * deltaY) / squaredLength;
 }
 
+export function projectOntoLine(point: Point2, line: Segment): Point2 {
+  return interpolatePoints(line.start, line.end, getProjectionFraction(point, line));
+}
+
 export function getNearestPointOnSegment(point: Point2, segment: Segment): Point2 {
   const fraction = clampNumber(getProjectionFraction(point, segment), 0, 1);
   return interpolatePoints(segment.start, segment.end, fraction);

@@ -1,15 +1,14 @@
 import { getSignedArea } from "./polygon";
 import { getSimplifiedIndices } from "./polyline-sampling";
 import { normalizeDegrees, roundToStep } from "./scalar";
-import { getProjectionFraction, intersectLines } from "./segment";
+import { intersectLines, projectOntoLine } from "./segment";
 import type { Point2, Polyline, Segment } from "./types";
 import {
   addVectors,
   getAngle,
   getDistance,
+  getMeanPoint,
   getUnitVector,
-  interpolatePoints,
-  scaleVector,
   subtractVectors,
 } from "./vector2";
 
@@ -36,10 +35,6 @@ const MAX_ROUNDING_SIZE = 0.07;
 
 /** This fraction of a side at each end bends into the corner, and is left out of its fit. */
 const CORNER_FRACTION = 0.18;
-
-function getMeanPoint(points: readonly Point2[]): Point2 {
-  return scaleVector(points.reduce(addVectors), 1 / points.length);
-}
 
 function getChord(samples: readonly Point2[]): Segment {
   return { start: samples[0], end: samples[samples.length - 1] };
@@ -161,10 +156,6 @@ function snapSide(side: StraightSide, gridAngle: number): StraightSide {
   const deviation = getGridDeviation(side.angle, gridAngle);
   const isOnGrid = Math.abs(deviation) <= MAX_RIGHT_ANGLE_SNAP_DEGREES;
   return { ...side, angle: isOnGrid ? side.angle - deviation : snapAngleToAxis(side.angle) };
-}
-
-function projectOntoLine(point: Point2, line: Segment): Point2 {
-  return interpolatePoints(line.start, line.end, getProjectionFraction(point, line));
 }
 
 /** Returns the corner of two sides, or an end of each where they are too near parallel to meet. */

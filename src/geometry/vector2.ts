@@ -70,6 +70,10 @@ export function getMidpoint(a: Point2, b: Point2): Point2 {
   return [(a[0] + b[0]) / 2, (a[1] + b[1]) / 2];
 }
 
+export function getMeanPoint(points: readonly Point2[]): Point2 {
+  return scaleVector(points.reduce(addVectors), 1 / points.length);
+}
+
 /** Returns the angle of `vector` counter-clockwise from +X, in degrees from −180 to 180. */
 export function getAngle(vector: Point2): number {
   return toDegrees(Math.atan2(vector[1], vector[0]));

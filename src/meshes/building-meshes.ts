@@ -6,6 +6,7 @@ import {
   createTranslation,
   multiplyMatrices4,
 } from "@/geometry/matrix4";
+import { getPolygonSegments } from "@/geometry/polygon";
 import { catchClippingError } from "@/geometry/polygon-boolean";
 import { triangulatePolygon } from "@/geometry/triangulation";
 import type { Point3, Polygon } from "@/geometry/types";
@@ -14,7 +15,6 @@ import { X_AXIS, Y_AXIS, Z_AXIS } from "@/geometry/vector3";
 import { getMoldingContour, type ResolvedMolding } from "@/model/building/molding";
 import type { ResolvedOpening } from "@/model/building/opening-fit";
 import type { ResolvedRoom } from "@/model/building/room";
-import { getPolygonSegments } from "@/model/building/room-boundaries";
 import { getFloorFills } from "@/model/building/room-floor";
 
 import { buildExtrusion } from "./extrusion/extrusion";

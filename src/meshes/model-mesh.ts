@@ -1,8 +1,8 @@
-import { EMPTY_BOUNDS3, getPositionBounds, mergeBounds3 } from "@/geometry/bounds3";
 import { getFrameOrigin } from "@/geometry/frame";
 import type { Matrix4 } from "@/geometry/types";
 import type { ParsedModel } from "@/model/parsed-model";
 
+import { createShellMesh } from "./mesh-assembly";
 import { transformTriangleMesh } from "./mesh-transform";
 import { projectBoxUvs } from "./texture-coordinates";
 import type { ElementMesh, Surface } from "./types";
@@ -23,8 +23,5 @@ export function buildModelMesh(
       finish: { kind: "material", materialId },
     };
   });
-  const bounds = surfaces
-    .map((surface) => getPositionBounds(surface.positions))
-    .reduce(mergeBounds3, EMPTY_BOUNDS3);
-  return { surfaces, edges: new Float64Array(0), lines: [], bounds };
+  return createShellMesh(surfaces, new Float64Array(0));
 }

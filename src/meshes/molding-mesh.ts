@@ -2,7 +2,7 @@ import { getBounds } from "@/geometry/bounds";
 import { removeCollinearPoints } from "@/geometry/collinear-points";
 import type { Interval } from "@/geometry/interval";
 import { createTranslation } from "@/geometry/matrix4";
-import { getSignedArea, removeRepeatedPoints } from "@/geometry/polygon";
+import { orientContour, removeRepeatedPoints } from "@/geometry/polygon";
 import { getArcLengths } from "@/geometry/polyline-sampling";
 import { getCornerFlags } from "@/geometry/shapes";
 import type { Contour, Point3, Polyline } from "@/geometry/types";
@@ -32,8 +32,10 @@ export function buildMoldingMesh({
   materialId,
   gaps,
 }: MoldingSweep): ElementMesh {
-  const points = removeRepeatedPoints({ points: profile, closed: true });
-  if (getSignedArea(points) < 0) points.reverse();
+  const points = orientContour(
+    removeRepeatedPoints({ points: profile, closed: true }),
+    "counter-clockwise",
+  );
   // A collinear vertex, such as the inflection of an ogee, would count as a corner.
   const contour = removeCollinearPoints({ points, closed: true });
   const sharpColumns = getCornerFlags({ points: contour, closed: true });

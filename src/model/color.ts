@@ -1,5 +1,5 @@
 /** Returns the red, green and blue of a `#RRGGBB` colour, from 0 to 255. */
-function parseChannels(color: string): number[] {
+export function parseChannels(color: string): number[] {
   return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
 }
 

@@ -1,6 +1,6 @@
 import { createTranslation, IDENTITY_MATRIX4 } from "@/geometry/matrix4";
 import { getPlaneMatrix } from "@/geometry/plane";
-import { getPolygonContours, removeRepeatedPoints } from "@/geometry/polygon";
+import { removeRepeatedPoints, toClosedPolylines } from "@/geometry/polygon";
 import { POINT_TOLERANCE } from "@/geometry/tolerances";
 import type { Matrix4, Point2, Polygon, Polyline } from "@/geometry/types";
 import { arePointsEqual, roundPoint } from "@/geometry/vector2";
@@ -19,10 +19,6 @@ import { assertHoleInsideBoundary, assertValidContour, assertValidHole } from ".
 export interface ElementShape {
   readonly frame: Matrix4;
   readonly contours: readonly Polyline[];
-}
-
-export function toClosedPolylines(polygon: Polygon): Polyline[] {
-  return getPolygonContours(polygon).map((points) => ({ points, closed: true }));
 }
 
 function createLevelShape({ level }: { level: number }, contours: Polyline[]): ElementShape {

@@ -25,3 +25,6 @@ export const MAX_WALL_THICKNESS = 5;
 export const MIN_OPENING_SIZE = 0.05;
 export const MAX_OPENING_SIZE = 50;
 export const MAX_FURNITURE_SIZE = 20;
+
+/** The unit of every limit on the size of a file. */
+export const BYTES_PER_MEGABYTE = 1024 * 1024;

@@ -3,6 +3,7 @@ import { getPosition, getTimes } from "suncalc";
 import { clampNumber, toDegrees, toRadians } from "@/geometry/scalar";
 import type { Point3 } from "@/geometry/types";
 
+import { mixColors, parseChannels } from "./color";
 import type { Light, SunStudy } from "./schemas/presentation";
 
 export interface SunAngles {
@@ -29,9 +30,8 @@ export const STUDY_DAY_COUNT = 366;
 const NIGHT_ALTITUDE_DEG = -6;
 const DAY_ALTITUDE_DEG = 18;
 
-/** How far the green and blue channels lie below 255 at a warmth of 1. */
-const GREEN_RANGE = 70;
-const BLUE_RANGE = 160;
+/** The colour of light at a warmth of 1. */
+const AMBER_COLOR = "#FFB95F";
 
 /** Returns the unit vector along which the light travels. */
 export function getSunDirection({ azimuthDeg, altitudeDeg }: SunAngles): Point3 {
@@ -61,17 +61,17 @@ export function getDaylightFraction(sunDirection: Point3): number {
 
 /** Returns `#RRGGBB` for a `warmth` from 0 (white) to 1 (amber). */
 export function getWarmthColor(warmth: number): string {
-  const fraction = clampNumber(warmth, 0, 1);
-  const green = Math.round(255 - GREEN_RANGE * fraction);
-  const blue = Math.round(255 - BLUE_RANGE * fraction);
-  return `#FF${green.toString(16)}${blue.toString(16)}`.toUpperCase();
+  return mixColors("#FFFFFF", AMBER_COLOR, clampNumber(warmth, 0, 1));
+}
+
+function getRedExcess(color: string): number {
+  const [red, , blue] = parseChannels(color);
+  return red - blue;
 }
 
 /** The inverse of `getWarmthColor`. Any other colour is rated by its excess of red over blue. */
 export function getColorWarmth(color: string): number {
-  const red = parseInt(color.slice(1, 3), 16);
-  const blue = parseInt(color.slice(5, 7), 16);
-  return clampNumber((red - blue) / BLUE_RANGE, 0, 1);
+  return clampNumber(getRedExcess(color) / getRedExcess(AMBER_COLOR), 0, 1);
 }
 
 /** Returns the sun of a clear day, whose light is warmer towards the horizon. */

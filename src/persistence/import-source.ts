@@ -9,13 +9,13 @@ import { runInTimeSlices, type TaskOptions, yieldToEventLoop } from "@/formats/t
 import { parseUsdz } from "@/formats/usdz/parse-usdz";
 import type { Size } from "@/geometry/types";
 import { ImportError } from "@/model/import-error";
+import { BYTES_PER_MEGABYTE } from "@/model/limits";
 import type { ParsedDrawing } from "@/model/parsed-drawing";
 import type { ParsedModel } from "@/model/parsed-model";
 import type { PickedFile, Services } from "@/services/services";
 
 import { isProjectPackage, PACKAGE_EXTENSION } from "./project-packages";
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_FILE_MEGABYTES = 50;
 const MAX_SELECTION_MEGABYTES = 150;
 

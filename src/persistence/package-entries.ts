@@ -1,9 +1,9 @@
+import { BYTES_PER_MEGABYTE } from "@/model/limits";
 import type { ArchiveEntry } from "@/services/services";
 
 import { PROJECT_JSON_PATH } from "./project-paths";
 import { StorageError } from "./storage-error";
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_UNPACKED_MEGABYTES = 1000;
 const MAX_PROJECT_JSON_MEGABYTES = 50;
 const MAX_ENTRY_COUNT = 10_000;

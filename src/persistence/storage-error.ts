@@ -1,4 +1,5 @@
 import { ExpectedError } from "@/model/expected-error";
+import { BYTES_PER_MEGABYTE } from "@/model/limits";
 import type { FileSystem } from "@/services/file-system";
 
 export type StorageErrorCode =
@@ -16,7 +17,7 @@ export type StorageErrorCode =
 export class StorageError extends ExpectedError<StorageErrorCode> {}
 
 /** Android counts reserved blocks as free, so a full disk can report up to this many bytes. */
-const FULL_DISK_FREE_BYTES = 256 * 1024 * 1024;
+const FULL_DISK_FREE_BYTES = 256 * BYTES_PER_MEGABYTE;
 
 /**
  * Classifies a failed file operation. A full disk has no error of its own, so the free space

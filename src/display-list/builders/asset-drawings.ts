@@ -2,10 +2,10 @@ import { getBounds, getBoundsCorners, mergeBounds, transformBounds } from "@/geo
 import { getBounds3Corners } from "@/geometry/bounds3";
 import { transformPoints2 } from "@/geometry/matrix2";
 import { getSignedDistance, toPlanePoint } from "@/geometry/plane";
+import { toClosedPolylines } from "@/geometry/polygon";
 import { createRectangle } from "@/geometry/shapes";
 import { PLACEHOLDER_COLOR } from "@/meshes/asset-mesh";
 import { getElementMesh } from "@/meshes/element-mesh";
-import { toClosedPolylines } from "@/model/element-shape";
 import type { ParsedDrawing } from "@/model/parsed-drawing";
 import type { ParsedModel } from "@/model/parsed-model";
 import { getAssetMatrix, getLayerVisibility, type ResolvedAsset } from "@/model/resolved-elements";

@@ -3,20 +3,20 @@ import { getFrameOrigin } from "@/geometry/frame";
 import {
   multiplyMatrices2,
   transformPoint2,
-  transformPoints2,
   transformPolygon,
+  transformPolylines,
 } from "@/geometry/matrix2";
 import { createTranslation, getMatrixColumn, IDENTITY_MATRIX4 } from "@/geometry/matrix4";
 import { getProjectionMatrix, getSignedDistance, GROUND_PLANE } from "@/geometry/plane";
+import { toClosedPolylines } from "@/geometry/polygon";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
-import type { Matrix2, Polyline } from "@/geometry/types";
+import type { Matrix2 } from "@/geometry/types";
 import { addScaledVector } from "@/geometry/vector2";
 import { areVectorsParallel3, Z_AXIS } from "@/geometry/vector3";
 import { getSweepRuns, type SweepRun } from "@/meshes/molding-path";
 import { getMoldingContour, type ResolvedMolding } from "@/model/building/molding";
 import { getOpeningFootprint, type ResolvedOpening } from "@/model/building/opening-fit";
 import { getOpeningSymbol } from "@/model/building/opening-symbol";
-import { toClosedPolylines } from "@/model/element-shape";
 import { getFurnitureMatrix } from "@/model/furniture/placement";
 import { getFurnitureSymbol } from "@/model/furniture/symbol";
 import type { Furniture } from "@/model/schemas/building";
@@ -30,13 +30,6 @@ const SYMBOL_LINE = { kind: "shape", pass: "symbol", stroke: "muted", strokeWidt
 export function getLevelMatrix(level: number, view: DrawingView): Matrix2 | null {
   const placement = getFramePlacement(createTranslation([0, 0, level]), view);
   return placement && !placement.isBehindPlane ? placement.matrix : null;
-}
-
-function transformPolylines(matrix: Matrix2, polylines: readonly Polyline[]): Polyline[] {
-  return polylines.map(({ points, closed }) => ({
-    points: transformPoints2(matrix, points),
-    closed,
-  }));
 }
 
 function isAboveCut(level: number, view: DrawingView): boolean {

@@ -1,9 +1,8 @@
 import { getBounds } from "@/geometry/bounds";
 import { transformPoint2, transformPoints2, transformPolygon } from "@/geometry/matrix2";
-import { getPolygonArea } from "@/geometry/polygon";
+import { getPolygonArea, toClosedPolylines } from "@/geometry/polygon";
 import type { Matrix2 } from "@/geometry/types";
 import { getDimensionLine } from "@/model/dimension";
-import { toClosedPolylines } from "@/model/element-shape";
 import { getLabelContour } from "@/model/label";
 import type { Dimension, Fill, Label, Stroke } from "@/model/schemas/elements";
 import { getStrokePaint } from "@/model/stroke";

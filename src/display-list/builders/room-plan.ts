@@ -1,9 +1,9 @@
-import { expandBounds, getBounds, getBoundsSize } from "@/geometry/bounds";
+import { expandBounds, getBounds, getBoundsCorners, getBoundsSize } from "@/geometry/bounds";
 import { removeCollinearPoints } from "@/geometry/collinear-points";
 import { transformPoint2, transformPolygon } from "@/geometry/matrix2";
 import { orientContour } from "@/geometry/polygon";
 import { getSegments } from "@/geometry/segment";
-import { createRectangle, getCornerFlags } from "@/geometry/shapes";
+import { getCornerFlags } from "@/geometry/shapes";
 import { GAP_TOLERANCE, PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Contour, Segment } from "@/geometry/types";
 import { arePointsEqual, getDistance, subtractVectors } from "@/geometry/vector2";
@@ -61,10 +61,10 @@ export function buildRoomPlan(room: ResolvedRoom, view: DrawingView): ElementDra
   const matrix = getLevelMatrix(room.level, view);
   if (!matrix) return null;
   const center = transformPoint2(matrix, room.position);
-  const { minX, minY, maxX, maxY } = expandBounds(getBounds([center]), OPEN_ROOM_HALF_SIZE);
+  const nameBounds = expandBounds(getBounds([center]), OPEN_ROOM_HALF_SIZE);
   const region = room.region
     ? transformPolygon(matrix, room.region)
-    : { boundary: createRectangle([minX, minY], [maxX, maxY]), holes: [] };
+    : { boundary: getBoundsCorners(nameBounds), holes: [] };
   const bounds = getBounds(region.boundary);
   const area = getRoomArea(room);
   const items: DisplayItem[] = [

@@ -1,7 +1,11 @@
-import { getPerimeter, getPolygonArea, getPolygonContours } from "@/geometry/polygon";
+import {
+  getPerimeter,
+  getPolygonArea,
+  getPolygonContours,
+  toClosedPolylines,
+} from "@/geometry/polygon";
 import type { Polygon } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";
-import { toClosedPolylines } from "@/model/element-shape";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
 import { projectMesh } from "../section/project-mesh";

@@ -1,5 +1,5 @@
 import { getBoundsCorners } from "@/geometry/bounds";
-import { toClosedPolylines } from "@/model/element-shape";
+import { toClosedPolylines } from "@/geometry/polygon";
 
 import type { ElementDrawing } from "../types";
 import { PathWriter } from "./path-writer";

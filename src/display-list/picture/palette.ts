@@ -1,4 +1,4 @@
-import { getLuminance, mixColors } from "@/model/color";
+import { getLuminance, mixColors, parseChannels } from "@/model/color";
 import { muteDrawingColor } from "@/model/parsed-drawing";
 
 import type { Paint } from "../types";
@@ -16,7 +16,7 @@ export function getContrastRatio(a: string, b: string): number {
 }
 
 function isNeutralColor(color: string): boolean {
-  const channels = [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
+  const channels = parseChannels(color);
   return Math.max(...channels) - Math.min(...channels) < 16;
 }
 

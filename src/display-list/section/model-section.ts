@@ -1,4 +1,4 @@
-import { composeMatrix2, transformPoints2, transformPolygon } from "@/geometry/matrix2";
+import { composeMatrix2, transformPolygon, transformPolylines } from "@/geometry/matrix2";
 import { createTranslation, getMatrixColumn, multiplyMatrices4 } from "@/geometry/matrix4";
 import { GROUND_PLANE } from "@/geometry/plane";
 import type { Matrix4, Polygon, Polyline } from "@/geometry/types";
@@ -73,10 +73,7 @@ export function getModelSection(
   const section = buildSection(linearMatrix, Math.min(view.cutDistance - z, nearestZ));
   const translation = composeMatrix2([x, y]);
   return {
-    visibleEdges: section.visibleEdges.map(({ points, closed }) => ({
-      points: transformPoints2(translation, points),
-      closed,
-    })),
+    visibleEdges: transformPolylines(translation, section.visibleEdges),
     cutPolygons: section.cutPolygons.map((polygon) => transformPolygon(translation, polygon)),
   };
 }

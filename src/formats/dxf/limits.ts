@@ -1,12 +1,9 @@
-import { MAX_COORDINATE } from "@/model/limits";
+import { BYTES_PER_MEGABYTE, MAX_COORDINATE } from "@/model/limits";
 import { METERS_PER_UNIT } from "@/model/units";
 
 import { DxfError } from "./dxf-error";
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
-
-/** In bytes. */
-export const MAX_DXF_FILE_SIZE = 50 * BYTES_PER_MEGABYTE;
+const MAX_FILE_MEGABYTES = 50;
 
 /** In drawing units: the largest project coordinate, expressed in the smallest unit. */
 export const MAX_DRAWING_COORDINATE = MAX_COORDINATE / METERS_PER_UNIT.mm;
@@ -24,7 +21,7 @@ export const MAX_ITEM_COUNT = 2_000_000;
 
 /** Call it with the size in bytes before reading the file. */
 export function assertDxfFileSize(size: number): void {
-  if (size > MAX_DXF_FILE_SIZE) {
-    throw new DxfError("dxf-too-large", { maxMegabytes: MAX_DXF_FILE_SIZE / BYTES_PER_MEGABYTE });
+  if (size > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
+    throw new DxfError("dxf-too-large", { maxMegabytes: MAX_FILE_MEGABYTES });
   }
 }

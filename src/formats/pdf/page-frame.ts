@@ -1,7 +1,7 @@
 import type { Picture } from "@/display-list/picture/types";
 import { getBoundsCenter, getBoundsCorners } from "@/geometry/bounds";
-import { composeMatrix2, transformPoint2, transformPoints2 } from "@/geometry/matrix2";
-import { createRectangle } from "@/geometry/shapes";
+import { composeMatrix2, transformPoints2 } from "@/geometry/matrix2";
+import { createCircle, createRectangle } from "@/geometry/shapes";
 import type { Bounds, Point2, Size } from "@/geometry/types";
 import { addScaledVector, addVectors, getUnitVector } from "@/geometry/vector2";
 import { estimateTextWidth } from "@/model/label";
@@ -31,7 +31,6 @@ const CAPTION_FONT_SIZE = 5.5;
 const SCALE_BAR_FONT_SIZE = 6.5;
 
 const SCALE_BAR_STEP_COUNT = 5;
-const CIRCLE_VERTEX_COUNT = 72;
 
 /** Bold capitals are this much wider than `estimateTextWidth` assumes. */
 const TEXT_WIDTH_ALLOWANCE = 1.2;
@@ -125,10 +124,7 @@ function paintScaleBar(painter: FramePainter, [left, top]: Point2, content: Fram
 
 function paintNorthArrow(painter: FramePainter, center: Point2, northAngle: number): void {
   const matrix = composeMatrix2(center, northAngle, NORTH_ARROW_RADIUS);
-  const circle = Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) =>
-    transformPoint2(matrix, getUnitVector((index * 360) / CIRCLE_VERTEX_COUNT)),
-  );
-  painter.addContour(circle, RULE_WIDTH);
+  painter.addContour(createCircle(center, NORTH_ARROW_RADIUS), RULE_WIDTH);
   for (const side of [-1, 1]) {
     const half: Point2[] = [
       [0, -1],

@@ -2,8 +2,8 @@ import { PDFDocument, PrintScaling } from "@cantoo/pdf-lib";
 
 import type { BundledAssets } from "@/services/services";
 
-import { mapTasks } from "../map-tasks";
 import {
+  mapTasks,
   type PausableTask,
   runInTimeSlices,
   scaleProgress,

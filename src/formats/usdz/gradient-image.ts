@@ -1,6 +1,7 @@
 import { crc32 } from "@exodus/bytes/crc.js";
-import { Color } from "three";
 import { strToU8, zlibSync } from "three/examples/jsm/libs/fflate.module.js";
+
+import { mixColors, parseChannels } from "@/model/color";
 
 const IMAGE_WIDTH = 256;
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
@@ -17,18 +18,10 @@ function encodeChunk(type: string, data: readonly number[]): number[] {
   return [...encodeUint32(data.length), ...body, ...encodeUint32(crc32(Uint8Array.from(body)))];
 }
 
-function getChannels(color: string): number[] {
-  return encodeUint32(new Color(color).getHex()).slice(1);
-}
-
 /** Returns a one-row PNG that runs from `startColor` on the left to `endColor` on the right. */
 export function createGradientImage(startColor: string, endColor: string): Uint8Array {
-  const start = getChannels(startColor);
-  const end = getChannels(endColor);
   const pixels = Array.from({ length: IMAGE_WIDTH }, (_, x) =>
-    start.map((value, channel) =>
-      Math.round(value + ((end[channel] - value) * x) / (IMAGE_WIDTH - 1)),
-    ),
+    parseChannels(mixColors(startColor, endColor, x / (IMAGE_WIDTH - 1))),
   );
   return Uint8Array.from([
     ...PNG_SIGNATURE,

@@ -1,7 +1,7 @@
 import { getBounds, getBoundsCenter } from "../bounds";
-import { getPolygonContours } from "../polygon";
+import { getPolygonSegments } from "../polygon";
 import { indexPolygon, type ScanlineIndex } from "../scanline-index";
-import { clipSegmentToBounds, getOrientation, getSegmentBounds, getSegments } from "../segment";
+import { clipSegmentToBounds, getOrientation, getSegmentBounds } from "../segment";
 import type { Bounds, Point2, Polygon, Segment } from "../types";
 import { addVectors } from "../vector2";
 import type { Motif, SegmentWriter } from "./types";
@@ -39,10 +39,7 @@ function groupEdgesByCell(
     { length: range.maxY - range.minY + 1 },
     () => new Map<number, Segment[]>(),
   );
-  const edges = getPolygonContours(polygon).flatMap((points) =>
-    getSegments({ points, closed: true }),
-  );
-  for (const edge of edges) {
+  for (const edge of getPolygonSegments(polygon)) {
     const edgeRange = getCellRange(grid, getSegmentBounds(edge));
     const lastRow = Math.min(edgeRange.maxY, range.maxY);
     for (let row = Math.max(edgeRange.minY, range.minY); row <= lastRow; row++) {

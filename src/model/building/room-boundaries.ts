@@ -4,7 +4,7 @@ import type { Interval } from "@/geometry/interval";
 import { transformPoints2, transformPolygon } from "@/geometry/matrix2";
 import { transformPoint3 } from "@/geometry/matrix4";
 import { getPlaneMatrix, getProjectionMatrix, GROUND_PLANE } from "@/geometry/plane";
-import { getPolygonContours, isPointInPolygon } from "@/geometry/polygon";
+import { getPolygonSegments, isPointInPolygon } from "@/geometry/polygon";
 import { findEnclosingRegion } from "@/geometry/regions/find-enclosing-region";
 import { getSegments } from "@/geometry/segment";
 import { PLANE_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
@@ -38,10 +38,6 @@ export function isDividingLine({ plane, closed, kind }: Stroke): boolean {
 
 export function isUprightSolid(solid: Solid): boolean {
   return isFrameParallel(getSolidFrame(solid), GROUND_PLANE);
-}
-
-export function getPolygonSegments(polygon: Polygon): Segment[] {
-  return getPolygonContours(polygon).flatMap((points) => getSegments({ points, closed: true }));
 }
 
 function createBodyBoundary(polygon: Polygon, levels: Interval, top: number): RoomBoundary {

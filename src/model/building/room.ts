@@ -3,7 +3,12 @@ import polylabel from "polylabel";
 import { expandBounds, getBounds } from "@/geometry/bounds";
 import { getFrameOrigin } from "@/geometry/frame";
 import { subtractIntervals } from "@/geometry/interval";
-import { getPolygonArea, getPolygonContours, isPointInPolygon } from "@/geometry/polygon";
+import {
+  getPolygonArea,
+  getPolygonContours,
+  getPolygonSegments,
+  isPointInPolygon,
+} from "@/geometry/polygon";
 import { findOverlapIntervals, getFullInterval, getSubsegment } from "@/geometry/segment-intervals";
 import { GAP_TOLERANCE } from "@/geometry/tolerances";
 import type { Bounds, Contour, Point2, Polygon, Segment } from "@/geometry/types";
@@ -16,7 +21,6 @@ import {
   type BoundaryIndex,
   findBoundaries,
   findBoundedRegion,
-  getPolygonSegments,
   measureWallHeight,
 } from "./room-boundaries";
 import { areLevelsEqual } from "./wall";

@@ -2,19 +2,18 @@ import { expandBounds, getBounds } from "@/geometry/bounds";
 import type { SegmentEnd } from "@/geometry/contour-editing";
 import { findSelfIntersection } from "@/geometry/contour-intersection";
 import type { Interval } from "@/geometry/interval";
-import { getProjectionFraction, intersectLines } from "@/geometry/segment";
+import { removeRepeatedPoints } from "@/geometry/polygon";
+import { intersectLines, projectOntoLine } from "@/geometry/segment";
 import { GAP_TOLERANCE, POINT_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
-import type { Bounds, Contour, Point2, Segment } from "@/geometry/types";
+import type { Bounds, Contour, Point2 } from "@/geometry/types";
 import {
-  addVectors,
-  arePointsEqual,
   getAngle,
   getAngleBetween,
   getCrossProduct,
   getDistance,
   getDotProduct,
+  getMeanPoint,
   getMidpoint,
-  interpolatePoints,
   roundPoint,
   scaleVector,
 } from "@/geometry/vector2";
@@ -124,10 +123,6 @@ function getTurnSide({ wall, end }: WallEnd, turn: number): WallSide {
   return isInnerOnLeft === turn > 0 ? "inner" : "outer";
 }
 
-function projectOntoLine(point: Point2, line: Segment): Point2 {
-  return interpolatePoints(line.start, line.end, getProjectionFraction(point, line));
-}
-
 /** Returns where a face meets the next one around `center`, then the midpoint of any bevel. */
 function joinFaces(wallEnd: WallEnd, neighbor: WallEnd, turn: number, center: Point2): Point2[] {
   const face = getFaceSegment(wallEnd.wall, getTurnSide(wallEnd, turn));
@@ -149,8 +144,7 @@ function createMiteredEnd(wallEnd: WallEnd, ends: readonly WallEnd[]): EndShape 
     .slice()
     .sort((a, b) => getAngle(getEndDirection(a)) - getAngle(getEndDirection(b)));
   const index = sortedEnds.indexOf(wallEnd);
-  const pointSum = sortedEnds.map(({ wall, end }) => wall[end]).reduce(addVectors);
-  const center = scaleVector(pointSum, 1 / count);
+  const center = getMeanPoint(sortedEnds.map(({ wall, end }) => wall[end]));
   const [left, right] = [1, -1].map((turn) =>
     joinFaces(wallEnd, sortedEnds[(index + count + turn) % count], turn, center),
   );
@@ -159,7 +153,7 @@ function createMiteredEnd(wallEnd: WallEnd, ends: readonly WallEnd[]): EndShape 
   return getTurnSide(wallEnd, 1) === "inner" ? points : points.reverse();
 }
 
-function shapeEnd(wallEnd: WallEnd, searchWalls: WallSearch): EndShape {
+function createEndShape(wallEnd: WallEnd, searchWalls: WallSearch): EndShape {
   const { wall } = wallEnd;
   const cornerEnds = findCornerEnds(wallEnd, searchWalls);
   const equalEnds = cornerEnds.filter((other) => areLevelsEqual(other.wall.height, wall.height));
@@ -174,14 +168,10 @@ function shapeEnd(wallEnd: WallEnd, searchWalls: WallSearch): EndShape {
   return abuttedWall ? createButtEnd(wallEnd, abuttedWall, "near") : createSquareEnd(wallEnd);
 }
 
-function removeRepeatedVertices(shape: EndShape): Point2[] {
-  return shape
-    .filter((point, index) => index === 0 || !arePointsEqual(point, shape[index - 1]))
-    .map(roundPoint);
-}
-
 function assembleWall(wall: Wall, endShapes: readonly EndShape[]): JoinedWall {
-  const [start, end] = endShapes.map(removeRepeatedVertices);
+  const [start, end] = endShapes.map((points) =>
+    removeRepeatedPoints({ points, closed: false }).map(roundPoint),
+  );
   const measure = (point: Point2) => roundCoordinate(toWallPoint(wall, point)[0]);
   return {
     ...wall,
@@ -207,7 +197,7 @@ export function joinWall(wall: Wall, searchWalls: WallSearch): JoinedWall {
     { wall, end: "start" },
     { wall, end: "end" },
   ];
-  const shapes = ends.map((wallEnd) => shapeEnd(wallEnd, searchWalls));
+  const shapes = ends.map((wallEnd) => createEndShape(wallEnd, searchWalls));
   const straightShapes = shapes.map((shape) => [shape[0], shape[shape.length - 1]]);
   for (const endShapes of [shapes, straightShapes]) {
     const joinedWall = assembleWall(wall, endShapes);

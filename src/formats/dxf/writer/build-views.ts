@@ -5,8 +5,7 @@ import {
   findPlanLevels,
   isFlatElement,
 } from "@/formats/drawing-planes";
-import { mapTasks } from "@/formats/map-tasks";
-import { type PausableTask, scaleProgress } from "@/formats/time-slices";
+import { mapTasks, type PausableTask, scaleProgress } from "@/formats/time-slices";
 import { EMPTY_BOUNDS, mergeBounds } from "@/geometry/bounds";
 import { getFrameOrigin } from "@/geometry/frame";
 import { arePlanesCoincident, createGroundPlane } from "@/geometry/plane";

@@ -2,8 +2,7 @@ import type { DisplayItem, RoomTagItem, TextItem } from "@/display-list/types";
 import { findLargestScale } from "@/formats/drawing-scales";
 import { ExportError } from "@/formats/export-error";
 import type { ExportSource } from "@/formats/export-source";
-import { mapTasks } from "@/formats/map-tasks";
-import { type PausableTask, scaleProgress } from "@/formats/time-slices";
+import { mapTasks, type PausableTask, scaleProgress } from "@/formats/time-slices";
 import {
   EMPTY_BOUNDS,
   getBoundsCenter,
@@ -13,9 +12,9 @@ import {
   transformBounds,
 } from "@/geometry/bounds";
 import { composeMatrix2 } from "@/geometry/matrix2";
+import { toClosedPolylines } from "@/geometry/polygon";
 import type { Bounds, Point2 } from "@/geometry/types";
 import { addVectors } from "@/geometry/vector2";
-import { toClosedPolylines } from "@/model/element-shape";
 import { CAP_HEIGHT_RATIO, estimateTextWidth } from "@/model/label";
 import { formatArea, type LengthFormat, METERS_PER_UNIT } from "@/model/units";
 

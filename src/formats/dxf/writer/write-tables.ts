@@ -10,14 +10,13 @@ import { CAP_HEIGHT_RATIO } from "@/model/label";
 import { METERS_PER_UNIT, type ProjectUnit } from "@/model/units";
 
 import { findNearestColorIndex, INDEXED_COLORS } from "../color-index";
+import { UNIT_CODES } from "../unit-codes";
 import type { GroupWriter } from "./group-writer";
 
 export const DEFAULT_LAYER_NAME = "0";
 export const DASHED_LINE_TYPE = "DASHED";
 export const DIMENSION_STYLE = "LINTEL";
 const CONTINUOUS_LINE_TYPE = "CONTINUOUS";
-
-const UNIT_CODES: Record<ProjectUnit, number> = { mm: 4, cm: 5, m: 6 };
 
 const FOREGROUND_COLOR_INDEX = 7;
 /** Black, charcoal and white, each of which is invisible on one of the usual CAD backgrounds. */
