@@ -5,8 +5,7 @@ import { createFakeServices } from "@test/fakes/fake-services";
 import { openEditorSession } from "./editor-session";
 import { createSettingsStore } from "./settings-store";
 
-async function openSession(overrides = {}) {
-  const services = createFakeServices();
+async function openSession(overrides = {}, services = createFakeServices()) {
   const persistence = createPersistence(services);
   const project = buildProject(overrides);
   await persistence.projectStore.save(project);
@@ -66,4 +65,26 @@ test("a missing file becomes a placeholder and the rest of the project opens", a
     { content: { kind: "missing" } },
     { elementType: "stroke" },
   ]);
+});
+
+test("a file whose read fails becomes a placeholder", async () => {
+  const services = createFakeServices();
+  const { getInfo } = services.fileSystem;
+  services.fileSystem.getInfo = (uri) =>
+    uri.endsWith(".dxf") ? Promise.reject(new Error("Injected read failure")) : getInfo(uri);
+  const { session } = await openSession({ importedAssets: [buildImportedAsset()] }, services);
+
+  await session.assetsLoaded;
+
+  expect(session.context.getVisibleElements()).toMatchObject([{ content: { kind: "missing" } }]);
+});
+
+test("a closed session saves no further edit", async () => {
+  const { session, renameProject, loadProject } = await openSession();
+  await session.closeSession();
+
+  renameProject();
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect((await loadProject()).name).toBe("Flat A");
 });

@@ -26,14 +26,17 @@ export function openEditorSession(
     onStatusChange: (status) => saveStore.setState(status, true),
     isBusy: () => editor.touchRouter.hasActiveTouch(),
   });
-  documentStore.subscribe((state, previousState) => {
+  const stopAutosaving = documentStore.subscribe((state, previousState) => {
     if (state.project !== previousState.project) autosave.scheduleSave(state.project);
   });
 
   async function loadAssets() {
+    const { signal } = abortController;
+    const readOrSkipFile = (path: string) => readFile(path).catch(() => null);
     const assetsByPath = new Map(project.importedAssets.map((asset) => [asset.storedPath, asset]));
     for (const [storedPath, asset] of assetsByPath) {
-      const content = await loadAssetContent(asset, readFile, abortController.signal);
+      if (signal.aborted) return;
+      const content = await loadAssetContent(asset, readOrSkipFile, signal);
       documentStore.getState().setAssetContent(storedPath, content);
       if (!editor.touchRouter.hasReceivedTouch()) viewController.fitAllViews();
     }
@@ -51,6 +54,7 @@ export function openEditorSession(
     saveNow: autosave.flush,
     async closeSession() {
       abortController.abort();
+      stopAutosaving();
       await autosave.flush();
       autosave.dispose();
     },
