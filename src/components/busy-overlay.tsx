@@ -7,15 +7,17 @@ import { AppText } from "./app-text";
 import { Backdrop } from "./backdrop";
 import { useColors } from "./color-scheme";
 import { ScreenPortal } from "./screen-portal";
+import { useBackButton } from "./use-back-button";
 import { useFloatingStyle } from "./use-floating-style";
 
 /** Work that finishes sooner shows nothing. */
 const REVEAL_DELAY_MS = 200;
 
-/** Blocks the screen while mounted, for work whose progress is unknown. */
+/** Blocks the screen and Android's back button while mounted, for work whose progress is unknown. */
 export function BusyOverlay({ label }: { label: string }) {
   const colors = useColors();
   const floatingStyle = useFloatingStyle();
+  useBackButton(() => {});
   return (
     <ScreenPortal>
       <Backdrop accessibilityViewIsModal>

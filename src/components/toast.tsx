@@ -1,3 +1,5 @@
+import { usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo, Pressable, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
@@ -56,10 +58,23 @@ export function showTooltip(label: string, icon: IconName): void {
   });
 }
 
-function ToastCard({ text1, props, hide }: ToastConfigParams<ToastContent>) {
+function ToastCard({ text1, props, isVisible, hide }: ToastConfigParams<ToastContent>) {
   const { icon, iconColor, action } = props;
+  const pathname = usePathname();
+  // An action belongs to the screen that offered it, so it does not outlive that route.
+  const withdrawAction = useEffectEvent(() => {
+    if (action) hide();
+  });
+  useEffect(() => () => withdrawAction(), [pathname]);
+
   return (
-    <Pressable accessible={false} focusable={false} onPress={() => hide()} style={styles.card}>
+    <Pressable
+      aria-hidden={!isVisible}
+      accessible={false}
+      focusable={false}
+      onPress={() => hide()}
+      style={styles.card}
+    >
       <Icon name={icon} size={20} color={iconColor} />
       <AppText variant="chip" color={colors.overlayForeground} style={styles.message}>
         {text1}

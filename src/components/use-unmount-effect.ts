@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffectEvent, useLayoutEffect } from "react";
 
-/** Calls the latest `onUnmount` when the component unmounts. */
+/** Calls the latest `onUnmount` when the component unmounts, before any `useEffect` cleanup runs. */
 export function useUnmountEffect(onUnmount: () => void): void {
   const handleUnmount = useEffectEvent(onUnmount);
-  useEffect(() => () => handleUnmount(), []);
+  useLayoutEffect(() => () => handleUnmount(), []);
 }

@@ -12,7 +12,7 @@ export function useEditorExit() {
   const { projectFiles } = useApp();
   const updateThumbnail = useThumbnailUpdate();
   const [exitState, setExitState] = useState<"idle" | "saving" | "unsaved">("idle");
-  const discardAndExit = () => router.dismissTo("/");
+  const exitEditor = () => router.dismissTo("/");
 
   async function saveAndExit() {
     if (exitState === "saving") return;
@@ -24,8 +24,9 @@ export function useEditorExit() {
     }
     await updateThumbnail();
     // An asset that cannot be removed now is removed the next time.
-    await projectFiles.removeUnusedAssets(editor.context.getProject().id).finally(discardAndExit);
+    await Promise.allSettled([projectFiles.removeUnusedAssets(editor.context.getProject().id)]);
+    exitEditor();
   }
 
-  return { exitState, saveAndExit, discardAndExit, cancelExit: () => setExitState("idle") };
+  return { exitState, saveAndExit, exitEditor, cancelExit: () => setExitState("idle") };
 }

@@ -11,7 +11,7 @@ import { useEditorExit } from "../../hooks/use-editor-exit";
 
 export function ExitButton() {
   const { t } = useTranslation();
-  const { exitState, saveAndExit, discardAndExit, cancelExit } = useEditorExit();
+  const { exitState, saveAndExit, exitEditor, cancelExit } = useEditorExit();
   useBackButton(saveAndExit);
   return (
     <>
@@ -33,7 +33,7 @@ export function ExitButton() {
             <ActionButton
               label={t("editor.save.discard")}
               variant="destructive"
-              onPress={discardAndExit}
+              onPress={exitEditor}
             />
           </StatusView>
         </Sheet>
