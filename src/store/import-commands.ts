@@ -22,6 +22,7 @@ import type { DrawingSource, ImageSource, ModelSource } from "@/persistence/impo
 import { getClearArea } from "@/tools/viewport/viewport";
 
 import type { Editor } from "./editor";
+import { closeRenderPreview } from "./render-store";
 import { getCanvasInsets, getViewport, getWorkingPlane, type ViewState } from "./view-store";
 
 /** In metres: the longer side of an image whose scale has not been set. */
@@ -141,7 +142,7 @@ export async function placeImport(
   storage: AssetStorage,
   request: ImportRequest,
 ): Promise<string> {
-  const { context, documentStore, viewStore, toolController } = editor;
+  const { context, documentStore, viewStore, renderStore, toolController } = editor;
   context.assertActiveLayerEditable();
   const stored = await storeImportSource(storage, context.getProject(), request);
   const identity = context.createIdentity();
@@ -153,6 +154,7 @@ export async function placeImport(
   } else if (request.kind === "model") {
     setAssetContent(stored.storedPath, { kind: "model", model: request.model });
   }
+  closeRenderPreview(renderStore);
   toolController.activateTool("select");
   context.applyEdit("import", (project) => addElements(project, [element]));
   showElement(editor, request, element.id);

@@ -48,3 +48,7 @@ export function createRenderStore(): RenderStore {
     pickedSurface: null,
   }));
 }
+
+export function closeRenderPreview(renderStore: RenderStore): void {
+  renderStore.setState({ isActive: false, pickedSurface: null });
+}

@@ -54,6 +54,11 @@ export const editor = {
     keepEditing: "Im Projekt bleiben",
     discard: "Ohne Speichern verlassen",
   },
+  failure: {
+    description:
+      "Ihr Projekt ist noch geöffnet. Versuchen Sie es erneut oder machen Sie die letzte Änderung rückgängig.",
+    undo: "Änderung rückgängig",
+  },
   sceneFailure: {
     title: "Die 3D-Darstellung ist ausgefallen",
     description: "Ihre Arbeit ist nicht betroffen. Grundriss und Ansicht funktionieren weiter.",

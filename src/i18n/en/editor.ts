@@ -51,6 +51,10 @@ export const editor = {
     keepEditing: "Stay in the project",
     discard: "Leave without saving",
   },
+  failure: {
+    description: "Your project is still open. Try again, or undo your last change.",
+    undo: "Undo last change",
+  },
   sceneFailure: {
     title: "The 3D view has stopped",
     description: "Your work is not affected, and Top and Elevation still work.",

@@ -52,6 +52,10 @@ export const editor = {
     keepEditing: "留在项目中",
     discard: "不保存并离开",
   },
+  failure: {
+    description: "项目仍处于打开状态。请重试，或撤销上一步更改。",
+    undo: "撤销上一步更改",
+  },
   sceneFailure: {
     title: "三维视图已停止",
     description: "您的作品不受影响，“平面”和“立面”仍可使用。",

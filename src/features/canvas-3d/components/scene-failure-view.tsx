@@ -5,13 +5,14 @@ import { ActionButton } from "@/components/action-button";
 import { useColors } from "@/components/color-scheme";
 import { StatusIcon, StatusView } from "@/components/status-view";
 import { useEditor } from "@/features/editor/editor-context";
+import { closeRenderPreview } from "@/store/render-store";
 
 export function SceneFailureView({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const { viewController, renderStore } = useEditor();
 
   function showPlan() {
-    renderStore.setState({ isActive: false });
+    closeRenderPreview(renderStore);
     viewController.setViewMode("top");
   }
 

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { useColors } from "@/components/color-scheme";
+import { ErrorBoundary } from "@/components/error-boundary";
 import { DraftOverlay } from "@/features/canvas-2d/components/draft-overlay";
 import { DrawingCanvas } from "@/features/canvas-2d/components/drawing-canvas";
 import { AnnotationOverlay } from "@/features/canvas-3d/components/annotation-overlay";
 import { SceneCanvas } from "@/features/canvas-3d/components/scene-canvas";
-import { SceneErrorBoundary } from "@/features/canvas-3d/components/scene-error-boundary";
 import { SceneFailureView } from "@/features/canvas-3d/components/scene-failure-view";
 import { LightMarkers } from "@/features/render/components/light-markers";
 import { useRenderState } from "@/features/render/hooks/use-render-state";
@@ -62,9 +62,9 @@ export function EditorCanvas() {
         >
           <View style={styles.content}>
             {!hasSceneFailed && (
-              <SceneErrorBoundary onError={handleSceneError}>
+              <ErrorBoundary onError={handleSceneError}>
                 <SceneCanvas />
-              </SceneErrorBoundary>
+              </ErrorBoundary>
             )}
             {!isRendering && <DrawingOverlays />}
             {isRendering && hasLightMarkers && <LightMarkers />}

@@ -1,32 +1,54 @@
 import { router } from "expo-router";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { useStore } from "zustand";
 
 import { ActionButton } from "@/components/action-button";
 import { CenteredScrollView } from "@/components/centered-scroll-view";
+import { ErrorBoundary } from "@/components/error-boundary";
 import { Screen } from "@/components/screen";
 import { StatusIcon, StatusView } from "@/components/status-view";
 import { COLORS } from "@/constants/colors";
 import { ThemedScreen } from "@/features/app-shell/components/themed-screen";
 import { type SceneCapture, SceneCaptureContext } from "@/features/canvas-3d/scene-capture";
+import { EditorImportProvider } from "@/features/import/components/editor-import-provider";
 import { describeError } from "@/i18n/describe-error";
 import type { EditorSession } from "@/store/editor-session";
 
 import { EditorContext } from "../editor-context";
+import { EditorFailureView } from "./editor-failure-view";
 import { EditorLayout } from "./editor-layout";
 import { useEditorSession } from "../hooks/use-editor-session";
 
 function OpenEditor({ session }: { session: EditorSession }) {
   const background = useStore(session.documentStore, (state) => state.project.background);
   const captureRef = useRef<SceneCapture>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function handleError() {
+    session.touchRouter.cancelTouches();
+    void session.saveNow();
+    setHasFailed(true);
+  }
+
   return (
     <EditorContext value={session}>
       <SceneCaptureContext value={captureRef}>
-        <Screen colorScheme={background}>
-          <EditorLayout />
-        </Screen>
+        {hasFailed ? (
+          <Screen colorScheme={background}>
+            <EditorFailureView onRetry={() => setHasFailed(false)} />
+          </Screen>
+        ) : (
+          // The boundary encloses the `Screen`, which renders the content of every sheet.
+          <ErrorBoundary onError={handleError}>
+            <Screen colorScheme={background}>
+              <EditorImportProvider>
+                <EditorLayout />
+              </EditorImportProvider>
+            </Screen>
+          </ErrorBoundary>
+        )}
       </SceneCaptureContext>
     </EditorContext>
   );

@@ -6,12 +6,21 @@ import { showToast } from "@/components/toast";
 import { useApp } from "@/features/app-shell/app-context";
 import { type EditorSession, openEditorSession } from "@/store/editor-session";
 
-export type SessionState =
+type SessionState =
   | { readonly status: "loading" }
   | { readonly status: "failed"; readonly error: unknown }
   | { readonly status: "open"; readonly session: EditorSession };
 
-/** Opens a project, and saves it when the app leaves the foreground or the Editor unmounts. */
+/** An uncaught error closes a release build. Returns the function that restores the handler. */
+function saveBeforeUncaughtErrors(session: EditorSession): () => void {
+  const reportError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => {
+    void session.saveNow().then(() => reportError(error, isFatal));
+  });
+  return () => ErrorUtils.setGlobalHandler(reportError);
+}
+
+/** Opens a project, and saves it when the app leaves the foreground, crashes or closes the Editor. */
 export function useEditorSession(projectId: string): SessionState {
   const { t } = useTranslation();
   const app = useApp();
@@ -39,6 +48,10 @@ export function useEditorSession(projectId: string): SessionState {
       void session?.closeSession();
     };
   }, [app, projectId]);
+
+  useEffect(() => {
+    if (state.status === "open") return saveBeforeUncaughtErrors(state.session);
+  }, [state]);
 
   return state;
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import { strToU8 } from "fflate";
+import { Dimensions } from "react-native";
 
 import { redirectSystemPath } from "@/app/+native-intent";
 import { buildImportedAsset, buildProject } from "@test/builders";
@@ -81,6 +82,19 @@ describe("in the Editor", () => {
     expect((await loadSavedProject()).referenceImages[0].transform[0]).toBeCloseTo(11.76);
   });
 
+  test("keeps its preview when the phone is rotated", async () => {
+    const initialWindow = Dimensions.get("window");
+    Dimensions.set({ window: { ...initialWindow, width: 390, height: 844 } });
+    const { services } = await renderEditor();
+    await chooseFiles(services, PLAN_FILE);
+    await screen.findByLabelText("Place drawing");
+
+    act(() => Dimensions.set({ window: { ...initialWindow, width: 844, height: 390 } }));
+
+    expect(screen.getByLabelText("Place drawing")).toBeOnTheScreen();
+    act(() => Dimensions.set({ window: initialWindow }));
+  });
+
   test("explains a missing file in the Inspector", async () => {
     await renderEditor({ importedAssets: [buildImportedAsset()] });
 
@@ -145,6 +159,17 @@ describe("a file from another app", () => {
       strokes: [{ closed: true }],
       importedAssets: [{ type: "dxf" }],
     });
+  });
+
+  test("is placed, and shown, when it arrives during Render Preview", async () => {
+    const { services } = await renderEditor();
+    pressControl("Render");
+    act(() => void sendFile(services, PLAN_FILE.bytes, false));
+
+    await pressWhenShown("Choose a project");
+    await pressWhenShown("Flat A");
+
+    expect(await screen.findByTestId("drawing")).toBeOnTheScreen();
   });
 
   test("saves and closes the open project before it goes into another", async () => {

@@ -10,6 +10,7 @@ import { SaveFailureBanner } from "@/features/editor/components/top-bar/save-sta
 import { useDocumentState, useEditor } from "@/features/editor/editor-context";
 import { isBounds3Empty } from "@/geometry/bounds3";
 import { getRenderBackdrop } from "@/model/presentation";
+import { closeRenderPreview } from "@/store/render-store";
 
 import { CameraButtons } from "./camera-buttons";
 import { RenderHeader } from "./render-header";
@@ -40,7 +41,7 @@ export function RenderControls() {
   const { renderStore } = useEditor();
   const hasModel = !isBounds3Empty(useRenderedBounds());
   const surface = useRenderState((state) => state.pickedSurface);
-  const leaveRenderPreview = () => renderStore.setState({ isActive: false, pickedSurface: null });
+  const leaveRenderPreview = () => closeRenderPreview(renderStore);
   useBackButton(leaveRenderPreview);
   return (
     <View style={styles.overlay}>
