@@ -6,6 +6,7 @@ import { createElement } from "react";
 
 import { AppRoot } from "@/app-root";
 
+import { addDeviceFaults } from "./phone-emulation/device-faults";
 import { installGlLimits } from "./phone-emulation/gl-limits";
 import { installMouseGestures } from "./phone-emulation/mouse-gestures";
 import { installSafeAreaInsets } from "./phone-emulation/safe-area-insets";
@@ -17,6 +18,8 @@ installMouseGestures();
 installSafeAreaInsets();
 installTextInputState();
 
-void createBrowserServices().then((services) => {
-  registerRootComponent(() => createElement(AppRoot, { services }));
-});
+void createBrowserServices()
+  .then(addDeviceFaults)
+  .then((services) => {
+    registerRootComponent(() => createElement(AppRoot, { services }));
+  });

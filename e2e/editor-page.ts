@@ -67,6 +67,18 @@ export class EditorPage {
     if (variant) await this.page.getByRole("menuitem", { name: variant, exact: true }).tap();
   }
 
+  /** Taps the control that opens the document picker, and picks `files`. */
+  async chooseFiles(label: string, ...files: { name: string; bytes: Uint8Array }[]) {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      this.tapControl(label),
+    ]);
+    const mimeType = "application/octet-stream";
+    await fileChooser.setFiles(
+      files.map(({ name, bytes }) => ({ name, mimeType, buffer: Buffer.from(bytes) })),
+    );
+  }
+
   /** Presses keypad keys, as in `3.6-12cm`. */
   async pressKeys(text: string) {
     for (const key of text.match(/[a-z]+|\S/g) ?? []) {
@@ -146,12 +158,17 @@ export class EditorPage {
     await this.tapControls("Extrude");
   }
 
+  /** Returns the shared file's bytes. In the preview, the share sheet downloads the file. */
+  async shareFile(fileName: string) {
+    const download = this.page.waitForEvent("download");
+    await this.tapControls(`Share ${fileName}`);
+    return readFileSync(await (await download).path());
+  }
+
   /** Leaves the Editor, shares the project's package, and returns its project.json. */
   async shareProject(name = "Flat A") {
     await this.tapControls("Back", `Actions for ${name}`);
-    const download = this.page.waitForEvent("download");
-    await this.tapControls("Share package");
-    const entries = unzipSync(readFileSync(await (await download).path()));
+    const entries = unzipSync(await this.shareFile("package"));
     return JSON.parse(strFromU8(entries["project.json"]));
   }
 

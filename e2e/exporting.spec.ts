@@ -1,17 +1,8 @@
-import { readFile } from "node:fs/promises";
-
 import { PDFDocument } from "@cantoo/pdf-lib";
 import DxfParser from "dxf-parser";
 
 import { EditorPage } from "./editor-page";
 import { expect, test } from "./fixtures";
-
-/** In the preview, the share sheet downloads the file. */
-async function shareFile(editor: EditorPage, fileName: string) {
-  const download = editor.page.waitForEvent("download");
-  await editor.tapControls(`Share ${fileName}`);
-  return readFile(await (await download).path());
-}
 
 test("acceptance 7: a DXF holds only the visible layer's entities, with its dimensions", async ({
   page,
@@ -26,7 +17,7 @@ test("acceptance 7: a DXF holds only the visible layer's entities, with its dime
   await editor.tapPlane([0, 0], [4, 0]);
 
   await editor.tapControls("Export", "CAD drawing");
-  const file = await shareFile(editor, "Flat A.dxf");
+  const file = await editor.shareFile("Flat A.dxf");
 
   expect(new DxfParser().parseSync(file.toString())?.entities).toMatchObject([
     { type: "POLYLINE", layer: "Layer_2" },
@@ -41,7 +32,7 @@ test("a sheet is previewed, then shared as a PDF with the bundled fonts", async 
 
   await editor.tapControls("Export", "Sheet to scale", "Preview sheet");
   await expect(editor.getControl("Preview of Plan")).toContainText("1:20 at A3");
-  const file = await shareFile(editor, "Küche 厨房.pdf");
+  const file = await editor.shareFile("Küche 厨房.pdf");
 
   expect((await PDFDocument.load(file)).getTitle()).toBe("Küche 厨房");
 });

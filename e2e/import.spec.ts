@@ -9,22 +9,9 @@ import { stringifyProject, zipTextFiles } from "@test/storage-fixtures";
 import { EditorPage } from "./editor-page";
 import { expect, test } from "./fixtures";
 
-async function chooseFiles(
-  editor: EditorPage,
-  label: string,
-  ...files: { name: string; bytes: Uint8Array }[]
-) {
-  const fileChooser = editor.page.waitForEvent("filechooser");
-  await editor.tapControls(label);
-  const mimeType = "application/octet-stream";
-  await (
-    await fileChooser
-  ).setFiles(files.map(({ name, bytes }) => ({ name, mimeType, buffer: Buffer.from(bytes) })));
-}
-
 async function importAndSharePackage(editor: EditorPage, bytes: Uint8Array) {
   await editor.page.getByText("No projects yet").waitFor();
-  await chooseFiles(editor, "Import", { name: "Flat A.rjproject", bytes });
+  await editor.chooseFiles("Import", { name: "Flat A.rjproject", bytes });
   const download = editor.page.waitForEvent("download");
   await editor.tapControls("Actions for Flat A", "Share package");
   return readFileSync(await (await download).path());
@@ -73,7 +60,7 @@ test("acceptance 8: a shared package restores a deleted project under a new id",
 test("acceptance 9: an imported OBJ is visible, and Export offers no OBJ", async ({ page }) => {
   const editor = await EditorPage.createProject(page);
   await editor.tapControls("Perspective", "Import");
-  await chooseFiles(editor, "Choose a file", CABINET_FILE, CABINET_MATERIAL_FILE);
+  await editor.chooseFiles("Choose a file", CABINET_FILE, CABINET_MATERIAL_FILE);
 
   await editor.tapControls("Place model");
 

@@ -1,0 +1,64 @@
+import { buildProject } from "@test/builders";
+import { buildDxfFile, buildDxfLine, buildDxfRecord } from "@test/dxf-builder";
+import { CABINET_FILE, PHOTO_FILE, PLAN_FILE } from "@test/import-files";
+
+import { scenario } from "./device";
+import { buildSampleFlat, LONG_NAME } from "./inputs";
+
+const PARTLY_READABLE_FILE = {
+  name: `${LONG_NAME}.dxf`,
+  bytes: buildDxfFile({
+    entities: [buildDxfLine([0, 0], [4, 3]), buildDxfRecord("3DSOLID"), buildDxfRecord("REGION")],
+  }),
+};
+
+scenario("import a drawing", async ({ device, editor, page }) => {
+  await device.openProject(buildProject());
+  await editor.tapControls("Import");
+  await device.captureState("import-start");
+  await editor.chooseFiles("Choose a file", PLAN_FILE);
+  await editor.getControl("Place drawing").waitFor();
+  await device.captureState("import-drawing");
+  await editor.tapControls("Close", "Import");
+  await editor.chooseFiles("Choose a file", { ...PLAN_FILE, name: "Ground floor.dwg" });
+  await device.captureState("import-refused");
+  await editor.chooseFiles("Choose another file", PARTLY_READABLE_FILE);
+  await device.captureState("import-unit-guessed");
+  await editor.tapControls("Place drawing");
+  await page.getByText("Drawing placed").waitFor();
+  await device.captureState("import-report");
+});
+
+scenario("import a model and a picture", async ({ device, editor }) => {
+  await device.openProject(buildProject());
+  await editor.tapControls("Import");
+  await device.setFault("storage-stalled");
+  await editor.chooseFiles("Choose a file", CABINET_FILE);
+  await device.captureState("import-progress");
+  await device.setFault(null);
+  await editor.getControl("Place model").waitFor();
+  await device.captureState("import-model");
+  await editor.tapControls("Place model", "Expand");
+  await device.captureState("inspector-model");
+  await editor.closeSheet();
+  await editor.tapControls("Import");
+  await editor.chooseFiles("Choose a file", PHOTO_FILE);
+  await editor.getControl("Place picture").waitFor();
+  await device.captureState("import-picture");
+  await editor.tapControls("Place picture");
+  await device.captureState("import-picture-scale");
+});
+
+scenario("export", async ({ device, editor }) => {
+  await device.openProject({ ...buildSampleFlat(), name: LONG_NAME });
+  await editor.tapControls("Export", "CAD drawing");
+  await device.captureState("export-formats");
+  await editor.tapControls("Sheet to scale", "Preview sheet");
+  await editor.getControl("Preview of Plan").waitFor();
+  await device.captureState("export-sheet");
+  await device.setFault("storage-stalled");
+  await editor.tapControls(`Share ${LONG_NAME}.pdf`);
+  await device.captureState("export-progress");
+  await device.setFault("storage-unreadable");
+  await device.captureState("export-failure");
+});

@@ -1,0 +1,46 @@
+import { buildProject } from "@test/builders";
+
+import { scenario } from "./device";
+import { buildMassingStudy } from "./inputs";
+
+scenario("render panels", async ({ device, editor }) => {
+  await device.openProject(buildMassingStudy());
+  await editor.tapControls("Render");
+  await device.captureState("render-sun");
+  await editor.tapControls("Lights");
+  await device.captureState("render-lights-empty");
+  await editor.tapControls("Add light");
+  await device.captureState("render-lights");
+  await editor.tapControls("Views", "Save view");
+  await device.captureState("render-views");
+  await editor.tapControls("Section", "Cut the model");
+  await device.captureState("render-section");
+  await editor.tapControls("Eye level");
+  await device.captureState("render-eye-level");
+});
+
+scenario("render materials and picture", async ({ device, editor, page }) => {
+  await device.openProject(buildMassingStudy());
+  await editor.tapControls("Render", "Noon");
+  await editor.tapScreen([195, 330]);
+  await editor.tapControls("Expand");
+  await device.captureState("render-materials");
+  await editor.tapControls("Edit");
+  await device.captureState("render-material-editor");
+  await editor.closeSheet();
+  await device.setFault("photos-denied");
+  await editor.tapControls("Save PNG");
+  await page.getByAltText("Picture preview").waitFor();
+  await device.captureState("render-picture");
+  await editor.tapControls("Save to Photos");
+  await page.getByText("Lintel is not allowed").waitFor();
+  await device.captureState("render-photos-denied");
+});
+
+scenario("nothing to render or export", async ({ device, editor }) => {
+  await device.openProject(buildProject());
+  await editor.tapControls("Render");
+  await device.captureState("render-empty");
+  await editor.tapControls("Back to drawing", "Export");
+  await device.captureState("export-empty");
+});
