@@ -6,6 +6,7 @@ import { createElement } from "react";
 
 import { AppRoot } from "@/app-root";
 
+import { suppressCanvasClicks } from "./phone-emulation/canvas-clicks";
 import { addDeviceFaults } from "./phone-emulation/device-faults";
 import { installGlLimits } from "./phone-emulation/gl-limits";
 import { installMouseGestures } from "./phone-emulation/mouse-gestures";
@@ -17,6 +18,7 @@ installGlLimits();
 installMouseGestures();
 installSafeAreaInsets();
 installTextInputState();
+suppressCanvasClicks();
 
 void createBrowserServices()
   .then(addDeviceFaults)

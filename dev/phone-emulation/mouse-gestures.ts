@@ -7,7 +7,7 @@ const WHEEL_IDLE_TIMEOUT_MS = 150;
 /** A longer scroll continues with a new pinch, as fingers would. */
 const MAX_PINCH_SCALE = 3;
 
-function findCanvas({ target }: Event): Element | null {
+export function findCanvas({ target }: Event): Element | null {
   return target instanceof Element ? target.closest('[data-testid="canvas"]') : null;
 }
 

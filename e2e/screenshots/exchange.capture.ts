@@ -1,6 +1,9 @@
+import { strToU8 } from "fflate";
+
 import { buildProject } from "@test/builders";
 import { buildDxfFile, buildDxfLine, buildDxfRecord } from "@test/dxf-builder";
-import { CABINET_FILE, PHOTO_FILE, PLAN_FILE } from "@test/import-files";
+import { CABINET_FILE, PLAN_FILE } from "@test/import-files";
+import { PNG_BYTES } from "@test/model-files";
 
 import { scenario } from "./device";
 import { buildSampleFlat, LONG_NAME } from "./inputs";
@@ -20,7 +23,7 @@ scenario("import a drawing", async ({ device, editor, page }) => {
   await editor.getControl("Place drawing").waitFor();
   await device.captureState("import-drawing");
   await editor.tapControls("Close", "Import");
-  await editor.chooseFiles("Choose a file", { ...PLAN_FILE, name: "Ground floor.dwg" });
+  await editor.chooseFiles("Choose a file", { name: "Ground floor.dwg", bytes: strToU8("AC1032") });
   await device.captureState("import-refused");
   await editor.chooseFiles("Choose another file", PARTLY_READABLE_FILE);
   await device.captureState("import-unit-guessed");
@@ -42,7 +45,7 @@ scenario("import a model and a picture", async ({ device, editor }) => {
   await device.captureState("inspector-model");
   await editor.closeSheet();
   await editor.tapControls("Import");
-  await editor.chooseFiles("Choose a file", PHOTO_FILE);
+  await editor.chooseFiles("Choose a file", { name: "Sketch.png", bytes: PNG_BYTES });
   await editor.getControl("Place picture").waitFor();
   await device.captureState("import-picture");
   await editor.tapControls("Place picture");

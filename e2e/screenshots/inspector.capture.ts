@@ -14,7 +14,7 @@ const SUBJECTS = [
 ] as const;
 
 for (const { name, buildProject, screenPoint } of SUBJECTS) {
-  scenario(`inspect a ${name}`, async ({ device, editor }) => {
+  scenario(`inspector ${name}`, async ({ device, editor }) => {
     await device.openProject(buildProject());
     await editor.tapScreen(screenPoint);
     await editor.tapControls("Expand");
