@@ -34,7 +34,7 @@ export const projects = {
   },
   damaged: {
     name: "Damaged project",
-    status: "Cannot be opened",
+    status: "Unreadable",
     description:
       "This project’s file is damaged, and Lintel has left it untouched. Share it to keep a copy for repair, or delete it from this device.",
   },

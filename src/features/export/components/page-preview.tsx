@@ -15,13 +15,16 @@ import type { PageLayout } from "@/formats/pdf/page-layout";
 import { paintPage } from "@/formats/pdf/paint-page";
 import { type Page, PAPER_PALETTE } from "@/formats/pdf/paper";
 import { getBoundsSize } from "@/geometry/bounds";
+import { clampNumber } from "@/geometry/scalar";
 import type { Size } from "@/geometry/types";
 import { describeError } from "@/i18n/describe-error";
 
 import type { PageLayoutState } from "../hooks/use-page-layout";
 
-const MIN_HEIGHT = 220;
-const WINDOW_HEIGHT_FRACTION = 0.34;
+const MIN_HEIGHT = 180;
+const MAX_HEIGHT = 290;
+/** The status bar, the title, the page setup and the Share button. */
+const SURROUNDING_HEIGHT = 460;
 
 function PageImage({ page, maxSize }: { page: Page; maxSize: Size }) {
   const { t } = useTranslation();
@@ -99,7 +102,11 @@ function Pager({ source, layout }: { source: ExportSource; layout: PageLayout })
 export function PagePreview({ source, layout, error }: PageLayoutState & { source: ExportSource }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const height = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const height = clampNumber(
+    useWindowDimensions().height - SURROUNDING_HEIGHT,
+    MIN_HEIGHT,
+    MAX_HEIGHT,
+  );
 
   function renderContent() {
     if (layout?.contents.length) return <Pager source={source} layout={layout} />;

@@ -19,11 +19,14 @@ import { DetailScreen } from "@/features/settings/components/detail-screen";
 
 import { GUIDE_PAGES, GuidePage } from "./guide-page";
 
+const FOOTER_ITEM_WIDTH = 220;
+
 function PageIndicator({ pageIndex }: { pageIndex: number }) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <Row
+      style={styles.indicator}
       accessible
       aria-label={t("guide.progress", { number: pageIndex + 1, total: GUIDE_PAGES.length })}
     >
@@ -43,7 +46,7 @@ function PageIndicator({ pageIndex }: { pageIndex: number }) {
 
 export function GuideScreen() {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, GUTTER);
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -78,7 +81,7 @@ export function GuideScreen() {
           <GuidePage key={page.name} page={page} isCurrent={index === pageIndex} />
         ))}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom }]}>
+      <View style={[styles.footer, width > height && styles.landscapeFooter, { paddingBottom }]}>
         <PageIndicator pageIndex={pageIndex} />
         <ActionButton
           label={t(isLastPage ? "common.done" : "guide.next")}
@@ -91,8 +94,10 @@ export function GuideScreen() {
 }
 
 const styles = StyleSheet.create({
+  indicator: { width: FOOTER_ITEM_WIDTH, justifyContent: "center" },
   dot: { width: 8, height: 8, borderRadius: 4 },
   currentDot: { width: 24 },
   footer: { paddingTop: 12, alignItems: "center", gap: 16 },
-  button: { width: 220 },
+  landscapeFooter: { flexDirection: "row", justifyContent: "space-evenly" },
+  button: { width: FOOTER_ITEM_WIDTH },
 });

@@ -5,14 +5,16 @@ import { useColors } from "@/components/color-scheme";
 
 /** In a shorter window the illustration would push the actions off the screen. */
 const MIN_WINDOW_HEIGHT = 560;
+const FULL_SIZE_WINDOW_HEIGHT = 700;
 
 /** The corner of a room whose floor outline is still being drawn. */
 export function RoomIllustration() {
   const colors = useColors();
   const { height } = useWindowDimensions();
   if (height < MIN_WINDOW_HEIGHT) return null;
+  const size = height < FULL_SIZE_WINDOW_HEIGHT ? 140 : 180;
   return (
-    <Svg width={180} height={180} viewBox="0 0 180 180">
+    <Svg width={size} height={size} viewBox="0 0 180 180">
       <Path d="M90 79 176 123 90 167 4 123Z" fill={colors.selectionBackground} />
       <G stroke={colors.selectionOutline} strokeWidth={2}>
         <Path d="M4 123 90 167 176 123M122 95.4 150 109.7" strokeDasharray="5 5" fill="none" />
