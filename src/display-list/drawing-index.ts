@@ -1,13 +1,16 @@
 import RBush from "rbush";
 
-import { expandBounds, isBoundsEmpty } from "@/geometry/bounds";
+import { doBoundsIntersect, expandBounds, isBoundsEmpty, transformBounds } from "@/geometry/bounds";
 import { isRectangle } from "@/geometry/shapes";
 import type { Bounds, Plane } from "@/geometry/types";
+import { getElementMesh } from "@/meshes/element-mesh";
 import { diffByIdentity } from "@/model/identity-cache";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
 import { createDrawingView } from "./drawing-view";
 import { buildElementDrawing } from "./element-drawing";
+import { getViewBox, isBoxHidden, type ViewBox } from "./section/hidden-boxes";
+import type { MeshProjection } from "./section/project-mesh";
 import { findVisibleEdges } from "./section/visible-edges";
 import type { DrawingView, ElementDrawing } from "./types";
 
@@ -17,22 +20,26 @@ export const WIREFRAME_LINE_REACH = 10;
 const EDGE_WIDTH = 1;
 
 interface IndexEntry {
-  readonly drawing: ElementDrawing;
+  readonly bounds: Bounds;
+  /** Has no items while `deferredBox` is set. */
+  drawing: ElementDrawing;
+  /** Holds an element that is not drawn until some of this box is found to be visible. */
+  deferredBox: ViewBox | null;
   /** `drawing` with its visible edges. Null until requested, and after a neighbour changes. */
   completedDrawing: ElementDrawing | null;
 }
 
 class EntryTree extends RBush<IndexEntry> {
   override toBBox(entry: IndexEntry): Bounds {
-    return entry.drawing.bounds;
+    return entry.bounds;
   }
 
   override compareMinX(a: IndexEntry, b: IndexEntry): number {
-    return a.drawing.bounds.minX - b.drawing.bounds.minX;
+    return a.bounds.minX - b.bounds.minX;
   }
 
   override compareMinY(a: IndexEntry, b: IndexEntry): number {
-    return a.drawing.bounds.minY - b.drawing.bounds.minY;
+    return a.bounds.minY - b.bounds.minY;
   }
 }
 
@@ -42,6 +49,17 @@ function isWireframeRectangle({ drawing: { element, projection } }: IndexEntry):
   );
 }
 
+function getProjections(entries: readonly IndexEntry[]): MeshProjection[] {
+  return entries.flatMap((entry) => entry.drawing.projection ?? []);
+}
+
+/** Furniture has most of an elevation's triangles, and walls hide most of the furniture. */
+function getDeferredBox(element: ResolvedElement, view: DrawingView): ViewBox | null {
+  if (element.elementType !== "furniture" || view.plane.kind !== "elevation") return null;
+  const box = getViewBox(getElementMesh(element).bounds, view.plane);
+  return box.nearestZ < view.cutDistance ? box : null;
+}
+
 /** The display list of one view in a spatial index. An update costs only what changed. */
 export class DrawingIndex {
   readonly view: DrawingView;
@@ -49,6 +67,8 @@ export class DrawingIndex {
   private readonly entriesById = new Map<string, IndexEntry>();
   private readonly tree = new EntryTree();
   private readonly rectangleTree = new EntryTree();
+  /** An imported drawing's dimensions and texts can lie outside its `bounds`, but not these. */
+  private readonly contentBoundsByEntry = new Map<IndexEntry, Bounds>();
 
   constructor(plane: Plane, elements: readonly ResolvedElement[] = []) {
     this.view = createDrawingView(plane);
@@ -71,7 +91,12 @@ export class DrawingIndex {
   }
 
   findDrawings(bounds: Bounds): ElementDrawing[] {
-    return this.tree.search(bounds).map((entry) => this.completeDrawing(entry));
+    const entries = this.tree.search(bounds);
+    this.contentBoundsByEntry.forEach((contentBounds, entry) => {
+      const isMissed = !doBoundsIntersect(entry.bounds, bounds);
+      if (isMissed && doBoundsIntersect(contentBounds, bounds)) entries.push(entry);
+    });
+    return entries.map((entry) => this.completeDrawing(entry));
   }
 
   /** Returns the rectangles whose snap lines can reach `bounds`. */
@@ -86,11 +111,21 @@ export class DrawingIndex {
   }
 
   private createEntry(element: ResolvedElement): IndexEntry | null {
-    const drawing = buildElementDrawing(element, this.view);
+    const deferredBox = getDeferredBox(element, this.view);
+    const drawing: ElementDrawing | null = deferredBox
+      ? { element, bounds: deferredBox.bounds, items: [] }
+      : buildElementDrawing(element, this.view);
     if (!drawing || isBoundsEmpty(drawing.bounds)) return null;
-    const entry = { drawing, completedDrawing: null };
+    const entry = { bounds: drawing.bounds, drawing, deferredBox, completedDrawing: null };
     this.entriesById.set(element.id, entry);
-    this.invalidateNeighbors(drawing);
+    for (const item of drawing.items) {
+      if (item.kind !== "imported-drawing") continue;
+      this.contentBoundsByEntry.set(
+        entry,
+        transformBounds(item.matrix, item.drawing.contentBounds),
+      );
+    }
+    this.invalidateNeighbors(entry);
     return entry;
   }
 
@@ -100,20 +135,37 @@ export class DrawingIndex {
     this.entriesById.delete(elementId);
     this.tree.remove(entry);
     this.rectangleTree.remove(entry);
-    this.invalidateNeighbors(entry.drawing);
+    this.contentBoundsByEntry.delete(entry);
+    this.invalidateNeighbors(entry);
   }
 
-  private invalidateNeighbors({ projection, bounds }: ElementDrawing): void {
-    if (!projection) return;
+  private invalidateNeighbors({ drawing, deferredBox, bounds }: IndexEntry): void {
+    if (!drawing.projection && !deferredBox) return;
     for (const neighbor of this.tree.search(bounds)) neighbor.completedDrawing = null;
   }
 
+  /** Builds a deferred drawing, or completes it empty when the building hides it. */
+  private resolveDeferral(entry: IndexEntry): void {
+    const { drawing, deferredBox } = entry;
+    if (!deferredBox || entry.completedDrawing) return;
+    const building = this.tree
+      .search(entry.bounds)
+      .filter((other) => other.drawing.isRegionBoundary);
+    if (isBoxHidden(deferredBox, getProjections(building))) {
+      entry.completedDrawing = drawing;
+      return;
+    }
+    entry.drawing = buildElementDrawing(drawing.element, this.view) ?? drawing;
+    entry.deferredBox = null;
+  }
+
   private completeDrawing(entry: IndexEntry): ElementDrawing {
+    this.resolveDeferral(entry);
     const { drawing, completedDrawing } = entry;
     if (completedDrawing || !drawing.projection) return completedDrawing ?? drawing;
     const neighbors = this.tree.search(drawing.bounds);
-    const occluders = neighbors.flatMap((neighbor) => neighbor.drawing.projection ?? []);
-    const polylines = findVisibleEdges(drawing.projection, occluders);
+    for (const neighbor of neighbors) this.resolveDeferral(neighbor);
+    const polylines = findVisibleEdges(drawing.projection, getProjections(neighbors));
     const stroke = drawing.isRegionBoundary ? "layer" : "muted";
     entry.completedDrawing = {
       ...drawing,

@@ -3,7 +3,7 @@ import type { Bounds, Contour, Point2 } from "./types";
 import { interpolatePoints } from "./vector2";
 
 /** Keeps the part of `contour` where `getDepth` is not negative. */
-function clipToHalfPlane(contour: Contour, getDepth: (point: Point2) => number): Contour {
+export function clipToHalfPlane(contour: Contour, getDepth: (point: Point2) => number): Contour {
   const clipped: Point2[] = [];
   contour.forEach((point, index) => {
     const nextPoint = contour[(index + 1) % contour.length];

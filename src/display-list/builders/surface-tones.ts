@@ -3,8 +3,10 @@ import { getConvexHull } from "@/geometry/convex-hull";
 import { multiplyMatrices4 } from "@/geometry/matrix4";
 import type { Contour, Point2 } from "@/geometry/types";
 import { transformPositions } from "@/meshes/mesh-transform";
-import { FURNITURE_CATALOG, getFurnitureExtents } from "@/model/furniture/catalog";
+import { type CatalogId, FURNITURE_CATALOG, getFurnitureExtents } from "@/model/furniture/catalog";
 import { getFurnitureMatrix } from "@/model/furniture/placement";
+import type { FurnitureSize } from "@/model/furniture/types";
+import { memoizeByValue } from "@/model/memoize-by-value";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { Furniture } from "@/model/schemas/building";
 
@@ -44,13 +46,18 @@ function getFrontFaces({ frontTriangles, cutDistance }: MeshProjection): Contour
   return faces;
 }
 
+const getPartPositions = memoizeByValue((catalogId: CatalogId, size: FurnitureSize) =>
+  FURNITURE_CATALOG[catalogId]
+    .createParts(getFurnitureExtents(catalogId, size))
+    .map(({ rings }) => new Float64Array(rings.flat(2))),
+);
+
 /** A piece has thousands of triangles, but only a dozen convex parts. */
 function getPartOutlines(furniture: Furniture, view: DrawingView): Contour[] {
   const { catalogId, size } = furniture;
   const matrix = multiplyMatrices4(getViewMatrix(view.plane), getFurnitureMatrix(furniture));
-  return FURNITURE_CATALOG[catalogId]
-    .createParts(getFurnitureExtents(catalogId, size))
-    .map(({ rings }) => transformPositions(matrix, rings.flat(2)))
+  return getPartPositions(catalogId, size)
+    .map((positions) => transformPositions(matrix, positions))
     .filter((positions) => getPositionBounds(positions).min[2] <= view.cutDistance)
     .map((positions) => getConvexHull(positions));
 }

@@ -1,4 +1,5 @@
-import { doBoundsIntersect, expandBounds, getBounds } from "@/geometry/bounds";
+import { doBoundsIntersect, expandBounds, getBounds, isPointInBounds } from "@/geometry/bounds";
+import type { Interval } from "@/geometry/interval";
 import { getSegmentBounds } from "@/geometry/segment";
 import { chainSegments } from "@/geometry/segment-chaining";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
@@ -66,28 +67,50 @@ function findHiddenRange(edge: ProjectedEdge, face: OccludingFace): HiddenRange 
 }
 
 function isPointCovered(projection: MeshProjection, point: Point2): boolean {
-  return findOccludingFaces(projection, getBounds([point])).some((face) =>
-    face.sides.every((side) => evaluateField(side, point[0], point[1]) >= 0),
+  return (
+    isPointInBounds(point, projection.bounds) &&
+    findOccludingFaces(projection, getBounds([point])).some((face) =>
+      face.sides.every((side) => evaluateField(side, point[0], point[1]) >= 0),
+    )
   );
 }
 
-/** 1 when `projection` lies only to the left of `edge`, −1 when only to its right, otherwise 0. */
-function getBodySide({ start, end }: ProjectedEdge, projection: MeshProjection): number {
+/** True when `projection` lies on one `side` of `edge` only: 1 is its left, and −1 its right. */
+function isBodyOnSide({ start, end }: ProjectedEdge, projection: MeshProjection, side: number) {
   const midpoint = getMidpoint(start, end);
   const left = getPerpendicular(getDirection(start, end));
-  const isOnLeft = isPointCovered(projection, addScaledVector(midpoint, left, PLANE_TOLERANCE));
-  const isOnRight = isPointCovered(projection, addScaledVector(midpoint, left, -PLANE_TOLERANCE));
-  return Number(isOnLeft) - Number(isOnRight);
+  return (
+    isPointCovered(projection, addScaledVector(midpoint, left, side * PLANE_TOLERANCE)) &&
+    !isPointCovered(projection, addScaledVector(midpoint, left, -side * PLANE_TOLERANCE))
+  );
 }
 
-function findHiddenRanges(
+/** Returns `intervals` without `range`, and without what is then no longer than `minLength`. */
+function subtractRange(
+  intervals: readonly Interval[],
+  { from, to }: HiddenRange,
+  minLength: number,
+): Interval[] {
+  const remainingIntervals: Interval[] = [];
+  for (let index = 0; index < intervals.length; index++) {
+    const min = intervals[index][0];
+    const max = intervals[index][1];
+    if (from - min > minLength) remainingIntervals.push([min, from < max ? from : max]);
+    if (max - to > minLength) remainingIntervals.push([to > min ? to : min, max]);
+  }
+  return remainingIntervals;
+}
+
+/** Returns fractions of the edge's length. It stops at the face that hides the last of the edge. */
+function findVisibleIntervals(
   edge: ProjectedEdge,
   projection: MeshProjection,
   occluders: readonly MeshProjection[],
-): HiddenRange[] {
+): Interval[] {
+  const minFraction = PLANE_TOLERANCE / getDistance(edge.start, edge.end);
+  if (minFraction >= 1) return [];
   const bounds = expandBounds(getSegmentBounds(edge), OUTLINE_TOLERANCE);
-  const ranges: HiddenRange[] = [];
-  let bodySide: number | undefined;
+  let intervals: Interval[] = [[0, 1]];
   for (let occluderIndex = 0; occluderIndex < occluders.length; occluderIndex++) {
     const occluder = occluders[occluderIndex];
     if (occluder.nearestZ <= edge.startZ + PLANE_TOLERANCE) continue;
@@ -96,35 +119,14 @@ function findHiddenRanges(
     for (let faceIndex = 0; faceIndex < faces.length; faceIndex++) {
       const range = findHiddenRange(edge, faces[faceIndex]);
       if (!range) continue;
-      if (range.faceSide !== 0 && occluder !== projection) {
-        // A neighbour that only touches the outline from outside hides none of it.
-        bodySide ??= getBodySide(edge, projection);
-        if (range.faceSide === -bodySide) continue;
-      }
-      if (range.from === 0 && range.to === 1) return [range];
-      ranges.push(range);
+      // A neighbour that only touches the outline from outside hides none of it.
+      const isAlongNeighbor = range.faceSide !== 0 && occluder !== projection;
+      if (isAlongNeighbor && isBodyOnSide(edge, projection, -range.faceSide)) continue;
+      intervals = subtractRange(intervals, range, minFraction);
+      if (intervals.length === 0) return intervals;
     }
   }
-  return ranges;
-}
-
-function appendVisibleParts(
-  parts: Segment[],
-  { start, end }: ProjectedEdge,
-  hiddenRanges: HiddenRange[],
-): void {
-  const minFraction = PLANE_TOLERANCE / getDistance(start, end);
-  let from = 0;
-  for (const range of hiddenRanges.sort((a, b) => a.from - b.from)) {
-    if (range.from - from > minFraction) {
-      parts.push({
-        start: interpolatePoints(start, end, from),
-        end: interpolatePoints(start, end, range.from),
-      });
-    }
-    from = Math.max(from, range.to);
-  }
-  if (1 - from > minFraction) parts.push({ start: interpolatePoints(start, end, from), end });
+  return intervals;
 }
 
 /**
@@ -143,7 +145,13 @@ export function findVisibleEdges(
 
   const visibleParts: Segment[] = [];
   for (const edge of projection.edges) {
-    appendVisibleParts(visibleParts, edge, findHiddenRanges(edge, projection, orderedOccluders));
+    const { start, end } = edge;
+    for (const interval of findVisibleIntervals(edge, projection, orderedOccluders)) {
+      visibleParts.push({
+        start: interpolatePoints(start, end, interval[0]),
+        end: interval[1] === 1 ? end : interpolatePoints(start, end, interval[1]),
+      });
+    }
   }
   return chainSegments(visibleParts);
 }
