@@ -18,6 +18,24 @@ const MAX_QUERY_COUNT = 64;
 /** Scanning this many of an edge's neighbours is faster than a query for a vertex on the edge. */
 const MAX_REUSED_EDGE_COUNT = 24;
 
+/**
+ * A search ends after this many edges, counted each time they are visited. Detail far smaller than
+ * GAP_TOLERANCE, as in a drawing imported in too small a unit, would otherwise take minutes.
+ */
+const MAX_VISIT_COUNT = 500_000;
+
+class VisitLimitError extends Error {}
+
+/** Returns `fallback` when `search` takes an `Arrangement` past MAX_VISIT_COUNT. */
+export function runLimitedSearch<Result>(search: () => Result, fallback: Result): Result {
+  try {
+    return search();
+  } catch (error) {
+    if (error instanceof VisitLimitError) return fallback;
+    throw error;
+  }
+}
+
 interface Vertex {
   readonly startingEdges: GridEdge[];
   /** Null until an edge near the vertex is intersected. */
@@ -35,6 +53,7 @@ export class Arrangement {
   private readonly verticesByX = new Map<number, Map<number, Vertex>>();
   private readonly junctionsByEdge = new Map<GridEdge, Junction[]>();
   private edgeCount = 0;
+  private visitCount = 0;
 
   /** Grid coordinates are relative to `origin`, so that they stay small in a distant survey. */
   constructor(source: SegmentSource, origin: Point2) {
@@ -71,6 +90,12 @@ export class Arrangement {
       this.junctionsByEdge.set(edge, junctions);
     }
     return junctions;
+  }
+
+  /** Returns the fraction of `probe` before the first of the source's edges, or 1 if it meets none. */
+  findClearFraction(probe: GridEdge): number {
+    const edges = new Set(this.findNearbyEdges(probe.exactSegment));
+    return findJunctions(probe, edges)[0]?.fraction.value ?? 1;
   }
 
   /** Returns the same object for all segments that round alike, and null for zero length. */
@@ -135,7 +160,13 @@ export class Arrangement {
       addBridges(nearbyEdges[index].start);
       addBridges(nearbyEdges[index].end);
     }
+    this.countVisits(candidates.size);
     return candidates;
+  }
+
+  private countVisits(count: number): void {
+    this.visitCount += count;
+    if (this.visitCount > MAX_VISIT_COUNT) throw new VisitLimitError();
   }
 
   /** Returns at least the source's edges within QUERY_MARGIN of `segment`, possibly repeated. */
@@ -151,6 +182,7 @@ export class Arrangement {
         end: interpolatePoints(start, end, (queryIndex + 1) / queryCount),
       });
       const neighbors = this.source.findSegments(expandBounds(bounds, QUERY_MARGIN));
+      this.countVisits(neighbors.length);
       for (let index = 0; index < neighbors.length; index++) {
         const startSide = getOrientation(segment, neighbors[index].start);
         const endSide = getOrientation(segment, neighbors[index].end);

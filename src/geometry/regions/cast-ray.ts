@@ -47,8 +47,13 @@ export function castRay(
   let distance = 0;
   while (distance < maxDistance) {
     const start = addScaledVector(origin, direction, distance);
-    distance = 2 * distance + FIRST_PROBE_STEPS;
-    const probe = arrangement.createProbe(start, addScaledVector(origin, direction, distance));
+    const createProbe = (length: number) =>
+      arrangement.createProbe(start, addScaledVector(start, direction, length));
+    // The probe stops at the first edge, because bridging the gaps in the detail behind it is slow.
+    const maxLength = distance + FIRST_PROBE_STEPS;
+    const length = Math.ceil(maxLength * arrangement.findClearFraction(createProbe(maxLength))) + 1;
+    const probe = createProbe(length);
+    distance += length;
     if (arrangement.getJunctions(probe).length > 0) return probe;
   }
   return null;

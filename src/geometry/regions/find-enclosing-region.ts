@@ -1,5 +1,5 @@
 import type { Point2, Polygon } from "../types";
-import { Arrangement } from "./arrangement";
+import { Arrangement, runLimitedSearch } from "./arrangement";
 import { buildRegionPolygon } from "./build-region-polygon";
 import { AXIS_DIRECTIONS, castRay, castRayPastIsland, reachesOpenSpace } from "./cast-ray";
 import { findIslands } from "./find-islands";
@@ -18,13 +18,7 @@ function traceUnlessOpen(arrangement: Arrangement, probe: GridEdge): Loop | null
   }
 }
 
-/**
- * Returns the smallest closed region around `point`, or null in open space. Dangling lines are
- * ignored, islands become holes, and gaps up to GAP_TOLERANCE are closed. The result is a valid
- * extrusion profile with a counter-clockwise boundary. Only the lines that border the region are
- * intersected.
- */
-export function findEnclosingRegion(point: Point2, source: SegmentSource): Polygon | null {
+function traceRegion(point: Point2, source: SegmentSource): Polygon | null {
   const arrangement = new Arrangement(source, point);
   const gridPoint = arrangement.toGridPoint(point);
   const probes = AXIS_DIRECTIONS.map((direction) => castRay(arrangement, gridPoint, direction));
@@ -40,4 +34,14 @@ export function findEnclosingRegion(point: Point2, source: SegmentSource): Polyg
     probe = castRayPastIsland(arrangement, loop, AXIS_DIRECTIONS[0]);
   }
   return null;
+}
+
+/**
+ * Returns the smallest closed region around `point`, or null in open space. Dangling lines are
+ * ignored, islands become holes, and gaps up to GAP_TOLERANCE are closed. The result is a valid
+ * extrusion profile with a counter-clockwise boundary. Only the lines that border the region are
+ * intersected, and the result is also null when there are too many of them.
+ */
+export function findEnclosingRegion(point: Point2, source: SegmentSource): Polygon | null {
+  return runLimitedSearch(() => traceRegion(point, source), null);
 }

@@ -3,7 +3,7 @@ import { getNearestPointOnSegment, getOrientation } from "../segment";
 import { GAP_TOLERANCE } from "../tolerances";
 import type { Point2, Segment } from "../types";
 import { arePointsEqual, getDirection, getDistance } from "../vector2";
-import { Arrangement } from "./arrangement";
+import { Arrangement, runLimitedSearch } from "./arrangement";
 import { AXIS_DIRECTIONS, castRay, castRayPastIsland } from "./cast-ray";
 import { isApproaching } from "./gap-bridges";
 import type { SegmentSource } from "./segment-source";
@@ -53,15 +53,15 @@ function getDanglingSegments(corners: readonly Corner[]): Segment[] {
 
 /**
  * Returns the distance from the end of `segment` to the nearest line in front of it, or 0 when it
- * ends on a line that it crosses by less than GAP_TOLERANCE.
+ * ends on a line that it crosses by less than GAP_TOLERANCE. The search widens from `radius`.
  */
-function measureGap(segment: Segment, source: SegmentSource): number {
+function measureGap(segment: Segment, source: SegmentSource, radius = MAX_GAP_WIDTH / 64): number {
   const { start, end } = segment;
   const backDirection = getDirection(end, start);
   const maxSide = GAP_TOLERANCE * getDistance(start, end);
   const isOnLine = (point: Point2) => Math.abs(getOrientation(segment, point)) < maxSide;
-  let gapWidth = MAX_GAP_WIDTH;
-  for (const other of source.findSegments(expandBounds(getBounds([end]), MAX_GAP_WIDTH))) {
+  let gapWidth = radius;
+  for (const other of source.findSegments(expandBounds(getBounds([end]), radius))) {
     const nearestPoint = getNearestPointOnSegment(end, other);
     const distance = getDistance(end, nearestPoint);
     if (distance <= GAP_TOLERANCE) {
@@ -73,7 +73,8 @@ function measureGap(segment: Segment, source: SegmentSource): number {
       gapWidth = distance;
     }
   }
-  return gapWidth;
+  const isFinal = gapWidth < radius || radius >= MAX_GAP_WIDTH;
+  return isFinal ? gapWidth : measureGap(segment, source, 4 * radius);
 }
 
 /**
@@ -82,7 +83,8 @@ function measureGap(segment: Segment, source: SegmentSource): number {
  * overshoots at a sketch's corners.
  */
 export function findOpenEnds(point: Point2, source: SegmentSource): Point2[] {
-  const openEnds = getDanglingSegments(findSurroundingCorners(point, source))
+  const corners = runLimitedSearch(() => findSurroundingCorners(point, source), []);
+  const openEnds = getDanglingSegments(corners)
     .sort((a, b) => getDistance(point, a.end) - getDistance(point, b.end))
     .slice(0, MAX_CANDIDATE_COUNT)
     .map((segment) => {
