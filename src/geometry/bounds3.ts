@@ -1,11 +1,17 @@
 import type { Bounds3, Point3 } from "./types";
 import { interpolatePoints3, subtractVectors3 } from "./vector3";
 
+interface MutableBounds3 {
+  readonly min: [number, number, number];
+  readonly max: [number, number, number];
+}
+
+export function createEmptyBounds3(): MutableBounds3 {
+  return { min: [Infinity, Infinity, Infinity], max: [-Infinity, -Infinity, -Infinity] };
+}
+
 /** Contains nothing, and is the neutral value of `mergeBounds3`. */
-export const EMPTY_BOUNDS3: Bounds3 = {
-  min: [Infinity, Infinity, Infinity],
-  max: [-Infinity, -Infinity, -Infinity],
-};
+export const EMPTY_BOUNDS3: Bounds3 = createEmptyBounds3();
 
 export function isBounds3Empty(bounds: Bounds3): boolean {
   return bounds.min[0] > bounds.max[0];
@@ -42,6 +48,14 @@ export function mergeBounds3(a: Bounds3, b: Bounds3): Bounds3 {
     min: [Math.min(a.min[0], b.min[0]), Math.min(a.min[1], b.min[1]), Math.min(a.min[2], b.min[2])],
     max: [Math.max(a.max[0], b.max[0]), Math.max(a.max[1], b.max[1]), Math.max(a.max[2], b.max[2])],
   };
+}
+
+/** Enlarges `target` in place until it contains `bounds`. */
+export function extendBounds3(target: MutableBounds3, { min, max }: Bounds3): void {
+  for (let axis = 0; axis < 3; axis++) {
+    if (min[axis] < target.min[axis]) target.min[axis] = min[axis];
+    if (max[axis] > target.max[axis]) target.max[axis] = max[axis];
+  }
 }
 
 export function getBounds3Center(bounds: Bounds3): Point3 {

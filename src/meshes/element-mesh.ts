@@ -1,4 +1,4 @@
-import { EMPTY_BOUNDS3, mergeBounds3 } from "@/geometry/bounds3";
+import { createEmptyBounds3, extendBounds3, mergeBounds3 } from "@/geometry/bounds3";
 import { getSegments } from "@/geometry/segment";
 import type { Bounds3 } from "@/geometry/types";
 import { getElementShape } from "@/model/element-shape";
@@ -79,11 +79,23 @@ export const getElementWireframe = memoizeByIdentity((element: ResolvedElement):
   }
 });
 
-export const getWorldBounds = memoizeByIdentity((elements: readonly ResolvedElement[]): Bounds3 =>
-  elements.map((element) => getElementMesh(element).bounds).reduce(mergeBounds3, EMPTY_BOUNDS3),
-);
+/** One pass with no allocation per element, because every edit in Perspective repeats it. */
+const measureElements = memoizeByIdentity((elements: readonly ResolvedElement[]) => {
+  const bodyBounds = createEmptyBounds3();
+  const lineBounds = createEmptyBounds3();
+  for (let index = 0; index < elements.length; index++) {
+    const mesh = getElementMesh(elements[index]);
+    extendBounds3(mesh.surfaces.length > 0 ? bodyBounds : lineBounds, mesh.bounds);
+  }
+  return { bodyBounds, lineBounds };
+});
+
+export const getWorldBounds = memoizeByIdentity((elements: readonly ResolvedElement[]): Bounds3 => {
+  const { bodyBounds, lineBounds } = measureElements(elements);
+  return mergeBounds3(bodyBounds, lineBounds);
+});
 
 /** Returns the bounds of the elements that have surfaces, leaving out mere line work. */
-export const getBodyBounds = memoizeByIdentity((elements: readonly ResolvedElement[]): Bounds3 =>
-  getWorldBounds(elements.filter((element) => getElementMesh(element).surfaces.length > 0)),
-);
+export function getBodyBounds(elements: readonly ResolvedElement[]): Bounds3 {
+  return measureElements(elements).bodyBounds;
+}

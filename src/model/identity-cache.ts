@@ -16,7 +16,11 @@ export function memoizeByIdentity<Key extends object, Dependencies extends unkno
 }
 
 export function areItemsIdentical(a: readonly unknown[], b: readonly unknown[]): boolean {
-  return a.length === b.length && a.every((item, index) => item === b[index]);
+  if (a.length !== b.length) return false;
+  for (let index = 0; index < a.length; index++) {
+    if (a[index] !== b[index]) return false;
+  }
+  return true;
 }
 
 /** Compares by identity. Items that keep their index from either end cost one comparison each. */

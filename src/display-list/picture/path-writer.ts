@@ -30,7 +30,7 @@ export class PathWriter {
   readonly matrix: Matrix2;
   private readonly clipBounds: Bounds;
   private readonly limits: MediumLimits;
-  private readonly commands: string[] = [];
+  private pathData = "";
 
   /** `localMatrix` maps the coordinates of the added geometry to the view's plane. */
   constructor(
@@ -43,7 +43,7 @@ export class PathWriter {
   }
 
   getPathData(): string {
-    return this.commands.join("");
+    return this.pathData;
   }
 
   addPolyline({ points, closed }: Polyline): void {
@@ -68,24 +68,30 @@ export class PathWriter {
   /** Adds the polyline through the x, y pairs from `startIndex` up to, but excluding, `endIndex`. */
   addVertexRange(coordinates: ArrayLike<number>, startIndex: number, endIndex: number): void {
     const { matrix, clipBounds } = this;
-    const { minFeatureSize } = this.limits;
-    let previousX = 0;
-    let previousY = 0;
+    const minSquaredStep = this.limits.minFeatureSize * this.limits.minFeatureSize;
+    const xx = matrix[0];
+    const xy = matrix[1];
+    const yx = matrix[2];
+    const yy = matrix[3];
+    const originX = matrix[4];
+    const originY = matrix[5];
+    let previousX = Infinity;
+    let previousY = Infinity;
     let wasInside = false;
     let isContinuing = false;
     for (let index = startIndex; index < endIndex; index++) {
       const localX = coordinates[index * 2];
       const localY = coordinates[index * 2 + 1];
-      const x = matrix[0] * localX + matrix[2] * localY + matrix[4];
-      const y = matrix[1] * localX + matrix[3] * localY + matrix[5];
+      const x = xx * localX + yx * localY + originX;
+      const y = xy * localX + yy * localY + originY;
+      const squaredStep = (x - previousX) * (x - previousX) + (y - previousY) * (y - previousY);
+      if (squaredStep < minSquaredStep) continue;
       const isInside =
         x >= clipBounds.minX &&
         x <= clipBounds.maxX &&
         y >= clipBounds.minY &&
         y <= clipBounds.maxY;
       if (index > startIndex) {
-        const squaredStep = (x - previousX) * (x - previousX) + (y - previousY) * (y - previousY);
-        if (squaredStep < minFeatureSize * minFeatureSize) continue;
         if (wasInside && isInside) {
           if (!isContinuing) this.addCommand("M", previousX, previousY);
           this.addCommand("L", x, y);
@@ -117,13 +123,11 @@ export class PathWriter {
     clippedPoints.forEach((point, index) => {
       this.addCommand(index === 0 ? "M" : "L", point[0], point[1]);
     });
-    this.commands.push("Z");
+    this.pathData += "Z";
   }
 
   private addCommand(command: "M" | "L", x: number, y: number): void {
     const steps = this.limits.stepsPerPoint;
-    this.commands.push(
-      command + Math.round(x * steps) / steps + " " + Math.round(y * steps) / steps,
-    );
+    this.pathData += command + Math.round(x * steps) / steps + " " + Math.round(y * steps) / steps;
   }
 }

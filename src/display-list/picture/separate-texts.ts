@@ -1,4 +1,6 @@
-import { doBoundsIntersect, transformBounds } from "@/geometry/bounds";
+import RBush from "rbush";
+
+import { transformBounds } from "@/geometry/bounds";
 import { composeMatrix2 } from "@/geometry/matrix2";
 import type { Bounds, Point2 } from "@/geometry/types";
 import { addVectors } from "@/geometry/vector2";
@@ -26,20 +28,18 @@ function getLineBounds({ text, fontSize, rotation }: MovableText, position: Poin
 
 /** Staggers the movable texts that would overlap, as in a chain of short dimensions. */
 export function separateTexts(texts: readonly PictureText[]): PictureText[] {
-  const occupiedBounds: Bounds[] = [];
-  const isOccupied = (bounds: Bounds) =>
-    occupiedBounds.some((other) => doBoundsIntersect(bounds, other));
+  const occupiedBounds = new RBush<Bounds>();
   return texts.map((text) => {
     if (!isMovable(text)) return text;
     let { position } = text;
     for (
       let count = 0;
-      count < MAX_STEP_COUNT && isOccupied(getLineBounds(text, position));
+      count < MAX_STEP_COUNT && occupiedBounds.collides(getLineBounds(text, position));
       count++
     ) {
       position = addVectors(position, text.step);
     }
-    occupiedBounds.push(getLineBounds(text, position));
+    occupiedBounds.insert(getLineBounds(text, position));
     return { ...text, position };
   });
 }

@@ -1,4 +1,5 @@
 import * as pdfLib from "@cantoo/pdf-lib";
+import { strToU8, zlibSync } from "three/examples/jsm/libs/fflate.module.js";
 
 import type {
   Picture,
@@ -75,7 +76,10 @@ export class PageWriter {
     node
       .normalizedEntries()
       .Resources.set(pdfLib.PDFName.of("Shading"), doc.context.obj(this.shadings));
-    node.addContentStream(doc.context.register(doc.context.flateStream(this.operators.join("\n"))));
+    // The library's own `flateStream` takes several times as long to save a tenth of the size.
+    const content = zlibSync(strToU8(this.operators.join("\n")), { level: 1 });
+    const stream = doc.context.stream(content, { Filter: "FlateDecode" });
+    node.addContentStream(doc.context.register(stream));
   }
 
   private addPath({ pathData, style }: PicturePath): void {

@@ -25,6 +25,8 @@ export interface SnapQuery extends CandidateQuery {
 /** Only this many of the nearest lines are intersected, because the cost is quadratic. */
 const MAX_INTERSECTED_LINE_COUNT = 24;
 
+const CLOSE_TOLERANCE_RATIO = 1 / 8;
+
 /** The candidates around one point, and the means to choose the nearest within the tolerance. */
 function createNeighborhood(center: Point2, query: SnapQuery) {
   const { viewport, tolerance } = query;
@@ -83,6 +85,19 @@ function getIntersections(lines: readonly LineCandidate[]): Snap[] {
 
 function isAxisAligned({ start, end }: Segment): boolean {
   return Math.min(Math.abs(end[0] - start[0]), Math.abs(end[1] - start[1])) <= POINT_TOLERANCE;
+}
+
+/**
+ * An endpoint has the highest rank, so one that is close to the cursor is the result. This spares
+ * the search of thousands of lines under the finger in a dense drawing.
+ */
+function findCloseEndpoint(cursor: Point2, query: SnapQuery): Snap | undefined {
+  const { points, findNearest } = createNeighborhood(cursor, {
+    ...query,
+    tolerance: query.tolerance * CLOSE_TOLERANCE_RATIO,
+    settings: { ...query.settings, midpoint: false, wireframe: false, guides: false },
+  });
+  return findNearest(points);
 }
 
 function findFreeSnap(cursor: Point2, query: SnapQuery): Snap | undefined {
@@ -158,6 +173,7 @@ function findOrthogonalSnap(cursor: Point2, origin: Point2, query: SnapQuery): S
 export function findSnap(cursor: Point2, query: SnapQuery): Snap {
   const snap = query.orthogonalOrigin
     ? findOrthogonalSnap(cursor, query.orthogonalOrigin, query)
-    : (findFreeSnap(cursor, query) ?? { kind: null, point: cursor });
+    : (findCloseEndpoint(cursor, query) ??
+      findFreeSnap(cursor, query) ?? { kind: null, point: cursor });
   return { ...snap, point: roundPoint(snap.point) };
 }
