@@ -4,7 +4,7 @@ import { pathToFileURL } from "node:url";
 
 import type { BundledAssets } from "@/services/services";
 
-function getAssetPath(name: string): string {
+export function getAssetPath(name: string): string {
   if (name.startsWith("fonts/"))
     return require.resolve(name.replace("fonts", "@expo-google-fonts"));
   return path.join(__dirname, "../../assets", name);
