@@ -25,7 +25,8 @@ function copyAttribute(part: MeshPart, name: string, itemSize: number): Float32A
   return values;
 }
 
-function transformPositions(positions: Float32Array, matrix: Matrix4): void {
+/** Transforms `positions` in place, and refuses one that is out of range. */
+function bakePositions(positions: Float32Array, matrix: Matrix4): void {
   const [xx, xy, xz, , yx, yy, yz, , zx, zy, zz, , tx, ty, tz] = matrix.elements;
   for (let offset = 0, length = positions.length; offset < length; offset += 3) {
     const x = positions[offset];
@@ -45,8 +46,8 @@ function transformPositions(positions: Float32Array, matrix: Matrix4): void {
   }
 }
 
-/** Replaces a normal that is zero or NaN with the normal of its triangle in `positions`. */
-function transformNormals(normals: Float32Array, matrix: Matrix4, positions: Float32Array): void {
+/** Transforms `normals` in place. One that is zero or NaN becomes the normal of its triangle. */
+function bakeNormals(normals: Float32Array, matrix: Matrix4, positions: Float32Array): void {
   const [xx, xy, xz, yx, yy, yz, zx, zy, zz] = new Matrix3().getNormalMatrix(matrix).elements;
   const triangle = new Triangle();
   const faceNormal = new Vector3();
@@ -73,7 +74,7 @@ function transformNormals(normals: Float32Array, matrix: Matrix4, positions: Flo
   }
 }
 
-function transformUvs(uvs: Float32Array, matrix: Matrix3): void {
+function bakeUvs(uvs: Float32Array, matrix: Matrix3): void {
   const [uu, uv, , vu, vv, , tu, tv] = matrix.elements;
   for (let offset = 0, length = uvs.length; offset < length; offset += 2) {
     // The loaders give NaN for a missing coordinate.
@@ -95,7 +96,7 @@ function reverseWinding(values: Float32Array, itemSize: number): void {
   }
 }
 
-function buildModelMesh(part: MeshPart): ModelMesh {
+function bakeMeshPart(part: MeshPart): ModelMesh {
   const { material, uvMatrix, uvAttributeName = "uv", isClockwise = false } = part;
   const vertexCount = countVertices(part.ranges);
   const positions = copyAttribute(part, "position", 3);
@@ -111,9 +112,9 @@ function buildModelMesh(part: MeshPart): ModelMesh {
     reverseWinding(normals, 3);
     reverseWinding(uvs, 2);
   }
-  transformPositions(positions, matrix);
-  transformNormals(normals, matrix, positions);
-  if (uvMatrix) transformUvs(uvs, uvMatrix);
+  bakePositions(positions, matrix);
+  bakeNormals(normals, matrix, positions);
+  if (uvMatrix) bakeUvs(uvs, uvMatrix);
 
   const indices = new Uint32Array(vertexCount);
   for (let index = 0; index < vertexCount; index++) indices[index] = index;
@@ -127,7 +128,7 @@ export function buildParsedModel(
   headerMetersPerUnit: number | null,
 ): ParsedModel {
   assertTriangleCount(countVertices(parts.flatMap((part) => part.ranges)) / 3);
-  const meshes = parts.filter((part) => countVertices(part.ranges) > 0).map(buildModelMesh);
+  const meshes = parts.filter((part) => countVertices(part.ranges) > 0).map(bakeMeshPart);
   if (meshes.length === 0) throw new ModelError("model-empty");
   return {
     meshes,

@@ -27,7 +27,7 @@ function hasValidNormal({ kind, normal }: Plane): boolean {
 }
 
 /** True for a path with `/` separators that cannot leave the directory it is resolved against. */
-export function isContainedPath(path: string): boolean {
+function isContainedPath(path: string): boolean {
   return !/[\\:\0]/.test(path) && path.split("/").every((part) => !/^\.{0,2}$/.test(part));
 }
 

@@ -28,7 +28,7 @@ export const projectSettingsSchema = z.object({
   background: z.enum(BACKGROUNDS),
 });
 
-export const projectMetadataSchema = projectSettingsSchema.extend({
+const projectMetadataSchema = projectSettingsSchema.extend({
   id: idSchema,
   createdAt: z.iso.datetime({ offset: true }),
   modifiedAt: z.iso.datetime({ offset: true }),
@@ -36,7 +36,7 @@ export const projectMetadataSchema = projectSettingsSchema.extend({
   formatVersion: z.literal(FORMAT_VERSION),
 });
 
-export const layerSchema = z.object({
+const layerSchema = z.object({
   id: idSchema,
   projectId: idSchema,
   name: z.string(),

@@ -11,7 +11,7 @@ import {
   addLightweightPolyline,
   addPolyline,
   addPolylineVertex,
-  type Polyline,
+  type PolylineEntity,
   readPolylineHeader,
 } from "./entities/polylines";
 import { addArc, addCircle, addEllipse, addLine, addSolidOutline } from "./entities/shapes";
@@ -48,7 +48,7 @@ export class EntityReader {
   private readonly dimensionLabels: DimensionLabel[] = [];
   /** Of the entity that owns the VERTEX or ATTRIB records that follow. Null if it is not shown. */
   private ownerStyle: Style | null = null;
-  private pendingPolyline: Polyline | null = null;
+  private pendingPolyline: PolylineEntity | null = null;
 
   constructor(record: RecordReader, document: DxfDocument, block: Block) {
     this.record = record;

@@ -23,7 +23,7 @@ interface PolylineVertex {
   bulge: number;
 }
 
-export interface Polyline {
+export interface PolylineEntity {
   readonly vertices: PolylineVertex[];
   readonly flags: number;
   readonly matrix: Matrix4 | null;
@@ -47,14 +47,14 @@ export function addLightweightPolyline(paths: PathBuffer, record: RecordReader):
 }
 
 /** Reads a POLYLINE record, whose vertices follow as records. Returns null for a mesh. */
-export function readPolylineHeader(record: RecordReader): Polyline | null {
+export function readPolylineHeader(record: RecordReader): PolylineEntity | null {
   const flags = record.getNumber(70, 0);
   if (flags & POLYLINE_IS_MESH) return null;
   const matrix = flags & POLYLINE_IS_3D ? null : readObjectMatrix(record, record.getNumber(30, 0));
   return { vertices: [], flags, matrix };
 }
 
-export function addPolylineVertex(polyline: Polyline, record: RecordReader): void {
+export function addPolylineVertex(polyline: PolylineEntity, record: RecordReader): void {
   if (record.getNumber(70, 0) & VERTEX_IS_SPLINE_CONTROL_POINT) return;
   polyline.vertices.push({
     x: record.getNumber(10, 0),
@@ -65,7 +65,7 @@ export function addPolylineVertex(polyline: Polyline, record: RecordReader): voi
 }
 
 /** Leaves out segments of zero length. */
-export function addPolyline(paths: PathBuffer, { vertices, flags, matrix }: Polyline): void {
+export function addPolyline(paths: PathBuffer, { vertices, flags, matrix }: PolylineEntity): void {
   const vertexCount = vertices.length;
   const segmentCount = flags & POLYLINE_IS_CLOSED ? vertexCount : vertexCount - 1;
   let lastVertex: PolylineVertex | null = null;
