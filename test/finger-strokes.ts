@@ -6,14 +6,6 @@ import { addVectors, scaleVector } from "@/geometry/vector2";
 
 const STEP_COUNT = 120;
 
-/** Parses points written as in SVG: `"0,0 4,0 4,3"`. */
-export function parsePoints(text: string): Point2[] {
-  return text.split(" ").map((pair) => {
-    const [x, y] = pair.split(",");
-    return [Number(x), Number(y)];
-  });
-}
-
 /**
  * Generates `shape`, a few metres across, as a finger draws it: with rounded corners, a wobble of up
  * to 8 cm and, when it is closed, any starting point.

@@ -1,8 +1,10 @@
 import { strToU8, zipSync } from "fflate";
 
 import { createGradientImage } from "@/formats/usdz/gradient-image";
-import { getCrossProduct3, readPoint3, scaleVector3, subtractVectors3 } from "@/geometry/vector3";
+import { readPoint3 } from "@/geometry/vector3";
 import type { ModelMesh } from "@/model/parsed-model";
+
+import { getAreaVector } from "./mesh-measures";
 
 /** 256 × 1 pixels. */
 export const PNG_BYTES = createGradientImage("#FF0000", "#0000FF");
@@ -32,12 +34,10 @@ export function roundValues(values: ArrayLike<number>): number[] {
 /** Returns each triangle's area multiplied by the normal that its winding gives. */
 export function getAreaVectors({ positions, indices }: ModelMesh): number[][] {
   return Array.from({ length: indices.length / 3 }, (_, triangleIndex) => {
-    const [a, b, c] = [0, 1, 2].map((corner) =>
+    const corners = [0, 1, 2].map((corner) =>
       readPoint3(positions, indices[triangleIndex * 3 + corner]),
     );
-    return roundValues(
-      scaleVector3(getCrossProduct3(subtractVectors3(b, a), subtractVectors3(c, a)), 0.5),
-    );
+    return roundValues(getAreaVector(corners));
   });
 }
 

@@ -25,7 +25,7 @@ export const PASSES = [
 
 export type Pass = (typeof PASSES)[number];
 
-/** `#RRGGBB`, or one of `layer`, `paper` and `muted`, which a frame's palette resolves. */
+/** `#RRGGBB`, or one of `layer`, `paper` and `muted`, which the picture's palette resolves. */
 export type Paint = string;
 
 export interface ShapeItem {

@@ -1,4 +1,4 @@
-import { parsePoints } from "@test/finger-strokes";
+import { parsePoints } from "@test/points";
 
 import { closeFreehandLoop, smoothFreehandPoints } from "./freehand";
 import { resamplePoints } from "./polyline-sampling";

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
-import { createFingerStrokeArbitrary, parsePoints } from "@test/finger-strokes";
+import { createFingerStrokeArbitrary } from "@test/finger-strokes";
+import { parsePoints } from "@test/points";
 
 import { offsetPolyline } from "./offset";
 import { getDistanceToSegment, getSegments } from "./segment";

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
-import { createFingerStrokeArbitrary, parsePoints } from "@test/finger-strokes";
+import { createFingerStrokeArbitrary } from "@test/finger-strokes";
+import { parsePoints } from "@test/points";
 
 import { composeMatrix2, transformPoints2 } from "./matrix2";
 import { getSegments } from "./segment";
@@ -78,9 +79,14 @@ test("recognises a circle", () => {
   });
 });
 
-test("recognises an ellipse and aligns it with the axes", () => {
-  checkFingerStrokes(ELLIPSE, true, ({ shape, polyline }) => {
+test("recognises an ellipse", () => {
+  checkFingerStrokes(ELLIPSE, true, ({ shape }) => {
     expect(shape).toBe("ellipse");
+  });
+});
+
+test("aligns an ellipse with the axes", () => {
+  checkFingerStrokes(ELLIPSE, true, ({ polyline }) => {
     expect(detectEllipse(polyline.points).firstAxis).toEqual([expect.closeTo(2.5, 0), 0]);
   });
 });

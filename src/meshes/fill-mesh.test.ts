@@ -1,6 +1,7 @@
 import { createElevationPlane, createGroundPlane } from "@/geometry/plane";
 import { createRectangle } from "@/geometry/shapes";
 import { buildFill } from "@test/builders";
+import { roundValues } from "@test/model-files";
 
 import { buildFillMesh } from "./fill-mesh";
 
@@ -11,7 +12,7 @@ function buildMesh(overrides) {
 }
 
 function getUvs(mesh) {
-  return Array.from(mesh.surfaces[0].uvs, (value) => Math.round(value * 1e4) / 1e4 + 0);
+  return roundValues(mesh.surfaces[0].uvs);
 }
 
 test("a solid fill is one decal in its first colour", () => {

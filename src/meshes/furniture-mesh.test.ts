@@ -55,14 +55,17 @@ describe.each(CATALOG_IDS)("%s", (catalogId) => {
     expect(invertedParts).toEqual([]);
   });
 
-  test("fills its typed width and depth, and stands on its base", () => {
+  test("fills its typed width and depth", () => {
     for (const size of sizes) {
       const { min, max } = buildPiece(catalogId, size).bounds;
 
       expect(max[0] - min[0]).toBeCloseTo(size.width, 6);
       expect(max[1] - min[1]).toBeCloseTo(size.depth, 6);
-      expect(min[2]).toBeCloseTo(0, 6);
     }
+  });
+
+  test("stands on its base at any size", () => {
+    for (const size of sizes) expect(buildPiece(catalogId, size).bounds.min[2]).toBeCloseTo(0, 6);
   });
 });
 

@@ -32,8 +32,14 @@ test("keeps normals perpendicular to their faces under shear", () => {
   expect(Math.max(...errors)).toBeLessThan(1e-6);
 });
 
-test("a replacing material is mapped in metres", () => {
+test("a chosen material replaces the model's own", () => {
+  expect(buildModelMesh(BOX_MODEL, MIRRORING_SCALE, "oak").surfaces[0].finish.materialId).toBe(
+    "oak",
+  );
+});
+
+test("a chosen material is mapped in metres", () => {
   const [surface] = buildModelMesh(BOX_MODEL, MIRRORING_SCALE, "oak").surfaces;
 
-  expect([surface.finish.materialId, Math.min(...surface.uvs)]).toEqual(["oak", -8]);
+  expect(Math.min(...surface.uvs)).toBe(-8);
 });

@@ -149,7 +149,7 @@ test.each(MOLDING_PROFILE_IDS)("the %s profile does not cross itself", (profileI
   ).toBeNull();
 });
 
-test("a cornice at its default level touches the ceiling", () => {
+test("a cornice 100 mm high rises from its level", () => {
   const mesh = buildMolding({
     profile: MOLDING_PROFILES["cove-cornice"].contour,
     level: 2.6,

@@ -7,9 +7,10 @@ import { mergeShellMeshes } from "./mesh-assembly";
 import { turnSideUvs } from "./texture-coordinates";
 import type { ElementMesh, Finish } from "./types";
 
-function buildShells(solid: ResolvedSolid, cuts: ResolvedSolid["cuts"]): ElementMesh {
+function buildShells(solid: ResolvedSolid): ElementMesh {
   const finish: Finish = { kind: "material", materialId: solid.materialId };
-  if (!solid.cutProfiles) return buildExtrusion({ ...getHostShape(solid), finish, cuts });
+  if (!solid.cutProfiles)
+    return buildExtrusion({ ...getHostShape(solid), finish, cuts: solid.cuts });
   const { frame, bottom, top } = getHostPrism(solid);
   const height = bottom + top;
   return mergeShellMeshes(
@@ -18,8 +19,8 @@ function buildShells(solid: ResolvedSolid, cuts: ResolvedSolid["cuts"]): Element
 }
 
 /** The texture of a profile drawn on an elevation, such as a cornice, runs along its length. */
-export function buildSolidMesh(solid: ResolvedSolid, cuts = solid.cuts): ElementMesh {
-  const mesh = buildShells(solid, cuts);
+export function buildSolidMesh(solid: ResolvedSolid): ElementMesh {
+  const mesh = buildShells(solid);
   if (solid.plane.kind === "ground") return mesh;
   const direction = getExtrusionDirection(solid);
   const surfaces = mesh.surfaces.map((surface) => ({

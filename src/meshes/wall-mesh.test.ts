@@ -3,11 +3,12 @@ import fc from "fast-check";
 import { composeMatrix2, transformPoints2 } from "@/geometry/matrix2";
 import { resolveBuilding } from "@/model/building/building-index";
 import { WALL_ALIGNMENTS } from "@/model/schemas/building";
+import { buildProject } from "@test/builders";
+import { buildOpening, buildRoomWalls, buildWalls } from "@test/building-fixtures";
+import { getEdges, getSignedVolume } from "@test/mesh-measures";
+import { parsePoints } from "@test/points";
 
 import { buildWallMesh } from "./wall-mesh";
-import { buildProject } from "../../test/builders";
-import { buildOpening, buildRoomWalls, buildWalls } from "../../test/building-fixtures";
-import { getEdges, getSignedVolume } from "../../test/mesh-measures";
 
 function buildMeshes(walls, openings = []) {
   return resolveBuilding(buildProject({ walls, openings })).walls.map(buildWallMesh);
@@ -31,10 +32,7 @@ test("a wall's volume equals its gross volume less its openings, at any rotation
 
   fc.assert(
     fc.property(cases, ({ angle, thickness, alignment, innerSide, sizes }) => {
-      const line = transformPoints2(composeMatrix2([12, -7], angle), [
-        [0, 0],
-        [8, 0],
-      ]);
+      const line = transformPoints2(composeMatrix2([12, -7], angle), parsePoints("0,0 8,0"));
       const wall = { ...buildWalls(line, { thickness, alignment })[0], innerSide };
       const openings = sizes.map((size, index) =>
         buildOpening(wall.id, { ...size, offset: 0.2 + 2 * index }),
@@ -51,12 +49,10 @@ test("a wall's volume equals its gross volume less its openings, at any rotation
 test("a room's mitred walls have their gross volume less a door each, at any rotation", () => {
   fc.assert(
     fc.property(createRange(-180, 180), (angle) => {
-      const corners = transformPoints2(composeMatrix2([3, 5], angle), [
-        [0, 0],
-        [4, 0],
-        [4, 3],
-        [0, 3],
-      ]);
+      const corners = transformPoints2(
+        composeMatrix2([3, 5], angle),
+        parsePoints("0,0 4,0 4,3 0,3"),
+      );
       const walls = buildWalls(corners, {}, true);
 
       const meshes = buildMeshes(
@@ -80,22 +76,13 @@ test("leaves out the diagonal edges of mitres", () => {
 });
 
 test("has no edge where two walls continue in a line", () => {
-  const edges = buildMeshes(
-    buildWalls([
-      [0, 0],
-      [2, 0],
-      [4, 0],
-    ]),
-  ).flatMap(getEdges);
+  const edges = buildMeshes(buildWalls(parsePoints("0,0 2,0 4,0"))).flatMap(getEdges);
 
   expect(edges.filter(({ start, end }) => start[0] === 2 && end[0] === 2)).toEqual([]);
 });
 
 test("gives the outer material to the outer face only", () => {
-  const [wall] = buildWalls([
-    [0, 0],
-    [4, 0],
-  ]);
+  const [wall] = buildWalls(parsePoints("0,0 4,0"));
 
   const [mesh] = buildMeshes([{ ...wall, outerMaterialId: "brick" }]);
 

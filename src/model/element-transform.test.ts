@@ -4,9 +4,9 @@ import {
   createTranslation,
   createUniformScale,
 } from "@/geometry/matrix4";
-import { createElevationPlane } from "@/geometry/plane";
 import { WORLD_ORIGIN, X_AXIS, Z_AXIS } from "@/geometry/vector3";
 import { buildDimension, buildFill, buildLabel, buildSolid, buildStroke } from "@test/builders";
+import { FRONT_PLANE } from "@test/mesh-builders";
 
 import { getDimensionLine } from "./dimension";
 import { getElementOrientation, transformElement } from "./element-transform";
@@ -14,7 +14,6 @@ import { getRealHeight, setRealHeight } from "./solid";
 
 const QUARTER_TURN = createRotation(WORLD_ORIGIN, Z_AXIS, 90);
 const MIRROR_X = createAxisScale(WORLD_ORIGIN, X_AXIS, -1);
-const FRONT_PLANE = createElevationPlane(WORLD_ORIGIN, [0, -1, 0]);
 
 test("a quarter turn leaves a stroke's points exact", () => {
   expect(transformElement(buildStroke(), QUARTER_TURN).points.flat()).toEqual([

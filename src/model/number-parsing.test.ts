@@ -1,5 +1,7 @@
 import fc from "fast-check";
 
+import { getFuzzCaseCount } from "@test/fuzzing";
+
 import { NumberError, parseLength, parseNumber } from "./number-parsing";
 import { formatFieldLength, PROJECT_UNITS } from "./units";
 
@@ -123,6 +125,6 @@ test("any text gives a finite length or a NumberError", () => {
         }
       },
     ),
-    { numRuns: Number(process.env.FUZZ_CASE_COUNT ?? 1000) },
+    { numRuns: getFuzzCaseCount(1000) },
   );
 });

@@ -2,6 +2,8 @@ import { sunStudySchema } from "./schemas/presentation";
 import {
   getColorWarmth,
   getDaylightFraction,
+  getDayOfYear,
+  getMonthAndDay,
   getStudySun,
   getSunAngles,
   getSunDirection,
@@ -42,12 +44,17 @@ describe("sun angles", () => {
 });
 
 describe("warmth", () => {
-  test.each([
+  const WARMTH_COLORS = [
     [0, "#FFFFFF"],
     [0.5, "#FFDCAF"],
     [1, "#FFB95F"],
-  ])("%d converts to %s and back", (warmth, color) => {
+  ];
+
+  test.each(WARMTH_COLORS)("%d has the colour %s", (warmth, color) => {
     expect(getWarmthColor(warmth)).toBe(color);
+  });
+
+  test.each(WARMTH_COLORS)("%d is read from the colour %s", (warmth, color) => {
     expect(getColorWarmth(color)).toBe(warmth);
   });
 
@@ -79,5 +86,19 @@ describe("the sun study", () => {
 
   test("the noon sun is on the left of a plan whose north points right", () => {
     expect(getStudyAngles({ solarHour: 12, northAngleDeg: 90 }).azimuthDeg).toBeCloseTo(270, 0);
+  });
+});
+
+describe.each([
+  [1, { month: 1, day: 1 }],
+  [60, { month: 2, day: 29 }],
+  [366, { month: 12, day: 31 }],
+])("day %i of the study year", (dayOfYear, monthAndDay) => {
+  test("converts to its date", () => {
+    expect(getMonthAndDay(dayOfYear)).toEqual(monthAndDay);
+  });
+
+  test("is read from its date", () => {
+    expect(getDayOfYear(monthAndDay)).toBe(dayOfYear);
   });
 });

@@ -9,12 +9,10 @@ import {
   buildSolid,
   buildStroke,
 } from "@test/builders";
+import { createMutationArbitrary, getFuzzCaseCount } from "@test/fuzzing";
 import { launchStorageWith, stringifyProject, zipTextFiles } from "@test/storage-fixtures";
 
 import { StorageError } from "./storage-error";
-
-/** Per test. Set FUZZ_CASE_COUNT for a long run. */
-const CASE_COUNT = Number(process.env.FUZZ_CASE_COUNT ?? 300);
 
 const EXISTING_PROJECT = buildProject();
 const PROJECT_JSON = stringifyProject(
@@ -54,16 +52,6 @@ function zipPackage(json: string) {
   return zipTextFiles({ "project.json": json, "thumbnail.png": "png", "assets/survey.dxf": "dxf" });
 }
 
-/** Generates copies of `items` with one to three of them replaced. */
-function generateMutations<Item>(items: readonly Item[], replacement: fc.Arbitrary<Item>) {
-  const mutation = fc.tuple(fc.noBias(fc.nat(items.length - 1)), replacement);
-  return fc.array(mutation, { minLength: 1, maxLength: 3 }).map((mutations) => {
-    const mutatedItems = [...items];
-    for (const [index, item] of mutations) mutatedItems[index] = item;
-    return mutatedItems;
-  });
-}
-
 async function expectProjectOrRefusal(bytes: Uint8Array) {
   const { importBytes, exportBytes, projectStore } = await launchStorageWith(EXISTING_PROJECT);
 
@@ -82,19 +70,21 @@ async function expectProjectOrRefusal(bytes: Uint8Array) {
 test.each([
   [
     "zip bytes",
-    generateMutations([...zipPackage(PROJECT_JSON)], fc.nat(255)).map((bytes) =>
+    createMutationArbitrary([...zipPackage(PROJECT_JSON)], fc.nat(255)).map((bytes) =>
       Uint8Array.from(bytes),
     ),
   ],
   [
     "JSON tokens",
-    generateMutations(JSON_TOKENS, fc.constantFrom(...REPLACEMENT_TOKENS)).map((tokens) =>
+    createMutationArbitrary(JSON_TOKENS, fc.constantFrom(...REPLACEMENT_TOKENS)).map((tokens) =>
       zipPackage(tokens.join("")),
     ),
   ],
 ])(
   "a package with mutated %s gives a usable project or a typed refusal",
   async (_name, packages) => {
-    await fc.assert(fc.asyncProperty(packages, expectProjectOrRefusal), { numRuns: CASE_COUNT });
+    await fc.assert(fc.asyncProperty(packages, expectProjectOrRefusal), {
+      numRuns: getFuzzCaseCount(300),
+    });
   },
 );

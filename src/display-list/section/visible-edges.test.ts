@@ -58,7 +58,10 @@ test.each([
 
 test("shows a box through a door", () => {
   const door = { ringIndex: 0, segmentIndex: 0, contour: createRectangle([1.5, 0], [2.5, 2]) };
-  const wall = buildSolidMesh(buildSolid({ profile: createRectangle([0, 0], [4, 0.2]) }), [door]);
+  const wall = buildSolidMesh({
+    ...buildSolid({ profile: createRectangle([0, 0], [4, 0.2]) }),
+    cuts: [door],
+  });
 
   expect(getTotalLength(findEdgesInView(FRONT_VIEW, TABLE, [wall]))).toBeCloseTo(2, 9);
 });

@@ -15,6 +15,7 @@ import {
   parseDxfEntities,
   SAMPLE_DXF_CONTENT,
 } from "@test/dxf-builder";
+import { createMutationArbitrary, getFuzzCaseCount } from "@test/fuzzing";
 
 import { DxfError } from "./dxf-error";
 import { assertDxfFileSize } from "./limits";
@@ -68,8 +69,11 @@ describe("file forms", () => {
 });
 
 describe("refusals", () => {
-  test("refuses a size from one byte over 50 MB", () => {
+  test("accepts a size of exactly 50 MB", () => {
     expect(() => assertDxfFileSize(52_428_800)).not.toThrow();
+  });
+
+  test("refuses a size of one byte over 50 MB", () => {
     expectRefusal(() => assertDxfFileSize(52_428_801), "dxf-too-large");
   });
 
@@ -122,8 +126,11 @@ describe("refusals", () => {
     );
   });
 
-  test("refuses nesting from 33 levels", () => {
+  test("accepts blocks nested 32 levels deep", () => {
     expect(formatDrawingPaths(parseDxfContent(buildNestedContent(32, 1)))).toEqual(["0,0 1,0"]);
+  });
+
+  test("refuses blocks nested 33 levels deep", () => {
     expectRefusal(() => parseDxfContent(buildNestedContent(33, 1)), "dxf-block-nesting-too-deep");
   });
 
@@ -197,25 +204,24 @@ describe("mutated files", () => {
     }
   }
 
-  function createMutations(items, replacement) {
-    const edit = fc.tuple(fc.noBias(fc.nat(items.length - 1)), replacement);
-    return fc
-      .array(edit, { minLength: 1, maxLength: 4 })
-      .map((edits) => edits.reduce((mutated, [index, value]) => mutated.with(index, value), items));
-  }
-
   test("parses or refuses a text file with replaced lines", () => {
-    const mutations = createMutations(sampleSource.split("\n"), fc.constantFrom(...VALUES));
+    const mutations = createMutationArbitrary(sampleSource.split("\n"), fc.constantFrom(...VALUES));
 
     fc.assert(
       fc.property(mutations, (lines) => isParsedOrRefused(Buffer.from(lines.join("\n")))),
-      { numRuns: Number(process.env.FUZZ_CASE_COUNT ?? 1000) },
+      { numRuns: getFuzzCaseCount(1000) },
     );
   });
 
   test("parses or refuses a binary file with replaced bytes", () => {
-    const mutations = createMutations(buildBinaryDxfFile(SAMPLE_DXF_CONTENT, 2), fc.nat(255));
+    const mutations = createMutationArbitrary(
+      [...buildBinaryDxfFile(SAMPLE_DXF_CONTENT, 2)],
+      fc.nat(255),
+    );
 
-    fc.assert(fc.property(mutations, isParsedOrRefused), { numRuns: 500 });
+    fc.assert(
+      fc.property(mutations, (bytes) => isParsedOrRefused(Uint8Array.from(bytes))),
+      { numRuns: getFuzzCaseCount(500) },
+    );
   });
 });

@@ -15,8 +15,8 @@ import { getPolygonArea, getSignedArea } from "@/geometry/polygon";
 import { createCircle, createRectangle } from "@/geometry/shapes";
 import { roundPoint } from "@/geometry/vector2";
 import { WORLD_ORIGIN, X_AXIS, Z_AXIS } from "@/geometry/vector3";
-import { parsePoints } from "@test/finger-strokes";
 import { getEdges, getMaxTextureStretch, getSignedVolume } from "@test/mesh-measures";
+import { parsePoints } from "@test/points";
 
 import { buildExtrusion } from "./extrusion";
 

@@ -4,60 +4,26 @@ import { getBounds } from "@/geometry/bounds";
 import { getPolygonArea, getSignedArea } from "@/geometry/polygon";
 import { unitePolygons } from "@/geometry/polygon-boolean";
 import { getUnitVector, scaleVector } from "@/geometry/vector2";
+import { buildProject } from "@test/builders";
+import { buildRoomWalls, buildWalls } from "@test/building-fixtures";
+import { parsePoints } from "@test/points";
 
 import { resolveBuilding } from "./building-index";
-import { buildProject } from "../../../test/builders";
-import { buildRoomWalls, buildWalls } from "../../../test/building-fixtures";
 
 function resolveWalls(walls) {
   return resolveBuilding(buildProject({ walls })).walls;
 }
 
 test.each([
-  [
-    "inner",
-    [
-      [-0.2, -0.2],
-      [4.2, -0.2],
-      [4, 0],
-      [0, 0],
-    ],
-  ],
-  [
-    "center",
-    [
-      [-0.1, -0.1],
-      [4.1, -0.1],
-      [3.9, 0.1],
-      [0.1, 0.1],
-    ],
-  ],
-  [
-    "outer",
-    [
-      [0, 0],
-      [4, 0],
-      [3.8, 0.2],
-      [0.2, 0.2],
-    ],
-  ],
+  ["inner", parsePoints("-0.2,-0.2 4.2,-0.2 4,0 0,0")],
+  ["center", parsePoints("-0.1,-0.1 4.1,-0.1 3.9,0.1 0.1,0.1")],
+  ["outer", parsePoints("0,0 4,0 3.8,0.2 0.2,0.2")],
 ])("mitres a room whose line follows the %s of its walls", (alignment, expected) => {
   expect(resolveWalls(buildRoomWalls({ alignment }))[0].footprint).toEqual(expected);
 });
 
 test("builds outside a room that is drawn clockwise", () => {
-  const walls = resolveWalls(
-    buildWalls(
-      [
-        [0, 0],
-        [0, 3],
-        [4, 3],
-        [4, 0],
-      ],
-      {},
-      true,
-    ),
-  );
+  const walls = resolveWalls(buildWalls(parsePoints("0,0 0,3 4,3 4,0"), {}, true));
 
   expect(getBounds(walls.flatMap(({ footprint }) => footprint))).toEqual({
     minX: -0.2,
@@ -68,44 +34,21 @@ test("builds outside a room that is drawn clockwise", () => {
 });
 
 test("ends a T-junction at the near face of the other wall", () => {
-  const walls = resolveWalls([
-    ...buildRoomWalls(),
-    ...buildWalls([
-      [1, -0.2],
-      [1, 3.1],
-    ]),
-  ]);
+  const walls = resolveWalls([...buildRoomWalls(), ...buildWalls(parsePoints("1,-0.2 1,3.1"))]);
 
-  expect(walls[4].footprint).toEqual([
-    [1.2, 0],
-    [1.2, 3],
-    [1, 3],
-    [1, 0],
-  ]);
+  expect(walls[4].footprint).toEqual(parsePoints("1.2,0 1.2,3 1,3 1,0"));
 });
 
 test("measures a junction from the start of the wall that it meets", () => {
-  const walls = resolveWalls([
-    ...buildRoomWalls(),
-    ...buildWalls([
-      [1, 0],
-      [1, 3],
-    ]),
-  ]);
+  const walls = resolveWalls([...buildRoomWalls(), ...buildWalls(parsePoints("1,0 1,3"))]);
 
   expect(walls[0].junctions).toEqual([{ side: "inner", interval: [1, 1.2], height: 2.8 }]);
 });
 
 test("has a junction on each face at a crossing", () => {
   const walls = resolveWalls([
-    ...buildWalls([
-      [0, 0],
-      [4, 0],
-    ]),
-    ...buildWalls([
-      [1, -2],
-      [1, 2],
-    ]),
+    ...buildWalls(parsePoints("0,0 4,0")),
+    ...buildWalls(parsePoints("1,-2 1,2")),
   ]);
 
   expect(walls[0].junctions.map(({ side, interval }) => [side, ...interval])).toEqual([
@@ -115,28 +58,15 @@ test("has a junction on each face at a crossing", () => {
 });
 
 test("gives the whole corner to the higher of two walls", () => {
-  const [high, low] = buildWalls([
-    [0, 0],
-    [4, 0],
-    [4, 3],
-  ]);
+  const [high, low] = buildWalls(parsePoints("0,0 4,0 4,3"));
 
   const walls = resolveWalls([high, { ...low, height: 1 }]);
 
-  expect(walls.map(({ faceIntervals }) => faceIntervals.inner)).toEqual([
-    [0, 4.2],
-    [0, 3],
-  ]);
+  expect(walls.map(({ faceIntervals }) => faceIntervals.inner)).toEqual(parsePoints("0,4.2 0,3"));
 });
 
 test("bevels a corner whose mitre would be a long spike", () => {
-  const walls = resolveWalls(
-    buildWalls([
-      [0, 0],
-      [6, 0],
-      [0, 1],
-    ]),
-  );
+  const walls = resolveWalls(buildWalls(parsePoints("0,0 6,0 0,1")));
 
   expect(getBounds(walls.flatMap(({ footprint }) => footprint)).maxX).toBeLessThan(6.1);
 });

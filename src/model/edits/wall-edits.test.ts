@@ -6,11 +6,7 @@ import {
 } from "@/geometry/matrix4";
 import { createRectangle } from "@/geometry/shapes";
 import { WORLD_ORIGIN, X_AXIS } from "@/geometry/vector3";
-
-import { addElements, removeElements, replaceElements, transformElements } from "./element-edits";
-import { addWalls, reshapeWalls, setWallLength } from "./wall-edits";
-import { applyMaterialToRegion, splitWall } from "./wall-splitting";
-import { buildDimension, buildProject, createSequentialIds } from "../../../test/builders";
+import { buildDimension, buildProject, createSequentialIds } from "@test/builders";
 import {
   buildOpening,
   buildRoom,
@@ -19,17 +15,19 @@ import {
   createIdentity,
   getRoomAreas,
   WALL_STYLE,
-} from "../../../test/building-fixtures";
+} from "@test/building-fixtures";
+import { parsePoints } from "@test/points";
+
+import { addElements, removeElements, replaceElements, transformElements } from "./element-edits";
+import { addWalls, reshapeWalls, setWallLength } from "./wall-edits";
+import { applyMaterialToRegion, splitWall } from "./wall-splitting";
 import { findRoomRegion, resolveBuilding } from "../building/building-index";
 import { getOpeningBounds } from "../building/opening-fit";
 import { getOpeningSymbol } from "../building/opening-symbol";
 
 const walls = buildRoomWalls();
 const [southWall, eastWall, northWall, westWall] = walls;
-const [partition] = buildWalls([
-  [2.8, 0],
-  [2.8, 3],
-]);
+const [partition] = buildWalls(parsePoints("2.8,0 2.8,3"));
 const door = buildOpening(southWall.id);
 const project = buildProject({ walls, openings: [door], rooms: [buildRoom()] });
 
@@ -58,27 +56,11 @@ describe("drawing", () => {
   });
 
   test("refuses a wall along an existing one", () => {
-    expect(() =>
-      drawWalls(
-        [
-          [1, 3],
-          [3, 3],
-        ],
-        false,
-      ),
-    ).toThrow("wall-exists");
+    expect(() => drawWalls(parsePoints("1,3 3,3"), false)).toThrow("wall-exists");
   });
 
   test("refuses a wall that ends in a doorway", () => {
-    expect(() =>
-      drawWalls(
-        [
-          [1.2, 0],
-          [1.2, 3],
-        ],
-        false,
-      ),
-    ).toThrow("opening-crosses-junction");
+    expect(() => drawWalls(parsePoints("1.2,0 1.2,3"), false)).toThrow("opening-crosses-junction");
   });
 });
 

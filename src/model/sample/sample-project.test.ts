@@ -1,6 +1,6 @@
 import { getElementMesh } from "@/meshes/element-mesh";
+import { buildSampleProject, getRoomAreas } from "@test/building-fixtures";
 
-import { buildSampleProject, getRoomAreas } from "../../../test/building-fixtures";
 import { getLampLights } from "../lamp-lights";
 import { getMaterial } from "../materials";
 import { fromProjectFile, toProjectFile } from "../project";

@@ -220,13 +220,18 @@ test("writes a high window when another plan lies below its sill", () => {
   expect(entities.map((entity) => entity.layer)).toContain("Windows");
 });
 
-test("lays an elevation out to the right of the plan, under its title", () => {
-  const [plan, elevation, title] = readEntities({
+test("lays an elevation out to the right of the plan", () => {
+  const [plan, elevation] = readEntities({
     strokes: [buildStroke(), buildStroke({ plane: FRONT_PLANE })],
   });
 
   expect(getBounds(getPoints(plan))).toEqual({ minX: 0, minY: 0, maxX: 4, maxY: 3 });
   expect(getBounds(getPoints(elevation))).toEqual({ minX: 5, minY: 0, maxX: 9, maxY: 3 });
+});
+
+test("writes a title above an elevation", () => {
+  const [, title] = readEntities({ strokes: [buildStroke({ plane: FRONT_PLANE })] });
+
   expect(title.text).toBe("Front elevation (0.00 m)");
   expect(title.startPoint.y).toBeGreaterThan(3);
 });
