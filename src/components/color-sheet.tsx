@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { type ReactNode, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -21,12 +21,10 @@ interface ColorSheetProps {
   /** `gestureKey` is the same object for every change of one drag in the picker. */
   onChange: (hex: string, gestureKey?: object) => void;
   onClose: () => void;
-  /** Further controls, shown below the colours. */
-  children?: ReactNode;
 }
 
 /** The palette, with a picker behind its last dot. Edits apply at once. */
-export function ColorSheet({ title, value, onChange, onClose, children }: ColorSheetProps) {
+export function ColorSheet({ title, value, onChange, onClose }: ColorSheetProps) {
   const { t } = useTranslation();
   const selectedEntry = PALETTE.find(({ color }) => color === value.toUpperCase());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -67,7 +65,6 @@ export function ColorSheet({ title, value, onChange, onClose, children }: ColorS
         </View>
       </View>
       {isPickerOpen && <CustomColorPicker value={value} onChange={onChange} />}
-      {children}
     </Sheet>
   );
 }

@@ -43,7 +43,7 @@ export function TextField({ label, error, onBlur, ...inputProps }: TextFieldProp
 
 interface CommittingTextFieldProps extends Pick<
   TextFieldProps,
-  "label" | "value" | "maxLength" | "placeholder" | "autoFocus"
+  "label" | "value" | "maxLength" | "placeholder"
 > {
   /** Throws an `ExpectedError` to refuse `text`. */
   onCommit: (text: string) => void;

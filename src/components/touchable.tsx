@@ -2,7 +2,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "
 
 import { DISABLED_OPACITY, PRESSED_OPACITY } from "@/constants/layout";
 
-export interface TouchableProps extends Omit<PressableProps, "style" | "disabled"> {
+interface TouchableProps extends Omit<PressableProps, "style" | "disabled"> {
   /** The accessibility label. */
   label: string;
   isDisabled?: boolean;

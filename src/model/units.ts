@@ -56,6 +56,11 @@ export function formatDimensionLength(meters: number, format: LengthFormat): str
   );
 }
 
+/** As `formatDimensionLength`, followed by the unit. */
+export function formatDimensionWithUnit(meters: number, format: LengthFormat): string {
+  return `${formatDimensionLength(meters, format)} ${format.unit}`;
+}
+
 /** Areas are in square metres whatever the project's unit. */
 export function formatArea(squareMeters: number, decimalSeparator: DecimalSeparator): string {
   return `${formatNumber(squareMeters, decimalSeparator, 2, 2)} m²`;

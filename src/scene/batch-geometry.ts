@@ -1,6 +1,7 @@
-import { BufferAttribute, BufferGeometry, Color } from "three";
+import { BufferAttribute, BufferGeometry, Color, Mesh } from "three";
 
 import type { Point3 } from "@/geometry/types";
+import { readPoint3 } from "@/geometry/vector3";
 import type { Surface, TriangleMesh } from "@/meshes/types";
 
 // GL holds 32-bit floats, so positions are stored relative to an `origin` near them.
@@ -67,4 +68,11 @@ export function createColorAttribute(surfaces: readonly Surface[]): BufferAttrib
     }
   }
   return new BufferAttribute(colors, 3);
+}
+
+export function createTriangleObject(meshes: readonly TriangleMesh[]): Mesh {
+  const origin = readPoint3(meshes[0].positions, 0);
+  const object = new Mesh(createTriangleGeometry(meshes, origin));
+  object.position.fromArray(origin);
+  return object;
 }

@@ -6,9 +6,9 @@ import { getElementMesh, getElementWireframe } from "@/meshes/element-mesh";
 import { areItemsIdentical } from "@/model/identity-cache";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
+import { createTriangleObject } from "./batch-geometry";
 import type { BatchObject } from "./batch-set";
 import { createLineObject } from "./line-object";
-import { createTriangleObject } from "./model-group";
 
 /** Tints and outlines a few elements: the selection, or the preview of an edit. */
 export class HighlightGroup {

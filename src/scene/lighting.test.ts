@@ -45,7 +45,7 @@ function getSkyColors(lighting) {
 
 describe("modelling mode", () => {
   test("has no light that casts a shadow", () => {
-    const lighting = createLighting({ mode: "modelling" });
+    const lighting = createLighting({ mode: "modeling" });
 
     expect(findVisibleObjects(lighting, "DirectionalLight")).toEqual([]);
   });
@@ -54,9 +54,9 @@ describe("modelling mode", () => {
     const lights = [{ ...SUN, ...SUN_PRESETS.evening }];
     const lighting = createLighting({ lights });
 
-    lighting.update({ ...STATE, lights, mode: "modelling" });
+    lighting.update({ ...STATE, lights, mode: "modeling" });
 
-    expect(getSkyColors(lighting)).toEqual(getSkyColors(createLighting({ mode: "modelling" })));
+    expect(getSkyColors(lighting)).toEqual(getSkyColors(createLighting({ mode: "modeling" })));
   });
 });
 

@@ -22,12 +22,12 @@ import { getDaylightFraction, type SunSettings } from "@/model/sun";
 import { DEPTH_OFFSETS } from "./depth-offsets";
 import { fitShadowToBounds } from "./shadow-fitting";
 
-export interface LightingState {
+interface LightingState {
   readonly lights: readonly Light[];
   /** The bounds of everything that casts a shadow, in the coordinates of `lights`. */
   readonly bounds: Bounds3;
   readonly background: Background;
-  readonly mode: "modelling" | "render";
+  readonly mode: "modeling" | "render";
   /** The Z of a camera that stands under a ceiling that casts shadows. */
   readonly eyeZ?: number;
 }
@@ -40,8 +40,8 @@ const DAY_SKY_COLOR = new Color(0.44, 0.45, 0.475);
 const DAY_GROUND_COLOR = new Color(0.62, 0.6, 0.575);
 const NIGHT_SKY_COLOR = new Color(0.03, 0.042, 0.08);
 const NIGHT_GROUND_COLOR = new Color(0.04, 0.042, 0.055);
-const MODELLING_SKY_COLOR = new Color(0.86, 0.86, 0.87);
-const MODELLING_GROUND_COLOR = new Color(0.3, 0.3, 0.31);
+const MODELING_SKY_COLOR = new Color(0.86, 0.86, 0.87);
+const MODELING_GROUND_COLOR = new Color(0.3, 0.3, 0.31);
 
 const SUN_INTENSITY = 0.56 * UNIT_INTENSITY;
 /** A sun on the horizon is this much stronger, as a camera's exposure would make it. */
@@ -134,9 +134,9 @@ export class SceneLighting {
 
   update({ lights, bounds, background, mode, eyeZ }: LightingState): void {
     this.renderGroup.visible = mode === "render";
-    if (mode === "modelling") {
-      this.skyLight.color.copy(MODELLING_SKY_COLOR);
-      this.skyLight.groundColor.copy(MODELLING_GROUND_COLOR);
+    if (mode === "modeling") {
+      this.skyLight.color.copy(MODELING_SKY_COLOR);
+      this.skyLight.groundColor.copy(MODELING_GROUND_COLOR);
       this.horizonLight.color.set("white");
       this.horizonLight.intensity = HORIZON_INTENSITY;
       return;

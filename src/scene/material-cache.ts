@@ -12,8 +12,6 @@ import type { TextureSource } from "@/services/services";
 
 import { applyAppearance, createSurfaceMaterial, type SurfaceVariant } from "./surface-material";
 
-export type { SurfaceVariant };
-
 export interface MaterialCacheOptions {
   /** Resolves to null when there is no file at `texturePath`. */
   readonly readTextureBytes: (texturePath: string) => Promise<Uint8Array | null>;
@@ -36,9 +34,6 @@ interface ImageEntry {
   /** Null while the image loads, and when it is missing or unreadable. */
   texture: Texture | null;
 }
-
-/** Keeps a floor sharp at the grazing angles of an eye-level view. */
-const TEXTURE_ANISOTROPY = 8;
 
 /** Owns the three.js materials and textures of one project's scene. */
 export class MaterialCache {
@@ -151,7 +146,6 @@ export class MaterialCache {
       return;
     }
 
-    texture.anisotropy = TEXTURE_ANISOTROPY;
     image.texture = texture;
     for (const entry of this.materials.values()) this.updateMap(entry);
     this.options.onTextureLoad();

@@ -1,24 +1,24 @@
-import { Group, Mesh, type Plane, type Material as ThreeMaterial } from "three";
+import { Group, type Mesh, type Plane, type Material as ThreeMaterial } from "three";
 import { LineMaterial } from "three/examples/jsm/lines/LineMaterial.js";
 import type { LineSegments2 } from "three/examples/jsm/lines/LineSegments2.js";
 
 import { resolvePaint } from "@/display-list/picture/palette";
 import type { Palette } from "@/display-list/picture/types";
-import { readPoint3 } from "@/geometry/vector3";
 import { getElementMesh } from "@/meshes/element-mesh";
-import type { LineSet, Surface, TriangleMesh, Underlay } from "@/meshes/types";
+import type { LineSet, Surface, Underlay } from "@/meshes/types";
 import { diffByIdentity, memoizeByIdentity } from "@/model/identity-cache";
 import { getLayer } from "@/model/layers";
 import { DEFAULT_MATERIAL, getMaterial } from "@/model/materials";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { Project } from "@/model/schemas/project";
 
-import { createColorAttribute, createTriangleGeometry } from "./batch-geometry";
+import { createColorAttribute, createTriangleObject } from "./batch-geometry";
 import { BatchSet } from "./batch-set";
 import { getDecalLevels, hasDecal } from "./decal-levels";
 import { getDecalDepthOffset } from "./depth-offsets";
 import { createLineObject } from "./line-object";
-import type { MaterialCache, SurfaceVariant } from "./material-cache";
+import type { MaterialCache } from "./material-cache";
+import type { SurfaceVariant } from "./surface-material";
 
 /** An `edge` outlines a body, a `hatch` lies on a fill, and `drawing` is all other line work. */
 export type LineRole = "edge" | "hatch" | "drawing";
@@ -28,7 +28,7 @@ interface LinePart extends LineSet {
   readonly layerId: string;
 }
 
-export interface ModelStyle {
+interface ModelStyle {
   readonly project: Pick<Project, "materials" | "layers">;
   readonly palette: Palette;
   /** Underlays show together with the `drawing` role. */
@@ -78,13 +78,6 @@ const getLineParts = memoizeByIdentity((element: ResolvedElement): LinePart[] =>
   parts.push({ ...EDGE_STYLE, segments: edges, role: "edge", layerId });
   return parts.filter((part) => part.segments.length > 0);
 });
-
-export function createTriangleObject(meshes: readonly TriangleMesh[]): Mesh {
-  const origin = readPoint3(meshes[0].positions, 0);
-  const object = new Mesh(createTriangleGeometry(meshes, origin));
-  object.position.fromArray(origin);
-  return object;
-}
 
 function createSurfaceObject(surfaces: readonly Surface[], decalLevel: number): Mesh {
   const object = createTriangleObject(surfaces);

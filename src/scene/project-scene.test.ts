@@ -13,7 +13,7 @@ const BASE_STATE: SceneState = {
   camera: { position: [10, -10, 10], target: [0, 0, 0], fovDeg: 40 },
   size: { width: 390, height: 844 },
   palette: { ink: "#000000", muted: "#808080", paper: "#FFFFFF" },
-  lightingMode: "modelling",
+  lightingMode: "modeling",
   visibleLineRoles: ["edge", "hatch", "drawing"],
   sectionHeight: null,
 };

@@ -22,7 +22,7 @@ import { SectionCut } from "./section-cut";
 import { WorkingPlaneGrid } from "./working-plane-grid";
 
 /** What Perspective shows besides the model. */
-export interface EditingAids {
+interface EditingAids {
   readonly workingPlane: Plane;
   readonly selectionColor: string;
   readonly selectedElements: readonly ResolvedElement[];
@@ -38,7 +38,7 @@ export interface SceneState {
   readonly size: Size;
   /** Its paper is the backdrop. */
   readonly palette: Palette;
-  readonly lightingMode: "modelling" | "render";
+  readonly lightingMode: "modeling" | "render";
   readonly visibleLineRoles: readonly LineRole[];
   /** The world Z above which the model is cut away, or null for no section. */
   readonly sectionHeight: number | null;

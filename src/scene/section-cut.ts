@@ -10,8 +10,7 @@ import { createFlatPart, writeSurfaces } from "@/meshes/extrusion/surface-writer
 import type { Finish, Surface } from "@/meshes/types";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
-import { createColorAttribute } from "./batch-geometry";
-import { createTriangleObject } from "./model-group";
+import { createColorAttribute, createTriangleObject } from "./batch-geometry";
 
 const STRUCTURE_CAP_FINISH: Finish = { kind: "color", color: "#2A2A2E" };
 /** Lighter, so that a wardrobe does not read as a wall. */

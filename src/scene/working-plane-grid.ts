@@ -60,7 +60,7 @@ const GROUND_RADIUS_RATIO = 0.9;
 const RAISED_RADIUS_RATIO = 0.3;
 const RAISED_TINT = 0.04;
 
-export interface GridState {
+interface GridState {
   readonly plane: Plane;
   readonly gridSpacing: number;
   readonly cameraTarget: Point3;

@@ -1,4 +1,4 @@
-export interface FileInfo {
+interface FileInfo {
   readonly isDirectory: boolean;
   /** In bytes. 0 for a directory. */
   readonly size: number;

@@ -11,9 +11,9 @@ import {
 } from "@/model/resolved-elements";
 import type { Layer, Project } from "@/model/schemas/project";
 
-export const MAX_HISTORY_LENGTH = 100;
+const MAX_HISTORY_LENGTH = 100;
 
-export interface HistoryEntry {
+interface HistoryEntry {
   readonly operation: string;
   readonly before: Project;
   readonly after: Project;

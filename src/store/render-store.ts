@@ -4,7 +4,7 @@ import type { RenderCamera } from "@/tools/render/render-camera";
 import { type Insets, NO_INSETS } from "@/tools/viewport/viewport";
 
 export const RENDER_PANELS = ["sun", "lights", "views", "section"] as const;
-export type RenderPanel = (typeof RENDER_PANELS)[number];
+type RenderPanel = (typeof RENDER_PANELS)[number];
 
 export interface PickedSurface {
   readonly elementId: string;

@@ -14,7 +14,7 @@ const MIN_DRAG_DISTANCE = 20;
 /** Dragged lengths are rounded to this many metres while grid snapping is off. */
 const FREE_LENGTH_STEP = 0.001;
 
-export interface SnapRequest extends Pick<SnapQuery, "excludedIds" | "draftPoints"> {
+interface SnapRequest extends Pick<SnapQuery, "excludedIds" | "draftPoints"> {
   /** The previous point, from which the orthogonal constraint applies. */
   readonly anchor?: Point2;
   /** Further sources of alignment guides. */

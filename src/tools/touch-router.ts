@@ -7,7 +7,7 @@ export interface Touch extends ScreenPoint {
   readonly id: number;
 }
 
-export interface TouchTarget {
+interface TouchTarget {
   beginPointer(point: ScreenPoint): void;
   movePointer(point: ScreenPoint): void;
   endPointer(point: ScreenPoint): void;

@@ -27,11 +27,6 @@ const NUMBER_KEYS = [
 
 const SHORT_WINDOW_HEIGHT = 700;
 
-/** The height of one row of keys, which is lower in a short window. */
-export function useKeyHeight(): number {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 38 : 48;
-}
-
 interface KeypadProps {
   hasUnitKeys: boolean;
   onKeyPress: (key: string) => void;
@@ -41,7 +36,7 @@ interface KeypadProps {
 export function Keypad({ hasUnitKeys, onKeyPress }: KeypadProps) {
   const { t, i18n } = useTranslation();
   const colors = useColors();
-  const height = useKeyHeight();
+  const height = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 38 : 48;
   const keyLabels: Partial<Record<string, string>> = {
     [BACKSPACE_KEY]: t("common.keypad.backspace"),
     "+": t("common.keypad.plus"),

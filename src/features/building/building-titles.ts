@@ -6,7 +6,7 @@ import {
   type ResolvedMolding,
 } from "@/model/building/molding";
 import { getRoomArea, type ResolvedRoom } from "@/model/building/room";
-import { formatArea, formatDimensionLength, type LengthFormat } from "@/model/units";
+import { formatArea, formatDimensionWithUnit, type LengthFormat } from "@/model/units";
 
 export function getProfileName({ profile }: MoldingStyle, t: TFunction): string {
   return typeof profile === "string"
@@ -19,8 +19,8 @@ export function getMoldingTitle(
   format: LengthFormat,
   t: TFunction,
 ): string {
-  const lengthText = formatDimensionLength(getMoldingLength(molding), format);
-  return `${getProfileName(molding, t)} · ${lengthText} ${format.unit}`;
+  const lengthText = formatDimensionWithUnit(getMoldingLength(molding), format);
+  return `${getProfileName(molding, t)} · ${lengthText}`;
 }
 
 export function getRoomTitle(room: ResolvedRoom, format: LengthFormat, t: TFunction): string {

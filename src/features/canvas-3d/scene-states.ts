@@ -35,7 +35,7 @@ function getPerspectiveState(editor: Editor): SceneState {
     ...state,
     camera: { ...camera, position: getCameraBasis(camera).position },
     palette: CANVAS_PALETTES[background],
-    lightingMode: "modelling",
+    lightingMode: "modeling",
     visibleLineRoles: ["edge", "hatch", "drawing"],
     sectionHeight: null,
     editingAids: {
@@ -117,7 +117,7 @@ export function getThumbnailSceneState(editor: Editor): SceneState | null {
     ...state,
     camera,
     palette: RENDER_PALETTES[project.background],
-    lightingMode: "modelling",
+    lightingMode: "modeling",
     visibleLineRoles: ["hatch", "drawing"],
     sectionHeight: null,
   };

@@ -6,7 +6,7 @@ import { getDateLocale, getDecimalSeparator } from "@/i18n/languages";
 import { getElevationSide, getPlanePosition } from "@/model/elevation-planes";
 import type { ResolvedAsset, ResolvedElement } from "@/model/resolved-elements";
 import type { Project } from "@/model/schemas/project";
-import { formatDimensionLength } from "@/model/units";
+import { formatDimensionWithUnit } from "@/model/units";
 
 const DATE_FORMAT = { day: "numeric", month: "short", year: "numeric" } as const;
 
@@ -32,7 +32,7 @@ export function createExportSource(
 
   function getPlaneTitle(plane: Plane): string {
     const meters = getPlanePosition(plane);
-    const position = `${formatDimensionLength(meters, lengthFormat)} ${project.unit}`;
+    const position = formatDimensionWithUnit(meters, lengthFormat);
     if (plane.kind === "ground")
       return meters === 0 ? t("paper.plan") : t("paper.planAtLevel", { position });
     const title = t(`paper.elevations.${getElevationSide(plane) ?? "angled"}`);

@@ -1,33 +1,16 @@
 import type { TFunction } from "i18next";
 
 import type { AppDependencies } from "@/features/app-shell/app-context";
-import { truncateText } from "@/features/projects/project-names";
-import { removeExtension } from "@/formats/file-type";
-import { MAX_NAME_LENGTH } from "@/model/limits";
-import { createProject, DEFAULT_GRID_SPACING, DEFAULT_WALL_HEIGHT } from "@/model/project";
+import { getNewProjectSettings, saveNewProject } from "@/features/projects/new-project";
+import { getNameFromFile } from "@/features/projects/project-names";
 import type { ImportRequest } from "@/store/import-commands";
 
 import { useImportQueue } from "./import-queue";
 
-async function createProjectForFile(app: AppDependencies, fileName: string, t: TFunction) {
-  const { defaultUnit, background } = app.settingsStore.getState();
-  const name = truncateText(removeExtension(fileName).trim(), MAX_NAME_LENGTH);
-  const project = createProject(
-    {
-      name: name || t("importing.unnamedFile"),
-      unit: defaultUnit,
-      gridSpacing: DEFAULT_GRID_SPACING,
-      defaultHeight: DEFAULT_WALL_HEIGHT,
-      background,
-    },
-    {
-      layerName: t("common.layerName", { number: 1 }),
-      createId: app.services.createId,
-      createdAt: new Date(),
-    },
-  );
-  await app.projectStore.save(project);
-  return project.id;
+function createProjectForFile(app: AppDependencies, fileName: string, t: TFunction) {
+  const settings = getNewProjectSettings(app.settingsStore.getState());
+  const name = getNameFromFile(fileName) || t("importing.unnamedFile");
+  return saveNewProject(app, { ...settings, name }, t);
 }
 
 /**

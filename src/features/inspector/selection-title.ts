@@ -6,13 +6,13 @@ import { getPolygonArea, getSignedArea } from "@/geometry/polygon";
 import { getPolylineLength } from "@/geometry/segment";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { Stroke } from "@/model/schemas/elements";
-import { formatArea, formatDimensionLength, type LengthFormat } from "@/model/units";
+import { formatArea, formatDimensionWithUnit, type LengthFormat } from "@/model/units";
 
 function getStrokeTitle(stroke: Stroke, format: LengthFormat, t: TFunction): string {
   const name = t(`inspector.types.${detectRegularShape(stroke)?.kind ?? stroke.kind}`);
   const measurement = stroke.closed
     ? formatArea(Math.abs(getSignedArea(stroke.points)), format.decimalSeparator)
-    : `${formatDimensionLength(getPolylineLength(stroke), format)} ${format.unit}`;
+    : formatDimensionWithUnit(getPolylineLength(stroke), format);
   return `${name} · ${measurement}`;
 }
 

@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 
+import { removeExtension } from "@/formats/file-type";
 import { MAX_NAME_LENGTH } from "@/model/limits";
 import type { ProjectSummary } from "@/persistence/project-store";
 
@@ -16,8 +17,13 @@ export function createCopyName(name: string, existingNames: readonly string[], t
   }
 }
 
+/** Returns `fileName` without its extension, cut to `MAX_NAME_LENGTH`. It can be empty. */
+export function getNameFromFile(fileName: string): string {
+  return truncateText(removeExtension(fileName).trim(), MAX_NAME_LENGTH);
+}
+
 /** Drops the first half of a surrogate pair that the cut splits. */
-export function truncateText(text: string, maxLength: number): string {
+function truncateText(text: string, maxLength: number): string {
   return text
     .slice(0, maxLength)
     .replace(/[\ud800-\udbff]$/, "")

@@ -35,7 +35,7 @@ interface PathState {
   readonly points: readonly Point2[];
 }
 
-export interface PathToolOptions {
+interface PathToolOptions {
   /** Commits the finished path. It throws an `EditError` to refuse, and the points are kept. */
   readonly onComplete: (plane: Plane, polyline: Polyline) => void;
   /** True when Done closes the path. */

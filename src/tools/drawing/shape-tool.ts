@@ -23,7 +23,7 @@ import {
 import { isDrag, snapPoint } from "../point-input";
 import { type PointerInput, Tool, type ToolContext, type TouchHandler } from "../tool";
 
-export type ShapeKind = "rectangle" | "circle" | "ellipse";
+type ShapeKind = "rectangle" | "circle" | "ellipse";
 
 interface ShapeState {
   /** A circle's centre, or the first corner of another shape's bounds. */

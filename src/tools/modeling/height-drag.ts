@@ -42,7 +42,7 @@ function getDistanceToTopFace(solid: Solid, point: Point3): number {
   return Math.abs(getDotProduct3(offset, getExtrusionDirection(solid)) - getRealHeight(solid));
 }
 
-export interface TopFaceHit {
+interface TopFaceHit {
   readonly solid: Solid;
   readonly point: Point3;
 }

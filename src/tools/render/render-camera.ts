@@ -104,7 +104,7 @@ export function toRenderCamera({
 }
 
 /** Returns the camera at the same position that looks horizontally. */
-function levelCamera(camera: OrbitCamera): OrbitCamera {
+function getLevelCamera(camera: OrbitCamera): OrbitCamera {
   const { position } = getCameraBasis(camera);
   const target: Point3 = [camera.target[0], camera.target[1], position[2]];
   return { ...camera, target, distance: getDistance3(position, target), altitude: 0 };
@@ -112,7 +112,7 @@ function levelCamera(camera: OrbitCamera): OrbitCamera {
 
 /** Shifts the lens so that the camera's target appears at the centre of what `insets` leave clear. */
 export function createRenderViewport(camera: RenderCamera, size: Size, insets: Insets) {
-  const lens = camera.isEyeLevel ? levelCamera(camera) : camera;
+  const lens = camera.isEyeLevel ? getLevelCamera(camera) : camera;
   const tiltShift =
     getFocalLength(camera, size) * Math.tan(toRadians(lens.altitude - camera.altitude));
   const { center } = getClearArea(size, insets);

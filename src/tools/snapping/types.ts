@@ -21,7 +21,7 @@ export const DEFAULT_SNAP_SETTINGS: SnapSettings = {
 export const POINT_SNAP_KINDS = ["endpoint", "midpoint", "wireframe-point"] as const;
 
 export type PointSnapKind = (typeof POINT_SNAP_KINDS)[number];
-export type LineSnapKind = "wireframe-line" | "alignment" | "edge";
+type LineSnapKind = "wireframe-line" | "alignment" | "edge";
 export type SnapKind = PointSnapKind | "intersection" | LineSnapKind | "grid";
 
 export interface PointCandidate {

@@ -7,7 +7,7 @@ import type { ScreenPoint } from "@/geometry/types";
 import { getAngle } from "@/geometry/vector2";
 import { getDistance3 } from "@/geometry/vector3";
 import { estimateTextWidth } from "@/model/label";
-import { formatDimensionLength } from "@/model/units";
+import { formatDimensionWithUnit } from "@/model/units";
 import type {
   ArrowShape,
   DraftShape,
@@ -109,7 +109,7 @@ function LengthNode({ shape, viewport }: NodeProps<LengthShape>) {
   const format = useLengthFormat();
   const center = getLengthLabelCenter(shape, viewport);
   if (!center) return null;
-  const text = `${formatDimensionLength(getDistance3(shape.start, shape.end), format)} ${format.unit}`;
+  const text = formatDimensionWithUnit(getDistance3(shape.start, shape.end), format);
   const width = estimateTextWidth(text, LENGTH_FONT_SIZE) + 16;
   return (
     <G transform={getTranslation(center)}>

@@ -6,8 +6,8 @@ import { FieldGroup } from "@/components/field";
 import { ListItem } from "@/components/list-item";
 import { Notice } from "@/components/notice";
 import { useApp } from "@/features/app-shell/app-context";
+import { useDateLocale } from "@/features/app-shell/hooks/use-date-locale";
 import { formatModifiedDate } from "@/features/projects/format-modified-date";
-import { getDateLocale } from "@/i18n/languages";
 import type { ProjectSummary } from "@/persistence/project-store";
 
 interface DestinationListProps {
@@ -18,9 +18,9 @@ interface DestinationListProps {
 
 /** Lists the open project, a new project, and then the others, newest first. */
 export function DestinationList({ openProjectId, onSelect }: DestinationListProps) {
-  const { t, i18n } = useTranslation();
-  const { services, projectStore } = useApp();
-  const locale = getDateLocale(i18n.language, services.getLanguageTags());
+  const { t } = useTranslation();
+  const { projectStore } = useApp();
+  const locale = useDateLocale();
   /** Null when the projects could not be listed. */
   const [summaries, setSummaries] = useState<readonly ProjectSummary[] | null>([]);
   useEffect(() => {

@@ -16,14 +16,14 @@ import type { Layer } from "@/model/schemas/project";
 
 import { useElementCount } from "../hooks/use-element-count";
 
-interface ContentQuestionProps {
+interface DeletionChoicesProps {
   count: number;
   otherLayers: readonly Layer[];
   /** Null deletes the content. */
-  onAnswer: (targetLayerId: string | null) => void;
+  onChoose: (targetLayerId: string | null) => void;
 }
 
-function ContentQuestion({ count, otherLayers, onAnswer }: ContentQuestionProps) {
+function DeletionChoices({ count, otherLayers, onChoose }: DeletionChoicesProps) {
   const { t } = useTranslation();
   const [targetLayerId, setTargetLayerId] = useState(otherLayers[0].id);
   return (
@@ -37,11 +37,11 @@ function ContentQuestion({ count, otherLayers, onAnswer }: ContentQuestionProps)
         value={targetLayerId}
         onChange={setTargetLayerId}
       />
-      <ActionButton label={t("layers.moveContent")} onPress={() => onAnswer(targetLayerId)} />
+      <ActionButton label={t("layers.moveContent")} onPress={() => onChoose(targetLayerId)} />
       <ActionButton
         label={t("layers.deleteContent")}
         variant="destructive"
-        onPress={() => onAnswer(null)}
+        onPress={() => onChoose(null)}
       />
     </>
   );
@@ -53,7 +53,7 @@ export function LayerMenuSheet({ layer, onClose }: { layer: Layer; onClose: () =
   const runCommand = useRunCommand();
   const layers = useDocumentState((state) => sortLayers(state.project.layers));
   const count = useElementCount(layer.id);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const index = layers.indexOf(layer);
   const otherLayers = layers.filter((otherLayer) => otherLayer !== layer);
 
@@ -67,10 +67,10 @@ export function LayerMenuSheet({ layer, onClose }: { layer: Layer; onClose: () =
     onClose();
   }
 
-  if (isAsking) {
+  if (isConfirmingDeletion) {
     return (
       <Sheet title={t("layers.deleteTitle", { name: layer.name })} onClose={onClose}>
-        <ContentQuestion count={count} otherLayers={otherLayers} onAnswer={removeLayer} />
+        <DeletionChoices count={count} otherLayers={otherLayers} onChoose={removeLayer} />
       </Sheet>
     );
   }
@@ -102,7 +102,7 @@ export function LayerMenuSheet({ layer, onClose }: { layer: Layer; onClose: () =
           icon="trash-can-outline"
           isDestructive
           onPress={() =>
-            count > 0 && otherLayers.length > 0 ? setIsAsking(true) : removeLayer(null)
+            count > 0 && otherLayers.length > 0 ? setIsConfirmingDeletion(true) : removeLayer(null)
           }
         />
       </View>

@@ -14,7 +14,7 @@ import { type MaterialAssignment, MaterialSheet } from "./material-sheet";
 import { MaterialSwatch } from "./material-swatch";
 import { getMaterialName } from "../material-name";
 
-export interface MaterialRowProps extends MaterialAssignment {
+interface MaterialRowProps extends MaterialAssignment {
   /** Defaults to "Material". */
   label?: string;
 }

@@ -6,7 +6,7 @@ import { Row, Spacer } from "@/components/row";
 import { Sheet, type SheetProps } from "@/components/sheet";
 import { showToast } from "@/components/toast";
 import { useDocumentState, useEditor } from "@/features/editor/editor-context";
-import { createCopyName } from "@/features/projects/project-names";
+import { createCopyName, getNameFromFile } from "@/features/projects/project-names";
 import { describeError } from "@/i18n/describe-error";
 import { replaceElements } from "@/model/edits/element-edits";
 import {
@@ -73,7 +73,7 @@ export function MaterialSheet({
     try {
       const image = await pickImage();
       if (!image) return;
-      const name = image.fileName.replace(/\.\w+$/, "").trim() || t("materials.ownImage");
+      const name = getNameFromFile(image.fileName) || t("materials.ownImage");
       assignCopy(DEFAULT_MATERIAL, { name, texturePath: image.texturePath, baseColor: "#FFFFFF" });
     } catch (error) {
       showToast(describeError(error, t), "error");

@@ -1,24 +1,18 @@
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
-import { memo, useEffect, useState } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/components/color-scheme";
-import { useApp } from "@/features/app-shell/app-context";
-import { useDocumentState } from "@/features/editor/editor-context";
+import { useStoredImageUri } from "@/features/tracing/hooks/use-stored-image-uri";
 import type { Material } from "@/model/schemas/presentation";
 
 const SHEEN_COLORS = ["#FFFFFF00", "#FFFFFFB0", "#FFFFFF00", "#00000050"] as const;
 const SHEEN_LOCATIONS = [0, 0.3, 0.55, 1] as const;
 
 function TextureImage({ texturePath }: { texturePath: string }) {
-  const { projectFiles } = useApp();
-  const projectId = useDocumentState((state) => state.project.id);
-  const [uri, setUri] = useState<string | null>(null);
-  useEffect(() => {
-    projectFiles.getImageUri(projectId, texturePath).then(setUri, () => setUri(null));
-  }, [projectFiles, projectId, texturePath]);
-  return uri !== null && <Image source={{ uri }} style={styles.texture} />;
+  const uri = useStoredImageUri(texturePath);
+  return uri ? <Image source={{ uri }} style={styles.texture} /> : null;
 }
 
 interface MaterialSwatchProps {

@@ -3,23 +3,20 @@ import { useTranslation } from "react-i18next";
 
 import { Sheet } from "@/components/sheet";
 import { useApp } from "@/features/app-shell/app-context";
-import { createProject, DEFAULT_GRID_SPACING, DEFAULT_WALL_HEIGHT } from "@/model/project";
 import type { ProjectSettings } from "@/model/schemas/project";
 
 import { openProject } from "../open-project";
 import { ProjectNameForm } from "./project-name-form";
 import { ProjectSettingsFields } from "./project-settings-fields";
+import { getNewProjectSettings, saveNewProject } from "../new-project";
 
 export function NewProjectSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { services, projectStore, settingsStore } = useApp();
+  const app = useApp();
   const [isEdited, setIsEdited] = useState(false);
-  const [settings, setSettings] = useState<Omit<ProjectSettings, "name">>({
-    unit: settingsStore.getState().defaultUnit,
-    gridSpacing: DEFAULT_GRID_SPACING,
-    defaultHeight: DEFAULT_WALL_HEIGHT,
-    background: settingsStore.getState().background,
-  });
+  const [settings, setSettings] = useState(() =>
+    getNewProjectSettings(app.settingsStore.getState()),
+  );
 
   function changeSettings(changes: Partial<ProjectSettings>) {
     setSettings((previousSettings) => ({ ...previousSettings, ...changes }));
@@ -27,17 +24,9 @@ export function NewProjectSheet({ onClose }: { onClose: () => void }) {
   }
 
   async function saveAndOpenProject(name: string) {
-    const project = createProject(
-      { ...settings, name },
-      {
-        layerName: t("common.layerName", { number: 1 }),
-        createId: services.createId,
-        createdAt: new Date(),
-      },
-    );
-    await projectStore.save(project);
+    const projectId = await saveNewProject(app, { ...settings, name }, t);
     onClose();
-    openProject(project.id);
+    openProject(projectId);
   }
 
   return (

@@ -8,8 +8,7 @@ import { IconButton } from "@/components/icon-button";
 import { LoadingPlaceholder } from "@/components/loading-placeholder";
 import { Touchable } from "@/components/touchable";
 import { CARD_RADIUS, MIN_TOUCH_SIZE, SHADOWS } from "@/constants/layout";
-import { useApp } from "@/features/app-shell/app-context";
-import { getDateLocale } from "@/i18n/languages";
+import { useDateLocale } from "@/features/app-shell/hooks/use-date-locale";
 import type { ProjectSummary } from "@/persistence/project-store";
 
 import { formatModifiedDate } from "../format-modified-date";
@@ -29,9 +28,9 @@ export const ProjectCard = memo(function ProjectCard({
   width,
   onOpenMenu,
 }: ProjectCardProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const colors = useColors();
-  const locale = getDateLocale(i18n.language, useApp().services.getLanguageTags());
+  const locale = useDateLocale();
   const name = getDisplayName(summary, t);
   const caption = summary.isDamaged
     ? t("projects.damaged.status")

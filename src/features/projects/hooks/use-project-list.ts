@@ -4,7 +4,7 @@ import { useCallback, useState } from "react";
 import { useApp } from "@/features/app-shell/app-context";
 import type { ProjectSummary } from "@/persistence/project-store";
 
-export type ProjectList =
+type ProjectList =
   | { readonly status: "loading" | "failed" }
   | { readonly status: "loaded"; readonly summaries: readonly ProjectSummary[] };
 

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { NumberField } from "@/components/number-field";
 import { Row } from "@/components/row";
 import { SliderField } from "@/components/slider-field";
-import { useApp } from "@/features/app-shell/app-context";
+import { useDateLocale } from "@/features/app-shell/hooks/use-date-locale";
 import { useDocumentState } from "@/features/editor/editor-context";
-import { getDateLocale } from "@/i18n/languages";
 import { updateSunStudy } from "@/model/edits/light-edits";
 import { OutOfRangeError } from "@/model/out-of-range-error";
 import type { SunStudy } from "@/model/schemas/presentation";
@@ -22,9 +21,9 @@ function formatHour(hour: number): string {
 }
 
 export function SunStudyFields() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const applyEdit = useDocumentState((state) => state.applyEdit);
-  const locale = getDateLocale(i18n.language, useApp().services.getLanguageTags());
+  const locale = useDateLocale();
   const study = useDocumentState((state) => state.project.sunStudy);
 
   function changeStudy(changes: Partial<SunStudy>, gestureKey?: object) {

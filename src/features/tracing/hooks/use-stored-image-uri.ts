@@ -15,10 +15,13 @@ export function useStoredImageUri(storedPath: string): string | null | undefined
 
   useEffect(() => {
     if (uri !== undefined) return;
-    void projectFiles.getImageUri(projectId, storedPath).then((imageUri) => {
-      imageUris.set(cacheKey, imageUri);
-      setUri(imageUri);
-    });
+    void projectFiles
+      .getImageUri(projectId, storedPath)
+      .catch(() => null)
+      .then((imageUri) => {
+        imageUris.set(cacheKey, imageUri);
+        setUri(imageUri);
+      });
   }, [projectFiles, projectId, storedPath, cacheKey, uri]);
 
   return uri;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useLengthFormat } from "@/features/editor/editor-context";
 import type { Plane } from "@/geometry/types";
 import { getElevationSide, getPlanePosition } from "@/model/elevation-planes";
-import { formatDimensionLength } from "@/model/units";
+import { formatDimensionWithUnit } from "@/model/units";
 
 /** Returns a function that names a plane, as in "Front · 3.20 m". */
 export function usePlaneName(): (plane: Plane) => string {
@@ -16,6 +16,6 @@ export function usePlaneName(): (plane: Plane) => string {
       plane.kind === "ground"
         ? t("planes.level")
         : t(`planes.sides.${getElevationSide(plane) ?? "angled"}`);
-    return `${name} · ${formatDimensionLength(position, format).replace("-", "−")} ${format.unit}`;
+    return `${name} · ${formatDimensionWithUnit(position, format).replace("-", "−")}`;
   };
 }

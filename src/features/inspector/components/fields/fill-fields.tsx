@@ -8,7 +8,7 @@ import { FillStyleFields } from "@/features/fills/components/fill-style-fields";
 import { MaterialRow } from "@/features/materials/components/material-row";
 import { getPerimeter } from "@/geometry/polygon";
 import type { Fill } from "@/model/schemas/elements";
-import { formatDimensionLength } from "@/model/units";
+import { formatDimensionWithUnit } from "@/model/units";
 
 import { getSharedValue, useElementUpdate } from "../../hooks/use-element-update";
 
@@ -40,7 +40,7 @@ export function FillFields({ fills }: { fills: readonly Fill[] }) {
         <AppText variant="label" isMuted>
           {t("fills.perimeter")}
         </AppText>
-        <AppText variant="chip">{`${formatDimensionLength(perimeter, format)} ${format.unit}`}</AppText>
+        <AppText variant="chip">{formatDimensionWithUnit(perimeter, format)}</AppText>
         <Spacer />
         {fills.length === 1 && firstFill.mode === "pattern" && (
           <Chip label={t("fills.origin")} icon="crosshairs" onPress={editPatternOrigin} />
