@@ -3,6 +3,7 @@ import type { Plane, Point2, Point3, ScreenPoint } from "@/geometry/types";
 import { getScreenDistance } from "@/geometry/vector2";
 import { getDistance3 } from "@/geometry/vector3";
 import { EditError } from "@/model/edit-error";
+import { areItemsIdentical } from "@/model/identity-cache";
 import type { Haptics } from "@/services/services";
 import type { Draft } from "@/tools/draft";
 import type { PointerInput, Tool, ToolContext, TouchHandler } from "@/tools/tool";
@@ -12,10 +13,13 @@ import { TAP_SLOP } from "@/tools/touch-router";
 import type { FeedbackStore, ToolStore } from "./tool-store";
 
 const RECENT_SNAP_POINT_COUNT = 3;
+const PLANE_PICKER_IDS: readonly ToolId[] = ["linePlane", "facePlane"];
 
 interface ActiveTouch {
   readonly start: ScreenPoint;
   readonly handler: TouchHandler;
+  /** What `handler` was created from. */
+  readonly dependencies: readonly unknown[];
   hasMoved: boolean;
 }
 
@@ -55,7 +59,7 @@ export class ToolController {
     this.activateTemporaryTool(null);
     if (toolId === activeToolId) return;
     this.runCommand(() => this.getActiveTool().deactivate());
-    this.previousToolId = activeToolId;
+    if (!PLANE_PICKER_IDS.includes(activeToolId)) this.previousToolId = activeToolId;
     toolStore.setState({ activeToolId: toolId, isInspectorOpen: false });
     this.getActiveTool().activate();
     this.cancelPointer();
@@ -91,7 +95,7 @@ export class ToolController {
   beginPointer(start: ScreenPoint): void {
     this.options.feedbackStore.setState({ refusal: null });
     const handler = this.getActiveTool().beginTouch(this.createInput(start, false));
-    this.touch = { start, handler, hasMoved: false };
+    this.touch = { start, handler, dependencies: this.getTouchDependencies(), hasMoved: false };
     this.movePointer(start);
   }
 
@@ -112,10 +116,13 @@ export class ToolController {
     this.refreshDraft();
   }
 
-  /** Publishes the active tool's resting draft, unless a finger is drawing. */
+  /** Drops stale input, and publishes the active tool's resting draft unless a finger is drawing. */
   refreshDraft(): void {
-    if (this.touch) return;
+    if (this.touch && areItemsIdentical(this.touch.dependencies, this.getTouchDependencies()))
+      return;
+    this.touch = null;
     const tool = this.getActiveTool();
+    tool.dropStaleInput();
     const draft = tool.getDraft();
     this.options.feedbackStore.setState(({ readout }) => ({
       draft,
@@ -126,6 +133,13 @@ export class ToolController {
   getRecentSnapPoints(): Point2[] {
     const { plane } = this.options.context.getViewport();
     return this.recentSnapPoints.map((point) => toPlanePoint(plane, point));
+  }
+
+  /** A second finger can change these, by pressing Undo or the view switcher during a drag. */
+  private getTouchDependencies(): unknown[] {
+    const { context } = this.options;
+    const { plane, isPerspective } = context.getViewport();
+    return [context.getProject(), plane, isPerspective];
   }
 
   private createInput(screenPoint: ScreenPoint, hasMoved: boolean): PointerInput {
@@ -139,13 +153,13 @@ export class ToolController {
   private advanceTouch(touch: ActiveTouch, screenPoint: ScreenPoint) {
     touch.hasMoved ||= getScreenDistance(touch.start, screenPoint) > TAP_SLOP;
     const step = touch.handler(this.createInput(screenPoint, touch.hasMoved));
-    this.noteSnap(step.draft.cursor);
+    this.recordSnap(step.draft.cursor);
     this.options.feedbackStore.setState({ draft: step.draft, readout: step.draft.readout ?? null });
     return step;
   }
 
   /** A new snap other than the grid gives a haptic. A snapped point then supplies guides. */
-  private noteSnap(cursor: Draft["cursor"]): void {
+  private recordSnap(cursor: Draft["cursor"]): void {
     if (!cursor?.snapKind || cursor.snapKind === "grid") return;
     const previousCursor = this.options.feedbackStore.getState().draft.cursor;
     const isPointSnap = cursor.snapKind === "endpoint" || cursor.snapKind === "midpoint";

@@ -97,4 +97,7 @@ export abstract class Tool<State extends object = object> {
   }
 
   undoStep(): void {}
+
+  /** Discards pending input that refers to elements that have since changed. */
+  dropStaleInput(): void {}
 }

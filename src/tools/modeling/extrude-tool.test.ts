@@ -1,8 +1,9 @@
 import { createGroundPlane } from "@/geometry/plane";
 import { getPolygonArea } from "@/geometry/polygon";
 import { createRectangle } from "@/geometry/shapes";
+import { deleteLayer, updateLayer } from "@/model/edits/layer-edits";
 import { getSolidProfile } from "@/model/solid";
-import { buildSolid, buildStroke } from "@test/builders";
+import { buildLayer, buildSolid, buildStroke, LAYER_ID } from "@test/builders";
 import { createTestEditor } from "@test/editor-driver";
 import { toPoints } from "@test/points";
 
@@ -92,4 +93,46 @@ test("a contour on a podium's roof extrudes instead of the podium", () => {
   tool.extrudeProfiles();
 
   expect(editor.getSolids()[1]).toMatchObject({ plane, profile: tower.points });
+});
+
+describe("a chosen contour", () => {
+  function chooseContour() {
+    const layers = [buildLayer(), buildLayer({ id: "notes", order: 1 })];
+    const { editor, tool } = startExtrude({ layers, strokes: [buildStroke()] });
+    editor.tapPlane([1, 1]);
+    return { editor, tool };
+  }
+
+  test("is released when a redo makes a solid of it", () => {
+    const { editor, tool } = chooseContour();
+    tool.extrudeProfiles();
+    editor.undoStep();
+    editor.tapPlane([1, 1]);
+
+    editor.redoStep();
+
+    expect(tool.hasPendingInput()).toBe(false);
+  });
+
+  test.each([
+    ["locked", (project) => updateLayer(project, LAYER_ID, { locked: true })],
+    ["hidden", (project) => updateLayer(project, LAYER_ID, { visible: false })],
+    ["deleted", (project) => deleteLayer(project, LAYER_ID, "notes")],
+  ])("is released when its layer is %s", (_description, edit) => {
+    const { editor, tool } = chooseContour();
+
+    editor.context.applyEdit("layer", edit);
+
+    expect(tool.hasPendingInput()).toBe(false);
+  });
+
+  test("stays chosen when another layer is hidden", () => {
+    const { editor, tool } = chooseContour();
+
+    editor.context.applyEdit("layer", (project) =>
+      updateLayer(project, "notes", { visible: false }),
+    );
+
+    expect(tool.hasPendingInput()).toBe(true);
+  });
 });

@@ -6,7 +6,10 @@ import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Plane, Polygon } from "@/geometry/types";
 import { addElements, removeElements } from "@/model/edits/element-edits";
 import { getElementIds } from "@/model/elements";
+import { memoizeByIdentity } from "@/model/identity-cache";
+import { getLayer, isLayerEditable } from "@/model/layers";
 import type { Solid, Stroke } from "@/model/schemas/elements";
+import type { Project } from "@/model/schemas/project";
 import { createSolid } from "@/model/solid";
 import { filterClosedStrokes } from "@/model/stroke";
 import { assertValidHeight } from "@/model/validation";
@@ -36,6 +39,11 @@ function getStrokeProfile(stroke: Stroke): Profile {
   return { plane: stroke.plane, polygon: { boundary: stroke.points, holes: [] }, stroke };
 }
 
+const getEditableStrokes = memoizeByIdentity(
+  (project: Project) =>
+    new Set(project.strokes.filter(({ layerId }) => isLayerEditable(getLayer(project, layerId)))),
+);
+
 export class ExtrudeTool extends Tool<ExtrudeState> {
   constructor(context: ToolContext) {
     super(context, { profiles: [], height: context.getProject().defaultHeight });
@@ -58,6 +66,13 @@ export class ExtrudeTool extends Tool<ExtrudeState> {
 
   override undoStep(): void {
     this.deactivate();
+  }
+
+  override dropStaleInput(): void {
+    const strokes = this.getChosenStrokes();
+    if (strokes.length === 0) return;
+    const editableStrokes = getEditableStrokes(this.context.getProject());
+    if (!strokes.every((stroke) => editableStrokes.has(stroke))) this.deactivate();
   }
 
   /** A tap chooses a profile. A drag sets the height of the chosen profile, or of a top face. */
@@ -105,12 +120,16 @@ export class ExtrudeTool extends Tool<ExtrudeState> {
 
   extrudeProfiles(): void {
     const solids = this.createSolids(this.state);
-    const strokes = this.state.profiles.flatMap((profile) => profile.stroke ?? []);
+    const strokes = this.getChosenStrokes();
     this.context.applyEdit("extrude", (project) =>
       addElements(removeElements(project, strokes), solids),
     );
     this.deactivate();
     this.context.selectElements(getElementIds(solids), { openInspector: true });
+  }
+
+  private getChosenStrokes(): Stroke[] {
+    return this.state.profiles.flatMap((profile) => profile.stroke ?? []);
   }
 
   /** A solid takes over its contour's id and layer, so attached dimensions keep following it. */

@@ -9,12 +9,14 @@ import type { PointerInput, ToolContext } from "../tool";
 
 /** Returns the vertical plane along the plan line under the finger, facing the tapped side. */
 export function pickPlaneAlongLine(context: ToolContext, input: PointerInput): Plane {
+  const { plane } = context.getViewport();
+  if (plane.kind !== "ground") throw new EditError("needs-level-plane");
   const [hit] = findSegmentHits(context, input);
   if (!hit) throw new EditError("no-line-here");
   const { start, end } = hit.segment;
   const left = getPerpendicular(getDirection(start, end));
   const side = getDotProduct(left, subtractVectors(input.point, start)) > 0 ? 1 : -1;
-  const point = toWorldPoint(context.getViewport().plane, start);
+  const point = toWorldPoint(plane, start);
   return createElevationPlane(point, [left[0] * side, left[1] * side, 0]);
 }
 
