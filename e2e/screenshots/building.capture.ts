@@ -34,10 +34,11 @@ scenario("build tools", async ({ device, editor }) => {
   await device.captureState("build-furniture");
 });
 
-scenario("flyouts", async ({ device, editor }) => {
+scenario("flyouts", async ({ device, editor, page }) => {
   await device.openProject(buildSampleFlat());
-  await editor.chooseTool("Build");
-  await device.captureState("flyout-build");
+  await device.captureState("flyout-build", async () => {
+    if (await page.getByRole("menu").isHidden()) await editor.chooseTool("Build");
+  });
   await editor.tapControls("Wall", "Snapping");
   await device.captureState("flyout-snapping");
 });

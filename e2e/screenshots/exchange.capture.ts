@@ -3,10 +3,9 @@ import { strToU8 } from "fflate";
 import { buildProject } from "@test/builders";
 import { buildDxfFile, buildDxfLine, buildDxfRecord } from "@test/dxf-builder";
 import { CABINET_FILE, PLAN_FILE } from "@test/import-files";
-import { PNG_BYTES } from "@test/model-files";
 
 import { scenario } from "./device";
-import { buildSampleFlat, LONG_NAME } from "./inputs";
+import { buildSampleFlat, buildTerrace, LONG_NAME } from "./inputs";
 
 const PARTLY_READABLE_FILE = {
   name: `${LONG_NAME}.dxf`,
@@ -32,7 +31,9 @@ scenario("import a drawing", async ({ device, editor, page }) => {
   await device.captureState("import-report");
 });
 
-scenario("import a model and a picture", async ({ device, editor }) => {
+scenario("import a model and a picture", async ({ device, editor, page }) => {
+  await device.openProject(buildTerrace());
+  const pictureBytes = await page.screenshot({ clip: { x: 64, y: 230, width: 326, height: 420 } });
   await device.openProject(buildProject());
   await editor.tapControls("Import");
   await device.setFault("storage-stalled");
@@ -45,7 +46,7 @@ scenario("import a model and a picture", async ({ device, editor }) => {
   await device.captureState("inspector-model");
   await editor.closeSheet();
   await editor.tapControls("Import");
-  await editor.chooseFiles("Choose a file", { name: "Sketch.png", bytes: PNG_BYTES });
+  await editor.chooseFiles("Choose a file", { name: "Sketch.png", bytes: pictureBytes });
   await editor.getControl("Place picture").waitFor();
   await device.captureState("import-picture");
   await editor.tapControls("Place picture");

@@ -52,6 +52,7 @@ export function ActionButton({
         variant={isCompact ? "chipStrong" : "button"}
         color={foreground}
         numberOfLines={1}
+        ellipsizeMode="middle"
         style={styles.label}
       >
         {label}

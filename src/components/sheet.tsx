@@ -31,8 +31,11 @@ const SIDE_PANEL_MARGIN = 12;
 /** An expanded collapsible sheet leaves the rest of the height to its subject. */
 const COLLAPSIBLE_HEIGHT_FRACTION = 0.59;
 
-/** @gorhom/bottom-sheet 5.2 ignores a move to position 0 when the keyboard resizes its container. */
-const MIN_TOP_POSITION = 1;
+/**
+ * The library ignores a move to position 0 or to its current position, and then finishes a stale
+ * animation. A fraction gives a full sheet a different, non-zero position at each available height.
+ */
+const MAX_HEIGHT_FRACTION = 0.98;
 
 export const SHEET_PADDING = 20;
 
@@ -115,17 +118,25 @@ function SheetPanel({
     () => (isCollapsible ? [collapsedHeight + insets.bottom] : undefined),
     [isCollapsible, collapsedHeight, insets.bottom],
   );
-  const panelOffset = SIDE_PANEL_WIDTH + Math.max(SIDE_PANEL_MARGIN, insets.right);
-  const topInset = insets.top + SIDE_PANEL_MARGIN;
-  const availableHeight = windowSize.height - topInset - keyboardHeight - MIN_TOP_POSITION;
-  const maxHeightFraction = isCollapsible && keyboardHeight === 0 ? COLLAPSIBLE_HEIGHT_FRACTION : 1;
+  // A side panel has only index 0, and the library does not leave an index that no longer exists.
+  const snapToContent = useEffectEvent(() => {
+    if (snappedTop !== null) sheetRef.current?.snapToIndex(0);
+  });
+  useEffect(() => snapToContent(), [isCollapsible]);
 
-  const reportCoverage = useEffectEvent((coverage: SheetCoverage) => onCoverageChange?.(coverage));
+  const panelOffset = SIDE_PANEL_WIDTH + Math.max(SIDE_PANEL_MARGIN, insets.right);
+  const availableHeight = windowSize.height - insets.top - keyboardHeight;
+  const maxHeightFraction =
+    isCollapsible && keyboardHeight === 0 ? COLLAPSIBLE_HEIGHT_FRACTION : MAX_HEIGHT_FRACTION;
+
+  const reportCoverage = useEffectEvent((top: number) => {
+    const bottom = windowSize.height - top;
+    onCoverageChange?.(isSidePanel ? { bottom: 0, right: panelOffset } : { bottom, right: 0 });
+  });
+  // A rotation changes the window before `snappedTop`, so only the latter triggers a report.
   useEffect(() => {
-    if (snappedTop === null) return;
-    const bottom = windowSize.height - snappedTop;
-    reportCoverage(isSidePanel ? { bottom: 0, right: panelOffset } : { bottom, right: 0 });
-  }, [snappedTop, windowSize.height, isSidePanel, panelOffset]);
+    if (snappedTop !== null) reportCoverage(snappedTop);
+  }, [snappedTop]);
 
   const snappedHeight = snappedTop === null ? 0 : windowSize.height - keyboardHeight - snappedTop;
   const isExpanded = snapPoints !== undefined && snappedHeight > Math.ceil(snapPoints[0]);
@@ -164,7 +175,7 @@ function SheetPanel({
           animatedPosition={animatedPosition}
           animationConfigs={SPRING_CONFIG}
           snapPoints={snapPoints}
-          topInset={topInset}
+          topInset={insets.top}
           bottomInset={keyboardHeight}
           maxDynamicContentSize={availableHeight * maxHeightFraction}
           enablePanDownToClose={isDismissible}

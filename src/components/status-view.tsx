@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "./app-text";
 import { useColors } from "./color-scheme";
 import { Icon, type IconName } from "./icon";
+import { useIsLandscapePhone } from "./use-is-landscape-phone";
 
 interface StatusViewProps {
   picture: ReactNode;
@@ -13,12 +14,13 @@ interface StatusViewProps {
   children?: ReactNode;
 }
 
-/** An empty, error or no-match state. */
+/** An empty, error or no-match state. A phone in landscape has no room for its picture. */
 export function StatusView({ picture, title, description, children }: StatusViewProps) {
+  const hasPicture = !useIsLandscapePhone();
   return (
     <View style={styles.container}>
-      {picture}
-      <AppText role="heading" variant="headline" style={[styles.text, styles.title]}>
+      {hasPicture && picture}
+      <AppText role="heading" variant="headline" style={[styles.text, hasPicture && styles.title]}>
         {title}
       </AppText>
       <AppText variant="description" isMuted style={styles.text}>

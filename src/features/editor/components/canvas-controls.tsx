@@ -1,11 +1,9 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton } from "@/components/icon-button";
 import { Row } from "@/components/row";
-import { SegmentedControl } from "@/components/segmented-control";
+import { useIsLandscapePhone } from "@/components/use-is-landscape-phone";
 import { useIsWideLayout } from "@/components/use-is-wide-layout";
 import { GuideOffer } from "@/features/guide/components/guide-offer";
 import { CanvasStatusControls } from "@/features/import/components/canvas-status-controls";
@@ -14,65 +12,48 @@ import {
   useIsInspectorVisible,
 } from "@/features/inspector/components/inspector";
 import { WorkingPlaneControl } from "@/features/working-plane/components/working-plane-control";
-import { VIEW_MODES } from "@/store/view-store";
 
 import { useEditor, useViewState } from "../editor-context";
 import { OPTION_BAR_HEIGHT, OptionBar } from "./option-bar/option-bar";
 import { PerspectiveControls } from "./perspective-controls";
 import { Readout } from "./readout";
-import { Toolbar, TOOLBAR_WIDTH } from "./toolbar";
+import { getToolbarLength, Toolbar } from "./toolbar";
+import { VIEW_BAR_HEIGHT, ViewBar, ViewSwitcher, ZoomToFitButton } from "./view-bar";
 
-const VIEW_BAR_HEIGHT = 48;
 const READOUT_HEIGHT = 32;
 const MARGIN = 12;
 const TOOLBAR_MARGIN = 8;
 
-function ViewBar() {
-  const { t } = useTranslation();
-  const { viewController } = useEditor();
-  const viewMode = useViewState((state) => state.viewMode);
-  return (
-    <Row style={styles.viewBar}>
-      <SegmentedControl
-        options={VIEW_MODES.map((value) => ({ value, label: t(`editor.views.${value}`) }))}
-        value={viewMode}
-        onChange={(value) => viewController.setViewMode(value)}
-        style={styles.viewSwitcher}
-      />
-      <IconButton
-        label={t("editor.zoomToFit")}
-        icon="fit-to-screen-outline"
-        variant="floating"
-        size={VIEW_BAR_HEIGHT}
-        onPress={() => viewController.zoomToFit()}
-      />
-    </Row>
-  );
-}
-
-/** The controls that float over the canvas, below the top bar. They make room for the Inspector. */
+/**
+ * The controls that float over the canvas, below the top bar. They make room for the Inspector. On a
+ * phone in landscape the toolbar has two columns, and the view switcher is beside the option bar.
+ */
 export function CanvasControls() {
   const { viewController } = useEditor();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const isLandscapePhone = useIsLandscapePhone();
   const isAboveInspector = useIsInspectorVisible() && !isWide;
   const isPerspective = useViewState((state) => state.viewMode === "perspective");
   const panelWidth = useViewState((state) => state.sheetInsets.right);
+  const isBesidePanel = isLandscapePhone && panelWidth > 0;
   const [top, setTop] = useState<number | null>(null);
 
-  const paddingBottom = isAboveInspector
+  const bottomInset = isAboveInspector
     ? insets.bottom + INSPECTOR_COLLAPSED_HEIGHT + MARGIN
     : Math.max(insets.bottom, MARGIN);
+  // The option bar has a bottom margin of its own.
+  const paddingBottom = isLandscapePhone ? bottomInset - MARGIN : bottomInset;
   useEffect(() => {
     if (top === null) return;
     const controlInsets = {
-      top: top + READOUT_HEIGHT,
+      top: top + (isLandscapePhone ? 0 : READOUT_HEIGHT),
       right: insets.right,
-      bottom: paddingBottom + VIEW_BAR_HEIGHT + OPTION_BAR_HEIGHT,
-      left: insets.left + TOOLBAR_MARGIN + TOOLBAR_WIDTH,
+      bottom: paddingBottom + OPTION_BAR_HEIGHT + (isLandscapePhone ? 0 : VIEW_BAR_HEIGHT),
+      left: insets.left + TOOLBAR_MARGIN + getToolbarLength(isLandscapePhone ? 2 : 1),
     };
     viewController.setControlInsets(controlInsets);
-  }, [viewController, top, paddingBottom, insets.left, insets.right]);
+  }, [viewController, top, paddingBottom, insets.left, insets.right, isLandscapePhone]);
 
   return (
     <View
@@ -87,26 +68,43 @@ export function CanvasControls() {
         },
       ]}
     >
-      <View style={styles.workArea}>
-        <Toolbar />
-        <View style={styles.rightColumn}>
-          <View style={styles.readoutSlot}>
-            <Readout />
-          </View>
-          <GuideOffer />
-          {isPerspective && <PerspectiveControls />}
-          <CanvasStatusControls />
-          <View style={styles.planeSlot}>{!isAboveInspector && <WorkingPlaneControl />}</View>
+      {isLandscapePhone && (
+        <View style={styles.sideToolbar}>
+          <Toolbar columnCount={2} />
         </View>
+      )}
+      <View style={styles.column}>
+        <View style={styles.workArea}>
+          {!isLandscapePhone && <Toolbar columnCount={1} />}
+          <View style={styles.rightColumn}>
+            <View style={styles.readoutSlot}>
+              <Readout />
+            </View>
+            <GuideOffer />
+            {isPerspective && <PerspectiveControls />}
+            <CanvasStatusControls />
+            <Row style={styles.planeSlot}>
+              {!isAboveInspector && !isBesidePanel && <WorkingPlaneControl />}
+              {isLandscapePhone && !isBesidePanel && <ZoomToFitButton />}
+            </Row>
+          </View>
+        </View>
+        <Row style={styles.optionRow}>
+          <View style={styles.column}>
+            <OptionBar />
+          </View>
+          {isLandscapePhone && !isBesidePanel && (
+            <ViewSwitcher isCompact style={styles.viewSwitcher} />
+          )}
+        </Row>
+        {!isLandscapePhone && <ViewBar />}
       </View>
-      <OptionBar />
-      <ViewBar />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, pointerEvents: "box-none" },
+  container: { flex: 1, flexDirection: "row", pointerEvents: "box-none" },
   workArea: {
     flex: 1,
     flexDirection: "row",
@@ -119,14 +117,14 @@ const styles = StyleSheet.create({
   },
   rightColumn: { flex: 1, alignItems: "flex-end", gap: 8, pointerEvents: "box-none" },
   readoutSlot: { minHeight: READOUT_HEIGHT, maxWidth: "100%", pointerEvents: "none" },
-  planeSlot: { marginTop: "auto" },
-  viewBar: {
-    width: "100%",
-    maxWidth: 440,
-    alignSelf: "center",
-    paddingHorizontal: MARGIN,
-    gap: 10,
+  planeSlot: { marginTop: "auto", alignItems: "flex-end", pointerEvents: "box-none" },
+  sideToolbar: {
+    marginTop: MARGIN,
+    marginBottom: MARGIN,
+    marginLeft: TOOLBAR_MARGIN,
     pointerEvents: "box-none",
   },
-  viewSwitcher: { flex: 1 },
+  column: { flex: 1, pointerEvents: "box-none" },
+  optionRow: { alignItems: "flex-end", gap: 0, pointerEvents: "box-none" },
+  viewSwitcher: { marginRight: MARGIN, marginBottom: MARGIN },
 });

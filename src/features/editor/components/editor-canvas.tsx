@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -9,7 +8,6 @@ import { DraftOverlay } from "@/features/canvas-2d/components/draft-overlay";
 import { DrawingCanvas } from "@/features/canvas-2d/components/drawing-canvas";
 import { AnnotationOverlay } from "@/features/canvas-3d/components/annotation-overlay";
 import { SceneCanvas } from "@/features/canvas-3d/components/scene-canvas";
-import { SceneFailureView } from "@/features/canvas-3d/components/scene-failure-view";
 import { LightMarkers } from "@/features/render/components/light-markers";
 import { useRenderState } from "@/features/render/hooks/use-render-state";
 
@@ -31,50 +29,43 @@ function DrawingOverlays() {
   );
 }
 
+interface EditorCanvasProps {
+  hasSceneFailed: boolean;
+  onSceneError: () => void;
+}
+
 /** The drawing surface: the GL canvas, the SVG canvas over it, and the draft over both. */
-export function EditorCanvas() {
+export function EditorCanvas({ hasSceneFailed, onSceneError }: EditorCanvasProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { viewController, saveNow } = useEditor();
-  const isPerspective = useViewState((state) => state.viewMode === "perspective");
+  const { viewController } = useEditor();
   const isRendering = useRenderState((state) => state.isActive);
   const hasLightMarkers = useRenderState((state) => state.panel === "lights");
   const gesture = useCanvasGesture();
-  const [hasSceneFailed, setHasSceneFailed] = useState(false);
-
-  function handleSceneError() {
-    void saveNow();
-    setHasSceneFailed(true);
-  }
 
   return (
-    <>
-      <GestureDetector gesture={gesture}>
-        <View
-          testID="canvas"
-          accessible
-          aria-label={t("editor.canvas")}
-          collapsable={false}
-          onLayout={({ nativeEvent: { layout } }) =>
-            viewController.setCanvasSize({ width: layout.width, height: layout.height })
-          }
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.canvasBackground }]}
-        >
-          <View style={styles.content}>
-            {!hasSceneFailed && (
-              <ErrorBoundary onError={handleSceneError}>
-                <SceneCanvas />
-              </ErrorBoundary>
-            )}
-            {!isRendering && <DrawingOverlays />}
-            {isRendering && hasLightMarkers && <LightMarkers />}
-          </View>
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="canvas"
+        accessible
+        aria-label={t("editor.canvas")}
+        collapsable={false}
+        onLayout={({ nativeEvent: { layout } }) =>
+          viewController.setCanvasSize({ width: layout.width, height: layout.height })
+        }
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.canvasBackground }]}
+      >
+        <View style={styles.content}>
+          {!hasSceneFailed && (
+            <ErrorBoundary onError={onSceneError}>
+              <SceneCanvas />
+            </ErrorBoundary>
+          )}
+          {!isRendering && <DrawingOverlays />}
+          {isRendering && hasLightMarkers && <LightMarkers />}
         </View>
-      </GestureDetector>
-      {hasSceneFailed && (isPerspective || isRendering) && (
-        <SceneFailureView onRetry={() => setHasSceneFailed(false)} />
-      )}
-    </>
+      </View>
+    </GestureDetector>
   );
 }
 

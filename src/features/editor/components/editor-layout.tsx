@@ -1,10 +1,12 @@
+import { useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 
+import { SceneFailureView } from "@/features/canvas-3d/components/scene-failure-view";
 import { Inspector } from "@/features/inspector/components/inspector";
 import { RenderControls } from "@/features/render/components/render-controls";
 import { useRenderState } from "@/features/render/hooks/use-render-state";
 
-import { useEditor } from "../editor-context";
+import { useEditor, useViewState } from "../editor-context";
 import { CanvasControls } from "./canvas-controls";
 import { EditorCanvas } from "./editor-canvas";
 import { useRefusalToasts } from "../hooks/use-refusal-toasts";
@@ -23,7 +25,9 @@ function EditingControls() {
 /** The canvas fills the window and never resizes. Everything else lies over it. */
 export function EditorLayout() {
   const isRendering = useRenderState((state) => state.isActive);
-  const { touchRouter } = useEditor();
+  const isPerspective = useViewState((state) => state.viewMode === "perspective");
+  const { touchRouter, saveNow } = useEditor();
+  const [hasSceneFailed, setHasSceneFailed] = useState(false);
   useRefusalToasts();
 
   /** On Android, gesture-handler also gives the canvas a touch in a control's `hitSlop`. */
@@ -31,11 +35,28 @@ export function EditorLayout() {
     touchRouter.cancelTouchesAt({ x: nativeEvent.pageX, y: nativeEvent.pageY });
   }
 
+  function handleSceneError() {
+    void saveNow();
+    setHasSceneFailed(true);
+  }
+
+  function renderControls() {
+    if (hasSceneFailed && (isPerspective || isRendering)) {
+      return (
+        <>
+          <EditorTopBar />
+          <SceneFailureView onRetry={() => setHasSceneFailed(false)} />
+        </>
+      );
+    }
+    return isRendering ? <RenderControls /> : <EditingControls />;
+  }
+
   return (
     <>
-      <EditorCanvas />
+      <EditorCanvas hasSceneFailed={hasSceneFailed} onSceneError={handleSceneError} />
       <View onTouchStart={cancelCanvasTouch} style={styles.overlay}>
-        {isRendering ? <RenderControls /> : <EditingControls />}
+        {renderControls()}
       </View>
     </>
   );

@@ -2,10 +2,10 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ChipGroup } from "@/components/chip";
 import { ColorField } from "@/components/color-field";
 import { NumberField } from "@/components/number-field";
-import { Row, Spacer } from "@/components/row";
+import { Row } from "@/components/row";
+import { SegmentedControl } from "@/components/segmented-control";
 import { SelectionRing } from "@/components/selection-ring";
 import { SliderNumberField } from "@/components/slider-number-field";
 import { Touchable } from "@/components/touchable";
@@ -130,12 +130,13 @@ export function FillStyleFields(props: FillStyleProps) {
   return (
     <>
       <Row style={styles.modeRow}>
-        <ChipGroup
+        <SegmentedControl
+          isCompact
           options={FILL_MODES.map((value) => ({ value, label: t(`fills.modes.${value}`) }))}
           value={mode}
           onChange={(value) => onChange({ mode: value })}
+          style={styles.modes}
         />
-        <Spacer />
         <ColorField
           label={t(`fills.firstColors.${mode}`)}
           value={fillStyle.colorA}
@@ -157,6 +158,7 @@ export function FillStyleFields(props: FillStyleProps) {
 
 const styles = StyleSheet.create({
   modeRow: { gap: 6 },
+  modes: { flex: 1 },
   patternGrid: { marginHorizontal: -4, flexDirection: "row", flexWrap: "wrap", rowGap: 10 },
   patternCell: { width: "16.66%", alignItems: "center" },
   gradientPreview: { height: 55, borderRadius: 16 },

@@ -3,15 +3,13 @@ import Svg, { Circle, G, Path } from "react-native-svg";
 
 import { useColors } from "@/components/color-scheme";
 
-/** In a shorter window the illustration would push the actions off the screen. */
-const MIN_WINDOW_HEIGHT = 560;
+/** In a shorter window the full size would push the actions under the tab bar. */
 const FULL_SIZE_WINDOW_HEIGHT = 700;
 
 /** The corner of a room whose floor outline is still being drawn. */
 export function RoomIllustration() {
   const colors = useColors();
   const { height } = useWindowDimensions();
-  if (height < MIN_WINDOW_HEIGHT) return null;
   const size = height < FULL_SIZE_WINDOW_HEIGHT ? 140 : 180;
   return (
     <Svg width={size} height={size} viewBox="0 0 180 180">

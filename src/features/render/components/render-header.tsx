@@ -16,7 +16,7 @@ import { RenderImageSheet } from "./render-image-sheet";
 import { useRenderState } from "../hooks/use-render-state";
 
 /** At the default text size, a narrower window has room for the buttons only. */
-const MIN_TITLED_WIDTH = 360;
+const MIN_TITLED_WIDTH = 375;
 
 /** Each shows only while it has a step to take, to keep the picture clear. */
 function HistoryButtons() {
@@ -69,7 +69,7 @@ export function RenderHeader({ canSave, onBack }: { canSave: boolean; onBack: ()
           {canSave && <HistoryButtons />}
         </Row>
         {isTitleVisible && (
-          <AppText role="heading" variant="screenTitle" numberOfLines={1}>
+          <AppText role="heading" variant="screenTitle" numberOfLines={1} style={styles.title}>
             {t("render.title")}
           </AppText>
         )}
@@ -90,5 +90,6 @@ export function RenderHeader({ canSave, onBack }: { canSave: boolean; onBack: ()
 
 const styles = StyleSheet.create({
   leftSide: { flexGrow: 1, flexBasis: 136 },
+  title: { flexShrink: 0 },
   rightSide: { flexGrow: 1, flexShrink: 1, flexBasis: 136, minWidth: 100, alignItems: "flex-end" },
 });

@@ -7,6 +7,7 @@ import { ActionButton } from "@/components/action-button";
 import { AppText } from "@/components/app-text";
 import { ChipGroup } from "@/components/chip";
 import { useColors } from "@/components/color-scheme";
+import { Notice } from "@/components/notice";
 import { Row } from "@/components/row";
 import { Sheet } from "@/components/sheet";
 import { showToast } from "@/components/toast";
@@ -78,7 +79,6 @@ interface RenderedImageProps {
 
 function RenderedImage({ isLarge, onRetry, onDone }: RenderedImageProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { photoLibrary, shareSheet } = useApp().services;
   const image = useImageState(isLarge);
   const [isSaving, setIsSaving] = useState(false);
@@ -109,16 +109,7 @@ function RenderedImage({ isLarge, onRetry, onDone }: RenderedImageProps) {
   return (
     <>
       <ImagePreview image={image} onRetry={onRetry} />
-      {failure && (
-        <AppText
-          role="alert"
-          variant="description"
-          color={colors.statusNegative}
-          style={styles.message}
-        >
-          {t(`render.image.${failure}`)}
-        </AppText>
-      )}
+      {failure && <Notice tone="error" message={t(`render.image.${failure}`)} />}
       <ActionButton
         label={t("render.image.saveToPhotos")}
         icon="tray-arrow-down"

@@ -19,6 +19,17 @@ export function EditorTopBar() {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const name = useDocumentState((state) => state.project.name);
+  const actionBar = (
+    <View key="actions" style={!isWide && styles.secondRow}>
+      <EditorActionBar />
+    </View>
+  );
+  const projectButtons = (
+    <Row key="project">
+      <ProjectSettingsButton />
+      <ExportButton />
+    </Row>
+  );
   return (
     <View
       style={[
@@ -27,19 +38,19 @@ export function EditorTopBar() {
         { backgroundColor: colors.screenBackground, borderColor: colors.separator },
       ]}
     >
-      <Row style={isWide ? styles.wideRow : styles.titleRow}>
+      <Row style={[styles.rows, isWide && styles.wideRow]}>
         <Row style={styles.title}>
           <ExitButton />
-          <AppText role="heading" variant="screenTitle" numberOfLines={1} style={styles.name}>
-            {name}
-          </AppText>
-          <SaveStatusLabel />
+          <Row style={styles.nameAndStatus}>
+            <AppText role="heading" variant="screenTitle" numberOfLines={1} style={styles.name}>
+              {name}
+            </AppText>
+            <SaveStatusLabel />
+          </Row>
         </Row>
-        {isWide && <EditorActionBar />}
-        <ProjectSettingsButton />
-        <ExportButton />
+        {/* Keyed siblings stay mounted when a rotation reorders them, so their sheets stay open. */}
+        {isWide ? [actionBar, projectButtons] : [projectButtons, actionBar]}
       </Row>
-      {!isWide && <EditorActionBar />}
       <SaveFailureBanner />
     </View>
   );
@@ -47,8 +58,10 @@ export function EditorTopBar() {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1, paddingBottom: 8, gap: 4 },
-  titleRow: { height: 44 },
-  wideRow: { marginTop: 8 },
-  title: { flex: 1, marginLeft: -4, gap: 0 },
-  name: { flexShrink: 1, marginLeft: 4, marginRight: 8 },
+  rows: { flexWrap: "wrap", rowGap: 4 },
+  wideRow: { marginTop: 6, marginBottom: -2 },
+  secondRow: { width: "100%" },
+  title: { flex: 1, minHeight: 44, marginLeft: -4, gap: 0 },
+  nameAndStatus: { flex: 1, flexWrap: "wrap", marginLeft: 4, rowGap: 0 },
+  name: { maxWidth: "100%" },
 });
