@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 
 import { strFromU8, unzipSync } from "fflate";
 
+import { buildDxfFile, buildDxfPolyline } from "@test/dxf-builder";
 import { buildFurnishedProject } from "@test/furnished-project";
 import { CABINET_FILE, CABINET_MATERIAL_FILE } from "@test/import-files";
 import { stringifyProject, zipTextFiles } from "@test/storage-fixtures";
@@ -31,6 +32,21 @@ async function countRedPixels({ page }: EditorPage) {
     return data.filter((red, index) => index % 4 === 0 && red - data[index + 1] > 80).length;
   }, Array.from(screenshot));
 }
+
+test("an imported plan's double lines are raised as walls", async ({ page }) => {
+  const editor = await EditorPage.createProject(page);
+  const entities = [
+    buildDxfPolyline([0, 0, 4, 0, 4, 3, 0, 3], { 70: 1 }),
+    buildDxfPolyline([-0.2, -0.2, 4.2, -0.2, 4.2, 3.2, -0.2, 3.2], { 70: 1 }),
+  ];
+  const bytes = buildDxfFile({ header: { $INSUNITS: { 70: 6 } }, entities });
+  await editor.tapControls("Import");
+  await chooseFiles(editor, "Choose a file", { name: "Plan.dxf", bytes });
+
+  await editor.tapControls("Place drawing", "Walls from the plan", "Raise walls");
+
+  expect((await editor.shareProject()).walls).toMatchObject(Array(4).fill({ thickness: 0.2 }));
+});
 
 test("acceptance 8: a shared package restores a deleted project under a new id", async ({
   page,

@@ -65,7 +65,10 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
     onPlanePicked: (plane) => viewController.setWorkingPlane(plane),
   });
   documentStore.subscribe(() => toolController.refreshDraft());
-  viewStore.subscribe(() => toolController.refreshDraft());
+  viewStore.subscribe((view, previousView) => {
+    if (view.viewMode !== previousView.viewMode) feedbackStore.setState({ readout: null });
+    toolController.refreshDraft();
+  });
 
   /** Removes the draft's last point if it has one, and otherwise undoes the last edit. */
   function undoStep() {

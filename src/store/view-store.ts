@@ -31,6 +31,8 @@ export interface ViewState {
   readonly canvasSize: Size;
   /** The edges of the canvas that the floating controls cover. */
   readonly controlInsets: Insets;
+  /** The height of the option bar's further rows, above `controlInsets`. */
+  readonly optionBarOverflow: number;
   /** The edges of the canvas that an open sheet covers. */
   readonly sheetInsets: Insets;
   readonly planes: Readonly<Record<Plane["kind"], Plane>>;
@@ -52,6 +54,7 @@ export function createViewStore(): ViewStore {
     viewMode: "top",
     canvasSize: { width: 0, height: 0 },
     controlInsets: NO_INSETS,
+    optionBarOverflow: 0,
     sheetInsets: NO_INSETS,
     planes: {
       ground: GROUND_PLANE,
@@ -73,7 +76,12 @@ export function getWorkingPlane(state: ViewState): Plane {
 }
 
 /** Returns the margins that fitted or revealed content keeps from the edges of the canvas. */
-export function getCanvasInsets({ controlInsets, sheetInsets }: ViewState): Insets {
+export function getCanvasInsets(state: ViewState): Insets {
+  const { sheetInsets, optionBarOverflow } = state;
+  const controlInsets = {
+    ...state.controlInsets,
+    bottom: state.controlInsets.bottom + optionBarOverflow,
+  };
   const getInset = (edge: keyof Insets) =>
     Math.max(controlInsets[edge], sheetInsets[edge]) + CONTENT_MARGIN;
   return {

@@ -119,6 +119,15 @@ test("a length typed for a tapped segment keeps the room rectangular", () => {
   expect(getCoordinates()).toEqual([0, 0, 3.847, 0, 3.847, 3, 0, 3]);
 });
 
+test("a length typed with Scale all keeps the proportions", () => {
+  const { editor, tool, getCoordinates } = selectStroke();
+  editor.tapPlane([2, -0.24]);
+
+  tool.scaleActiveContour(24);
+
+  expect(getCoordinates()).toEqual([0, 0, 24, 0, 24, 18, 0, 18]);
+});
+
 test("dragging a circle's handle changes its radius", () => {
   const { editor } = selectStroke({ points: createCircle([0, 0], 1) });
 

@@ -1,8 +1,9 @@
 import { type SegmentEnd, setSegmentLength } from "@/geometry/contour-editing";
 import { isPointInContour } from "@/geometry/polygon";
+import { getSegments } from "@/geometry/segment";
 import { detectEllipse } from "@/geometry/shapes";
 import type { Point2, Polyline, ScreenPoint } from "@/geometry/types";
-import { getScreenDistance } from "@/geometry/vector2";
+import { getDistance, getScreenDistance, interpolatePoints } from "@/geometry/vector2";
 import { replaceElements } from "@/model/edits/element-edits";
 import { setWallLength } from "@/model/edits/wall-edits";
 import { removeElementHole } from "@/model/element-shape";
@@ -145,6 +146,16 @@ export class SelectTool extends Tool<SelectState> {
       return;
     }
     this.setActiveContour((contour, index) => setSegmentLength(contour, index, length, movingEnd));
+  }
+
+  /** Scales the whole contour about the active segment's start, to give that segment `length`. */
+  scaleActiveContour(length: number): void {
+    assertPositiveLength(length);
+    this.setActiveContour((contour, index) => {
+      const { start, end } = getSegments(contour)[index];
+      const factor = length / getDistance(start, end);
+      return contour.points.map((point) => interpolatePoints(start, point, factor));
+    });
   }
 
   removeActiveHole(): void {

@@ -5,7 +5,8 @@ import { useStore } from "zustand";
 import { Chip } from "@/components/chip";
 import { NumberChip } from "@/components/number-field";
 import { getBounds3 } from "@/geometry/bounds3";
-import { toWorldPoint } from "@/geometry/plane";
+import { arePlanesCoincident, toWorldPoint } from "@/geometry/plane";
+import { getWorkingPlane } from "@/store/view-store";
 import type { PathTool } from "@/tools/drawing/path-tool";
 import type { ShapeTool } from "@/tools/drawing/shape-tool";
 
@@ -68,9 +69,12 @@ function PathKeypad({ tool, onClose }: { tool: PathTool; onClose: () => void }) 
 function PlacedPathOptions({ tool, children }: { tool: PathTool; children?: ReactNode }) {
   const { t } = useTranslation();
   const canFinish = useStore(tool.store, () => tool.canFinish());
+  const pathPlane = useStore(tool.store, ({ plane }) => plane);
+  const isOnWorkingPlane = arePlanesCoincident(pathPlane, useViewState(getWorkingPlane));
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   return (
     <>
+      {!isOnWorkingPlane && <ToolPrompt step="otherPlane" />}
       <Chip
         label={t("tools.actions.length")}
         icon="dialpad"

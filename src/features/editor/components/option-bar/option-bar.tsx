@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 
 import { FurnitureOptions } from "@/features/building/components/furniture-options";
 import { MoldingOptions, MoldingPathOptions } from "@/features/building/components/molding-options";
@@ -72,8 +72,11 @@ function ActiveToolOptions() {
 /** Belongs to the active tool. It wraps on to a second row where its chips do not fit on one. */
 export function OptionBar() {
   const hasTemporaryTool = useToolState((state) => state.temporaryTool !== null);
+  const { viewStore } = useEditor();
+  const reportOverflow = ({ nativeEvent }: LayoutChangeEvent) =>
+    viewStore.setState({ optionBarOverflow: nativeEvent.layout.height - OPTION_BAR_HEIGHT });
   return (
-    <View testID="option-bar" style={styles.bar}>
+    <View testID="option-bar" onLayout={reportOverflow} style={styles.bar}>
       {!hasTemporaryTool && <ActiveToolOptions />}
       <TemporaryOptionsHost />
     </View>

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { NumberChip } from "@/components/number-field";
+import { RaiseWallsChip } from "@/features/building/components/raise-walls-chip";
 import { useIsInspectorVisible } from "@/features/inspector/components/inspector";
 import { useSizeControls } from "@/features/inspector/hooks/use-size-controls";
-import { getSegments } from "@/geometry/segment";
 import type { Polyline } from "@/geometry/types";
 import { getSelectedElements, getVisibleElements } from "@/store/document-store";
 import { getWorkingPlane } from "@/store/view-store";
@@ -64,12 +64,24 @@ export function InspectorChip() {
   );
 }
 
+function EmptySelectionOptions() {
+  const hasContent = useDocumentState((state) => getVisibleElements(state).length > 0);
+  const hasBodies = useDocumentState(
+    ({ project }) => project.walls.length + project.solids.length > 0,
+  );
+  return (
+    <>
+      <ToolPrompt step={hasContent ? "select" : "start"} />
+      {!hasBodies && <RaiseWallsChip />}
+    </>
+  );
+}
+
 export function SelectOptions() {
   const { t } = useTranslation();
   const tool = useEditor().toolController.tools.select;
   const { mode } = useStore(tool.store);
   const elements = useDocumentState(getSelectedElements);
-  const hasContent = useDocumentState((state) => getVisibleElements(state).length > 0);
   const hasShape = useViewState(() => tool.getShape() !== null);
   const part = tool.getActivePart();
   const toggleMode = (newMode: SelectMode) => tool.setMode(mode === newMode ? "default" : newMode);
@@ -83,7 +95,7 @@ export function SelectOptions() {
       </>
     );
   }
-  if (elements.length === 0) return <ToolPrompt step={hasContent ? "select" : "start"} />;
+  if (elements.length === 0 && mode !== "multiple") return <EmptySelectionOptions />;
   const hasPoints = hasShape && !["dimension", "wall"].includes(elements[0].elementType);
   const isVertexActive = hasPoints && part?.kind === "vertex";
   return (
@@ -97,7 +109,7 @@ export function SelectOptions() {
       ) : (
         <StrokeActions />
       )}
-      {!isVertexActive && <DeleteChip />}
+      {elements.length > 0 && !isVertexActive && <DeleteChip />}
       {hasPoints && (
         <CommandChip
           label={t("tools.actions.addPoints")}
@@ -110,10 +122,8 @@ export function SelectOptions() {
         isSelected={mode === "multiple"}
         onPress={() => toggleMode("multiple")}
       />
-      <InspectorChip />
-      {part?.kind === "segment" && (
-        <SegmentLengthSheet segment={getSegments({ ...part.contour, closed: true })[part.index]} />
-      )}
+      {elements.length > 0 && <InspectorChip />}
+      {part?.kind === "segment" && <SegmentLengthSheet contour={part.contour} index={part.index} />}
     </>
   );
 }

@@ -23,7 +23,10 @@ export function LengthsChip() {
 
   function showLengths() {
     toolController.activateTool("select");
-    toolStore.setState({ isInspectorOpen: true });
+    // A circle has no sides to tap, and its diameter is in the Inspector.
+    toolStore.setState({
+      isInspectorOpen: !toolController.tools.select.getShape()?.segments.length,
+    });
   }
 
   return <CommandChip label={t("tools.actions.makeExact")} icon="dialpad" onPress={showLengths} />;
