@@ -180,7 +180,7 @@ export class ViewController {
   }
 
   /** Pans until `bounds` is clear of the controls. */
-  revealBounds(bounds: Bounds3, { canZoomOut = false } = {}): void {
+  revealBounds(bounds: Bounds3, { canZoomOut = false, bottomMargin = 0 } = {}): void {
     const state = this.viewStore.getState();
     if (isBounds3Empty(bounds)) return;
     const viewport = getViewport(state);
@@ -191,7 +191,11 @@ export class ViewController {
     const [width, height] = getBoundsSize(screenBounds);
     const isZoomedInside = width > state.canvasSize.width || height > state.canvasSize.height;
     if (isZoomedInside && !canZoomOut) return;
-    const area = getClearArea(state.canvasSize, getCanvasInsets(state));
+    const insets = getCanvasInsets(state);
+    const area = getClearArea(state.canvasSize, {
+      ...insets,
+      bottom: insets.bottom + bottomMargin,
+    });
     const scale = canZoomOut ? Math.min(1, area.width / width, area.height / height) : 1;
     const [x, y] = getBoundsCenter(screenBounds);
     const center = {

@@ -12,6 +12,9 @@ const TOUCH_HALF_WIDTH = 33;
 const TOUCH_HALF_HEIGHT = 18;
 const TOOLBAR_CLEARANCE = 90;
 
+/** How far above or below its segment a pill takes a touch. */
+export const LENGTH_LABEL_REACH = VERTICAL_OFFSET + TOUCH_HALF_HEIGHT;
+
 /** The pill lies to the right of the segment's direction if it fits. A short segment has none. */
 export function getLengthLabelCenter(shape: LengthShape, viewport: Viewport): ScreenPoint | null {
   const [start, end] = viewport.toScreenSegment(shape.start, shape.end) ?? [];

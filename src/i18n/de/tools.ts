@@ -52,7 +52,7 @@ export const tools = {
     start: "Links ein Werkzeug wählen",
     select: "Antippen oder Rahmen ziehen",
     subject: "Objekt antippen, dann ziehen",
-    basePoint: "Ziehen oder Basispunkt setzen",
+    basePoint: "Basispunkt setzen",
     sketch: "Mit einem Finger zeichnen",
     firstPoint: "Ersten Punkt setzen",
     nextPoint: "Nächsten Punkt setzen",

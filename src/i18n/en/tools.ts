@@ -52,7 +52,7 @@ export const tools = {
     start: "Choose a tool on the left to draw",
     select: "Tap an item or drag a box",
     subject: "Tap an item, then drag",
-    basePoint: "Drag, or tap a base point",
+    basePoint: "Tap a base point",
     sketch: "Draw with one finger",
     firstPoint: "Tap the first point",
     nextPoint: "Tap the next point",

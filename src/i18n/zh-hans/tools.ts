@@ -52,7 +52,7 @@ export const tools = {
     start: "从左侧选择工具开始绘制",
     select: "点按对象或拖动框选",
     subject: "点按对象，然后拖动",
-    basePoint: "拖动，或点按基点",
+    basePoint: "点按基点",
     sketch: "用单指绘制",
     firstPoint: "点按起点",
     nextPoint: "点按下一点",

@@ -9,6 +9,7 @@ import { getSegments } from "@/geometry/segment";
 import type { Polyline, Segment } from "@/geometry/types";
 import { getDistance } from "@/geometry/vector2";
 import { getWorldBounds } from "@/meshes/element-mesh";
+import { LENGTH_LABEL_REACH } from "@/tools/length-label";
 import { chooseMovingEnd } from "@/tools/selection/moving-end";
 import { projectPlanePoint, type Viewport } from "@/tools/viewport/viewport";
 
@@ -57,6 +58,7 @@ export function SegmentLengthSheet({ contour, index }: { contour: Polyline; inde
     if (length > oldLength * MAX_CORRECTION_FACTOR) {
       viewController.revealBounds(getWorldBounds(context.getSelectedElements()), {
         canZoomOut: true,
+        bottomMargin: LENGTH_LABEL_REACH,
       });
     }
   }

@@ -51,7 +51,7 @@ export function DeleteChip() {
   );
 }
 
-export function InspectorChip() {
+export function InspectorChip({ isLabelHidden }: { isLabelHidden?: boolean }) {
   const { t } = useTranslation();
   const { toolStore } = useEditor();
   if (useIsInspectorVisible()) return null;
@@ -59,6 +59,7 @@ export function InspectorChip() {
     <CommandChip
       label={t("inspector.title")}
       icon="tune"
+      isLabelHidden={isLabelHidden}
       onPress={() => toolStore.setState({ isInspectorOpen: true })}
     />
   );

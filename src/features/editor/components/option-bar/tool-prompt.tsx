@@ -9,12 +9,12 @@ import { useToolState } from "../../editor-context";
 
 export type PromptStep = keyof typeof en.tools.steps;
 
-export function PromptPill({ name, instruction }: { name: string; instruction: string }) {
+export function PromptPill({ name, instruction }: { name?: string; instruction: string }) {
   return (
     <View style={[styles.pill, useFloatingStyle()]}>
       <AppText variant="caption" isMuted aria-live="polite">
-        <AppText variant="label">{name}</AppText>
-        {` · ${instruction}`}
+        {name && <AppText variant="label">{name}</AppText>}
+        {name ? ` · ${instruction}` : instruction}
       </AppText>
     </View>
   );

@@ -11,11 +11,11 @@ import type { TransformTool } from "@/tools/transform/transform-tool";
 
 import { CommandChip } from "./command-chip";
 import { InspectorChip } from "./select-options";
-import { ToolPrompt } from "./tool-prompt";
+import { PromptPill, ToolPrompt } from "./tool-prompt";
 import { useDocumentState, useEditor, useProjectUnit, useViewState } from "../../editor-context";
 import { DirectionKeypadSheet } from "../keypads/direction-keypad-sheet";
 
-/** `children` is the control for the typed value. */
+/** `children` is the control for the typed value. A second row would cover the Scale tile. */
 function TransformOptions({ tool, children }: { tool: TransformTool; children: ReactNode }) {
   const { t } = useTranslation();
   const isCopy = useStore(tool.store, (state) => state.isCopy);
@@ -23,15 +23,14 @@ function TransformOptions({ tool, children }: { tool: TransformTool; children: R
   if (!hasSelection) return <ToolPrompt step="subject" />;
   return (
     <>
-      <ToolPrompt step="basePoint" />
+      <PromptPill instruction={t("tools.steps.basePoint")} />
       {children}
       <CommandChip
         label={t("tools.actions.copy")}
-        icon="content-copy"
         isSelected={isCopy}
         onPress={() => tool.setCopy(!isCopy)}
       />
-      <InspectorChip />
+      <InspectorChip isLabelHidden />
     </>
   );
 }
@@ -51,13 +50,6 @@ export function MoveOptions() {
         isFloating
         onPress={() => setIsKeypadOpen(true)}
       />
-      <NumberChip
-        label={t(planeKind === "ground" ? "tools.actions.raise" : "tools.actions.forward")}
-        isFloating
-        value={null}
-        unit={unit}
-        onCommit={(distance) => tool.moveAlongNormal(distance)}
-      />
       {isKeypadOpen && (
         <DirectionKeypadSheet
           label={t("tools.actions.distance")}
@@ -66,6 +58,12 @@ export function MoveOptions() {
           onClose={closeKeypad}
         >
           <AppText variant="sheetTitle">{t("tools.names.move")}</AppText>
+          <NumberChip
+            label={t(planeKind === "ground" ? "tools.actions.raise" : "tools.actions.forward")}
+            value={null}
+            unit={unit}
+            onCommit={(distance) => tool.moveAlongNormal(distance)}
+          />
         </DirectionKeypadSheet>
       )}
     </TransformOptions>
