@@ -31,3 +31,7 @@ test("a value that rounds to zero has no sign", () => {
 test("an area uses the language's decimal separator", () => {
   expect(formatArea(6.339, ",")).toBe("6,34 m²");
 });
+
+test("a half rounds up", () => {
+  expect(formatReadoutLength(4.215, getFormat("m"))).toBe("4.22");
+});

@@ -16,6 +16,9 @@ export interface LengthFormat {
 
 const MILLIMETER_DECIMAL_COUNTS: Record<ProjectUnit, number> = { mm: 0, cm: 1, m: 3 };
 
+/** 4.215 is stored as 4.21499…, and must still round up. */
+const HALF_ROUNDING_BIAS = 1e-9;
+
 /** Rounds to `maxDecimalCount` and removes trailing zeros down to `minDecimalCount`. */
 export function formatNumber(
   value: number,
@@ -23,7 +26,7 @@ export function formatNumber(
   maxDecimalCount: number,
   minDecimalCount = 0,
 ): string {
-  const fixedText = Math.abs(value).toFixed(maxDecimalCount);
+  const fixedText = (Math.abs(value) + HALF_ROUNDING_BIAS).toFixed(maxDecimalCount);
   const [integerDigits, decimalDigits = ""] = fixedText.split(".");
   const decimals = decimalDigits.replace(/0+$/, "").padEnd(minDecimalCount, "0");
   const sign = value < 0 && Number(fixedText) > 0 ? "-" : "";

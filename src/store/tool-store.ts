@@ -13,6 +13,8 @@ export interface ToolState extends DraftingOptions {
   readonly temporaryTool: Tool | null;
   /** The Inspector shows while this is true and something is selected. */
   readonly isInspectorOpen: boolean;
+  /** True while a material is being chosen, which the highlight would discolour. */
+  readonly isHighlightHidden: boolean;
 }
 
 export type ToolStore = StoreApi<ToolState>;
@@ -22,6 +24,7 @@ export function createToolStore(): ToolStore {
     activeToolId: "select",
     temporaryTool: null,
     isInspectorOpen: false,
+    isHighlightHidden: false,
     snapSettings: DEFAULT_SNAP_SETTINGS,
     isOrthogonal: false,
     strokeStyle: DEFAULT_STROKE_STYLE,

@@ -41,7 +41,9 @@ function getPerspectiveState(editor: Editor): SceneState {
     editingAids: {
       workingPlane: getWorkingPlane(viewState),
       selectionColor: COLORS[background].selectionOutline,
-      selectedElements: editor.context.getSelectedElements(),
+      selectedElements: editor.toolStore.getState().isHighlightHidden
+        ? []
+        : editor.context.getSelectedElements(),
       previewElements,
       previewTransform,
     },

@@ -60,6 +60,7 @@ export function SceneRenderer({ editor, services, viewRef, captureRef }: SceneRe
       editor.documentStore.subscribe(() => invalidate()),
       editor.viewStore.subscribe(() => invalidate()),
       editor.renderStore.subscribe(() => invalidate()),
+      editor.toolStore.subscribe(() => invalidate()),
       editor.feedbackStore.subscribe(({ draft }, { draft: previousDraft }) => {
         if (draft.previewElements || previousDraft.previewElements) invalidate();
       }),

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip, ChipGroup } from "@/components/chip";
@@ -46,11 +46,16 @@ export function MaterialSheet({
   ...sheetProps
 }: MaterialSheetProps) {
   const { t } = useTranslation();
-  const { context } = useEditor();
+  const { context, toolStore } = useEditor();
   const pickImage = useMaterialImage();
   const materials = useDocumentState((state) => state.project.materials);
   const [tab, setTab] = useState<(typeof TABS)[number]>("choose");
   const material = materialId === null ? null : getMaterial(materials, materialId);
+
+  useEffect(() => {
+    toolStore.setState({ isHighlightHidden: true });
+    return () => toolStore.setState({ isHighlightHidden: false });
+  }, [toolStore]);
 
   function selectMaterial(id: string) {
     context.applyEdit("material", (project) => applyMaterial(project, id, assignMaterial(id)));

@@ -23,6 +23,7 @@ export function StrokeStyleChip() {
   const sample = (
     <Svg width={20} height={12}>
       <Line
+        key={style.lineStyle}
         x1={0}
         y1={6}
         x2={20}
