@@ -39,13 +39,20 @@ test("frames the model between the header and the sheet", () => {
   expect(editor.toScreenPoint([2, 1.5, 1.4]).y).toBeCloseTo(300);
 });
 
-test("orbits with one finger, whichever tool is active", () => {
+test("orbits with one finger", () => {
+  const editor = openRenderPreview();
+
+  editor.dragScreen(CENTER, { x: 295, y: 422 });
+
+  expect(editor.renderController.getCamera().azimuth).toBeCloseTo(-100);
+});
+
+test("gives no touch to the active tool", () => {
   const editor = openRenderPreview();
   editor.activateTool("freehand");
 
   editor.dragScreen(CENTER, { x: 295, y: 422 });
 
-  expect(editor.renderController.getCamera().azimuth).toBeCloseTo(-100);
   expect(editor.getStrokes()).toEqual([]);
 });
 
@@ -94,16 +101,26 @@ test("adds up quick steps at eye level", () => {
   expect([Math.hypot(x - startX, y - startY), z]).toEqual(approximatePoint([1.5, 1.6]));
 });
 
-test("drags a light at its own height, in one undo step", () => {
-  const editor = openRenderPreview({ fills: [buildFill()] });
-  editor.renderStore.setState({ panel: "lights" });
-  editor.renderController.addLight();
+describe("a dragged light", () => {
+  function dragLight() {
+    const editor = openRenderPreview({ fills: [buildFill()] });
+    editor.renderStore.setState({ panel: "lights" });
+    editor.renderController.addLight();
+    editor.dragScreen(editor.toScreenPoint([2, 1.5, 2.1]), editor.toScreenPoint([3.5, 0.5, 2.1]));
+    return editor;
+  }
 
-  editor.dragScreen(editor.toScreenPoint([2, 1.5, 2.1]), editor.toScreenPoint([3.5, 0.5, 2.1]));
+  test("keeps its height", () => {
+    expect(dragLight().getLights()[0].position).toEqual(approximatePoint([3.5, 0.5, 2.1]));
+  });
 
-  expect(editor.getLights()[0].position).toEqual(approximatePoint([3.5, 0.5, 2.1]));
-  editor.undoStep();
-  expect(editor.getLights()[0].position).toEqual(approximatePoint([2, 1.5, 2.1]));
+  test("returns in one undo step", () => {
+    const editor = dragLight();
+
+    editor.undoStep();
+
+    expect(editor.getLights()[0].position).toEqual(approximatePoint([2, 1.5, 2.1]));
+  });
 });
 
 test("adds a light above a solid, not inside it", () => {

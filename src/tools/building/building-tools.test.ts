@@ -40,18 +40,23 @@ function getSolidVolume(editor) {
 }
 
 describe("walls", () => {
-  test("a closed stroke becomes walls in one undo step", () => {
+  function convertStroke() {
     const stroke = buildStroke();
     const editor = createEditor("select", { strokes: [stroke] });
     editor.selectElements(stroke.id);
-
     editor.tools.wall.convertSelectedStrokes();
+    return editor;
+  }
 
-    expect([editor.getProject().walls.length, editor.getStrokes(), editor.getUndoCount()]).toEqual([
-      4,
-      [],
-      1,
-    ]);
+  test("a closed stroke is replaced by four walls", () => {
+    const project = convertStroke().getProject();
+
+    expect(project.walls).toHaveLength(4);
+    expect(project.strokes).toEqual([]);
+  });
+
+  test("converting a stroke is one undo step", () => {
+    expect(convertStroke().getUndoCount()).toBe(1);
   });
 
   test("a first point in Elevation is refused", () => {

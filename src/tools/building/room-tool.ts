@@ -16,10 +16,10 @@ import { filterByType } from "@/model/elements";
 import type { Room } from "@/model/schemas/building";
 
 import { createAreaShape, EMPTY_DRAFT } from "../draft";
-import { createOpenAreaError } from "../drawing/fill-tool";
 import { findAreaHits } from "../hit-testing";
 import { Tool, type ToolContext, type TouchHandler } from "../tool";
 import { createRefusalStep, toWorldPlanPoint } from "./plan-input";
+import { createOpenAreaError } from "../open-area-error";
 
 export interface RoomTarget {
   readonly room: Room;

@@ -22,12 +22,20 @@ test("a tap fills the smallest region under it", () => {
   expect(getFills().map(getPolygonArea)).toEqual([3]);
 });
 
-test("a drag fills each region that it crosses as one undo step", () => {
-  const { editor, getFills } = startBrush(DIVIDED_ROOM);
+describe("a drag across two regions", () => {
+  function dragBrush() {
+    const brush = startBrush(DIVIDED_ROOM);
+    brush.editor.dragPlane([0.5, 1], [3, 1]);
+    return brush;
+  }
 
-  editor.dragPlane([0.5, 1], [3, 1]);
+  test("fills both", () => {
+    expect(dragBrush().getFills().map(getPolygonArea)).toEqual([3, 9]);
+  });
 
-  expect([getFills().map(getPolygonArea), editor.getUndoCount()]).toEqual([[3, 9], 1]);
+  test("is one undo step", () => {
+    expect(dragBrush().editor.getUndoCount()).toBe(1);
+  });
 });
 
 test("a tap on a filled region restyles its fill", () => {

@@ -1,13 +1,11 @@
 import { createBoundarySource } from "@/display-list/line-work";
-import { getSignedDistance, offsetPlane, toWorldPoint } from "@/geometry/plane";
+import { getSignedDistance, offsetPlane } from "@/geometry/plane";
 import { getPolygonArea, isPointInPolygon } from "@/geometry/polygon";
 import { findEnclosingRegion } from "@/geometry/regions/find-enclosing-region";
-import { findOpenEnds } from "@/geometry/regions/find-open-ends";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Plane, Point2, Polygon } from "@/geometry/types";
 import { getScreenDistance, interpolatePoints } from "@/geometry/vector2";
 import { getDotProduct3 } from "@/geometry/vector3";
-import { EditError } from "@/model/edit-error";
 import { addElements, replaceElements } from "@/model/edits/element-edits";
 import { filterByType, getElementIds } from "@/model/elements";
 import { createFill, DEFAULT_FILL_STYLE, type FillStyle } from "@/model/fill";
@@ -16,6 +14,7 @@ import { filterClosedStrokes } from "@/model/stroke";
 
 import { createAreaShape } from "../draft";
 import { findAreaHits, findSurfaceHits, isSelectable } from "../hit-testing";
+import { createOpenAreaError } from "../open-area-error";
 import { type PointerInput, Tool, type ToolContext, type TouchHandler } from "../tool";
 import { projectPlanePoint } from "../viewport/viewport";
 
@@ -33,14 +32,6 @@ interface FillTarget {
   readonly region: Polygon;
   /** The fill to restyle instead of adding one. */
   readonly existingFill?: Fill;
-}
-
-/** Refuses a tap in open space, and marks the ends that most likely leave the gap. */
-export function createOpenAreaError(context: ToolContext, point: Point2): EditError {
-  const { plane } = context.getViewport();
-  const openEnds = findOpenEnds(point, createBoundarySource(context.getDrawingIndex()));
-  const markers = openEnds.map((openEnd) => toWorldPoint(plane, openEnd));
-  return new EditError("no-closed-area", {}, { markers });
 }
 
 export class FillTool extends Tool<FillStyle> {

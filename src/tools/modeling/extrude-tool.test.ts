@@ -49,16 +49,24 @@ test("the space between two contours becomes a ring of wall", () => {
   expect(getProfileArea(editor.getSolids()[0])).toBe(6);
 });
 
-test("a region of loose lines extrudes and keeps its lines", () => {
-  const strokes = [toPoints(-1, 0, 3, 0), toPoints(0, -1, 0, 3), toPoints(-1, 3, 3, -1)].map(
-    (points) => buildStroke({ points, closed: false }),
-  );
-  const { editor, tool } = startExtrude({ strokes });
-  editor.tapPlane([0.5, 0.5]);
+describe("a region of loose lines", () => {
+  function extrudeRegion() {
+    const strokes = [toPoints(-1, 0, 3, 0), toPoints(0, -1, 0, 3), toPoints(-1, 3, 3, -1)].map(
+      (points) => buildStroke({ points, closed: false }),
+    );
+    const { editor, tool } = startExtrude({ strokes });
+    editor.tapPlane([0.5, 0.5]);
+    tool.extrudeProfiles();
+    return editor;
+  }
 
-  tool.extrudeProfiles();
+  test("becomes a solid", () => {
+    expect(getProfileArea(extrudeRegion().getSolids()[0])).toBe(2);
+  });
 
-  expect([getProfileArea(editor.getSolids()[0]), editor.getStrokes().length]).toEqual([2, 3]);
+  test("keeps its lines", () => {
+    expect(extrudeRegion().getStrokes()).toHaveLength(3);
+  });
 });
 
 test("a drag in Perspective previews a new height", () => {

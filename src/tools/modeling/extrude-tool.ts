@@ -15,10 +15,10 @@ import { filterClosedStrokes } from "@/model/stroke";
 import { assertValidHeight } from "@/model/validation";
 
 import { createAreaShape, type Draft, EMPTY_DRAFT } from "../draft";
-import { createOpenAreaError } from "../drawing/fill-tool";
 import { findAreaHits, findElementsAt, findSegmentHits, isSelectable } from "../hit-testing";
 import { type PointerInput, Tool, type ToolContext, type TouchHandler } from "../tool";
 import { dragTopFace, findTopFace, trackHeight } from "./height-drag";
+import { createOpenAreaError } from "../open-area-error";
 
 interface Profile {
   readonly plane: Plane;

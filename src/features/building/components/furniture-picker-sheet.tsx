@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/chip";
+import { ChipScroller } from "@/components/chip-scroller";
 import { Sheet } from "@/components/sheet";
-import { ChipScroller } from "@/features/render/components/chip-scroller";
 import { type CatalogId, FURNITURE_CATEGORIES } from "@/model/furniture/catalog";
 
 import { FurniturePicture } from "./furniture-picture";

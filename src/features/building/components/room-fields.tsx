@@ -3,13 +3,13 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
+import { ChipScroller } from "@/components/chip-scroller";
 import { NumberField } from "@/components/number-field";
 import { Row } from "@/components/row";
 import { CommittingTextField } from "@/components/text-field";
 import { useEditor, useLengthFormat } from "@/features/editor/editor-context";
 import { getSharedValue, useElementUpdate } from "@/features/inspector/hooks/use-element-update";
 import { MaterialRow } from "@/features/materials/components/material-row";
-import { ChipScroller } from "@/features/render/components/chip-scroller";
 import { getPerimeter } from "@/geometry/polygon";
 import {
   DEFAULT_CEILING_MATERIAL_ID,

@@ -2,7 +2,7 @@ import { G, Image } from "react-native-svg";
 
 import { useColors } from "@/components/color-scheme";
 import type { Picture, PictureImage } from "@/display-list/picture/types";
-import { useStoredImageUri } from "@/features/tracing/hooks/use-stored-image-uri";
+import { useStoredImageUri } from "@/features/editor/hooks/use-stored-image-uri";
 import { transformPoints2 } from "@/geometry/matrix2";
 import { createRectangle } from "@/geometry/shapes";
 

@@ -1,13 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { ScrollView } from "react-native-gesture-handler";
+import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/chip";
+import { ChipScroller } from "@/components/chip-scroller";
 import { FieldGroup } from "@/components/field";
 import { Row } from "@/components/row";
 import { SegmentedControl } from "@/components/segmented-control";
 import { SelectField } from "@/components/select-field";
-import { SHEET_PADDING } from "@/components/sheet";
 import { DRAWING_SCALES } from "@/formats/drawing-scales";
 import type { ExportSource } from "@/formats/export-source";
 import { getChosenViews, type PageLayout, type PageSetup } from "@/formats/pdf/page-layout";
@@ -76,22 +75,19 @@ export function PageSetupFields({ source, setup, layout, onChange }: PageSetupFi
         />
       </Row>
       <FieldGroup label={t("exporting.pages")}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.viewList}
-          contentContainerStyle={styles.viewChips}
-        >
-          {listPageViews(source).map(({ id, title }) => (
-            <Chip
-              key={id}
-              label={title}
-              icon={chosenIds.includes(id) ? "check" : "plus"}
-              isSelected={chosenIds.includes(id)}
-              onPress={() => toggleView(id)}
-            />
-          ))}
-        </ScrollView>
+        <View style={styles.views}>
+          <ChipScroller>
+            {listPageViews(source).map(({ id, title }) => (
+              <Chip
+                key={id}
+                label={title}
+                icon={chosenIds.includes(id) ? "check" : "plus"}
+                isSelected={chosenIds.includes(id)}
+                onPress={() => toggleView(id)}
+              />
+            ))}
+          </ChipScroller>
+        </View>
       </FieldGroup>
     </>
   );
@@ -99,6 +95,5 @@ export function PageSetupFields({ source, setup, layout, onChange }: PageSetupFi
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
-  viewList: { marginHorizontal: -SHEET_PADDING },
-  viewChips: { paddingHorizontal: SHEET_PADDING, paddingVertical: 4, gap: 8 },
+  views: { paddingVertical: 4 },
 });

@@ -20,6 +20,8 @@ import {
 } from "@test/render-editor";
 import { launchStorageWith } from "@test/storage-fixtures";
 
+const DWG_FILE = { name: "plan.dwg", bytes: strToU8("AC1032") };
+
 function listCacheFiles({ fileSystem }) {
   return fileSystem.listFileUris().filter((uri) => uri.startsWith(fileSystem.cacheDirectory));
 }
@@ -48,12 +50,20 @@ describe("in the Editor", () => {
     expect(await screen.findByText("HATCH")).toBeOnTheScreen();
   });
 
-  test("explains a refused file and deletes its copy", async () => {
+  test("explains a refused file", async () => {
     const { services } = await renderEditor();
 
-    await chooseFiles(services, { name: "plan.dwg", bytes: strToU8("AC1032") });
+    await chooseFiles(services, DWG_FILE);
 
     expect(await screen.findByText(/Save it as DXF/)).toBeOnTheScreen();
+  });
+
+  test("deletes the copy of a refused file", async () => {
+    const { services } = await renderEditor();
+
+    await chooseFiles(services, DWG_FILE);
+    await screen.findByText(/Save it as DXF/);
+
     expect(listCacheFiles(services)).toEqual([]);
   });
 
@@ -172,17 +182,32 @@ describe("a file from another app", () => {
     expect(await screen.findByTestId("drawing")).toBeOnTheScreen();
   });
 
-  test("saves and closes the open project before it goes into another", async () => {
+  async function importIntoOtherProject() {
     const app = await openEditorWithUnsavedStroke();
-
     await pressWhenShown("Barn");
     await screen.findByRole("heading", { name: "Barn" });
     await layOutEditor();
     await waitForImport();
+    return app;
+  }
 
-    expect((await app.projectStore.load("barn")).project.importedAssets).toHaveLength(1);
-    expect((await app.loadSavedProject()).strokes).toHaveLength(1);
+  test("goes into the other project that the user chooses", async () => {
+    const { projectStore } = await importIntoOtherProject();
+
+    expect((await projectStore.load("barn")).project.importedAssets).toHaveLength(1);
+  });
+
+  test("saves the open project before it goes into another", async () => {
+    const { loadSavedProject } = await importIntoOtherProject();
+
+    expect((await loadSavedProject()).strokes).toHaveLength(1);
+  });
+
+  test("closes the open project before it goes into another", async () => {
+    const app = await importIntoOtherProject();
+
     await act(async () => router.back());
+
     expect(app.getPathname()).toBe("/");
   });
 

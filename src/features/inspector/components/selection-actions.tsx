@@ -1,15 +1,12 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
 import { useColors } from "@/components/color-scheme";
 import { IconButton } from "@/components/icon-button";
 import { NumberChip } from "@/components/number-field";
 import { Row, Spacer } from "@/components/row";
 import { SelectField } from "@/components/select-field";
-import { DirectionKeypadSheet } from "@/features/editor/components/keypads/direction-keypad-sheet";
 import {
   useDocumentState,
   useEditor,
@@ -19,17 +16,15 @@ import {
 import { sortLayers } from "@/model/layers";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import {
-  assertValidArrayCount,
-  createLinearArray,
   deleteSelection,
   duplicateSelection,
   mirrorSelection,
   offsetSelection,
 } from "@/tools/selection/selection-commands";
 
+import { ArrayChip } from "./array-chip";
 import { getSharedValue, useElementUpdate } from "../hooks/use-element-update";
 
-const DEFAULT_ARRAY_COUNT = 3;
 const MIXED_LAYERS_VALUE = "";
 
 function LayerField({ elements }: { elements: readonly ResolvedElement[] }) {
@@ -54,50 +49,6 @@ function LayerField({ elements }: { elements: readonly ResolvedElement[] }) {
       onChange={changeLayer}
       style={styles.layer}
     />
-  );
-}
-
-function ArrayChip() {
-  const { t } = useTranslation();
-  const { context } = useEditor();
-  const [count, setCount] = useState(DEFAULT_ARRAY_COUNT);
-  const [isOpen, setIsOpen] = useState(false);
-  const closeKeypad = () => setIsOpen(false);
-
-  function changeCount(newCount: number) {
-    assertValidArrayCount(context, newCount);
-    setCount(newCount);
-  }
-
-  function createArray(spacing: number, angle: number) {
-    createLinearArray(context, count, spacing, angle);
-    closeKeypad();
-  }
-
-  return (
-    <>
-      <Chip
-        label={t("inspector.array")}
-        icon="view-column-outline"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <DirectionKeypadSheet
-          label={t("inspector.spacing")}
-          onSubmit={createArray}
-          onDone={closeKeypad}
-          onClose={closeKeypad}
-        >
-          <AppText variant="sheetTitle">{t("inspector.array")}</AppText>
-          <NumberChip
-            label={t("inspector.count")}
-            value={count}
-            unit="count"
-            onCommit={changeCount}
-          />
-        </DirectionKeypadSheet>
-      )}
-    </>
   );
 }
 

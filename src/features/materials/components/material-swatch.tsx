@@ -4,7 +4,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/components/color-scheme";
-import { useStoredImageUri } from "@/features/tracing/hooks/use-stored-image-uri";
+import { useStoredImageUri } from "@/features/editor/hooks/use-stored-image-uri";
 import type { Material } from "@/model/schemas/presentation";
 
 const SHEEN_COLORS = ["#FFFFFF00", "#FFFFFFB0", "#FFFFFF00", "#00000050"] as const;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
+import { ChipScroller } from "@/components/chip-scroller";
 import { ColorField } from "@/components/color-field";
 import { useColors } from "@/components/color-scheme";
 import { IconButton } from "@/components/icon-button";
@@ -14,7 +15,6 @@ import { type LightChanges, removeLight, updateLight } from "@/model/edits/light
 import { MAX_POINT_LIGHT_COUNT } from "@/model/presentation";
 import type { Light } from "@/model/schemas/presentation";
 
-import { ChipScroller } from "./chip-scroller";
 import { usePointLights } from "../hooks/use-point-lights";
 import { useRenderedBounds } from "../hooks/use-render-state";
 

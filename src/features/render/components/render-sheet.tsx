@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
+import { ChipScroller } from "@/components/chip-scroller";
 import { SHEET_PADDING } from "@/components/sheet";
 import { SheetHandle } from "@/components/sheet-handle";
 import { useFloatingStyle } from "@/components/use-floating-style";
@@ -14,7 +15,6 @@ import { SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { useEditor } from "@/features/editor/editor-context";
 import { RENDER_PANELS } from "@/store/render-store";
 
-import { ChipScroller } from "./chip-scroller";
 import { LightsPanel } from "./lights-panel";
 import { SectionPanel } from "./section-panel";
 import { SunPanel } from "./sun-panel";

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/chip";
+import { ChipScroller } from "@/components/chip-scroller";
 import { PercentSlider } from "@/components/percent-slider";
 import { Row } from "@/components/row";
 import { useDocumentState } from "@/features/editor/editor-context";
@@ -23,7 +24,6 @@ import {
 } from "@/model/sun";
 
 import { AngleSlider } from "./angle-slider";
-import { ChipScroller } from "./chip-scroller";
 import { SunDial } from "./sun-dial";
 import { SunStudyFields } from "./sun-study-fields";
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
+import { ChipScroller } from "@/components/chip-scroller";
 import { IconButton } from "@/components/icon-button";
 import { ListItem } from "@/components/list-item";
 import { Row } from "@/components/row";
@@ -16,7 +17,6 @@ import type { CameraView } from "@/model/schemas/presentation";
 import { DEFAULT_RENDER_CAMERA } from "@/tools/render/render-camera";
 
 import { AngleSlider } from "./angle-slider";
-import { ChipScroller } from "./chip-scroller";
 import { useRenderState } from "../hooks/use-render-state";
 
 function ViewMenuSheet({ view, onClose }: { view: CameraView; onClose: () => void }) {

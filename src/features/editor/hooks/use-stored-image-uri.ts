@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 
 import { useApp } from "@/features/app-shell/app-context";
-import { useDocumentState } from "@/features/editor/editor-context";
+
+import { useDocumentState } from "../editor-context";
 
 /** A stored path is unique and its file never changes, so a repainted picture shows it at once. */
 const imageUris = new Map<string, string | null>();
