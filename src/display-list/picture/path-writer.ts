@@ -47,9 +47,14 @@ export class PathWriter {
   }
 
   addPolyline({ points, closed }: Polyline): void {
-    const coordinates = points.flat();
-    if (closed) coordinates.push(points[0][0], points[0][1]);
-    this.addVertexRange(coordinates, 0, coordinates.length / 2);
+    const vertexCount = closed ? points.length + 1 : points.length;
+    const coordinates = new Array<number>(vertexCount * 2);
+    for (let index = 0; index < vertexCount; index++) {
+      const point = points[index < points.length ? index : 0];
+      coordinates[index * 2] = point[0];
+      coordinates[index * 2 + 1] = point[1];
+    }
+    this.addVertexRange(coordinates, 0, vertexCount);
   }
 
   /** `coordinates` holds x1, y1, x2, y2 for each segment. */

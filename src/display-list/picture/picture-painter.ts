@@ -1,4 +1,4 @@
-import RBush from "rbush";
+import Flatbush from "flatbush";
 
 import { expandBounds } from "@/geometry/bounds";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
@@ -24,14 +24,21 @@ interface ShapeGroup {
 /** Gives each drawing that has a `stackingOrder` a level above all those that it overlaps. */
 function getStackingLevels(drawings: readonly ElementDrawing[]): Map<ElementDrawing, number> {
   const levels = new Map<ElementDrawing, number>();
-  const tree = new RBush<Bounds & { level: number }>();
   const stackedDrawings = drawings
     .filter((drawing) => drawing.stackingOrder !== undefined)
     .sort((a, b) => (a.stackingOrder ?? 0) - (b.stackingOrder ?? 0));
+  if (stackedDrawings.length === 0) return levels;
+  const tree = new Flatbush(stackedDrawings.length);
+  for (const { bounds } of stackedDrawings) {
+    tree.add(bounds.minX, bounds.minY, bounds.maxX, bounds.maxY);
+  }
+  tree.finish();
   for (const drawing of stackedDrawings) {
-    const overlapped = tree.search(expandBounds(drawing.bounds, -PLANE_TOLERANCE));
-    const level = overlapped.reduce((maxLevel, entry) => Math.max(maxLevel, entry.level + 1), 0);
-    tree.insert({ ...drawing.bounds, level });
+    const { minX, minY, maxX, maxY } = expandBounds(drawing.bounds, -PLANE_TOLERANCE);
+    let level = 0;
+    for (const index of tree.search(minX, minY, maxX, maxY)) {
+      level = Math.max(level, (levels.get(stackedDrawings[index]) ?? -1) + 1);
+    }
     levels.set(drawing, level);
   }
   return levels;
