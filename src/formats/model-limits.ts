@@ -4,7 +4,7 @@ import { ModelError } from "./model-error";
 
 const MAX_FILE_MEGABYTES = 50;
 const MAX_UNPACKED_MEGABYTES = 150;
-const MAX_TRIANGLE_COUNT = 500_000;
+const MAX_TRIANGLE_COUNT = 250_000;
 const MAX_OBJECT_COUNT = 100_000;
 
 /** `size` is in bytes. Call this before reading the file. */

@@ -16,7 +16,7 @@ export const MIN_SCALE_FACTOR = 0.001;
 export const MAX_SCALE_FACTOR = 1000;
 
 /** The number of elements that one linear array can add. */
-export const MAX_ARRAY_ELEMENT_COUNT = 5000;
+export const MAX_ARRAY_ELEMENT_COUNT = 1000;
 
 /** In metres. */
 export const MIN_WALL_LENGTH = 0.01;

@@ -91,7 +91,7 @@ describe("refusals", () => {
     ["a face with a missing vertex", `${VERTICES}f 1 2 9\n`, "model-invalid-coordinates"],
     ["a NaN coordinate", `${VERTICES}v nan 0 0\nf 1 2 4\n`, "model-invalid-coordinates"],
     ["an enormous coordinate", `${VERTICES}v 1e30 0 0\nf 1 2 4\n`, "model-invalid-coordinates"],
-    ["500,001 faces", VERTICES + "f 1 2 3\n".repeat(500_001), "model-too-many-triangles"],
+    ["250,001 faces", VERTICES + "f 1 2 3\n".repeat(250_001), "model-too-many-triangles"],
     [
       "one face of 600,000 corners",
       `${VERTICES}f${" 1 2 3".repeat(200_000)}`,

@@ -22,7 +22,7 @@ const MAX_REUSED_EDGE_COUNT = 24;
  * A search ends after this many edges, counted each time they are visited. Detail far smaller than
  * GAP_TOLERANCE, as in a drawing imported in too small a unit, would otherwise take minutes.
  */
-const MAX_VISIT_COUNT = 500_000;
+const MAX_VISIT_COUNT = 250_000;
 
 class VisitLimitError extends Error {}
 

@@ -58,7 +58,7 @@ test("an array's count includes the original", () => {
   expect(editor.getStrokes().flatMap(({ points }) => points[0])).toEqual([0, 0, 0, 4.5, 0, 9]);
 });
 
-test.each([1, 2.5, 5001])("an array of %d is refused", (count) => {
+test.each([1, 2.5, 1001])("an array of %d is refused", (count) => {
   expect(() => createLinearArray(selectContours(ROOM).context, count, 1, 0)).toThrow(
     "array-count-out-of-range",
   );
