@@ -42,7 +42,9 @@ class Strip {
   async savePicture(name: string) {
     await this.page.goto("about:blank");
     await this.page.setViewportSize({ width: 1800, height: 900 });
-    await this.page.setContent(`<style>${STRIP_STYLE}</style>${this.images.join("")}`);
+    await this.page.setContent(
+      `<!doctype html><style>${STRIP_STYLE}</style>${this.images.join("")}`,
+    );
     const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
     execFileSync("pngquant", ["--speed=1", "--strip", "--force", "--output", outputPath, "-"], {
       input: await this.page.locator("body").screenshot(),
