@@ -47,7 +47,7 @@ function FlyoutPanel({
   useModalEffect(true);
   useLayoutEffect(() => {
     anchorRef.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
-  }, [anchorRef, windowSize]);
+  }, [anchorRef, windowSize, insets]);
 
   function getPosition() {
     if (!anchor || !panel) return { opacity: 0 };

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState, BackHandler } from "react-native";
+import { AppState, BackHandler, Dimensions } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { fakeRenderer } from "@test/fakes/fake-fiber";
@@ -58,6 +58,24 @@ describe("Android's back button", () => {
     pressBackButton();
 
     expect(await screen.findByLabelText("New")).toBeOnTheScreen();
+  });
+});
+
+describe("a rotation", () => {
+  const initialWindow = Dimensions.get("window");
+  const resizeWindow = (size) =>
+    act(() => Dimensions.set({ window: { ...initialWindow, ...size } }));
+
+  afterEach(() => resizeWindow(initialWindow));
+
+  test("leaves an action bar sheet open", async () => {
+    resizeWindow({ width: 390, height: 844 });
+    await renderEditor();
+    pressControl("Layers");
+
+    resizeWindow({ width: 844, height: 390 });
+
+    expect(screen.getByLabelText("Add layer")).toBeOnTheScreen();
   });
 });
 
