@@ -157,3 +157,14 @@ test("dragging a layer's handle reorders the layers", async ({ page }) => {
     { name: "Layer 2", order: 0 },
   ]);
 });
+
+test("acceptance 12: with the browser offline, a project is modelled and shared", async ({
+  page,
+}) => {
+  const editor = await EditorPage.createProject(page);
+  await page.context().setOffline(true);
+
+  await editor.extrudeRectangle([0, 0], [4, 3]);
+
+  expect((await editor.shareProject()).solids).toHaveLength(1);
+});

@@ -1,5 +1,9 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { installNetworkGuard } from "./network-guard";
+
+installNetworkGuard();
+
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );

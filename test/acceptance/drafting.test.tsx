@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from "expo-router/testing-library";
 
+import { networkCalls } from "../network-guard";
 import { renderApp } from "../render-app";
 import {
   canvas,
@@ -120,4 +121,13 @@ test("acceptance 11: a profile on an elevation extrudes 5 m", async () => {
   expect((await loadSavedProject()).solids).toMatchObject([
     { plane: { normal: [0, -1, 0] }, height: 5 },
   ]);
+});
+
+test("acceptance 12: a project is modelled and saved with no network call", async () => {
+  const { loadSavedProject } = await renderEditor();
+
+  extrudeRoom();
+
+  expect((await loadSavedProject()).solids).toHaveLength(1);
+  expect(networkCalls).toEqual([]);
 });
