@@ -159,9 +159,14 @@ export class EditorPage {
   }
 
   /** Returns the shared file's bytes. In the preview, the share sheet downloads the file. */
-  async shareFile(fileName: string) {
+  shareFile(fileName: string) {
+    return this.downloadFile(`Share ${fileName}`);
+  }
+
+  /** Taps the control with `label`, and returns the file that the browser then downloads. */
+  async downloadFile(label: string) {
     const download = this.page.waitForEvent("download");
-    await this.tapControls(`Share ${fileName}`);
+    await this.tapControl(label);
     return readFileSync(await (await download).path());
   }
 

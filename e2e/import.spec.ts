@@ -1,5 +1,3 @@
-import { readFileSync } from "node:fs";
-
 import { strFromU8, unzipSync } from "fflate";
 
 import { buildDxfFile, buildDxfPolyline } from "@test/dxf-builder";
@@ -13,9 +11,8 @@ import { expect, test } from "./fixtures";
 async function importAndSharePackage(editor: EditorPage, bytes: Uint8Array) {
   await editor.page.getByText("No projects yet").waitFor();
   await editor.chooseFiles("Import", { name: "Flat A.rjproject", bytes });
-  const download = editor.page.waitForEvent("download");
-  await editor.tapControls("Actions for Flat A", "Share package");
-  return readFileSync(await (await download).path());
+  await editor.tapControls("Actions for Flat A");
+  return editor.downloadFile("Share package");
 }
 
 function readProjectFile(packageBytes: Uint8Array) {

@@ -1,5 +1,3 @@
-import { readFile } from "node:fs/promises";
-
 import type { Page } from "@playwright/test";
 
 import { EditorPage } from "./editor-page";
@@ -33,9 +31,7 @@ function getBrickFraction(values: number[]): number {
 
 async function savePng(editor: EditorPage, size: string) {
   await editor.tapControls("Save PNG", size);
-  const download = editor.page.waitForEvent("download");
-  await editor.tapControls("Save to Photos");
-  return decodePng(editor.page, await readFile(await (await download).path()));
+  return decodePng(editor.page, await editor.downloadFile("Save to Photos"));
 }
 
 test("acceptance 10: moving the sun changes the shading, and a PNG saves", async ({ page }) => {

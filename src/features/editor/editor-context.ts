@@ -4,8 +4,9 @@ import { useStore } from "zustand";
 
 import { getDecimalSeparator } from "@/i18n/languages";
 import type { LengthFormat, ProjectUnit } from "@/model/units";
-import type { DocumentState } from "@/store/document-store";
+import { type DocumentState, getSelectedElements } from "@/store/document-store";
 import type { EditorSession } from "@/store/editor-session";
+import type { RenderState } from "@/store/render-store";
 import type { FeedbackState, ToolState } from "@/store/tool-store";
 import type { ViewState } from "@/store/view-store";
 
@@ -31,6 +32,14 @@ export function useToolState<Value>(selectValue: (state: ToolState) => Value): V
 
 export function useFeedbackState<Value>(selectValue: (state: FeedbackState) => Value): Value {
   return useStore(useEditor().feedbackStore, selectValue);
+}
+
+export function useRenderState<Value>(selectValue: (state: RenderState) => Value): Value {
+  return useStore(useEditor().renderStore, selectValue);
+}
+
+export function useHasSelection(): boolean {
+  return useDocumentState((state) => getSelectedElements(state).length > 0);
 }
 
 export function useProjectUnit(): ProjectUnit {

@@ -1,4 +1,5 @@
 import { type SegmentEnd, setSegmentLength } from "@/geometry/contour-editing";
+import { roundToStep } from "@/geometry/scalar";
 import { getSegments } from "@/geometry/segment";
 import type { Polyline } from "@/geometry/types";
 import { getDistance } from "@/geometry/vector2";
@@ -14,8 +15,7 @@ function getLengths(contour: Polyline): number[] {
 }
 
 function isExactLength(length: number): boolean {
-  const roundedLength = Math.round(length / TYPED_LENGTH_STEP) * TYPED_LENGTH_STEP;
-  return Math.abs(length - roundedLength) < LENGTH_TOLERANCE;
+  return Math.abs(length - roundToStep(length, TYPED_LENGTH_STEP)) < LENGTH_TOLERANCE;
 }
 
 /** Returns the end of a segment whose move changes fewer exact lengths, or else `defaultEnd`. */

@@ -20,15 +20,20 @@ function selectPiercedSolid() {
   return editor;
 }
 
-test("a tap selects an element and opens the Inspector", () => {
+test("a tap selects an element", () => {
   const editor = createTestEditor({ solids: [buildSolid({ id: "box" })] });
 
   editor.tapPlane([1, 1]);
 
-  expect([editor.getSelectedIds(), editor.toolStore.getState().isInspectorOpen]).toEqual([
-    ["box"],
-    true,
-  ]);
+  expect(editor.getSelectedIds()).toEqual(["box"]);
+});
+
+test("a tap on an element opens the Inspector", () => {
+  const editor = createTestEditor({ solids: [buildSolid()] });
+
+  editor.tapPlane([1, 1]);
+
+  expect(editor.toolStore.getState().isInspectorOpen).toBe(true);
 });
 
 test("repeated taps cycle through overlapping elements", () => {

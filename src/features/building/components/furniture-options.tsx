@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { Chip } from "@/components/chip";
 import { CommandChip } from "@/features/editor/components/option-bar/command-chip";
-import { InspectorChip } from "@/features/editor/components/option-bar/select-options";
+import { InspectorChip } from "@/features/editor/components/option-bar/selection-chips";
 import { ToolPrompt } from "@/features/editor/components/option-bar/tool-prompt";
 import { useDocumentState, useEditor } from "@/features/editor/editor-context";
 import { useElementUpdate } from "@/features/inspector/hooks/use-element-update";

@@ -3,17 +3,16 @@ import { useStore } from "zustand";
 
 import { AppText } from "@/components/app-text";
 import { PathOptions } from "@/features/editor/components/option-bar/drawing-options";
-import { InspectorChip } from "@/features/editor/components/option-bar/select-options";
+import { InspectorChip } from "@/features/editor/components/option-bar/selection-chips";
+import { SettingsChip } from "@/features/editor/components/option-bar/settings-chip";
 import { ToolPrompt } from "@/features/editor/components/option-bar/tool-prompt";
-import { useDocumentState, useEditor } from "@/features/editor/editor-context";
+import { useDocumentState, useEditor, useHasSelection } from "@/features/editor/editor-context";
 import { getBounds } from "@/geometry/bounds";
 import { roundCoordinate } from "@/geometry/tolerances";
 import { getMoldingContour } from "@/model/building/molding";
-import { getSelectedElements } from "@/store/document-store";
 
 import { getProfileName } from "../building-titles";
 import { MoldingStyleFields, ProfilePicture } from "./molding-style-fields";
-import { SettingsChip } from "./settings-chip";
 import { useRoomNaming } from "../hooks/use-room-naming";
 
 function ProfileChip() {
@@ -41,7 +40,7 @@ function ProfileChip() {
 }
 
 export function MoldingOptions() {
-  const hasSelection = useDocumentState((state) => getSelectedElements(state).length > 0);
+  const hasSelection = useHasSelection();
   useRoomNaming();
   return (
     <>

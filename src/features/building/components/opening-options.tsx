@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { NumberChip } from "@/components/number-field";
-import { DeleteChip, InspectorChip } from "@/features/editor/components/option-bar/select-options";
+import { DeleteChip, InspectorChip } from "@/features/editor/components/option-bar/selection-chips";
+import { SettingsChip } from "@/features/editor/components/option-bar/settings-chip";
 import { ToolPrompt } from "@/features/editor/components/option-bar/tool-prompt";
 import {
   useDocumentState,
@@ -23,7 +24,6 @@ import type { OpeningTool } from "@/tools/building/opening-tool";
 
 import { FlipChips } from "./opening-fields";
 import { OpeningStyleFields } from "./opening-style-fields";
-import { SettingsChip } from "./settings-chip";
 
 function PlacedOpeningOptions({ opening }: { opening: ResolvedOpening }) {
   const { t } = useTranslation();

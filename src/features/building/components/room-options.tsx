@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/chip";
-import { InspectorChip } from "@/features/editor/components/option-bar/select-options";
+import { InspectorChip } from "@/features/editor/components/option-bar/selection-chips";
 import { ToolPrompt } from "@/features/editor/components/option-bar/tool-prompt";
 import { useDocumentState } from "@/features/editor/editor-context";
 import { filterByType } from "@/model/elements";

@@ -3,11 +3,11 @@ import { useStore } from "zustand";
 
 import { SwitchRow } from "@/components/switch-row";
 import { PathOptions } from "@/features/editor/components/option-bar/drawing-options";
+import { SettingsChip } from "@/features/editor/components/option-bar/settings-chip";
 import { useDocumentState, useEditor, useLengthFormat } from "@/features/editor/editor-context";
 import { formatLengthWithUnit } from "@/model/units";
 
 import { RaiseWallsChip } from "./raise-walls-chip";
-import { SettingsChip } from "./settings-chip";
 import { WallStyleFields } from "./wall-style-fields";
 
 export function WallOptions() {

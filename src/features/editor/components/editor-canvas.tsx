@@ -9,9 +9,8 @@ import { DrawingCanvas } from "@/features/canvas-2d/components/drawing-canvas";
 import { AnnotationOverlay } from "@/features/canvas-3d/components/annotation-overlay";
 import { SceneCanvas } from "@/features/canvas-3d/components/scene-canvas";
 import { LightMarkers } from "@/features/render/components/light-markers";
-import { useRenderState } from "@/features/render/hooks/use-render-state";
 
-import { useEditor, useViewState } from "../editor-context";
+import { useEditor, useRenderState, useViewState } from "../editor-context";
 import { useCanvasGesture } from "../hooks/use-canvas-gesture";
 
 function DrawingOverlays() {

@@ -4,9 +4,8 @@ import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { SceneFailureView } from "@/features/canvas-3d/components/scene-failure-view";
 import { Inspector } from "@/features/inspector/components/inspector";
 import { RenderControls } from "@/features/render/components/render-controls";
-import { useRenderState } from "@/features/render/hooks/use-render-state";
 
-import { useEditor, useViewState } from "../editor-context";
+import { useEditor, useRenderState, useViewState } from "../editor-context";
 import { CanvasControls } from "./canvas-controls";
 import { EditorCanvas } from "./editor-canvas";
 import { useRefusalToasts } from "../hooks/use-refusal-toasts";

@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 
 import { useFloatingStyle } from "@/components/use-floating-style";
 import { useDocumentState } from "@/features/editor/editor-context";
-import { ImageScaleOptions } from "@/features/tracing/components/image-scale-options";
 import { TracingControl } from "@/features/tracing/components/tracing-control";
 
 import { LoadingFileRow } from "./loading-file-row";
@@ -27,7 +26,6 @@ export function CanvasStatusControls() {
   return (
     <>
       <TracingControl />
-      <ImageScaleOptions />
       <LoadingIndicator />
     </>
   );

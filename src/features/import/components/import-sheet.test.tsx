@@ -92,6 +92,17 @@ describe("in the Editor", () => {
     expect((await loadSavedProject()).referenceImages[0].transform[0]).toBeCloseTo(11.76);
   });
 
+  test("stops asking for the scale when the import is undone", async () => {
+    const { services } = await renderEditor();
+    await chooseFiles(services, PHOTO_FILE);
+    await pressWhenShown("Place picture");
+    await screen.findByText("Set scale");
+
+    pressControl("Undo");
+
+    expect(screen.queryByText("Set scale")).not.toBeOnTheScreen();
+  });
+
   test("keeps its preview when the phone is rotated", async () => {
     const initialWindow = Dimensions.get("window");
     Dimensions.set({ window: { ...initialWindow, width: 390, height: 844 } });

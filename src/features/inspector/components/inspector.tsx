@@ -6,6 +6,7 @@ import { Sheet } from "@/components/sheet";
 import {
   useDocumentState,
   useEditor,
+  useHasSelection,
   useLengthFormat,
   useToolState,
   useViewState,
@@ -23,7 +24,7 @@ import { SelectionActions } from "./selection-actions";
 export const INSPECTOR_COLLAPSED_HEIGHT = 160;
 
 export function useIsInspectorVisible(): boolean {
-  const hasSelection = useDocumentState((state) => getSelectedElements(state).length > 0);
+  const hasSelection = useHasSelection();
   return useToolState((state) => state.isInspectorOpen) && hasSelection;
 }
 

@@ -6,9 +6,7 @@ import { Chip } from "@/components/chip";
 import { IconButton } from "@/components/icon-button";
 import { Row } from "@/components/row";
 import { GUTTER } from "@/constants/layout";
-import { useEditor } from "@/features/editor/editor-context";
-
-import { useRenderState } from "../hooks/use-render-state";
+import { useEditor, useRenderState } from "@/features/editor/editor-context";
 
 /** The row above the sheet: eye level, and walking or zoom to fit. */
 export function CameraButtons() {

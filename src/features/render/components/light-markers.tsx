@@ -4,11 +4,10 @@ import Svg, { Circle, Ellipse, G, Line, Text } from "react-native-svg";
 import { useColors } from "@/components/color-scheme";
 import { COLORS } from "@/constants/colors";
 import { FONT_FAMILIES } from "@/constants/typography";
-import { useEditor, useViewState } from "@/features/editor/editor-context";
+import { useEditor, useRenderState, useViewState } from "@/features/editor/editor-context";
 import { createRenderViewport } from "@/tools/render/render-camera";
 
 import { usePointLights } from "../hooks/use-point-lights";
-import { useRenderState } from "../hooks/use-render-state";
 
 const MARKER_RADIUS = 14;
 

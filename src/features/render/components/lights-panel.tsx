@@ -16,7 +16,7 @@ import { MAX_POINT_LIGHT_COUNT } from "@/model/presentation";
 import type { Light } from "@/model/schemas/presentation";
 
 import { usePointLights } from "../hooks/use-point-lights";
-import { useRenderedBounds } from "../hooks/use-render-state";
+import { useRenderedBounds } from "../hooks/use-rendered-bounds";
 
 /** How far above the model the height slider reaches, in metres. */
 const HEADROOM = 2;

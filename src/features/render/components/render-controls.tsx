@@ -7,7 +7,7 @@ import { StatusIcon, StatusView } from "@/components/status-view";
 import { useBackButton } from "@/components/use-back-button";
 import { GUTTER } from "@/constants/layout";
 import { SaveFailureBanner } from "@/features/editor/components/top-bar/save-status";
-import { useDocumentState, useEditor } from "@/features/editor/editor-context";
+import { useDocumentState, useEditor, useRenderState } from "@/features/editor/editor-context";
 import { isBounds3Empty } from "@/geometry/bounds3";
 import { getRenderBackdrop } from "@/model/presentation";
 import { closeRenderPreview } from "@/store/render-store";
@@ -16,7 +16,7 @@ import { CameraButtons } from "./camera-buttons";
 import { RenderHeader } from "./render-header";
 import { RenderSheet } from "./render-sheet";
 import { SurfaceMaterialSheet } from "./surface-material-sheet";
-import { useRenderedBounds, useRenderState } from "../hooks/use-render-state";
+import { useRenderedBounds } from "../hooks/use-rendered-bounds";
 
 function EmptyRenderView({ onBack }: { onBack: () => void }) {
   const { t } = useTranslation();

@@ -9,11 +9,10 @@ import { ColorSchemeProvider } from "@/components/color-scheme";
 import { HeaderBar } from "@/components/header-bar";
 import { IconButton } from "@/components/icon-button";
 import { Row } from "@/components/row";
-import { useDocumentState, useEditor } from "@/features/editor/editor-context";
+import { useDocumentState, useEditor, useRenderState } from "@/features/editor/editor-context";
 import { getRenderBackdrop } from "@/model/presentation";
 
 import { RenderImageSheet } from "./render-image-sheet";
-import { useRenderState } from "../hooks/use-render-state";
 
 /** At the default text size, a narrower window has room for the buttons only. */
 const MIN_TITLED_WIDTH = 375;

@@ -12,7 +12,7 @@ import { SheetHandle } from "@/components/sheet-handle";
 import { useFloatingStyle } from "@/components/use-floating-style";
 import { useIsWideLayout } from "@/components/use-is-wide-layout";
 import { SIDE_PANEL_WIDTH } from "@/constants/layout";
-import { useEditor } from "@/features/editor/editor-context";
+import { useEditor, useRenderState } from "@/features/editor/editor-context";
 import { RENDER_PANELS } from "@/store/render-store";
 
 import { LightsPanel } from "./lights-panel";
@@ -20,7 +20,6 @@ import { SectionPanel } from "./section-panel";
 import { SunPanel } from "./sun-panel";
 import { ViewsPanel } from "./views-panel";
 import { useRenderInsets } from "../hooks/use-render-insets";
-import { useRenderState } from "../hooks/use-render-state";
 
 const PANEL_COMPONENTS = {
   sun: SunPanel,

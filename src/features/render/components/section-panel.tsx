@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 
 import { SwitchRow } from "@/components/switch-row";
 import { LengthSlider } from "@/features/editor/components/length-slider";
-import { useEditor } from "@/features/editor/editor-context";
+import { useEditor, useRenderState } from "@/features/editor/editor-context";
 import { roundToStep } from "@/geometry/scalar";
 
-import { useRenderedBounds, useRenderState } from "../hooks/use-render-state";
+import { useRenderedBounds } from "../hooks/use-rendered-bounds";
 
 /** In a single storey, this fraction of the model's height cuts through doors and windows. */
 const INITIAL_HEIGHT_FRACTION = 0.65;

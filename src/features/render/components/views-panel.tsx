@@ -10,14 +10,13 @@ import { ListItem } from "@/components/list-item";
 import { Row } from "@/components/row";
 import { Sheet } from "@/components/sheet";
 import { CommittingTextField } from "@/components/text-field";
-import { useDocumentState, useEditor } from "@/features/editor/editor-context";
+import { useDocumentState, useEditor, useRenderState } from "@/features/editor/editor-context";
 import { addCameraView, removeCameraView, updateCameraView } from "@/model/edits/camera-view-edits";
 import { MAX_NAME_LENGTH } from "@/model/limits";
 import type { CameraView } from "@/model/schemas/presentation";
 import { DEFAULT_RENDER_CAMERA } from "@/tools/render/render-camera";
 
 import { AngleSlider } from "./angle-slider";
-import { useRenderState } from "../hooks/use-render-state";
 
 function ViewMenuSheet({ view, onClose }: { view: CameraView; onClose: () => void }) {
   const { t } = useTranslation();

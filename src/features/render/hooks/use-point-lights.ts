@@ -1,7 +1,5 @@
-import { useDocumentState } from "@/features/editor/editor-context";
+import { useDocumentState, useRenderState } from "@/features/editor/editor-context";
 import { getPointLights } from "@/model/presentation";
-
-import { useRenderState } from "./use-render-state";
 
 /** `selectedIndex` falls back to the last light, and is -1 when there is none. */
 export function usePointLights() {

@@ -5,10 +5,12 @@ import { MoldingOptions, MoldingPathOptions } from "@/features/building/componen
 import { OpeningOptions } from "@/features/building/components/opening-options";
 import { RoomOptions } from "@/features/building/components/room-options";
 import { WallOptions } from "@/features/building/components/wall-options";
+import { ImageScaleOptions } from "@/features/tracing/components/image-scale-options";
 import { OpeningTool } from "@/tools/building/opening-tool";
 import { DimensionTool } from "@/tools/drawing/dimension-tool";
 import { PathTool } from "@/tools/drawing/path-tool";
 import { ShapeTool } from "@/tools/drawing/shape-tool";
+import { ImageScaleTool } from "@/tools/transform/image-scale-tool";
 
 import { DimensionOptions, LabelOptions } from "./annotation-options";
 import { FreehandOptions, PathOptions, ShapeOptions } from "./drawing-options";
@@ -16,7 +18,6 @@ import { FillOptions } from "./fill-options";
 import { ExtrudeOptions, PlanePickerOptions } from "./modeling-options";
 import { SelectOptions } from "./select-options";
 import { StrokeStyleChip } from "./stroke-style-chip";
-import { TemporaryOptionsHost } from "./temporary-options";
 import { ToolPrompt } from "./tool-prompt";
 import { MoveOptions, RotateOptions, ScaleOptions } from "./transform-options";
 import { useEditor, useToolState } from "../../editor-context";
@@ -26,6 +27,8 @@ export const OPTION_BAR_HEIGHT = 60;
 function ActiveToolOptions() {
   const toolId = useToolState((state) => state.activeToolId);
   const tool = useEditor().toolController.tools[toolId];
+  const temporaryTool = useToolState((state) => state.temporaryTool);
+  if (temporaryTool instanceof ImageScaleTool) return <ImageScaleOptions tool={temporaryTool} />;
   if (toolId === "wall") return <WallOptions />;
   if (toolId === "moldingPath") return <MoldingPathOptions />;
   if (tool instanceof OpeningTool) return <OpeningOptions key={toolId} tool={tool} />;
@@ -71,14 +74,12 @@ function ActiveToolOptions() {
 
 /** Belongs to the active tool. It wraps on to a second row where its chips do not fit on one. */
 export function OptionBar() {
-  const hasTemporaryTool = useToolState((state) => state.temporaryTool !== null);
   const { viewStore } = useEditor();
   const reportOverflow = ({ nativeEvent }: LayoutChangeEvent) =>
     viewStore.setState({ optionBarOverflow: nativeEvent.layout.height - OPTION_BAR_HEIGHT });
   return (
     <View testID="option-bar" onLayout={reportOverflow} style={styles.bar}>
-      {!hasTemporaryTool && <ActiveToolOptions />}
-      <TemporaryOptionsHost />
+      <ActiveToolOptions />
     </View>
   );
 }

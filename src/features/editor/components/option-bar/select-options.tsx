@@ -3,15 +3,14 @@ import { useStore } from "zustand";
 
 import { NumberChip } from "@/components/number-field";
 import { RaiseWallsChip } from "@/features/building/components/raise-walls-chip";
-import { useIsInspectorVisible } from "@/features/inspector/components/inspector";
 import { useSizeControls } from "@/features/inspector/hooks/use-size-controls";
 import type { Polyline } from "@/geometry/types";
 import { getSelectedElements, getVisibleElements } from "@/store/document-store";
 import { getWorkingPlane } from "@/store/view-store";
 import type { SelectMode, SelectTool } from "@/tools/selection/select-tool";
-import { deleteSelection } from "@/tools/selection/selection-commands";
 
 import { CommandChip } from "./command-chip";
+import { DeleteChip, InspectorChip } from "./selection-chips";
 import { StrokeActions } from "./stroke-actions";
 import { ToolPrompt } from "./tool-prompt";
 import { useDocumentState, useEditor, useViewState } from "../../editor-context";
@@ -35,33 +34,6 @@ function HoleOptions({ tool, contour }: { tool: SelectTool; contour: Polyline })
         onPress={() => tool.removeActiveHole()}
       />
     </>
-  );
-}
-
-export function DeleteChip() {
-  const { t } = useTranslation();
-  const { context } = useEditor();
-  return (
-    <CommandChip
-      label={t("tools.actions.deleteSelection")}
-      icon="trash-can-outline"
-      isLabelHidden
-      onPress={() => deleteSelection(context)}
-    />
-  );
-}
-
-export function InspectorChip({ isLabelHidden }: { isLabelHidden?: boolean }) {
-  const { t } = useTranslation();
-  const { toolStore } = useEditor();
-  if (useIsInspectorVisible()) return null;
-  return (
-    <CommandChip
-      label={t("inspector.title")}
-      icon="tune"
-      isLabelHidden={isLabelHidden}
-      onPress={() => toolStore.setState({ isInspectorOpen: true })}
-    />
   );
 }
 

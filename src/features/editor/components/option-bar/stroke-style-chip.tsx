@@ -1,15 +1,13 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Svg, { Line } from "react-native-svg";
 
-import { Chip } from "@/components/chip";
-import { Sheet } from "@/components/sheet";
 import {
   StrokeStyleFields,
   useStrokeColor,
 } from "@/features/inspector/components/fields/stroke-style-fields";
 import { getActiveLayer } from "@/store/document-store";
 
+import { SettingsChip } from "./settings-chip";
 import { useDocumentState, useEditor, useToolState } from "../../editor-context";
 
 /** Shows and changes the width, colour and dashing of the next stroke. */
@@ -19,7 +17,6 @@ export function StrokeStyleChip() {
   const style = useToolState((state) => state.strokeStyle);
   const layerId = useDocumentState((state) => getActiveLayer(state).id);
   const color = useStrokeColor(style, layerId);
-  const [isOpen, setIsOpen] = useState(false);
   const sample = (
     <Svg width={20} height={12}>
       <Line
@@ -35,28 +32,17 @@ export function StrokeStyleChip() {
     </Svg>
   );
   return (
-    <>
-      <Chip
-        label={t("tools.actions.lineStyle")}
-        accessory={sample}
-        isFloating
-        isLabelHidden
-        onPress={() => setIsOpen(true)}
+    <SettingsChip
+      title={t("tools.actions.lineStyle")}
+      label={t("tools.actions.lineStyle")}
+      accessory={sample}
+      isLabelHidden
+    >
+      <StrokeStyleFields
+        style={style}
+        layerId={layerId}
+        onChange={(changes) => toolStore.setState({ strokeStyle: { ...style, ...changes } })}
       />
-      {isOpen && (
-        <Sheet
-          title={t("tools.actions.lineStyle")}
-          closeButton="done"
-          backdrop="clear"
-          onClose={() => setIsOpen(false)}
-        >
-          <StrokeStyleFields
-            style={style}
-            layerId={layerId}
-            onChange={(changes) => toolStore.setState({ strokeStyle: { ...style, ...changes } })}
-          />
-        </Sheet>
-      )}
-    </>
+    </SettingsChip>
   );
 }

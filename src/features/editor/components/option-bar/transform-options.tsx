@@ -5,21 +5,20 @@ import { useStore } from "zustand";
 import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
 import { NumberChip } from "@/components/number-field";
-import { getSelectedElements } from "@/store/document-store";
 import { getWorkingPlane } from "@/store/view-store";
 import type { TransformTool } from "@/tools/transform/transform-tool";
 
 import { CommandChip } from "./command-chip";
-import { InspectorChip } from "./select-options";
+import { InspectorChip } from "./selection-chips";
 import { PromptPill, ToolPrompt } from "./tool-prompt";
-import { useDocumentState, useEditor, useProjectUnit, useViewState } from "../../editor-context";
+import { useEditor, useHasSelection, useProjectUnit, useViewState } from "../../editor-context";
 import { DirectionKeypadSheet } from "../keypads/direction-keypad-sheet";
 
 /** `children` is the control for the typed value. A second row would cover the Scale tile. */
 function TransformOptions({ tool, children }: { tool: TransformTool; children: ReactNode }) {
   const { t } = useTranslation();
   const isCopy = useStore(tool.store, (state) => state.isCopy);
-  const hasSelection = useDocumentState((state) => getSelectedElements(state).length > 0);
+  const hasSelection = useHasSelection();
   if (!hasSelection) return <ToolPrompt step="subject" />;
   return (
     <>
