@@ -51,11 +51,15 @@ export function mergeBounds3(a: Bounds3, b: Bounds3): Bounds3 {
 }
 
 /** Enlarges `target` in place until it contains `bounds`. */
-export function extendBounds3(target: MutableBounds3, { min, max }: Bounds3): void {
-  for (let axis = 0; axis < 3; axis++) {
-    if (min[axis] < target.min[axis]) target.min[axis] = min[axis];
-    if (max[axis] > target.max[axis]) target.max[axis] = max[axis];
-  }
+export function extendBounds3(target: MutableBounds3, bounds: Bounds3): void {
+  const { min: targetMin, max: targetMax } = target;
+  const { min, max } = bounds;
+  if (min[0] < targetMin[0]) targetMin[0] = min[0];
+  if (min[1] < targetMin[1]) targetMin[1] = min[1];
+  if (min[2] < targetMin[2]) targetMin[2] = min[2];
+  if (max[0] > targetMax[0]) targetMax[0] = max[0];
+  if (max[1] > targetMax[1]) targetMax[1] = max[1];
+  if (max[2] > targetMax[2]) targetMax[2] = max[2];
 }
 
 export function getBounds3Center(bounds: Bounds3): Point3 {

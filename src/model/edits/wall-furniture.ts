@@ -3,6 +3,7 @@ import type { Point2 } from "@/geometry/types";
 import {
   addVectors,
   arePointsEqual,
+  getDistance,
   getUnitVector,
   roundPoint,
   scaleVector,
@@ -22,6 +23,9 @@ import {
 import type { Furniture, Wall } from "../schemas/building";
 
 function isBackAgainstWall({ level, position, rotation, size }: Furniture, wall: Wall): boolean {
+  // Every piece of the project is tested, so a cheap test comes first.
+  const reach = getWallLength(wall) + wall.thickness + size.depth;
+  if (getDistance(wall.start, position) > reach) return false;
   const side = getNearestSide(wall, position);
   const [distance] = toWallPoint(wall, position);
   return (
