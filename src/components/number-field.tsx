@@ -49,11 +49,13 @@ function useKeypad({ label, value, unit, onCommit }: NumberControlProps) {
 interface NumberFieldProps extends NumberControlProps {
   /** A short name inside the box, such as "X". It replaces the label above the box. */
   prefix?: string;
+  /** For a narrow field whose group names the unit. */
+  isUnitHidden?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A text input that opens the app's keypad. It shares the width of the `Row` that holds it. */
-export function NumberField({ prefix, style, ...controlProps }: NumberFieldProps) {
+export function NumberField({ prefix, isUnitHidden, style, ...controlProps }: NumberFieldProps) {
   const { label, onCommit } = controlProps;
   const { entry, isOpen, openKeypad, closeKeypad, keypadSheet } = useKeypad(controlProps);
 
@@ -66,7 +68,7 @@ export function NumberField({ prefix, style, ...controlProps }: NumberFieldProps
       <Pressable accessible={false} focusable={false} onPress={openKeypad}>
         <FieldBox
           prefix={prefix}
-          suffix={entry.isEdited ? undefined : entry.format.symbol}
+          suffix={entry.isEdited || isUnitHidden ? undefined : entry.format.symbol}
           isFocused={isOpen}
         >
           <FieldInput

@@ -44,13 +44,16 @@ export function PlacementFields({ elements }: { elements: readonly ResolvedEleme
 
   return (
     <>
-      <FieldGroup label={t("inspector.position")}>
+      <FieldGroup
+        label={t("common.unitWithSymbol", { name: t("inspector.position"), symbol: unit })}
+      >
         <Row>
           {AXES.map(({ name, direction }, index) => (
             <NumberField
               key={name}
               label={name}
               prefix={name}
+              isUnitHidden
               value={bounds.min[index]}
               unit={unit}
               onCommit={(value) =>
