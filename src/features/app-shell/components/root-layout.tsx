@@ -7,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ToastHost } from "@/components/toast";
+import { useIsWideLayout } from "@/components/use-is-wide-layout";
 import { EDITOR_BAR_HEIGHT, HEADER_HEIGHT } from "@/constants/layout";
 import { createI18n } from "@/i18n/create-i18n";
 import { resolveLanguage } from "@/i18n/languages";
@@ -46,6 +47,7 @@ export function RootLayout() {
 function RouteToastHost() {
   const insets = useSafeAreaInsets();
   const [firstSegment] = useSegments();
-  const barHeight = firstSegment === "editor" ? EDITOR_BAR_HEIGHT : HEADER_HEIGHT;
+  const isWide = useIsWideLayout();
+  const barHeight = firstSegment === "editor" && !isWide ? EDITOR_BAR_HEIGHT : HEADER_HEIGHT;
   return <ToastHost topOffset={insets.top + barHeight + TOAST_MARGIN} />;
 }

@@ -9,6 +9,7 @@ import { ColorSchemeProvider } from "@/components/color-scheme";
 import { HeaderBar } from "@/components/header-bar";
 import { IconButton } from "@/components/icon-button";
 import { Row } from "@/components/row";
+import { useIsLandscapePhone } from "@/components/use-is-landscape-phone";
 import { useDocumentState, useEditor, useRenderState } from "@/features/editor/editor-context";
 import { getRenderBackdrop } from "@/model/presentation";
 
@@ -52,7 +53,9 @@ export function RenderHeader({ canSave, onBack }: { canSave: boolean; onBack: ()
   // Indoors the title would lie on surfaces of any colour.
   const isEyeLevel = useRenderState((state) => state.camera?.isEyeLevel);
   const { width, fontScale } = useWindowDimensions();
-  const isTitleVisible = width >= MIN_TITLED_WIDTH * fontScale && !isEyeLevel;
+  // In landscape a side panel would cover half of the title.
+  const isLandscapePhone = useIsLandscapePhone();
+  const isTitleVisible = width >= MIN_TITLED_WIDTH * fontScale && !isEyeLevel && !isLandscapePhone;
   const [isSaving, setIsSaving] = useState(false);
   return (
     <ColorSchemeProvider value={backdrop}>

@@ -11,6 +11,7 @@ import { Notice } from "@/components/notice";
 import { Row } from "@/components/row";
 import { Sheet } from "@/components/sheet";
 import { showToast } from "@/components/toast";
+import { useIsLandscapePhone } from "@/components/use-is-landscape-phone";
 import { useApp } from "@/features/app-shell/app-context";
 import { describeError } from "@/i18n/describe-error";
 
@@ -41,8 +42,15 @@ function useImageState(isLarge: boolean): ImageState {
 function ImagePreview({ image, onRetry }: { image: ImageState; onRetry: () => void }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isCompact = useIsLandscapePhone();
   return (
-    <View style={[styles.preview, { backgroundColor: colors.separator }]}>
+    <View
+      style={[
+        styles.preview,
+        isCompact ? styles.compactPreview : styles.fullPreview,
+        { backgroundColor: colors.separator },
+      ]}
+    >
       {image.status === "rendering" && (
         <ActivityIndicator
           aria-label={t("render.image.rendering")}
@@ -160,7 +168,6 @@ const styles = StyleSheet.create({
   sizeRow: { gap: 12 },
   sizeDescription: { flex: 1 },
   preview: {
-    aspectRatio: LARGE_IMAGE_SIZE.width / LARGE_IMAGE_SIZE.height,
     padding: 20,
     gap: 12,
     borderRadius: 18,
@@ -168,5 +175,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  fullPreview: { aspectRatio: LARGE_IMAGE_SIZE.width / LARGE_IMAGE_SIZE.height },
+  compactPreview: { minHeight: 112 },
   message: { textAlign: "center" },
 });
