@@ -54,7 +54,7 @@ export function buildRoom(overrides: Partial<Room> = {}): Room {
   };
 }
 
-export function buildSampleProject(): Project {
+export function buildSampleFlat(): Project {
   const options = {
     createId: createSequentialIds("sample"),
     createdAt: new Date("2027-01-08T09:00:00Z"),

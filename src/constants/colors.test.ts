@@ -1,4 +1,4 @@
-import { getContrastRatio } from "@/display-list/picture/palette";
+import { getContrastRatio } from "@/model/color";
 
 import { COLORS } from "./colors";
 

@@ -1,4 +1,5 @@
-import type { Bounds3, Point3 } from "./types";
+import { transformPoint3 } from "./matrix4";
+import type { Bounds3, Matrix4, Point3 } from "./types";
 import { interpolatePoints3, subtractVectors3 } from "./vector3";
 
 interface MutableBounds3 {
@@ -78,4 +79,8 @@ export function getBounds3Corners({ min, max }: Bounds3): Point3[] {
     [max[0], max[1], z],
     [min[0], max[1], z],
   ]);
+}
+
+export function transformBounds3(matrix: Matrix4, bounds: Bounds3): Bounds3 {
+  return getBounds3(getBounds3Corners(bounds).map((corner) => transformPoint3(matrix, corner)));
 }

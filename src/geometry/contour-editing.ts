@@ -15,7 +15,9 @@ import {
 /** Two segments form a right angle when the cosine between them is below this. */
 const RIGHT_ANGLE_TOLERANCE = 1e-3;
 
-export type SegmentEnd = "start" | "end";
+export const SEGMENT_ENDS = ["start", "end"] as const;
+
+export type SegmentEnd = (typeof SEGMENT_ENDS)[number];
 
 /**
  * Moves one end of a segment along it. The segments that meet that end at a right angle move with

@@ -21,3 +21,8 @@ export function getLuminance(color: string): number {
   });
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
+
+export function getContrastRatio(a: string, b: string): number {
+  const ratio = (getLuminance(a) + 0.05) / (getLuminance(b) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}

@@ -1,8 +1,9 @@
 import { parseObj } from "@/formats/obj/parse-obj";
+import { transformBounds3 } from "@/geometry/bounds3";
 import { buildImportedAsset } from "@test/builders";
 import { buildObjBox } from "@test/model-files";
 
-import { suggestModelUnitScale, tiltModel, transformModelBounds } from "./model-placement";
+import { suggestModelUnitScale, tiltModel } from "./model-placement";
 
 test.each([
   [2, 1],
@@ -17,5 +18,5 @@ test("a tilted model keeps the centre of its underside", () => {
 
   const { transform } = tiltModel(buildImportedAsset(), model);
 
-  expect(transformModelBounds(model, transform)).toEqual({ min: [0, -2, 0], max: [2, -1, 3] });
+  expect(transformBounds3(transform, model.bounds)).toEqual({ min: [0, -2, 0], max: [2, -1, 3] });
 });

@@ -1,17 +1,11 @@
-import {
-  getBounds3,
-  getBounds3Center,
-  getBounds3Corners,
-  getBounds3Size,
-} from "@/geometry/bounds3";
+import { getBounds3Center, getBounds3Size, transformBounds3 } from "@/geometry/bounds3";
 import {
   createBasisMatrix,
   createTranslation,
   IDENTITY_MATRIX4,
   multiplyMatrices4,
-  transformPoint3,
 } from "@/geometry/matrix4";
-import type { Bounds3, Matrix4, Point3 } from "@/geometry/types";
+import type { Matrix4, Point3 } from "@/geometry/types";
 import { subtractVectors3, WORLD_ORIGIN, X_AXIS, Y_AXIS } from "@/geometry/vector3";
 
 import type { ParsedModel } from "./parsed-model";
@@ -39,13 +33,9 @@ export function suggestModelUnitScale(model: ParsedModel): number {
   return longestSide <= MAX_SIDE_IN_CENTIMETERS ? METERS_PER_UNIT.cm : METERS_PER_UNIT.mm;
 }
 
-export function transformModelBounds(model: ParsedModel, matrix: Matrix4): Bounds3 {
-  return getBounds3(getBounds3Corners(model.bounds).map((point) => transformPoint3(matrix, point)));
-}
-
 /** Returns the centre of the underside of the model's bounding box, in the world. */
 export function getModelBase(asset: ImportedAsset, model: ParsedModel): Point3 {
-  const bounds = transformModelBounds(model, getAssetMatrix(asset));
+  const bounds = transformBounds3(getAssetMatrix(asset), model.bounds);
   const [x, y] = getBounds3Center(bounds);
   return [x, y, bounds.min[2]];
 }

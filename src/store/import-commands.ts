@@ -1,16 +1,11 @@
-import { getBounds3Size } from "@/geometry/bounds3";
+import { getBounds3Size, transformBounds3 } from "@/geometry/bounds3";
 import { createTranslation, multiplyMatrices4 } from "@/geometry/matrix4";
 import { getPlaneMatrix, toPlanePoint, toWorldPoint } from "@/geometry/plane";
 import type { Point3 } from "@/geometry/types";
 import { getWorldBounds } from "@/meshes/element-mesh";
 import { addElements } from "@/model/edits/element-edits";
 import type { ElementIdentity } from "@/model/elements";
-import {
-  setModelBase,
-  transformModelBounds,
-  UP_AXIS_MATRICES,
-  type UpAxis,
-} from "@/model/model-placement";
+import { setModelBase, UP_AXIS_MATRICES, type UpAxis } from "@/model/model-placement";
 import { getAssetMatrix } from "@/model/resolved-elements";
 import type { ImportedAsset, ReferenceImage } from "@/model/schemas/elements";
 import {
@@ -78,7 +73,7 @@ function createModelAsset(
     hiddenLayerNames: [],
     materialId: null,
   };
-  const [width, depth] = getBounds3Size(transformModelBounds(model, getAssetMatrix(asset)));
+  const [width, depth] = getBounds3Size(transformBounds3(getAssetMatrix(asset), model.bounds));
   const setback = view.viewMode === "elevation" ? Math.hypot(width, depth) / 2 : 0;
   const [x, y] = getViewCenter(view);
   const { normal } = view.planes.elevation;

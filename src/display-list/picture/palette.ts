@@ -1,4 +1,4 @@
-import { getLuminance, mixColors, parseChannels } from "@/model/color";
+import { getContrastRatio, mixColors, parseChannels } from "@/model/color";
 import { muteDrawingColor } from "@/model/parsed-drawing";
 
 import type { Paint } from "../types";
@@ -9,11 +9,6 @@ const MIN_LINE_CONTRAST = 1.9;
 
 /** How far an imported drawing's colours, ink included, move toward the muted colour. */
 const UNDERLAY_MUTING = 0.3;
-
-export function getContrastRatio(a: string, b: string): number {
-  const ratio = (getLuminance(a) + 0.05) / (getLuminance(b) + 0.05);
-  return Math.max(ratio, 1 / ratio);
-}
 
 function isNeutralColor(color: string): boolean {
   const channels = parseChannels(color);

@@ -4,7 +4,7 @@ import { createRectangle } from "@/geometry/shapes";
 import { getElementMesh } from "@/meshes/element-mesh";
 import { resolveVisibleElements } from "@/model/resolved-elements";
 import { buildSolid } from "@test/builders";
-import { buildSampleFlat } from "@test/export-sources";
+import { buildSampleFlat } from "@test/building-fixtures";
 
 import { DrawingIndex } from "../drawing-index";
 import { buildElementDrawing } from "../element-drawing";

@@ -1,7 +1,6 @@
 import { getBounds, getBoundsCorners } from "@/geometry/bounds";
-import { getBounds3, getBounds3Corners } from "@/geometry/bounds3";
+import { transformBounds3 } from "@/geometry/bounds3";
 import { clipToHalfPlane } from "@/geometry/contour-clipping";
-import { transformPoint3 } from "@/geometry/matrix4";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Bounds, Bounds3, Contour, Plane, Point2 } from "@/geometry/types";
 
@@ -19,10 +18,7 @@ export interface ViewBox {
 const MAX_PIECE_COUNT = 64;
 
 export function getViewBox(worldBounds: Bounds3, plane: Plane): ViewBox {
-  const viewMatrix = getViewMatrix(plane);
-  const { min, max } = getBounds3(
-    getBounds3Corners(worldBounds).map((corner) => transformPoint3(viewMatrix, corner)),
-  );
+  const { min, max } = transformBounds3(getViewMatrix(plane), worldBounds);
   return { bounds: { minX: min[0], minY: min[1], maxX: max[0], maxY: max[1] }, nearestZ: max[2] };
 }
 

@@ -1,3 +1,4 @@
+import { transformBounds3 } from "@/geometry/bounds3";
 import { composeMatrix2, transformPolygon, transformPolylines } from "@/geometry/matrix2";
 import { createTranslation, getMatrixColumn, multiplyMatrices4 } from "@/geometry/matrix4";
 import { GROUND_PLANE } from "@/geometry/plane";
@@ -7,7 +8,6 @@ import { transformPositions } from "@/meshes/mesh-transform";
 import { buildModelMesh } from "@/meshes/model-mesh";
 import { memoizeByIdentity } from "@/model/identity-cache";
 import { memoizeByValue } from "@/model/memoize-by-value";
-import { transformModelBounds } from "@/model/model-placement";
 import type { ParsedModel } from "@/model/parsed-model";
 
 import type { DrawingView } from "../types";
@@ -69,7 +69,7 @@ export function getModelSection(
   const viewMatrix = multiplyMatrices4(getViewMatrix(view.plane), worldMatrix);
   const [x, y, z] = getMatrixColumn(viewMatrix, 3);
   const linearMatrix = multiplyMatrices4(createTranslation([-x, -y, -z]), viewMatrix);
-  const nearestZ = transformModelBounds(model, linearMatrix).max[2];
+  const nearestZ = transformBounds3(linearMatrix, model.bounds).max[2];
   const section = buildSection(linearMatrix, Math.min(view.cutDistance - z, nearestZ));
   const translation = composeMatrix2([x, y]);
   return {

@@ -8,7 +8,8 @@ import { decodePDFRawStream, PDFDocument, PDFRawStream } from "@cantoo/pdf-lib";
 
 import { getBounds, getBoundsSize } from "@/geometry/bounds";
 import { buildFill, buildLabel, buildStroke } from "@test/builders";
-import { buildExportSource, buildSampleFlat } from "@test/export-sources";
+import { buildSampleFlat } from "@test/building-fixtures";
+import { buildExportSource } from "@test/export-sources";
 
 import { nodeBundledAssets } from "../../../dev/services/node-bundled-assets";
 import { TaskCancelledError } from "../time-slices";

@@ -1,7 +1,7 @@
 import Flatbush from "flatbush";
 
 import { expandBounds } from "../bounds";
-import type { SegmentEnd } from "../contour-editing";
+import { SEGMENT_ENDS, type SegmentEnd } from "../contour-editing";
 import {
   clipSegmentToBounds,
   getDistanceToSegment,
@@ -35,8 +35,6 @@ interface StripNode {
   gaps: Segment[];
   neighbors: StripNode[];
 }
-
-const SEGMENT_ENDS = ["start", "end"] as const;
 
 /** In metres: a garage door between two ends, a wide window, and a door beside a corner. */
 const MAX_GAP_WIDTHS = { toFreeEnd: 5, toCollinearCorner: 2.5, toSide: 1.3 };

@@ -1,4 +1,5 @@
 import { doBoundsIntersect, getBounds } from "@/geometry/bounds";
+import { SEGMENT_ENDS } from "@/geometry/contour-editing";
 import { intersectLines } from "@/geometry/segment";
 import { GAP_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
 import type { Point2 } from "@/geometry/types";
@@ -43,8 +44,6 @@ export interface WallChange {
   readonly before: Wall;
   readonly after: Wall;
 }
-
-const WALL_ENDS = ["start", "end"] as const;
 
 /** Two directions are parallel, or perpendicular, within this sine of their angle. */
 export const ANGLE_TOLERANCE = 1e-3;
@@ -99,11 +98,11 @@ export function stretchJoinedWalls(project: Project, changes: readonly WallChang
     const searchWalls = createWallSearch(project, before.level);
     const neighbors = searchWalls(getJoinBounds(before)).filter(canStretch);
     if (neighbors.length === 0) continue;
-    const displacements = WALL_ENDS.map((end) => subtractVectors(after[end], before[end]));
+    const displacements = SEGMENT_ENDS.map((end) => subtractVectors(after[end], before[end]));
     const isSlide =
       arePointsEqual(displacements[0], displacements[1]) &&
       !arePointsEqual(before.start, after.start);
-    WALL_ENDS.forEach((end, index) => {
+    SEGMENT_ENDS.forEach((end, index) => {
       const displacement = displacements[index];
       const ends = findCornerEnds({ wall: before, end }, searchWalls).filter(({ wall }) =>
         canStretch(wall),
@@ -112,7 +111,7 @@ export function stretchJoinedWalls(project: Project, changes: readonly WallChang
         moveEnd(other, addVectors(other.wall[other.end], displacement), after);
       }
     });
-    for (const wallEnd of neighbors.flatMap((wall) => WALL_ENDS.map((end) => ({ wall, end })))) {
+    for (const wallEnd of neighbors.flatMap((wall) => SEGMENT_ENDS.map((end) => ({ wall, end })))) {
       if (findAbuttedWall(wallEnd, () => [before])) {
         moveEnd(wallEnd, wallEnd.wall[wallEnd.end], after);
       }

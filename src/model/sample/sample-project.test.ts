@@ -1,5 +1,5 @@
 import { getElementMesh } from "@/meshes/element-mesh";
-import { buildSampleProject, getRoomAreas } from "@test/building-fixtures";
+import { buildSampleFlat, getRoomAreas } from "@test/building-fixtures";
 
 import { getLampLights } from "../lamp-lights";
 import { getMaterial } from "../materials";
@@ -7,7 +7,7 @@ import { fromProjectFile, toProjectFile } from "../project";
 import { resolveVisibleElements } from "../resolved-elements";
 import { projectFileSchema } from "../schemas/project";
 
-const project = buildSampleProject();
+const project = buildSampleFlat();
 const elements = resolveVisibleElements(project, new Map());
 
 test("has a living room, a bedroom and a bathroom of their drawn sizes", () => {

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { ListItem } from "@/components/list-item";
 import { useProjectUnit } from "@/features/editor/editor-context";
 import { useElementUpdate } from "@/features/inspector/hooks/use-element-update";
-import { getBounds3Size } from "@/geometry/bounds3";
+import { getBounds3Size, transformBounds3 } from "@/geometry/bounds3";
 import { createRotation, multiplyMatrices4 } from "@/geometry/matrix4";
 import { WORLD_ORIGIN, Z_AXIS } from "@/geometry/vector3";
 import { getElementOrientation } from "@/model/element-transform";
-import { tiltModel, transformModelBounds } from "@/model/model-placement";
+import { tiltModel } from "@/model/model-placement";
 import type { ParsedModel } from "@/model/parsed-model";
 import { getAssetMatrix } from "@/model/resolved-elements";
 import type { ImportedAsset } from "@/model/schemas/elements";
@@ -21,7 +21,10 @@ export function ModelActions({ asset, model }: { asset: ImportedAsset; model: Pa
   const formatSize = useSizeFormat(useProjectUnit());
   const updateAsset = useElementUpdate([asset]);
   const alignment = createRotation(WORLD_ORIGIN, Z_AXIS, -getElementOrientation(asset).rotation);
-  const bounds = transformModelBounds(model, multiplyMatrices4(alignment, getAssetMatrix(asset)));
+  const bounds = transformBounds3(
+    multiplyMatrices4(alignment, getAssetMatrix(asset)),
+    model.bounds,
+  );
   return (
     <>
       <ValueRow label={t("importing.modelSize")} value={formatSize(getBounds3Size(bounds))} />

@@ -12,9 +12,9 @@ import {
   buildSolid,
   buildStroke,
 } from "@test/builders";
-import { buildOpening, buildRoomWalls } from "@test/building-fixtures";
+import { buildOpening, buildRoomWalls, buildSampleFlat } from "@test/building-fixtures";
 import { parseDxfBytes } from "@test/dxf-builder";
-import { buildExportSource, buildSampleFlat } from "@test/export-sources";
+import { buildExportSource } from "@test/export-sources";
 import { FRONT_PLANE } from "@test/mesh-builders";
 
 import { suggestDrawingUnit } from "../drawing-units";

@@ -9,15 +9,10 @@ import { Notice } from "@/components/notice";
 import { paintModelPreview } from "@/display-list/picture/paint-model-preview";
 import type { Picture } from "@/display-list/picture/types";
 import { runInTimeSlices, TaskCancelledError } from "@/formats/time-slices";
-import { getBounds3Size } from "@/geometry/bounds3";
+import { getBounds3Size, transformBounds3 } from "@/geometry/bounds3";
 import { scaleVector3 } from "@/geometry/vector3";
 import { describeError } from "@/i18n/describe-error";
-import {
-  suggestModelUnitScale,
-  transformModelBounds,
-  UP_AXIS_MATRICES,
-  type UpAxis,
-} from "@/model/model-placement";
+import { suggestModelUnitScale, UP_AXIS_MATRICES, type UpAxis } from "@/model/model-placement";
 import type { ParsedModel } from "@/model/parsed-model";
 import type { ProjectUnit } from "@/model/units";
 import type { ModelSource } from "@/persistence/import-source";
@@ -100,7 +95,7 @@ export function ModelForm({ source, unit, confirmLabel, onConfirm, onPickFiles }
   const formatSize = useSizeFormat(unit);
   const [unitScale, setUnitScale] = useState(() => suggestModelUnitScale(model));
   const [upAxis, setUpAxis] = useState<UpAxis>("y");
-  const fileSize = getBounds3Size(transformModelBounds(model, UP_AXIS_MATRICES[upAxis]));
+  const fileSize = getBounds3Size(transformBounds3(UP_AXIS_MATRICES[upAxis], model.bounds));
   return (
     <>
       <ModelPreview model={model} upAxis={upAxis} />
