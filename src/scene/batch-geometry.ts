@@ -1,34 +1,57 @@
-import { BufferAttribute, BufferGeometry, Color, Mesh } from "three";
+import { Box3, BufferAttribute, BufferGeometry, Color, Mesh, Sphere, Vector3 } from "three";
 
+import { getPositionBounds, mergeBounds3 } from "@/geometry/bounds3";
+import { roundToStep } from "@/geometry/scalar";
 import type { Point3 } from "@/geometry/types";
 import { readPoint3 } from "@/geometry/vector3";
 import type { Surface, TriangleMesh } from "@/meshes/types";
+import { memoizeByIdentity } from "@/model/identity-cache";
 
 // GL holds 32-bit floats, so positions are stored relative to an `origin` near them.
 
-/** Concatenates arrays of x, y, z triples. */
-export function concatenatePositions(
-  arrays: readonly Float64Array[],
-  origin: Point3,
-): Float32Array {
-  const positions = new Float32Array(arrays.reduce((length, array) => length + array.length, 0));
-  const [originX, originY, originZ] = origin;
-  let offset = 0;
-  for (const array of arrays) {
+/** Origins are multiples of this many metres, so that a rebuilt batch usually keeps its origin. */
+const ORIGIN_STEP = 500;
+
+export function getBatchOrigin(positions: Float64Array): Point3 {
+  const [x, y, z] = readPoint3(positions, 0).map((value) => roundToStep(value, ORIGIN_STEP));
+  return [x, y, z];
+}
+
+/** Cached, so that rebuilding a batch only copies the parts that have not changed. */
+const getRelativePositions = memoizeByIdentity(
+  (array: Float64Array, originX: number, originY: number, originZ: number) => {
+    const positions = new Float32Array(array.length);
     for (let index = 0, length = array.length; index < length; index += 3) {
-      positions[offset++] = array[index] - originX;
-      positions[offset++] = array[index + 1] - originY;
-      positions[offset++] = array[index + 2] - originZ;
+      positions[index] = array[index] - originX;
+      positions[index + 1] = array[index + 1] - originY;
+      positions[index + 2] = array[index + 2] - originZ;
     }
+    return { positions, bounds: getPositionBounds(positions) };
+  },
+);
+
+/** Concatenates arrays of x, y, z triples. three's own bounding volumes are slow on Hermes. */
+export function concatenatePositions(arrays: readonly Float64Array[], origin: Point3) {
+  const parts = arrays.map((array) => getRelativePositions(array, ...origin));
+  const { min, max } = parts.map((part) => part.bounds).reduce(mergeBounds3);
+  const boundingBox = new Box3(new Vector3(...min), new Vector3(...max));
+  const volumes = { boundingBox, boundingSphere: boundingBox.getBoundingSphere(new Sphere()) };
+  if (parts.length === 1) return { positions: parts[0].positions, volumes };
+
+  const positions = new Float32Array(arrays.reduce((length, array) => length + array.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    positions.set(part.positions, offset);
+    offset += part.positions.length;
   }
-  return positions;
+  return { positions, volumes };
 }
 
 export function createTriangleGeometry(
   meshes: readonly TriangleMesh[],
   origin: Point3,
 ): BufferGeometry {
-  const positions = concatenatePositions(
+  const { positions, volumes } = concatenatePositions(
     meshes.map((mesh) => mesh.positions),
     origin,
   );
@@ -46,7 +69,7 @@ export function createTriangleGeometry(
     }
     vertexOffset += mesh.positions.length / 3;
   }
-  return new BufferGeometry()
+  return Object.assign(new BufferGeometry(), volumes)
     .setAttribute("position", new BufferAttribute(positions, 3))
     .setAttribute("normal", new BufferAttribute(normals, 3))
     .setAttribute("uv", new BufferAttribute(uvs, 2))
@@ -71,7 +94,7 @@ export function createColorAttribute(surfaces: readonly Surface[]): BufferAttrib
 }
 
 export function createTriangleObject(meshes: readonly TriangleMesh[]): Mesh {
-  const origin = readPoint3(meshes[0].positions, 0);
+  const origin = getBatchOrigin(meshes[0].positions);
   const object = new Mesh(createTriangleGeometry(meshes, origin));
   object.position.fromArray(origin);
   return object;

@@ -18,7 +18,7 @@ interface BatchSetOptions<Part, Item> {
 
 // An edit rebuilds one batch, so these bound its cost.
 const MAX_PART_COUNT = 256;
-const MAX_VERTEX_COUNT = 40_000;
+const MAX_VERTEX_COUNT = 16_000;
 
 /** Merges many parts into few objects, and rebuilds only the objects whose parts changed. */
 export class BatchSet<Part extends object, Item extends BatchObject> {

@@ -121,7 +121,7 @@ test("caps a cut solid at the height of its clipping plane", async () => {
 
   const findObject = (type) => objects.find(({ material }) => material.type === type);
   expect(findObject("MeshStandardMaterial").material.clippingPlanes[0].constant).toBeCloseTo(1.2);
-  expect(findObject("MeshBasicMaterial").position.z).toBeCloseTo(1.2);
+  expect(findObject("MeshBasicMaterial").geometry.boundingBox.max.z).toBeCloseTo(1.2);
 });
 
 test("draws the smaller of two overlapping fills in front, even when it was there first", async () => {
