@@ -5,7 +5,7 @@ import { getPolygonArea } from "@/geometry/polygon";
 import { findEnclosingRegion } from "@/geometry/regions/find-enclosing-region";
 import { createCircle, createRectangle } from "@/geometry/shapes";
 import { getDistance, roundPoint } from "@/geometry/vector2";
-import { PATTERN_IDS } from "@/model/patterns";
+import { PATTERN_IDS } from "@/model/patterns/patterns";
 import { buildFill } from "@test/builders";
 import { createSegmentSource } from "@test/segment-sources";
 

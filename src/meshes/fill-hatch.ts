@@ -1,6 +1,6 @@
 import { buildHatch, type HatchOptions } from "@/geometry/hatch/build-hatch";
 import { composeMatrix2 } from "@/geometry/matrix2";
-import { getPattern } from "@/model/patterns";
+import { getPattern } from "@/model/patterns/patterns";
 import type { Fill } from "@/model/schemas/elements";
 
 /** In points. */

@@ -1,7 +1,11 @@
 import fc from "fast-check";
 
 import { IDENTITY_MATRIX4 } from "@/geometry/matrix4";
-import { createOpeningContour, OPENING_SHAPES, type OpeningShape } from "@/model/opening-shapes";
+import {
+  createOpeningContour,
+  OPENING_SHAPES,
+  type OpeningShape,
+} from "@/model/building/opening-shapes";
 import { getSignedVolume } from "@test/mesh-measures";
 
 import { buildDoorMesh, buildWindowMesh } from "./joinery-mesh";

@@ -14,15 +14,15 @@ import { createRectangle } from "@/geometry/shapes";
 import { POINT_TOLERANCE } from "@/geometry/tolerances";
 import type { Contour, Matrix4, Point2, Polygon, Segment } from "@/geometry/types";
 import { X_AXIS, Y_AXIS } from "@/geometry/vector3";
-import { createCylinder } from "@/model/furniture/primitives";
-import { memoizeByValue } from "@/model/memoize-by-value";
 import {
   ARCHITRAVE_MARGIN,
   DOOR_LEAF_THICKNESS,
   type DoorOperation,
   getFrameWidth,
   getWindowLayout,
-} from "@/model/opening-shapes";
+} from "@/model/building/opening-shapes";
+import { createCylinder } from "@/model/furniture/primitives";
+import { memoizeByValue } from "@/model/memoize-by-value";
 
 import { buildExtrusion } from "./extrusion/extrusion";
 import { buildLoftMesh } from "./loft-mesh";

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { sampleArc } from "@/geometry/arc-sampling";
 import { findSelfIntersection } from "@/geometry/contour-intersection";
 import { createRectangle } from "@/geometry/shapes";
-import { MOLDING_PROFILE_IDS, MOLDING_PROFILES } from "@/model/molding-profiles";
+import { MOLDING_PROFILE_IDS, MOLDING_PROFILES } from "@/model/building/molding-profiles";
 import { getEdges, getSignedVolume, getTriangles } from "@test/mesh-measures";
 
 import { buildMoldingMesh, type MoldingSweep } from "./molding-mesh";

@@ -20,6 +20,10 @@ export function setCollection(
   return { ...project, [COLLECTION_NAMES[elementType]]: elements };
 }
 
+export function listElements(project: Project): Element[] {
+  return ELEMENT_TYPES.flatMap((elementType) => getCollection(project, elementType));
+}
+
 export function filterElements(
   project: Project,
   isMatch: (element: Element) => boolean,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { listElements } from "@/model/elements";
 import { fromProjectFile, toProjectFile } from "@/model/project";
 import {
   COLLECTION_NAMES,
@@ -16,10 +17,6 @@ const versionSchema = z.object({ formatVersion: z.number() });
 // Elements are immutable, so a save validates and stringifies only those that are new.
 const validElements = new WeakSet<Element>();
 const elementJsonCache = new WeakMap<Element, string>();
-
-export function listElements(project: Project): Element[] {
-  return Object.values(COLLECTION_NAMES).flatMap<Element>((name) => project[name]);
-}
 
 function collectUniqueIds(entities: readonly { id: string }[]): Set<string> {
   const ids = new Set<string>();

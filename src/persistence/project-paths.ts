@@ -1,8 +1,8 @@
+import { listElements } from "@/model/elements";
 import type { Project } from "@/model/schemas/project";
 import type { FileSystem } from "@/services/file-system";
 import { joinUri } from "@/services/file-uri";
 
-import { listElements } from "./project-json";
 import { StorageError } from "./storage-error";
 
 export const PROJECT_JSON_PATH = "project.json";

@@ -1,5 +1,5 @@
+import type { MoldingProfileId } from "@/model/building/molding-profiles";
 import type { CatalogId, FurnitureCategoryId } from "@/model/furniture/catalog";
-import type { MoldingProfileId } from "@/model/molding-profiles";
 
 export const catalog = {
   categories: {

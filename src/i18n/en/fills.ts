@@ -1,4 +1,4 @@
-import type { PatternId } from "@/model/patterns";
+import type { PatternId } from "@/model/patterns/patterns";
 
 export const fills = {
   brush: "Brush",

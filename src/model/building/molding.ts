@@ -10,9 +10,9 @@ import type { Bounds, Contour, Polyline, Segment } from "@/geometry/types";
 import { getDistance, roundPoint } from "@/geometry/vector2";
 
 import type { ElementIdentity } from "../elements";
-import { MOLDING_PROFILES, type MoldingProfileId } from "../molding-profiles";
-import { ARCHITRAVE_MARGIN } from "../opening-shapes";
+import { MOLDING_PROFILES, type MoldingProfileId } from "./molding-profiles";
 import { type ResolvedOpening, toPlanPoint } from "./opening-fit";
+import { ARCHITRAVE_MARGIN } from "./opening-shapes";
 import type { ResolvedRoom } from "./room";
 import type { Molding, Room } from "../schemas/building";
 import type { Element } from "../schemas/project";

@@ -10,8 +10,8 @@ import { PLANE_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
 import type { Bounds, Contour, Matrix4, Point2, Point3, Polygon } from "@/geometry/types";
 
 import type { EditErrorCode } from "../edit-error";
-import { createOpeningContour } from "../opening-shapes";
 import { getHostFace, getHostPrism, type HostFace, type OpeningHost } from "./host-faces";
+import { createOpeningContour } from "./opening-shapes";
 import { getClearInterval, type ResolvedWall } from "./wall-seams";
 import type { Opening } from "../schemas/building";
 import type { Solid } from "../schemas/elements";

@@ -1,7 +1,7 @@
 import type { Point2, Polyline } from "@/geometry/types";
 
-import { getDoorSymbol, getWindowSymbol } from "../opening-shapes";
 import { type ResolvedOpening, toPlanPoint } from "./opening-fit";
+import { getDoorSymbol, getWindowSymbol } from "./opening-shapes";
 
 /** Returns the symbol with x along the opening and y behind its front face. */
 function getLocalSymbol(opening: ResolvedOpening): Polyline[] {

@@ -3,8 +3,8 @@ import type { Polygon } from "@/geometry/types";
 
 import { createFill, DEFAULT_FILL_STYLE } from "../fill";
 import { LIBRARY_TEXTURE_DIRECTORY } from "../material-library";
-import type { PatternId } from "../patterns";
 import type { ResolvedRoom } from "./room";
+import type { PatternId } from "../patterns/patterns";
 import type { Fill } from "../schemas/elements";
 
 /** The hatch that stands for a texture in plan. */

@@ -2,11 +2,11 @@ import { createElevationPlane, GROUND_PLANE } from "@/geometry/plane";
 import { createRectangle } from "@/geometry/shapes";
 import type { Point2, Polyline } from "@/geometry/types";
 
+import type { MoldingProfileId } from "../building/molding-profiles";
 import type { OpeningStyle } from "../building/opening";
 import type { CatalogId } from "../furniture/catalog";
 import type { FurnitureSize } from "../furniture/types";
 import type { LibraryMaterialId } from "../material-library";
-import type { MoldingProfileId } from "../molding-profiles";
 import type { Dimension } from "../schemas/elements";
 import type { CameraView } from "../schemas/presentation";
 

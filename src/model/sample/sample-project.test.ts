@@ -1,7 +1,7 @@
 import { getElementMesh } from "@/meshes/element-mesh";
 import { buildSampleFlat, getRoomAreas } from "@test/building-fixtures";
 
-import { getLampLights } from "../lamp-lights";
+import { getLampLights } from "../furniture/lamp-lights";
 import { getMaterial } from "../materials";
 import { fromProjectFile, toProjectFile } from "../project";
 import { resolveVisibleElements } from "../resolved-elements";

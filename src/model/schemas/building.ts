@@ -2,17 +2,6 @@ import { z } from "zod";
 
 import { getDistance } from "@/geometry/vector2";
 
-import { CATALOG_IDS } from "../furniture/catalog";
-import {
-  MAX_FURNITURE_SIZE,
-  MAX_OPENING_SIZE,
-  MAX_WALL_THICKNESS,
-  MIN_OPENING_SIZE,
-  MIN_WALL_LENGTH,
-  MIN_WALL_THICKNESS,
-} from "../limits";
-import { MOLDING_PROFILE_IDS } from "../molding-profiles";
-import { OPENING_SHAPES } from "../opening-shapes";
 import {
   angleSchema,
   contourSchema,
@@ -23,6 +12,17 @@ import {
   idSchema,
   point2Schema,
 } from "./primitives";
+import { MOLDING_PROFILE_IDS } from "../building/molding-profiles";
+import { OPENING_SHAPES } from "../building/opening-shapes";
+import { CATALOG_IDS } from "../furniture/catalog";
+import {
+  MAX_FURNITURE_SIZE,
+  MAX_OPENING_SIZE,
+  MAX_WALL_THICKNESS,
+  MIN_OPENING_SIZE,
+  MIN_WALL_LENGTH,
+  MIN_WALL_THICKNESS,
+} from "../limits";
 
 // These elements are upright. Their points are world X and Y, and `level` is the Z of their floor.
 

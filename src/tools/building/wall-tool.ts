@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { straightenPolyline } from "@/geometry/freehand/straighten";
 import { createGroundPlane, toPlanePoint } from "@/geometry/plane";
-import { straightenPolyline } from "@/geometry/straighten";
 import type { Plane, Point2, Polyline } from "@/geometry/types";
 import { arePointsEqual } from "@/geometry/vector2";
 import type { DrawingWalls } from "@/model/building/drawing-walls";

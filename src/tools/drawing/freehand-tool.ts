@@ -1,4 +1,4 @@
-import { closeFreehandLoop, smoothFreehandPoints } from "@/geometry/freehand";
+import { closeFreehandLoop, smoothFreehandPoints } from "@/geometry/freehand/freehand";
 import { toWorldPoint } from "@/geometry/plane";
 import type { Point2, Point3 } from "@/geometry/types";
 import { getDistance } from "@/geometry/vector2";

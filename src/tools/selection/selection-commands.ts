@@ -1,8 +1,8 @@
 import { getBounds3Center } from "@/geometry/bounds3";
+import { straightenPolyline } from "@/geometry/freehand/straighten";
 import { createAxisScale, createTranslation, transformVector3 } from "@/geometry/matrix4";
 import { offsetPolyline } from "@/geometry/offset";
 import { getPlaneAxes, getPlaneMatrix } from "@/geometry/plane";
-import { straightenPolyline } from "@/geometry/straighten";
 import type { Matrix4, Point2 } from "@/geometry/types";
 import { getUnitVector, scaleVector } from "@/geometry/vector2";
 import { roundPoint3 } from "@/geometry/vector3";

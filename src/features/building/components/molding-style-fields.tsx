@@ -14,7 +14,7 @@ import {
   getMoldingContour,
   type MoldingStyle,
 } from "@/model/building/molding";
-import { MOLDING_PROFILE_IDS } from "@/model/molding-profiles";
+import { MOLDING_PROFILE_IDS } from "@/model/building/molding-profiles";
 
 import { PictureTile } from "./picture-tile";
 

@@ -6,8 +6,8 @@ import { Row } from "@/components/row";
 import { useProjectUnit, useRunCommand } from "@/features/editor/editor-context";
 import { getSharedValue } from "@/features/inspector/hooks/use-element-update";
 import { assertValidOpeningSize, type OpeningStyle } from "@/model/building/opening";
+import { OPENING_SHAPES } from "@/model/building/opening-shapes";
 import { EditError } from "@/model/edit-error";
-import { OPENING_SHAPES } from "@/model/opening-shapes";
 
 interface OpeningStyleFieldsProps {
   openingStyles: readonly OpeningStyle[];

@@ -13,7 +13,7 @@ import { TILE_RADIUS } from "@/constants/layout";
 import { useProjectUnit } from "@/features/editor/editor-context";
 import type { FillStyle } from "@/model/fill";
 import { getPatternBackground } from "@/model/fill-colors";
-import { getDefaultModuleSize, PATTERN_IDS } from "@/model/patterns";
+import { getDefaultModuleSize, PATTERN_IDS } from "@/model/patterns/patterns";
 import { assertPositiveLength, assertValidScaleFactor } from "@/model/validation";
 
 import { FillSwatch } from "./fill-swatch";

@@ -1,9 +1,9 @@
 import { parsePoints } from "@test/points";
 
 import { closeFreehandLoop, smoothFreehandPoints } from "./freehand";
-import { resamplePoints } from "./polyline-sampling";
-import { createCircle, getCornerFlags } from "./shapes";
-import { getLength } from "./vector2";
+import { resamplePoints } from "../polyline-sampling";
+import { createCircle, getCornerFlags } from "../shapes";
+import { getLength } from "../vector2";
 
 const METERS_PER_POINT = 0.01;
 const SNAP_TOLERANCE = 0.12;

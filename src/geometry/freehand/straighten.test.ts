@@ -3,11 +3,17 @@ import fc from "fast-check";
 import { createFingerStrokeArbitrary } from "@test/finger-strokes";
 import { parsePoints } from "@test/points";
 
-import { composeMatrix2, transformPoints2 } from "./matrix2";
-import { getSegments } from "./segment";
-import { createCircle, createRectangle, detectEllipse, isRectangle, sampleEllipse } from "./shapes";
+import { composeMatrix2, transformPoints2 } from "../matrix2";
+import { getSegments } from "../segment";
+import {
+  createCircle,
+  createRectangle,
+  detectEllipse,
+  isRectangle,
+  sampleEllipse,
+} from "../shapes";
 import { straightenPolyline } from "./straighten";
-import { getDistance } from "./vector2";
+import { getDistance } from "../vector2";
 
 const ROOM = createRectangle([0, 0], [4, 3]);
 const ROTATED_ROOM = transformPoints2(composeMatrix2([0, 0], 30), ROOM);

@@ -1,11 +1,11 @@
 import { transformPoint3 } from "@/geometry/matrix4";
 
-import { filterByType } from "./elements";
-import { FURNITURE_CATALOG } from "./furniture/catalog";
-import { getFurnitureMatrix } from "./furniture/placement";
-import { memoizeByIdentity } from "./identity-cache";
-import type { ResolvedElement } from "./resolved-elements";
-import type { Light } from "./schemas/presentation";
+import { filterByType } from "../elements";
+import { FURNITURE_CATALOG } from "./catalog";
+import { getFurnitureMatrix } from "./placement";
+import { memoizeByIdentity } from "../identity-cache";
+import type { ResolvedElement } from "../resolved-elements";
+import type { Light } from "../schemas/presentation";
 
 const LAMP_LIGHT = {
   kind: "point",

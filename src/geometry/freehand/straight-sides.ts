@@ -1,8 +1,8 @@
-import { getSignedArea } from "./polygon";
-import { getSimplifiedIndices } from "./polyline-sampling";
-import { normalizeDegrees, roundToStep } from "./scalar";
-import { intersectLines, projectOntoLine } from "./segment";
-import type { Point2, Polyline, Segment } from "./types";
+import { getSignedArea } from "../polygon";
+import { getSimplifiedIndices } from "../polyline-sampling";
+import { normalizeDegrees, roundToStep } from "../scalar";
+import { intersectLines, projectOntoLine } from "../segment";
+import type { Point2, Polyline, Segment } from "../types";
 import {
   addVectors,
   getAngle,
@@ -10,7 +10,7 @@ import {
   getMeanPoint,
   getUnitVector,
   subtractVectors,
-} from "./vector2";
+} from "../vector2";
 
 /** A run of a stroke's evenly spaced samples, and the line that fits it. */
 export interface StraightSide {

@@ -1,18 +1,18 @@
-import { getBounds, getBoundsSize } from "./bounds";
+import { getBounds, getBoundsSize } from "../bounds";
 import { closeFreehandLoop } from "./freehand";
-import { composeMatrix2, invertMatrix2, transformPoints2 } from "./matrix2";
-import { getSignedArea, removeRepeatedPoints } from "./polygon";
-import { resamplePoints } from "./polyline-sampling";
-import { getDistanceToSegment, getSegments } from "./segment";
-import { createCircle, createRectangle, detectEllipse, sampleEllipse } from "./shapes";
+import { composeMatrix2, invertMatrix2, transformPoints2 } from "../matrix2";
+import { getSignedArea, removeRepeatedPoints } from "../polygon";
+import { resamplePoints } from "../polyline-sampling";
+import { getDistanceToSegment, getSegments } from "../segment";
+import { createCircle, createRectangle, detectEllipse, sampleEllipse } from "../shapes";
 import {
   findGridAngle,
   findStraightSides,
   joinStraightSides,
   snapAngleToAxis,
 } from "./straight-sides";
-import { PLANE_TOLERANCE } from "./tolerances";
-import type { Contour, Point2, Polyline, Segment } from "./types";
+import { PLANE_TOLERANCE } from "../tolerances";
+import type { Contour, Point2, Polyline, Segment } from "../types";
 import {
   addScaledVector,
   addVectors,
@@ -25,7 +25,7 @@ import {
   roundPoint,
   scaleVector,
   subtractVectors,
-} from "./vector2";
+} from "../vector2";
 
 export interface StraightenedStroke {
   readonly shape: "line" | "polyline" | "rectangle" | "circle" | "ellipse";

@@ -1,14 +1,14 @@
-import { removeRepeatedPoints } from "./polygon";
-import { getArcLengths, getSimplifiedIndices, resamplePoints } from "./polyline-sampling";
-import { clampNumber } from "./scalar";
+import { removeRepeatedPoints } from "../polygon";
+import { getArcLengths, getSimplifiedIndices, resamplePoints } from "../polyline-sampling";
+import { clampNumber } from "../scalar";
 import {
   getNearestPointOnSegment,
   getPolylineLength,
   getSegments,
   intersectSegments,
-} from "./segment";
-import type { Point2 } from "./types";
-import { getAngleBetween, getDistance, getMidpoint, roundPoint, subtractVectors } from "./vector2";
+} from "../segment";
+import type { Point2 } from "../types";
+import { getAngleBetween, getDistance, getMidpoint, roundPoint, subtractVectors } from "../vector2";
 
 /** A corner turns by at least this much between the points `CORNER_REACH` before and after it. */
 const MIN_CORNER_TURN_DEGREES = 50;
