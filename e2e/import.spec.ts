@@ -38,7 +38,7 @@ test("an imported plan's double lines are raised as walls", async ({ page }) => 
   ];
   const bytes = buildDxfFile({ header: { $INSUNITS: { 70: 6 } }, entities });
   await editor.tapControls("Import");
-  await chooseFiles(editor, "Choose a file", { name: "Plan.dxf", bytes });
+  await editor.chooseFiles("Choose a file", { name: "Plan.dxf", bytes });
 
   await editor.tapControls("Place drawing", "Walls from the plan", "Raise walls");
 
