@@ -129,3 +129,16 @@ describe("segment limit", () => {
     expect(buildSegments({ patternId: "concrete", ...wall })).not.toBeNull();
   });
 });
+
+test("refuses to hatch a vast self-crossing boundary", () => {
+  const boundary = [
+    [0, 0],
+    [2000, 2000],
+    [2000, 0],
+    [0, 2000.001],
+  ];
+
+  expect(
+    buildFillHatch(buildFill({ boundary, patternId: "brick" }), { maxSegmentCount: 1e5 }),
+  ).toBeNull();
+});

@@ -12,6 +12,8 @@ import type { PictureOptions, PictureText } from "./types";
 const MIN_FONT_SCALE = 0.7;
 const AREA_FONT_SCALE = 0.9;
 
+const MAX_OVERFLOW_RATIO = 1.15;
+
 /**
  * The tag has a fixed size in the picture, so it is legible at every zoom. In a room that is too
  * small for that it shrinks a little, then loses its area, and then its name.
@@ -32,7 +34,11 @@ export function paintRoomTag(item: RoomTagItem, options: PictureOptions): Pictur
 
   const minFontSize = annotationFontSize * MIN_FONT_SCALE;
   const fittingLineCount = Math.floor(Math.min(roomWidth / 2, roomHeight / 1.5) / minFontSize);
-  const shownLines = lines.slice(0, fittingLineCount);
+  // On screen a line much wider than its room would cover its neighbours, and zooming in shows it.
+  const maxWidth = options.medium === "paper" ? Infinity : roomWidth * MAX_OVERFLOW_RATIO;
+  const shownLines = lines
+    .slice(0, fittingLineCount)
+    .filter(({ text, scale }) => estimateTextWidth(text, minFontSize * scale) <= maxWidth);
   const fittingSizes = shownLines.map(
     ({ text, scale }) => roomWidth / estimateTextWidth(text, scale),
   );

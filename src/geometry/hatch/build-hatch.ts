@@ -8,6 +8,7 @@ import {
 } from "../matrix2";
 import { getPolygonArea } from "../polygon";
 import { indexPolygon } from "../scanline-index";
+import { clampNumber } from "../scalar";
 import { clipSegmentToBounds } from "../segment";
 import type { Bounds, Matrix2, Polygon } from "../types";
 import { estimateMotifSegmentCount, repeatMotif } from "./repeat-motif";
@@ -75,6 +76,9 @@ function createSegmentWriter(
   };
 }
 
+/** The lobes of a self-crossing contour cancel in its area, so the estimate has this lower bound. */
+const MIN_COVERAGE = 0.02;
+
 /**
  * Returns x1, y1, x2, y2 for each segment of `pattern`, placed by `patternMatrix` and clipped to
  * `polygon` and `clipBounds`. Returns null for more than `maxSegmentCount` segments; an estimate
@@ -99,7 +103,9 @@ export function buildHatch(
   if (motif) passes.push(createMotifPass(motif, patternMatrix));
 
   const [width, height] = getBoundsSize(bounds);
-  const area = Math.min(width * height, getPolygonArea(polygon)) / getDeterminant2(patternMatrix);
+  const boundsArea = width * height;
+  const coveredArea = clampNumber(getPolygonArea(polygon), boundsArea * MIN_COVERAGE, boundsArea);
+  const area = coveredArea / getDeterminant2(patternMatrix);
   if (area === 0) return new Float64Array(0);
   let estimatedCount = 0;
   for (const pass of passes) {

@@ -99,7 +99,7 @@ export const FURNITURE: readonly FurnitureLayout[] = [
   { catalogId: "mirror", position: [2.95, 5.55], width: 0.9 },
   { catalogId: "pendant-lamp", position: [1.65, 2.05], height: 0.6 },
 
-  { catalogId: "dining-table", position: [4.6, 1.75], rotation: 90 },
+  { catalogId: "dining-table", position: [4.6, 1.75], rotation: 90, materialId: "walnut" },
   { catalogId: "chair", position: [4.1, 1.4], rotation: 90 },
   { catalogId: "chair", position: [4.1, 2.1], rotation: 90 },
   { catalogId: "chair", position: [5.1, 1.4], rotation: -90 },
