@@ -7,8 +7,8 @@ import {
   transformPolygon,
 } from "../matrix2";
 import { getPolygonArea } from "../polygon";
-import { indexPolygon } from "../scanline-index";
 import { clampNumber } from "../scalar";
+import { indexPolygon } from "../scanline-index";
 import { clipSegmentToBounds } from "../segment";
 import type { Bounds, Matrix2, Polygon } from "../types";
 import { estimateMotifSegmentCount, repeatMotif } from "./repeat-motif";
