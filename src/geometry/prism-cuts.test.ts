@@ -4,7 +4,6 @@ import { fitCuts } from "./prism-cuts";
 import { createCircle, createRectangle } from "./shapes";
 import { WORLD_ORIGIN, Y_AXIS } from "./vector3";
 
-
 const WALL_RING = {
   boundary: createRectangle([0, 0], [5, 4]),
   holes: [createRectangle([0.25, 0.25], [4.75, 3.75])],

@@ -14,7 +14,6 @@ import { clipSegmentToBounds } from "./segment";
 import { PLANE_TOLERANCE, POINT_TOLERANCE } from "./tolerances";
 import type { Bounds, Contour, Point2 } from "./types";
 
-
 /** An opening from one side face through to the parallel face behind it. */
 export interface SideCut extends SideFace {
   /**
