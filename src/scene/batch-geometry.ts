@@ -47,10 +47,7 @@ export function concatenatePositions(arrays: readonly Float64Array[], origin: Po
   return { positions, volumes };
 }
 
-export function createTriangleGeometry(
-  meshes: readonly TriangleMesh[],
-  origin: Point3,
-): BufferGeometry {
+function createTriangleGeometry(meshes: readonly TriangleMesh[], origin: Point3): BufferGeometry {
   const { positions, volumes } = concatenatePositions(
     meshes.map((mesh) => mesh.positions),
     origin,
