@@ -33,3 +33,11 @@ export function createSegmentSource(...segmentGroups: (readonly Segment[])[]): S
       index.search(minX, minY, maxX, maxY).map((segmentIndex) => ({ ...segments[segmentIndex] })),
   };
 }
+
+/** 2,000 lines within a millimetre of (`x`, `y`), each near enough to be bridged to every other. */
+export function buildDenseDetail(x: number, y: number): Segment[] {
+  return Array.from({ length: 2000 }, (_, index) => {
+    const start: Point2 = [x + (index % 50) * 2e-5, y + Math.floor(index / 50) * 2e-5];
+    return { start, end: [start[0] + 1e-5, start[1] + 1e-5] };
+  });
+}

@@ -23,6 +23,7 @@ export type EditErrorCode =
   | "name-empty"
   | "needs-level-plane"
   | "no-closed-area"
+  | "area-too-complex"
   | "no-contour-here"
   | "no-face-here"
   | "no-line-here"

@@ -45,3 +45,11 @@ function traceRegion(point: Point2, source: SegmentSource): Polygon | null {
 export function findEnclosingRegion(point: Point2, source: SegmentSource): Polygon | null {
   return runLimitedSearch(() => traceRegion(point, source), null);
 }
+
+/** True when `findEnclosingRegion` returns null because too many lines border the region. */
+export function exceedsSearchLimit(point: Point2, source: SegmentSource): boolean {
+  return runLimitedSearch(() => {
+    traceRegion(point, source);
+    return false;
+  }, true);
+}

@@ -23,6 +23,8 @@ export const editErrors = {
   "needs-level-plane":
     "Wechseln Sie zum Grundriss oder in der Perspektive auf eine waagerechte Ebene",
   "no-closed-area": "Hier ist kein geschlossener Bereich",
+  "area-too-complex":
+    "Zu viele Linien begrenzen diesen Bereich. Blenden Sie Layer aus oder prüfen Sie die Einheit der importierten Zeichnung.",
   "no-contour-here": "Hier ist keine geschlossene Form",
   "no-face-here": "Hier ist keine waagerechte oder senkrechte Fläche",
   "no-line-here": "Hier ist keine Linie oder Wand",

@@ -21,6 +21,8 @@ export const editErrors = {
   "name-empty": "Type a name",
   "needs-level-plane": "Switch to Top, or to a level plane in Perspective",
   "no-closed-area": "No closed area here",
+  "area-too-complex":
+    "Too many lines border this area. Hide some layers, or check the unit of the imported drawing.",
   "no-contour-here": "No closed shape here",
   "no-face-here": "No level or upright face here",
   "no-line-here": "No line or wall here",

@@ -21,6 +21,7 @@ export const editErrors = {
   "name-empty": "请输入名称",
   "needs-level-plane": "请切换到“平面”，或在“透视”中选择水平工作平面",
   "no-closed-area": "此处没有闭合区域",
+  "area-too-complex": "此区域边界的线条过多。请隐藏部分图层，或检查导入图纸的单位。",
   "no-contour-here": "此处没有闭合图形",
   "no-face-here": "此处没有水平面或竖直面",
   "no-line-here": "此处没有线条或墙体",

@@ -3,6 +3,7 @@ import { createRectangle } from "@/geometry/shapes";
 import { buildSolid, buildStroke } from "@test/builders";
 import { createTestEditor } from "@test/editor-driver";
 import { toPoints } from "@test/points";
+import { buildDenseDetail } from "@test/segment-sources";
 
 const DIVIDED_ROOM = {
   strokes: [buildStroke(), buildStroke({ points: toPoints(1, 0, 1, 3), closed: false })],
@@ -73,4 +74,15 @@ test("open space is refused, and the ends of the gap are marked", () => {
 
   const { code, location } = editor.getFeedback().refusal;
   expect([code, location.markers.map(([x]) => x).sort()]).toEqual(["no-closed-area", [0, 0.5]]);
+});
+
+test("a closed area with too much detail on its border is not reported as open", () => {
+  const details = buildDenseDetail(3.999, 1).map(({ start, end }) =>
+    buildStroke({ points: [start, end], closed: false }),
+  );
+  const { editor } = startBrush({ strokes: [buildStroke(), ...details] });
+
+  editor.tapPlane([1, 1]);
+
+  expect(editor.getRefusalCode()).toBe("area-too-complex");
 });
