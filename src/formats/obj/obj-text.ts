@@ -4,6 +4,7 @@ import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 const MAX_PRECISE_COORDINATE = 10_000;
 
 const VERTEX_RECORD = /^v[ \t]+(\S+)[ \t]+(\S+)[ \t]+(\S+)/m;
+const GEOMETRY_RECORD = /^[vf]/m;
 const NAME_RECORD = /^(usemtl|mtllib|o|g)(?:\s+(.*))?$/;
 const NUMERIC_RECORD = /^(?:v[nt]?|f)\s[^#]*/;
 const DECIMAL_COMMA = /(\d),(\d)/g;
@@ -27,14 +28,9 @@ function normalizeRecord(record: string): string {
   return NUMERIC_RECORD.exec(record)?.[0].replace(DECIMAL_COMMA, "$1.$2") ?? "";
 }
 
-/** True for a vertex or face line that OBJLoader reads as it stands, which most lines are. */
-function isPlainRecord(line: string): boolean {
-  return (
-    (line[0] === "v" || line[0] === "f") &&
-    !line.includes("#") &&
-    !line.includes(",") &&
-    !line.includes("\\")
-  );
+/** True when `text` has a comment, a comma or a continued line. */
+function hasSpecialCharacter(text: string): boolean {
+  return text.includes("#") || text.includes(",") || text.includes("\\");
 }
 
 /** Moves a georeferenced model to its first vertex before OBJLoader rounds it to 32 bits. */
@@ -53,14 +49,19 @@ function moveNearOrigin(text: string): string {
  * turn a whole object into lines or points, and a trailing comment would become face corners.
  */
 export function readObjText(bytes: Uint8Array): ObjText {
-  const lines = decodeLines(bytes).split("\n");
+  const text = decodeLines(bytes);
+  const lines = text.split("\n");
+  // Most files have comments only in their header, and then no line needs to be searched.
+  const isBodyPlain = !hasSpecialCharacter(text.substring(text.search(GEOMETRY_RECORD)));
   // OBJLoader would give faces before the first `o` and `usemtl` to that object and material.
   const records = ["o", "usemtl (none)"];
   const libraryLists: string[] = [];
   let faceCount = 0;
   for (let index = 0, lineCount = lines.length; index < lineCount; index++) {
     let record = lines[index];
-    if (!isPlainRecord(record)) {
+    const isGeometry = record[0] === "v" || record[0] === "f";
+    const isPlain = isGeometry && (isBodyPlain || !hasSpecialCharacter(record));
+    if (!isPlain) {
       record = record.trim();
       if (record[0] === "#") continue;
       while (record.endsWith("\\") && index + 1 < lineCount) {
