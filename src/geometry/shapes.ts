@@ -1,10 +1,11 @@
+import { toRadians } from "./scalar";
 import { POINT_TOLERANCE } from "./tolerances";
 import type { Contour, Point2, Polyline } from "./types";
 import {
   addScaledVector,
   addVectors,
   arePointsEqual,
-  getAngleBetween,
+  getCrossProduct,
   getDirection,
   getDotProduct,
   getMidpoint,
@@ -24,6 +25,10 @@ const QUADRANT_VERTEX_COUNT = ELLIPSE_VERTEX_COUNT / 4;
 
 /** A vertex that turns by less than this many degrees can be a sample of a curve. */
 export const SMOOTH_TURN_DEGREES = 20;
+const SMOOTH_TURN_TANGENT = Math.tan(toRadians(SMOOTH_TURN_DEGREES));
+
+/** A smaller turn is rounding error on a straight line. */
+const MIN_TURN_TANGENT = Math.tan(toRadians(POINT_TOLERANCE));
 
 /** Fewer consecutive shallow turns than this are corners of a polyline, not a curve. */
 const MIN_CURVE_VERTEX_COUNT = 3;
@@ -82,12 +87,14 @@ export function getQuadrantPoints({ center, firstAxis, secondAxis }: Ellipse): P
 export function getCornerFlags({ points, closed }: Polyline): boolean[] {
   const count = points.length;
   if (count <= MIN_CURVE_VERTEX_COUNT + 1) return points.map(() => true);
+  const sides = points.map((point, index) => subtractVectors(points[(index + 1) % count], point));
   const isShallow = points.map((point, index) => {
     if (!closed && (index === 0 || index === count - 1)) return false;
-    const incoming = subtractVectors(point, points[(index + count - 1) % count]);
-    const outgoing = subtractVectors(points[(index + 1) % count], point);
-    const turn = Math.abs(getAngleBetween(incoming, outgoing));
-    return turn > POINT_TOLERANCE && turn < SMOOTH_TURN_DEGREES;
+    const incoming = sides[(index + count - 1) % count];
+    const outgoing = sides[index];
+    const tangent =
+      Math.abs(getCrossProduct(incoming, outgoing)) / getDotProduct(incoming, outgoing);
+    return tangent > MIN_TURN_TANGENT && tangent < SMOOTH_TURN_TANGENT;
   });
   const cornerFlags = points.map(() => true);
   for (let startIndex = 0; startIndex < count; startIndex++) {

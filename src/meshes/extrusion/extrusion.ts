@@ -237,10 +237,12 @@ function flattenEdgePaths(paths: readonly (readonly Point3[])[]): Float64Array {
     for (let index = 1; index < path.length; index++, offset += 6) {
       const start = path[index - 1];
       const end = path[index];
-      for (let axis = 0; axis < 3; axis++) {
-        edges[offset + axis] = start[axis];
-        edges[offset + axis + 3] = end[axis];
-      }
+      edges[offset] = start[0];
+      edges[offset + 1] = start[1];
+      edges[offset + 2] = start[2];
+      edges[offset + 3] = end[0];
+      edges[offset + 4] = end[1];
+      edges[offset + 5] = end[2];
     }
   }
   return edges;
