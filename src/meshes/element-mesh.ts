@@ -1,11 +1,10 @@
-import { createEmptyBounds3, extendBounds3, mergeBounds3 } from "@/geometry/bounds3";
+import { createEmptyBounds3, EMPTY_BOUNDS3, extendBounds3, mergeBounds3 } from "@/geometry/bounds3";
 import { getSegments } from "@/geometry/segment";
-import type { Bounds3 } from "@/geometry/types";
 import { getElementShape } from "@/model/element-shape";
 import { getFurnitureMatrix } from "@/model/furniture/placement";
 import { memoizeByIdentity } from "@/model/identity-cache";
 import { getLabelContour } from "@/model/label";
-import type { ResolvedElement } from "@/model/resolved-elements";
+import { type ResolvedElement, splitIntoCollections } from "@/model/resolved-elements";
 
 import { buildDimensionMesh, buildLabelMesh } from "./annotation-mesh";
 import { buildAssetMesh, getAssetBoxEdges } from "./asset-mesh";
@@ -79,8 +78,7 @@ export const getElementWireframe = memoizeByIdentity((element: ResolvedElement):
   }
 });
 
-/** One pass with no allocation per element, because every edit in Perspective repeats it. */
-const measureElements = memoizeByIdentity((elements: readonly ResolvedElement[]) => {
+const measureCollection = memoizeByIdentity((elements: readonly ResolvedElement[]) => {
   const bodyBounds = createEmptyBounds3();
   const lineBounds = createEmptyBounds3();
   for (let index = 0; index < elements.length; index++) {
@@ -90,12 +88,15 @@ const measureElements = memoizeByIdentity((elements: readonly ResolvedElement[])
   return { bodyBounds, lineBounds };
 });
 
-export const getWorldBounds = memoizeByIdentity((elements: readonly ResolvedElement[]): Bounds3 => {
-  const { bodyBounds, lineBounds } = measureElements(elements);
-  return mergeBounds3(bodyBounds, lineBounds);
-});
-
 /** Returns the bounds of the elements that have surfaces, leaving out mere line work. */
-export function getBodyBounds(elements: readonly ResolvedElement[]): Bounds3 {
-  return measureElements(elements).bodyBounds;
-}
+export const getBodyBounds = memoizeByIdentity((elements: readonly ResolvedElement[]) =>
+  splitIntoCollections(elements)
+    .map((collection) => measureCollection(collection).bodyBounds)
+    .reduce(mergeBounds3, EMPTY_BOUNDS3),
+);
+
+export const getWorldBounds = memoizeByIdentity((elements: readonly ResolvedElement[]) =>
+  splitIntoCollections(elements)
+    .map((collection) => measureCollection(collection).lineBounds)
+    .reduce(mergeBounds3, getBodyBounds(elements)),
+);

@@ -91,12 +91,26 @@ const removeHiddenElements = memoizeByIdentity(
   },
 );
 
+type ElementList = readonly ResolvedElement[];
+
+const collectionsByList = new WeakMap<ElementList, readonly ElementList[]>();
+
+/**
+ * Splits a result of `resolveVisibleElements` into its collections, of which an edit replaces only
+ * a few. Any other list is one collection.
+ */
+export function splitIntoCollections(elements: ElementList): readonly ElementList[] {
+  return collectionsByList.get(elements) ?? [elements];
+}
+
 /** Returns the elements of the visible layers: the input of every canvas and exporter. */
 export const resolveVisibleElements = memoizeByIdentity(
   (project: Project, assetContents: AssetContents): readonly ResolvedElement[] => {
-    const [firstCollection, ...otherCollections] = ELEMENT_TYPES.map((elementType) =>
+    const collections = ELEMENT_TYPES.map((elementType) =>
       removeHiddenElements(resolveCollection(project, elementType, assetContents), project.layers),
     );
-    return firstCollection.concat(...otherCollections);
+    const elements = collections[0].concat(...collections.slice(1));
+    collectionsByList.set(elements, collections);
+    return elements;
   },
 );

@@ -1,6 +1,6 @@
 import { Box3, BufferAttribute, BufferGeometry, Color, Mesh, Sphere, Vector3 } from "three";
 
-import { getPositionBounds, mergeBounds3 } from "@/geometry/bounds3";
+import { createEmptyBounds3, extendBounds3, getPositionBounds } from "@/geometry/bounds3";
 import { roundToStep } from "@/geometry/scalar";
 import type { Point3 } from "@/geometry/types";
 import { readPoint3 } from "@/geometry/vector3";
@@ -32,9 +32,10 @@ const getRelativePositions = memoizeByIdentity(
 
 /** Concatenates arrays of x, y, z triples. three's own bounding volumes are slow on Hermes. */
 export function concatenatePositions(arrays: readonly Float64Array[], origin: Point3) {
-  const parts = arrays.map((array) => getRelativePositions(array, ...origin));
-  const { min, max } = parts.map((part) => part.bounds).reduce(mergeBounds3);
-  const boundingBox = new Box3(new Vector3(...min), new Vector3(...max));
+  const parts = arrays.map((array) => getRelativePositions(array, origin[0], origin[1], origin[2]));
+  const bounds = createEmptyBounds3();
+  for (const part of parts) extendBounds3(bounds, part.bounds);
+  const boundingBox = new Box3(new Vector3(...bounds.min), new Vector3(...bounds.max));
   const volumes = { boundingBox, boundingSphere: boundingBox.getBoundingSphere(new Sphere()) };
   if (parts.length === 1) return { positions: parts[0].positions, volumes };
 

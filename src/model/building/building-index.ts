@@ -2,7 +2,7 @@ import { expandBounds, getBounds, mergeBounds } from "@/geometry/bounds";
 import { GAP_TOLERANCE } from "@/geometry/tolerances";
 import type { Bounds, Point2, Polygon } from "@/geometry/types";
 
-import { memoizeByIdentity } from "../identity-cache";
+import { areItemsIdentical, memoizeByIdentity } from "../identity-cache";
 import { MAX_COORDINATE } from "../limits";
 import { DerivedCollection } from "./derived-collection";
 import type { OpeningHost } from "./host-faces";
@@ -74,7 +74,7 @@ function createHostCutter<Host extends OpeningHost>() {
       for (const failure of fit.failures) failures.push(failure);
       return fit.host;
     });
-    return { hosts, openings, failures };
+    return { hosts: areItemsIdentical(hosts, uncutHosts) ? uncutHosts : hosts, openings, failures };
   });
 }
 
@@ -85,12 +85,15 @@ const concatOpenings = memoizeByIdentity((a: ResolvedOpening[], b: ResolvedOpeni
   a.concat(b),
 );
 const isBoundingSolid = memoizeByIdentity(isUprightSolid);
+const filterBoundingSolids = memoizeByIdentity((solids: readonly Solid[]) =>
+  solids.filter((solid) => isBoundingSolid(solid)),
+);
+const filterDividingLines = memoizeByIdentity((strokes: readonly Stroke[]) =>
+  strokes.filter(isDividingLine),
+);
 const getBoundarySources = memoizeByIdentity(
   (walls: readonly BoundarySource[], solids: readonly Solid[], strokes: readonly Stroke[]) =>
-    walls.concat(
-      solids.filter((solid) => isBoundingSolid(solid)),
-      strokes.filter(isDividingLine),
-    ),
+    walls.concat(filterBoundingSolids(solids), filterDividingLines(strokes)),
 );
 
 function getFootprintBounds(wall: JoinedWall): Bounds {
