@@ -31,6 +31,20 @@ scenario("import a drawing", async ({ device, editor, page }) => {
   await device.captureState("import-report");
 });
 
+scenario("inspect a drawing", async ({ device, editor }) => {
+  await device.openProject(buildProject());
+  await editor.tapControls("Import");
+  await editor.chooseFiles("Choose a file", PLAN_FILE);
+  await editor.tapControls("Place drawing");
+  await editor.getControl("Walls from the plan").waitFor();
+  await device.waitUntilSettled();
+  await editor.tapScreen([200, 330]);
+  await editor.tapControls("Expand");
+  await device.captureState("inspector-drawing");
+  await editor.tapControls("Layers of the drawing");
+  await device.captureState("inspector-drawing-layers");
+});
+
 scenario("import a model and a picture", async ({ device, editor, page }) => {
   await device.openProject(buildTerrace());
   const pictureBytes = await page.screenshot({ clip: { x: 64, y: 230, width: 326, height: 420 } });

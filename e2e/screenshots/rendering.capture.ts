@@ -7,6 +7,8 @@ scenario("render panels", async ({ device, editor }) => {
   await device.openProject(buildMassingStudy());
   await editor.tapControls("Render");
   await device.captureState("render-sun");
+  await editor.tapControls("Sun study");
+  await device.captureState("render-sun-study");
   await editor.tapControls("Lights");
   await device.captureState("render-lights-empty");
   await editor.tapControls("Add light");
