@@ -1,7 +1,7 @@
 import { parseDxf } from "@/formats/dxf/parse-dxf";
-import { runToCompletion } from "@/formats/time-slices";
 import type { Point2, Point3 } from "@/geometry/types";
 import { getDrawingPathPoints, type ParsedDrawing } from "@/model/parsed-drawing";
+import { runToCompletion } from "@test/run-to-completion";
 
 type DxfGroup = readonly [code: number, value: string | number];
 export type DxfRecord = readonly DxfGroup[];

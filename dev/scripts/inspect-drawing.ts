@@ -2,11 +2,11 @@ import { readFileSync, statSync } from "node:fs";
 
 import { assertDxfFileSize } from "@/formats/dxf/limits";
 import { parseDxf } from "@/formats/dxf/parse-dxf";
-import { runToCompletion } from "@/formats/time-slices";
 import { getBounds, mergeBounds } from "@/geometry/bounds";
 import { getPolylineLength } from "@/geometry/segment";
 import type { Point2 } from "@/geometry/types";
 import { getDrawingPathPoints, type ParsedDrawing } from "@/model/parsed-drawing";
+import { runToCompletion } from "@test/run-to-completion";
 
 function summarizeEntityType(drawing: ParsedDrawing, entityTypeIndex: number): object {
   const paths: Point2[][] = [];

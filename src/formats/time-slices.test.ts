@@ -1,4 +1,6 @@
-import { runInTimeSlices, runToCompletion, scaleProgress, TaskCancelledError } from "./time-slices";
+import { runToCompletion } from "@test/run-to-completion";
+
+import { runInTimeSlices, scaleProgress, TaskCancelledError } from "./time-slices";
 
 /** Four steps of 20 ms each. */
 function* createTask() {

@@ -31,12 +31,6 @@ export async function runInTimeSlices<Result>(
   }
 }
 
-export function runToCompletion<Result>(task: PausableTask<Result>): Result {
-  let step = task.next();
-  while (!step.done) step = task.next();
-  return step.value;
-}
-
 /** Runs `task` as one phase of a larger task, with its progress mapped from `start` to `end`. */
 export function* scaleProgress<Result>(
   task: PausableTask<Result>,

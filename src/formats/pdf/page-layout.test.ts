@@ -4,8 +4,8 @@ import { buildImportedAsset, buildSolid, buildStroke } from "@test/builders";
 import { buildDxfLine, buildDxfText, parseDxfEntities } from "@test/dxf-builder";
 import { buildExportSource } from "@test/export-sources";
 import { FRONT_PLANE } from "@test/mesh-builders";
+import { runToCompletion } from "@test/run-to-completion";
 
-import { runToCompletion } from "../time-slices";
 import { DEFAULT_PAGE_SETUP, layOutPages } from "./page-layout";
 
 function layOutProject(project, setup = {}, assetContents?) {

@@ -1,7 +1,7 @@
 import { buildDimension, buildProject, buildStroke } from "@test/builders";
 import { buildExportSource } from "@test/export-sources";
+import { runToCompletion } from "@test/run-to-completion";
 
-import { runToCompletion } from "../time-slices";
 import { DEFAULT_PAGE_SETUP, layOutPages } from "./page-layout";
 import { paintPage } from "./paint-page";
 

@@ -1,6 +1,5 @@
 import DxfParser from "dxf-parser";
 
-import { runToCompletion } from "@/formats/time-slices";
 import { getBounds } from "@/geometry/bounds";
 import { createGroundPlane } from "@/geometry/plane";
 import { createRectangle } from "@/geometry/shapes";
@@ -16,6 +15,7 @@ import { buildOpening, buildRoomWalls, buildSampleFlat } from "@test/building-fi
 import { parseDxfBytes } from "@test/dxf-builder";
 import { buildExportSource } from "@test/export-sources";
 import { FRONT_PLANE } from "@test/mesh-builders";
+import { runToCompletion } from "@test/run-to-completion";
 
 import { suggestDrawingUnit } from "../drawing-units";
 import { writeDxf } from "./write-dxf";
