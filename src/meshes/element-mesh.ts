@@ -1,10 +1,11 @@
 import { createEmptyBounds3, EMPTY_BOUNDS3, extendBounds3, mergeBounds3 } from "@/geometry/bounds3";
 import { getSegments } from "@/geometry/segment";
+import type { Bounds3 } from "@/geometry/types";
 import { getElementShape } from "@/model/element-shape";
 import { getFurnitureMatrix } from "@/model/furniture/placement";
 import { memoizeByIdentity } from "@/model/identity-cache";
 import { getLabelContour } from "@/model/label";
-import { type ResolvedElement, splitIntoCollections } from "@/model/resolved-elements";
+import type { ElementCollections, ResolvedElement } from "@/model/resolved-elements";
 
 import { buildDimensionMesh, buildLabelMesh } from "./annotation-mesh";
 import { buildAssetMesh, getAssetBoxEdges } from "./asset-mesh";
@@ -78,25 +79,27 @@ export const getElementWireframe = memoizeByIdentity((element: ResolvedElement):
   }
 });
 
-const measureCollection = memoizeByIdentity((elements: readonly ResolvedElement[]) => {
+const measureElements = memoizeByIdentity((elements: readonly ResolvedElement[]) => {
   const bodyBounds = createEmptyBounds3();
   const lineBounds = createEmptyBounds3();
   for (let index = 0; index < elements.length; index++) {
     const mesh = getElementMesh(elements[index]);
     extendBounds3(mesh.surfaces.length > 0 ? bodyBounds : lineBounds, mesh.bounds);
   }
-  return { bodyBounds, lineBounds };
+  return { bodyBounds, worldBounds: mergeBounds3(bodyBounds, lineBounds) };
 });
 
 /** Returns the bounds of the elements that have surfaces, leaving out mere line work. */
-export const getBodyBounds = memoizeByIdentity((elements: readonly ResolvedElement[]) =>
-  splitIntoCollections(elements)
-    .map((collection) => measureCollection(collection).bodyBounds)
-    .reduce(mergeBounds3, EMPTY_BOUNDS3),
-);
+export function getBodyBounds(elements: readonly ResolvedElement[]): Bounds3 {
+  return measureElements(elements).bodyBounds;
+}
 
-export const getWorldBounds = memoizeByIdentity((elements: readonly ResolvedElement[]) =>
-  splitIntoCollections(elements)
-    .map((collection) => measureCollection(collection).lineBounds)
-    .reduce(mergeBounds3, getBodyBounds(elements)),
-);
+export function getWorldBounds(elements: readonly ResolvedElement[]): Bounds3 {
+  return measureElements(elements).worldBounds;
+}
+
+/** After an edit, it measures only the collections that the edit replaced. */
+export const measureCollections = memoizeByIdentity((collections: ElementCollections) => ({
+  bodyBounds: collections.map(getBodyBounds).reduce(mergeBounds3, EMPTY_BOUNDS3),
+  worldBounds: collections.map(getWorldBounds).reduce(mergeBounds3, EMPTY_BOUNDS3),
+}));

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { diffByIdentity, memoizeByIdentity } from "./identity-cache";
+import { diffByIdentity, diffCollections, memoizeByIdentity } from "./identity-cache";
 
 test("returns the cached value for identical arguments", () => {
   const build = memoizeByIdentity((key, dependency) => ({ key, dependency }));
@@ -27,4 +27,8 @@ test("the difference of two lists equals their set difference", () => {
       });
     }),
   );
+});
+
+test("the difference of collections includes a list that only one side has", () => {
+  expect(diffCollections([[1, 2]], [[2, 3], [4]])).toEqual({ removed: [1], added: [3, 4] });
 });

@@ -28,6 +28,7 @@ export function diffByIdentity<Item>(
   previous: readonly Item[],
   next: readonly Item[],
 ): { removed: Item[]; added: Item[] } {
+  if (previous === next) return { removed: [], added: [] };
   let previousEnd = previous.length;
   let nextEnd = next.length;
   while (previousEnd > 0 && nextEnd > 0 && previous[previousEnd - 1] === next[nextEnd - 1]) {
@@ -43,4 +44,19 @@ export function diffByIdentity<Item>(
   }
   const added = candidates.filter((item) => !removed.delete(item));
   return { removed: Array.from(removed), added };
+}
+
+/** Compares the lists that have the same index. One that keeps its identity costs nothing. */
+export function diffCollections<Item>(
+  previous: readonly (readonly Item[])[],
+  next: readonly (readonly Item[])[],
+): { removed: Item[]; added: Item[] } {
+  const length = Math.max(previous.length, next.length);
+  const differences = Array.from({ length }, (_, index) =>
+    diffByIdentity(previous[index] ?? [], next[index] ?? []),
+  );
+  return {
+    removed: differences.flatMap(({ removed }) => removed),
+    added: differences.flatMap(({ added }) => added),
+  };
 }

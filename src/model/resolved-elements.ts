@@ -91,26 +91,21 @@ const removeHiddenElements = memoizeByIdentity(
   },
 );
 
-type ElementList = readonly ResolvedElement[];
-
-const collectionsByList = new WeakMap<ElementList, readonly ElementList[]>();
-
-/**
- * Splits a result of `resolveVisibleElements` into its collections, of which an edit replaces only
- * a few. Any other list is one collection.
- */
-export function splitIntoCollections(elements: ElementList): readonly ElementList[] {
-  return collectionsByList.get(elements) ?? [elements];
-}
+/** One list per element type. An edit replaces only a few, and the others keep their identity. */
+export type ElementCollections = readonly (readonly ResolvedElement[])[];
 
 /** Returns the elements of the visible layers: the input of every canvas and exporter. */
+export const resolveVisibleCollections = memoizeByIdentity(
+  (project: Project, assetContents: AssetContents): ElementCollections =>
+    ELEMENT_TYPES.map((elementType) =>
+      removeHiddenElements(resolveCollection(project, elementType, assetContents), project.layers),
+    ),
+);
+
+/** Returns the result of `resolveVisibleCollections` as one list. */
 export const resolveVisibleElements = memoizeByIdentity(
   (project: Project, assetContents: AssetContents): readonly ResolvedElement[] => {
-    const collections = ELEMENT_TYPES.map((elementType) =>
-      removeHiddenElements(resolveCollection(project, elementType, assetContents), project.layers),
-    );
-    const elements = collections[0].concat(...collections.slice(1));
-    collectionsByList.set(elements, collections);
-    return elements;
+    const [first, ...others] = resolveVisibleCollections(project, assetContents);
+    return first.concat(...others);
   },
 );

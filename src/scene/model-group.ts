@@ -6,10 +6,10 @@ import { resolvePaint } from "@/display-list/picture/palette";
 import type { Palette } from "@/display-list/picture/types";
 import { getElementMesh } from "@/meshes/element-mesh";
 import type { LineSet, Surface, Underlay } from "@/meshes/types";
-import { diffByIdentity, memoizeByIdentity } from "@/model/identity-cache";
+import { diffCollections, memoizeByIdentity } from "@/model/identity-cache";
 import { getLayer } from "@/model/layers";
 import { DEFAULT_MATERIAL, getMaterial } from "@/model/materials";
-import type { ResolvedElement } from "@/model/resolved-elements";
+import type { ElementCollections, ResolvedElement } from "@/model/resolved-elements";
 import type { Project } from "@/model/schemas/project";
 
 import { createColorAttribute, createTriangleObject } from "./batch-geometry";
@@ -103,7 +103,7 @@ function createLinePartObject(parts: readonly LinePart[], decalLevel: number): L
 /** The project's elements as a few three.js objects. */
 export class ModelGroup {
   readonly group = new Group();
-  private elements: readonly ResolvedElement[] = [];
+  private collections: ElementCollections = [];
   private decalLevels: ReadonlyMap<ResolvedElement, number> = new Map();
   private readonly partLevels = new WeakMap<Surface | LinePart, number>();
   private readonly lineMaterials = new Map<string, LineMaterial>();
@@ -128,8 +128,8 @@ export class ModelGroup {
 
   constructor(private readonly materialCache: MaterialCache) {}
 
-  update(elements: readonly ResolvedElement[], style: ModelStyle): void {
-    if (elements !== this.elements) this.setElements(elements);
+  update(collections: ElementCollections, style: ModelStyle): void {
+    this.setCollections(collections);
     this.materialCache.setClippingPlanes(style.clippingPlanes);
     const usedMaterials = new Set<ThreeMaterial>();
     this.surfaces.updateObjects((object, surface) => {
@@ -163,15 +163,15 @@ export class ModelGroup {
   }
 
   dispose(): void {
-    this.setElements([]);
+    this.setCollections([]);
     for (const batchSet of [this.surfaces, this.underlays, this.lines])
       batchSet.updateObjects(() => {});
     this.disposeUnusedMaterials(new Set());
   }
 
-  private setElements(elements: readonly ResolvedElement[]): void {
-    const { removed, added } = diffByIdentity(this.elements, elements);
-    this.elements = elements;
+  private setCollections(collections: ElementCollections): void {
+    const { removed, added } = diffCollections(this.collections, collections);
+    this.collections = collections;
     for (const element of removed) this.changeParts(element, "removePart");
     if (removed.some(hasDecal) || added.some(hasDecal)) this.restackDecals();
     for (const element of added) this.addParts(element);
@@ -180,7 +180,7 @@ export class ModelGroup {
   /** Moves each remaining decal whose level has changed to the batch of its new level. */
   private restackDecals(): void {
     const previousLevels = this.decalLevels;
-    this.decalLevels = getDecalLevels(this.elements);
+    this.decalLevels = getDecalLevels(this.collections.flat());
     for (const [element, level] of this.decalLevels) {
       if ((previousLevels.get(element) ?? level) === level) continue;
       this.changeParts(element, "removePart");

@@ -9,7 +9,7 @@ import { ProjectScene, type SceneState } from "./project-scene";
 
 const BASE_STATE: SceneState = {
   project: buildProject(),
-  elements: [],
+  collections: [],
   camera: { position: [10, -10, 10], target: [0, 0, 0], fovDeg: 40 },
   size: { width: 390, height: 844 },
   palette: { ink: "#000000", muted: "#808080", paper: "#FFFFFF" },
@@ -36,8 +36,8 @@ function createTestScene() {
   });
   const resources = new Set();
 
-  async function drawState(changes: Partial<SceneState>) {
-    projectScene.update({ ...BASE_STATE, ...changes });
+  async function drawState({ elements, ...changes }) {
+    projectScene.update({ ...BASE_STATE, collections: [elements], ...changes });
     await projectScene.materialCache.waitForTextures();
     const objects = [];
     projectScene.scene.traverseVisible((object) => object.geometry && objects.push(object));

@@ -4,11 +4,11 @@ import type { Palette } from "@/display-list/picture/types";
 import { roundToStep, toRadians } from "@/geometry/scalar";
 import type { Matrix4, Plane, Point3, Size } from "@/geometry/types";
 import { getDistance3, scaleVector3 } from "@/geometry/vector3";
-import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
+import { measureCollections } from "@/meshes/element-mesh";
 import { getLampLights } from "@/model/furniture/lamp-lights";
 import { areItemsIdentical } from "@/model/identity-cache";
 import { getRenderBackdrop, getSun } from "@/model/presentation";
-import type { ResolvedElement } from "@/model/resolved-elements";
+import type { ElementCollections, ResolvedElement } from "@/model/resolved-elements";
 import type { Light } from "@/model/schemas/presentation";
 import type { Project } from "@/model/schemas/project";
 import { getDaylightFraction } from "@/model/sun";
@@ -33,7 +33,7 @@ interface EditingAids {
 /** Everything that one picture of the project depends on. */
 export interface SceneState {
   readonly project: Project;
-  readonly elements: readonly ResolvedElement[];
+  readonly collections: ElementCollections;
   readonly camera: CameraPose;
   readonly size: Size;
   /** Its paper is the backdrop. */
@@ -57,15 +57,11 @@ const PREVIEW_OPACITY = 0.25;
 const NIGHT_LAMP_GAIN = 1.6;
 
 /** Lamps come on at dusk. By day they would only flatten the sun's shading. */
-function getSceneLights(
-  { lights }: Project,
-  elements: readonly ResolvedElement[],
-): readonly Light[] {
+function getSceneLights({ lights }: Project, collections: ElementCollections): readonly Light[] {
   const lampGain = NIGHT_LAMP_GAIN * (1 - getDaylightFraction(getSun(lights).direction));
   if (lampGain === 0) return lights;
-  return lights.concat(
-    getLampLights(elements).map((lamp) => ({ ...lamp, intensity: lamp.intensity * lampGain })),
-  );
+  const lamps = collections.flatMap((elements) => getLampLights(elements));
+  return lights.concat(lamps.map((lamp) => ({ ...lamp, intensity: lamp.intensity * lampGain })));
 }
 
 /** The three.js scene of one project. It can be rebuilt from a `SceneState` at any time. */
@@ -93,14 +89,15 @@ export class ProjectScene {
   }
 
   update(state: SceneState): void {
-    const { camera, elements, size, editingAids } = state;
+    const { camera, collections, size, editingAids } = state;
     const origin: Point3 = [
       roundToStep(camera.target[0], ORIGIN_STEP),
       roundToStep(camera.target[1], ORIGIN_STEP),
       0,
     ];
     this.world.position.fromArray(scaleVector3(origin, -1));
-    applyCameraPose(this.camera, camera, { origin, size, bounds: getWorldBounds(elements) });
+    const bounds = measureCollections(collections).worldBounds;
+    applyCameraPose(this.camera, camera, { origin, size, bounds });
     this.updateModel(state);
     this.aids.visible = editingAids !== undefined;
     if (editingAids) this.updateAids(state, editingAids);
@@ -122,7 +119,7 @@ export class ProjectScene {
   /** A frame that changes only the camera or the draft does none of this. */
   private updateModel({
     project,
-    elements,
+    collections,
     palette,
     lightingMode,
     visibleLineRoles,
@@ -131,7 +128,7 @@ export class ProjectScene {
   }: SceneState): void {
     const inputs = [
       project,
-      elements,
+      collections,
       palette,
       lightingMode,
       sectionHeight,
@@ -141,9 +138,9 @@ export class ProjectScene {
     if (areItemsIdentical(inputs, this.modelInputs)) return;
     this.modelInputs = inputs;
     this.scene.background = new Color(palette.paper);
-    this.section.update(elements, sectionHeight);
+    this.section.update(collections, sectionHeight);
     const { clippingPlanes } = this.section;
-    this.model.update(elements, {
+    this.model.update(collections, {
       project,
       palette,
       visibleLineRoles,
@@ -151,10 +148,10 @@ export class ProjectScene {
       hasCeilingShadows: eyeZ !== undefined,
     });
     this.lighting.update({
-      lights: getSceneLights(project, elements),
+      lights: getSceneLights(project, collections),
       eyeZ,
       background: getRenderBackdrop(project),
-      bounds: getBodyBounds(elements),
+      bounds: measureCollections(collections).bodyBounds,
       mode: lightingMode,
     });
   }

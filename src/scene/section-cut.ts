@@ -8,7 +8,8 @@ import { triangulatePolygon } from "@/geometry/triangulation";
 import { getElementMesh } from "@/meshes/element-mesh";
 import { createFlatPart, writeSurfaces } from "@/meshes/extrusion/surface-writer";
 import type { Finish, Surface } from "@/meshes/types";
-import type { ResolvedElement } from "@/model/resolved-elements";
+import { areItemsIdentical } from "@/model/identity-cache";
+import type { ElementCollections, ResolvedElement } from "@/model/resolved-elements";
 
 import { createColorAttribute, createTriangleObject } from "./batch-geometry";
 
@@ -43,13 +44,13 @@ export class SectionCut {
     side: DoubleSide,
   });
   private caps: Mesh | null = null;
-  private elements: readonly ResolvedElement[] = [];
+  private collections: ElementCollections = [];
   private height: number | null = null;
 
   /** A `height` of null leaves the model whole. */
-  update(elements: readonly ResolvedElement[], height: number | null): void {
-    if (elements === this.elements && height === this.height) return;
-    this.elements = elements;
+  update(collections: ElementCollections, height: number | null): void {
+    if (areItemsIdentical(collections, this.collections) && height === this.height) return;
+    this.collections = collections;
     this.height = height;
     this.caps?.removeFromParent().geometry.dispose();
     this.caps = null;
@@ -58,7 +59,7 @@ export class SectionCut {
 
     const cutZ = height - CUT_CLEARANCE;
     this.clippingPlanes = [new Plane(new Vector3(0, 0, -1), cutZ)];
-    const surfaces = elements.flatMap((element) => buildCaps(element, cutZ));
+    const surfaces = collections.flat().flatMap((element) => buildCaps(element, cutZ));
     if (surfaces.length === 0) return;
     this.caps = Object.assign(createTriangleObject(surfaces), {
       material: this.capMaterial,

@@ -3,8 +3,9 @@ import { CANVAS_PALETTES, RENDER_PALETTES } from "@/features/canvas-2d/palettes"
 import { getBounds3Size, isBounds3Empty } from "@/geometry/bounds3";
 import { PLANE_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
 import type { Size } from "@/geometry/types";
-import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
+import { measureCollections } from "@/meshes/element-mesh";
 import { getRenderBackdrop } from "@/model/presentation";
+import { resolveVisibleCollections } from "@/model/resolved-elements";
 import type { SceneState } from "@/scene/project-scene";
 import type { Editor } from "@/store/editor";
 import { getWorkingPlane } from "@/store/view-store";
@@ -17,10 +18,11 @@ import {
 import { getCameraBasis, getFocalLength, STANDARD_VIEWS } from "@/tools/viewport/orbit-camera";
 import { NO_INSETS } from "@/tools/viewport/viewport";
 
-function getBaseState({ context, viewStore }: Editor) {
+function getBaseState({ documentStore, viewStore }: Editor) {
+  const { project, assetContents } = documentStore.getState();
   return {
-    project: context.getProject(),
-    elements: context.getVisibleElements(),
+    project,
+    collections: resolveVisibleCollections(project, assetContents),
     size: viewStore.getState().canvasSize,
   };
 }
@@ -89,9 +91,10 @@ export function getRenderImageState(editor: Editor, aspectRatio?: number): Scene
     aspectRatio === undefined
       ? state.size
       : getEnclosingSize(editor.renderController.getFrameSize(), aspectRatio);
+  const { bodyBounds } = measureCollections(state.collections);
   const camera =
     editor.renderStore.getState().camera ??
-    fitRenderCamera(DEFAULT_RENDER_CAMERA, getBodyBounds(state.elements), state.size, size);
+    fitRenderCamera(DEFAULT_RENDER_CAMERA, bodyBounds, state.size, size);
   const fovDeg = getFieldOfView(size.height, getFocalLength(camera, state.size));
   return {
     ...state,
@@ -103,10 +106,10 @@ export function getRenderImageState(editor: Editor, aspectRatio?: number): Scene
 /** Frames the rendered model, or else the plan, in the canvas's central square. Null when empty. */
 export function getThumbnailSceneState(editor: Editor): SceneState | null {
   const state = getRenderPreviewState(editor);
-  const { elements, size, project } = state;
-  const bodyBounds = getBodyBounds(elements);
+  const { collections, size, project } = state;
+  const { bodyBounds, worldBounds } = measureCollections(collections);
   const hasModel = getBounds3Size(bodyBounds)[2] > PLANE_TOLERANCE;
-  const bounds = hasModel ? bodyBounds : getWorldBounds(elements);
+  const bounds = hasModel ? bodyBounds : worldBounds;
   if (isBounds3Empty(bounds)) return null;
 
   const side = Math.min(size.width, size.height);
