@@ -1,74 +1,64 @@
 import RBush from "rbush";
 
-import { doBoundsIntersect, expandBounds, isBoundsEmpty, transformBounds } from "@/geometry/bounds";
+import {
+  containsBounds,
+  doBoundsIntersect,
+  EMPTY_BOUNDS,
+  expandBounds,
+  mergeBounds,
+  transformBounds,
+} from "@/geometry/bounds";
 import { isRectangle } from "@/geometry/shapes";
+import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Bounds, Plane } from "@/geometry/types";
-import { getElementMesh } from "@/meshes/element-mesh";
-import { diffByIdentity } from "@/model/identity-cache";
-import type { ResolvedElement } from "@/model/resolved-elements";
+import { isOpeningHost } from "@/model/building/host-faces";
+import { diffCollections } from "@/model/identity-cache";
+import type { ElementCollections, ResolvedElement } from "@/model/resolved-elements";
 
+import { addVisibleEdges } from "./builders/section-drawing";
 import { createDrawingView } from "./drawing-view";
-import { buildElementDrawing } from "./element-drawing";
-import { getViewBox, isBoxHidden, type ViewBox } from "./section/hidden-boxes";
+import { createIndexEntry, getEntryDrawing, type IndexEntry } from "./index-entry";
+import { OcclusionCuller } from "./section/occlusion-culler";
 import type { MeshProjection } from "./section/project-mesh";
-import { findVisibleEdges } from "./section/visible-edges";
 import type { DrawingView, ElementDrawing } from "./types";
 
 /** The snap lines of a wireframe rectangle extend this many metres beyond it. */
 export const WIREFRAME_LINE_REACH = 10;
 
-const EDGE_WIDTH = 1;
+const WHOLE_PLANE: Bounds = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity };
 
-interface IndexEntry {
-  readonly bounds: Bounds;
-  /** Has no items while `deferredBox` is set. */
-  drawing: ElementDrawing;
-  /** Holds an element that is not drawn until some of this box is found to be visible. */
-  deferredBox: ViewBox | null;
-  /** `drawing` with its visible edges. Null until requested, and after a neighbour changes. */
-  completedDrawing: ElementDrawing | null;
-}
-
-class EntryTree extends RBush<IndexEntry> {
-  override toBBox(entry: IndexEntry): Bounds {
-    return entry.bounds;
-  }
-
-  override compareMinX(a: IndexEntry, b: IndexEntry): number {
-    return a.bounds.minX - b.bounds.minX;
-  }
-
-  override compareMinY(a: IndexEntry, b: IndexEntry): number {
-    return a.bounds.minY - b.bounds.minY;
-  }
-}
-
-function isWireframeRectangle({ drawing: { element, projection } }: IndexEntry): boolean {
+function isWireframeRectangle({ element, drawing }: IndexEntry): boolean {
   return (
-    element.elementType === "stroke" && !projection && element.closed && isRectangle(element.points)
+    element.elementType === "stroke" &&
+    !drawing?.projection &&
+    element.closed &&
+    isRectangle(element.points)
   );
 }
 
-function getProjections(entries: readonly IndexEntry[]): MeshProjection[] {
-  return entries.flatMap((entry) => entry.drawing.projection ?? []);
+function isUnresolved(entry: IndexEntry): boolean {
+  return entry.visibility === "unknown";
 }
 
-/** Furniture has most of an elevation's triangles, and walls hide most of the furniture. */
-function getDeferredBox(element: ResolvedElement, view: DrawingView): ViewBox | null {
-  if (element.elementType !== "furniture" || view.plane.kind !== "elevation") return null;
-  const box = getViewBox(getElementMesh(element).bounds, view.plane);
-  return box.nearestZ < view.cutDistance ? box : null;
+/** Furniture and moldings have many faces and hide few whole bodies, so they cull nothing. */
+function canCull({ element }: IndexEntry): boolean {
+  return isOpeningHost(element) || element.elementType === "opening";
 }
 
-/** The display list of one view in a spatial index. An update costs only what changed. */
+/**
+ * The display list of one view in a spatial index. An update costs only what changed, and a body
+ * is drawn only when a query reaches it and, in an elevation, when some of it can be seen.
+ */
 export class DrawingIndex {
   readonly view: DrawingView;
-  private elements: readonly ResolvedElement[] = [];
+  private collections: ElementCollections = [];
   private readonly entriesById = new Map<string, IndexEntry>();
-  private readonly tree = new EntryTree();
-  private readonly rectangleTree = new EntryTree();
+  private readonly tree = new RBush<IndexEntry>();
+  private readonly rectangleTree = new RBush<IndexEntry>();
+  private readonly culler = new OcclusionCuller();
   /** An imported drawing's dimensions and texts can lie outside its `bounds`, but not these. */
   private readonly contentBoundsByEntry = new Map<IndexEntry, Bounds>();
+  private bounds: Bounds | null = null;
 
   constructor(plane: Plane, elements: readonly ResolvedElement[] = []) {
     this.view = createDrawingView(plane);
@@ -76,33 +66,64 @@ export class DrawingIndex {
   }
 
   setElements(elements: readonly ResolvedElement[]): void {
-    if (elements === this.elements) return;
-    const { removed, added } = diffByIdentity(this.elements, elements);
-    this.elements = elements;
+    this.setCollections([elements]);
+  }
+
+  setCollections(collections: ElementCollections): void {
+    if (collections === this.collections) return;
+    const { removed, added } = diffCollections(this.collections, collections);
+    this.collections = collections;
+    this.bounds = null;
     for (const element of removed) this.removeEntry(element.id);
     const entries = added.flatMap((element) => this.createEntry(element) ?? []);
     this.tree.load(entries);
     this.rectangleTree.load(entries.filter(isWireframeRectangle));
   }
 
+  /** Returns the bounds of all drawings, and builds only the outermost. */
   getBounds(): Bounds {
-    const { minX, minY, maxX, maxY }: Bounds = this.tree.toJSON();
-    return { minX, minY, maxX, maxY };
+    if (this.bounds) return this.bounds;
+    const interior = expandBounds(this.tree.toJSON(), -PLANE_TOLERANCE);
+    const estimate = this.extendBounds(EMPTY_BOUNDS, interior);
+    this.bounds = this.extendBounds(estimate, estimate);
+    return this.bounds;
   }
 
   findDrawings(bounds: Bounds): ElementDrawing[] {
     const entries = this.tree.search(bounds);
+    for (const entry of this.listUnresolved(entries)) this.resolveVisibility(entry);
+    const drawings: ElementDrawing[] = [];
+    for (let index = 0; index < entries.length; index++) {
+      const drawing = this.completeDrawing(entries[index]);
+      if (drawing && doBoundsIntersect(drawing.bounds, bounds)) drawings.push(drawing);
+    }
     this.contentBoundsByEntry.forEach((contentBounds, entry) => {
-      const isMissed = !doBoundsIntersect(entry.bounds, bounds);
-      if (isMissed && doBoundsIntersect(contentBounds, bounds)) entries.push(entry);
+      const isMissed =
+        !doBoundsIntersect(entry, bounds) && doBoundsIntersect(contentBounds, bounds);
+      if (isMissed && entry.drawing) drawings.push(entry.drawing);
     });
-    return entries.map((entry) => this.completeDrawing(entry));
+    return drawings;
+  }
+
+  /** Does the work of `findDrawings` one element at a time, and yields its progress from 0 to 1. */
+  *prepareDrawings(bounds = WHOLE_PLANE): Generator<number, void, void> {
+    const entries = this.tree.search(bounds).filter((entry) => !entry.completedDrawing);
+    const unresolvedEntries = this.listUnresolved(entries);
+    const stepCount = unresolvedEntries.length + entries.length;
+    for (let index = 0; index < unresolvedEntries.length; index++) {
+      this.resolveVisibility(unresolvedEntries[index]);
+      yield index / stepCount;
+    }
+    for (let index = 0; index < entries.length; index++) {
+      this.completeDrawing(entries[index]);
+      yield (unresolvedEntries.length + index) / stepCount;
+    }
   }
 
   /** Returns the rectangles whose snap lines can reach `bounds`. */
   findWireframeRectangles(bounds: Bounds): ElementDrawing[] {
     const reachBounds = expandBounds(bounds, WIREFRAME_LINE_REACH);
-    return this.rectangleTree.search(reachBounds).map((entry) => entry.drawing);
+    return this.rectangleTree.search(reachBounds).flatMap((entry) => entry.drawing ?? []);
   }
 
   getDrawing(elementId: string): ElementDrawing | null {
@@ -111,21 +132,19 @@ export class DrawingIndex {
   }
 
   private createEntry(element: ResolvedElement): IndexEntry | null {
-    const deferredBox = getDeferredBox(element, this.view);
-    const drawing: ElementDrawing | null = deferredBox
-      ? { element, bounds: deferredBox.bounds, items: [] }
-      : buildElementDrawing(element, this.view);
-    if (!drawing || isBoundsEmpty(drawing.bounds)) return null;
-    const entry = { bounds: drawing.bounds, drawing, deferredBox, completedDrawing: null };
+    const entry = createIndexEntry(element, this.view);
+    if (!entry) return null;
     this.entriesById.set(element.id, entry);
-    for (const item of drawing.items) {
-      if (item.kind !== "imported-drawing") continue;
+    const item = entry.drawing?.items[0];
+    if (item?.kind === "imported-drawing") {
       this.contentBoundsByEntry.set(
         entry,
         transformBounds(item.matrix, item.drawing.contentBounds),
       );
     }
-    this.invalidateNeighbors(entry);
+    if (entry.box || isOpeningHost(element)) {
+      for (const neighbor of this.tree.search(entry)) neighbor.completedDrawing = null;
+    }
     return entry;
   }
 
@@ -136,45 +155,85 @@ export class DrawingIndex {
     this.tree.remove(entry);
     this.rectangleTree.remove(entry);
     this.contentBoundsByEntry.delete(entry);
-    this.invalidateNeighbors(entry);
+    if (entry.box) this.culler.removeOccluder(entry.box);
+    // A paused `prepareDrawings` may still hold the entry, and must not make it an occluder.
+    entry.visibility = "hidden";
+    if (!entry.drawing?.projection) return;
+    for (const neighbor of this.tree.search(entry)) {
+      neighbor.completedDrawing = null;
+      if (!neighbor.box || neighbor.visibility !== "hidden") continue;
+      neighbor.visibility = "unknown";
+      this.culler.removeOccluder(neighbor.box);
+    }
   }
 
-  private invalidateNeighbors({ drawing, deferredBox, bounds }: IndexEntry): void {
-    if (!drawing.projection && !deferredBox) return;
-    for (const neighbor of this.tree.search(bounds)) neighbor.completedDrawing = null;
+  /** Returns `initialBounds` with the drawings of the entries that reach outside `interior`. */
+  private extendBounds(initialBounds: Bounds, interior: Bounds): Bounds {
+    const strips = [
+      { ...WHOLE_PLANE, maxX: interior.minX },
+      { ...WHOLE_PLANE, minX: interior.maxX },
+      { ...WHOLE_PLANE, maxY: interior.minY },
+      { ...WHOLE_PLANE, minY: interior.maxY },
+    ];
+    let bounds = initialBounds;
+    for (const strip of strips) {
+      for (const entry of this.tree.search(strip)) {
+        if (containsBounds(bounds, entry)) continue;
+        bounds = mergeBounds(bounds, getEntryDrawing(entry, this.view)?.bounds ?? EMPTY_BOUNDS);
+      }
+    }
+    return bounds;
   }
 
-  /** Builds a deferred drawing, or completes it empty when the building hides it. */
-  private resolveDeferral(entry: IndexEntry): void {
-    const { drawing, deferredBox } = entry;
-    if (!deferredBox || entry.completedDrawing) return;
-    const building = this.tree
-      .search(entry.bounds)
-      .filter((other) => other.drawing.isRegionBoundary);
-    if (isBoxHidden(deferredBox, getProjections(building))) {
-      entry.completedDrawing = drawing;
+  /** Returns the unresolved `entries`, after the bodies that may hide them from the nearest. */
+  private listUnresolved(entries: readonly IndexEntry[]): IndexEntry[] {
+    const unresolvedEntries = entries.filter(isUnresolved);
+    if (this.view.plane.kind === "ground" || unresolvedEntries.length === 0)
+      return unresolvedEntries;
+    return this.tree
+      .search(unresolvedEntries.reduce<Bounds>(mergeBounds, EMPTY_BOUNDS))
+      .filter((entry) => isUnresolved(entry) && canCull(entry))
+      .sort((a, b) => (b.box?.nearestZ ?? 0) - (a.box?.nearestZ ?? 0))
+      .concat(unresolvedEntries.filter((entry) => !canCull(entry)));
+  }
+
+  private resolveVisibility(entry: IndexEntry): void {
+    if (!isUnresolved(entry)) return;
+    const { box } = entry;
+    if (box && box.nearestZ < this.view.cutDistance && this.culler.cullBox(box)) {
+      entry.visibility = "hidden";
       return;
     }
-    entry.drawing = buildElementDrawing(drawing.element, this.view) ?? drawing;
-    entry.deferredBox = null;
+    const projection = getEntryDrawing(entry, this.view)?.projection;
+    entry.visibility = "shown";
+    if (box && projection && canCull(entry)) this.culler.addOccluder(box, projection);
   }
 
-  private completeDrawing(entry: IndexEntry): ElementDrawing {
-    this.resolveDeferral(entry);
-    const { drawing, completedDrawing } = entry;
-    if (completedDrawing || !drawing.projection) return completedDrawing ?? drawing;
-    const neighbors = this.tree.search(drawing.bounds);
-    for (const neighbor of neighbors) this.resolveDeferral(neighbor);
-    const polylines = findVisibleEdges(drawing.projection, getProjections(neighbors));
-    const stroke = drawing.isRegionBoundary ? "layer" : "muted";
-    entry.completedDrawing = {
-      ...drawing,
-      items: [
-        ...drawing.items,
-        { kind: "shape", pass: "line", polylines, stroke, strokeWidth: EDGE_WIDTH },
-      ],
-      outlines: polylines.concat(drawing.outlines ?? []),
-    };
+  /** Returns the projections that may hide edges of `entry`. */
+  private findOccluders(entry: IndexEntry): MeshProjection[] {
+    const farthestZ = entry.box?.farthestZ ?? -Infinity;
+    const neighbors = this.tree
+      .search(entry)
+      .filter(({ box, element }) => (box ? box.nearestZ >= farthestZ : isOpeningHost(element)));
+    for (const neighbor of this.listUnresolved(neighbors)) this.resolveVisibility(neighbor);
+    return neighbors
+      .filter((neighbor) => neighbor.visibility === "shown")
+      .flatMap((neighbor) => neighbor.drawing?.projection ?? []);
+  }
+
+  private completeDrawing(entry: IndexEntry): ElementDrawing | null {
+    if (entry.completedDrawing) return entry.completedDrawing;
+    if (isUnresolved(entry)) {
+      for (const other of this.listUnresolved([entry])) this.resolveVisibility(other);
+    }
+    const { element, box, drawing = null } = entry;
+    if (box && entry.visibility === "hidden") {
+      entry.completedDrawing = { element, bounds: box, items: [], isHidden: true };
+    } else if (drawing?.projection?.edges.length) {
+      entry.completedDrawing = addVisibleEdges(drawing, this.findOccluders(entry));
+    } else {
+      entry.completedDrawing = drawing;
+    }
     return entry.completedDrawing;
   }
 }

@@ -115,4 +115,6 @@ export interface ElementDrawing {
   readonly stackingOrder?: number;
   /** The element's edges that other elements can hide, and its faces that hide theirs. */
   readonly projection?: MeshProjection;
+  /** True for a body that others hide completely. Its `bounds` are then those of its envelope. */
+  readonly isHidden?: boolean;
 }

@@ -1,4 +1,5 @@
 import { DrawingIndex } from "@/display-list/drawing-index";
+import { findBuildingBounds } from "@/display-list/envelope";
 import { getBounds, getBoundsCenter, getBoundsSize, isBoundsEmpty } from "@/geometry/bounds";
 import { getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
 import { createElevationPlane } from "@/geometry/plane";
@@ -12,8 +13,9 @@ import {
   scaleVector3,
   subtractVectors3,
 } from "@/geometry/vector3";
-import { getBodyBounds, getWorldBounds } from "@/meshes/element-mesh";
+import { getWorldBounds } from "@/meshes/element-mesh";
 import { createSidePlane } from "@/model/elevation-planes";
+import { resolveVisibleCollections } from "@/model/resolved-elements";
 import {
   fitOrbitCamera,
   getCameraBasis,
@@ -78,7 +80,8 @@ export class ViewController {
     const cachedIndex = this.indexes.get(plane.kind);
     const index = cachedIndex?.view.plane === plane ? cachedIndex : new DrawingIndex(plane);
     this.indexes.set(plane.kind, index);
-    index.setElements(getVisibleElements(this.documentStore.getState()));
+    const { project, assetContents } = this.documentStore.getState();
+    index.setCollections(resolveVisibleCollections(project, assetContents));
     return index;
   }
 
@@ -210,7 +213,7 @@ export class ViewController {
   /** Returns the bounds of the 3D model, or of the line work when nothing has been raised. */
   getModelBounds(): Bounds3 {
     const elements = getVisibleElements(this.documentStore.getState());
-    const bodyBounds = getBodyBounds(elements);
+    const bodyBounds = findBuildingBounds(elements);
     return isBounds3Empty(bodyBounds) ? getWorldBounds(elements) : bodyBounds;
   }
 

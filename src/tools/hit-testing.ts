@@ -99,7 +99,9 @@ function getRayCandidates(context: ToolContext, input: PointerInput): ResolvedEl
   const viewport = context.getViewport();
   if (!viewport.isPerspective) {
     const drawings = context.getDrawingIndex().findDrawings(getBounds([input.point]));
-    return drawings.filter((drawing) => drawing.projection).map((drawing) => drawing.element);
+    return drawings
+      .filter((drawing) => drawing.projection || drawing.isHidden)
+      .map((drawing) => drawing.element);
   }
   const ray = viewport.getRay(input.screenPoint);
   return context.getVisibleElements().filter((element) => isNearRay(element, ray, viewport));

@@ -3,13 +3,11 @@ import { getConvexHull } from "@/geometry/convex-hull";
 import { multiplyMatrices4 } from "@/geometry/matrix4";
 import type { Contour, Point2 } from "@/geometry/types";
 import { transformPositions } from "@/meshes/mesh-transform";
-import { type CatalogId, FURNITURE_CATALOG, getFurnitureExtents } from "@/model/furniture/catalog";
 import { getFurnitureMatrix } from "@/model/furniture/placement";
-import type { FurnitureSize } from "@/model/furniture/types";
-import { memoizeByValue } from "@/model/memoize-by-value";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { Furniture } from "@/model/schemas/building";
 
+import { getFurnitureParts } from "../furniture-parts";
 import type { MeshProjection } from "../section/project-mesh";
 import { getCutPoint, getMaxKeptZ, getViewMatrix } from "../section/view-space";
 import type { DrawingView, ElementDrawing, ShapeItem } from "../types";
@@ -46,18 +44,12 @@ function getFrontFaces({ frontTriangles, cutDistance }: MeshProjection): Contour
   return faces;
 }
 
-const getPartPositions = memoizeByValue((catalogId: CatalogId, size: FurnitureSize) =>
-  FURNITURE_CATALOG[catalogId]
-    .createParts(getFurnitureExtents(catalogId, size))
-    .map(({ rings }) => new Float64Array(rings.flat(2))),
-);
-
 /** A piece has thousands of triangles, but only a dozen convex parts. */
 function getPartOutlines(furniture: Furniture, view: DrawingView): Contour[] {
   const { catalogId, size } = furniture;
   const matrix = multiplyMatrices4(getViewMatrix(view.plane), getFurnitureMatrix(furniture));
-  return getPartPositions(catalogId, size)
-    .map((positions) => transformPositions(matrix, positions))
+  return getFurnitureParts(catalogId, size)
+    .partPositions.map((positions) => transformPositions(matrix, positions))
     .filter((positions) => getPositionBounds(positions).min[2] <= view.cutDistance)
     .map((positions) => getConvexHull(positions));
 }

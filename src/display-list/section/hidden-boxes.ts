@@ -1,59 +1,151 @@
-import { getBounds, getBoundsCorners } from "@/geometry/bounds";
-import { transformBounds3 } from "@/geometry/bounds3";
-import { clipToHalfPlane } from "@/geometry/contour-clipping";
-import { PLANE_TOLERANCE } from "@/geometry/tolerances";
-import type { Bounds, Bounds3, Contour, Plane, Point2 } from "@/geometry/types";
+import { getBounds } from "@/geometry/bounds";
+import { getConvexHull } from "@/geometry/convex-hull";
+import { PLANE_TOLERANCE, POINT_TOLERANCE } from "@/geometry/tolerances";
+import type { Bounds, Plane, Point2 } from "@/geometry/types";
 
-import { evaluateField, findOccludingFaces, type OccludingFace } from "./occluding-faces";
+import type { Envelope } from "../envelope";
+import {
+  evaluateField,
+  findOccludingFaces,
+  type LinearField,
+  type OccludingFace,
+} from "./occluding-faces";
 import type { MeshProjection } from "./project-mesh";
-import { getViewMatrix, OUTLINE_TOLERANCE } from "./view-space";
+import { OUTLINE_TOLERANCE } from "./view-space";
 
-/** A box in view space. */
-export interface ViewBox {
-  readonly bounds: Bounds;
+/** An envelope in the view space of an elevation. */
+export interface ViewBox extends Bounds {
+  /** The x and z of the envelope's points. */
+  readonly points: readonly Point2[];
   readonly nearestZ: number;
+  readonly farthestZ: number;
 }
+
+/** The x and y of each vertex of a convex polygon. */
+type Piece = readonly number[];
 
 /** Beyond this many uncovered pieces, the test would cost more than it can save. */
 const MAX_PIECE_COUNT = 64;
 
-export function getViewBox(worldBounds: Bounds3, plane: Plane): ViewBox {
-  const { min, max } = transformBounds3(getViewMatrix(plane), worldBounds);
-  return { bounds: { minX: min[0], minY: min[1], maxX: max[0], maxY: max[1] }, nearestZ: max[2] };
+export function getViewBox(envelope: Envelope, { origin, normal }: Plane): ViewBox {
+  const points = envelope.points.map((point): Point2 => {
+    const x = point[0] - origin[0];
+    const y = point[1] - origin[1];
+    return [y * normal[0] - x * normal[1], x * normal[0] + y * normal[1]];
+  });
+  const { minX, minY: farthestZ, maxX, maxY: nearestZ } = getBounds(points);
+  const minY = envelope.bottom - origin[2];
+  const maxY = envelope.top - origin[2];
+  return { minX, minY, maxX, maxY, points, nearestZ, farthestZ };
 }
 
-/** Returns the convex pieces of the convex `contour`, which lies at `z`, that `face` leaves visible. */
-function subtractFace(contour: Contour, z: number, face: OccludingFace): Contour[] {
-  // The face hides the points at which none of these is negative.
-  const conditions = [
-    (point: Point2) => evaluateField(face.z, point[0], point[1]) - z - 2 * PLANE_TOLERANCE,
-    (point: Point2) => face.maxKeptZ - evaluateField(face.z, point[0], point[1]),
-    ...face.sides.map(
-      (side) => (point: Point2) => evaluateField(side, point[0], point[1]) + OUTLINE_TOLERANCE,
-    ),
-  ];
-  const pieces: Contour[] = [];
-  let hiddenPart = contour;
-  for (const getMargin of conditions) {
-    pieces.push(clipToHalfPlane(hiddenPart, (point) => -getMargin(point)));
-    hiddenPart = clipToHalfPlane(hiddenPart, getMargin);
-    if (hiddenPart.length === 0) return [contour];
+/**
+ * Returns the part of `piece` where `field` is at least `threshold`, or null when there is none.
+ * Appends the other part to `remainders`.
+ */
+function splitPiece(
+  piece: Piece,
+  field: LinearField,
+  threshold: number,
+  remainders: Piece[],
+): Piece | null {
+  const { originX, originY, slopeX, slopeY } = field;
+  const value = field.value - threshold;
+  const { length } = piece;
+  let insideCount = 0;
+  for (let offset = 0; offset < length; offset += 2) {
+    if (value + slopeX * (piece[offset] - originX) + slopeY * (piece[offset + 1] - originY) >= 0)
+      insideCount++;
   }
-  return pieces.filter((piece) => piece.length > 0);
+  if (insideCount === 0) return null;
+  if (insideCount * 2 === length) return piece;
+
+  const inside: number[] = [];
+  const outside: number[] = [];
+  let previousX = piece[length - 2];
+  let previousY = piece[length - 1];
+  let previousMargin = value + slopeX * (previousX - originX) + slopeY * (previousY - originY);
+  for (let offset = 0; offset < length; offset += 2) {
+    const x = piece[offset];
+    const y = piece[offset + 1];
+    const margin = value + slopeX * (x - originX) + slopeY * (y - originY);
+    if (margin >= 0 !== previousMargin >= 0) {
+      const fraction = previousMargin / (previousMargin - margin);
+      const crossingX = previousX + (x - previousX) * fraction;
+      const crossingY = previousY + (y - previousY) * fraction;
+      inside.push(crossingX, crossingY);
+      outside.push(crossingX, crossingY);
+    }
+    (margin >= 0 ? inside : outside).push(x, y);
+    previousX = x;
+    previousY = y;
+    previousMargin = margin;
+  }
+  remainders.push(outside);
+  return inside;
 }
 
-/** True only when the faces of `occluders` together hide all of `box`. */
-export function isBoxHidden(box: ViewBox, occluders: readonly MeshProjection[]): boolean {
-  const nearerOccluders = occluders
-    .filter((occluder) => occluder.nearestZ > box.nearestZ)
-    .sort((a, b) => a.frontTriangles.length - b.frontTriangles.length);
-  let pieces: Contour[] = [getBoundsCorners(box.bounds)];
-  for (const occluder of nearerOccluders) {
-    for (const face of findOccludingFaces(occluder, getBounds(pieces.flat()))) {
-      pieces = pieces.flatMap((piece) => subtractFace(piece, box.nearestZ, face));
+/** Returns what `face` leaves visible of `pieces`, whose z is `depth`. */
+function subtractFace(pieces: readonly Piece[], depth: LinearField, face: OccludingFace): Piece[] {
+  const { originX, originY, value, slopeX, slopeY } = face.z;
+  const gap = {
+    originX,
+    originY,
+    value: value - evaluateField(depth, originX, originY),
+    slopeX: slopeX - depth.slopeX,
+    slopeY: slopeY - depth.slopeY,
+  };
+  const negatedZ = { originX, originY, value: -value, slopeX: -slopeX, slopeY: -slopeY };
+  const remainders: Piece[] = [];
+  for (let index = 0; index < pieces.length; index++) {
+    const remainderCount = remainders.length;
+    let hiddenPart: Piece | null = pieces[index];
+    for (let sideIndex = 0; hiddenPart && sideIndex < 3; sideIndex++) {
+      hiddenPart = splitPiece(hiddenPart, face.sides[sideIndex], -OUTLINE_TOLERANCE, remainders);
+    }
+    hiddenPart &&= splitPiece(hiddenPart, gap, 2 * PLANE_TOLERANCE, remainders);
+    hiddenPart &&= splitPiece(hiddenPart, negatedZ, -face.maxKeptZ, remainders);
+    if (hiddenPart) continue;
+    // A piece of which nothing is hidden stays whole.
+    remainders.length = remainderCount;
+    remainders.push(pieces[index]);
+  }
+  return remainders;
+}
+
+function getArea({ minX, minY, maxX, maxY }: Bounds): number {
+  return (maxX - minX) * (maxY - minY);
+}
+
+/** True when `occluders` hide the upright rectangle that fills `bounds` and whose z is `depth`. */
+function isSideHidden(bounds: Bounds, depth: LinearField, occluders: readonly MeshProjection[]) {
+  const { minX, minY, maxX, maxY } = bounds;
+  let pieces: Piece[] = [[minX, minY, maxX, minY, maxX, maxY, minX, maxY]];
+  for (const occluder of occluders) {
+    const faces = findOccludingFaces(occluder, bounds).sort((a, b) => getArea(b) - getArea(a));
+    for (let index = 0; index < faces.length; index++) {
+      pieces = subtractFace(pieces, depth, faces[index]);
       if (pieces.length === 0) return true;
       if (pieces.length > MAX_PIECE_COUNT) return false;
     }
   }
   return false;
+}
+
+/** True only when the faces of `occluders` together hide all of `box`. */
+export function isBoxHidden(box: ViewBox, occluders: readonly MeshProjection[]): boolean {
+  const { minY, maxY } = box;
+  if (occluders.length === 0 || box.maxX - box.minX < PLANE_TOLERANCE) return false;
+  const orderedOccluders = occluders
+    .slice()
+    .sort((a, b) => a.frontTriangles.length - b.frontTriangles.length);
+  const hull = getConvexHull(box.points.flatMap((point) => [point[0], point[1], 0]));
+  // The hull is counter-clockwise, so its sides that face the viewer run from right to left.
+  return hull.every((right, index) => {
+    const left = hull[(index + 1) % hull.length];
+    if (right[0] - left[0] < POINT_TOLERANCE) return true;
+    const slopeX = (right[1] - left[1]) / (right[0] - left[0]);
+    const depth = { originX: left[0], originY: 0, value: left[1], slopeX, slopeY: 0 };
+    return isSideHidden({ minX: left[0], minY, maxX: right[0], maxY }, depth, orderedOccluders);
+  });
 }

@@ -1,6 +1,6 @@
+import { findBuildingBounds } from "@/display-list/envelope";
 import { arePlanesCoincident, createGroundPlane } from "@/geometry/plane";
 import type { Plane } from "@/geometry/types";
-import { getBodyBounds } from "@/meshes/element-mesh";
 import {
   createSidePlane,
   ELEVATION_SIDES,
@@ -36,7 +36,7 @@ export const listPageViews = memoizeByIdentity(({ elements, labels }: ExportSour
     isDefault: true,
   }));
   for (const side of hasBodies ? ELEVATION_SIDES : []) {
-    const plane = createSidePlane(side, getBodyBounds(elements));
+    const plane = createSidePlane(side, findBuildingBounds(elements));
     const title = labels.getSideTitle(side);
     const sameView = views.find(
       (view) => getElevationSide(view.plane) === side && arePlanesCoincident(view.plane, plane),
