@@ -2,7 +2,7 @@ import { transformPoint3 } from "./matrix4";
 import type { Bounds3, Matrix4, Point3 } from "./types";
 import { interpolatePoints3, subtractVectors3 } from "./vector3";
 
-interface MutableBounds3 {
+export interface MutableBounds3 {
   readonly min: [number, number, number];
   readonly max: [number, number, number];
 }
@@ -41,7 +41,9 @@ export function getPositionBounds(positions: ArrayLike<number>): Bounds3 {
 }
 
 export function getBounds3(points: readonly Point3[]): Bounds3 {
-  return getPositionBounds(points.flat());
+  const bounds = createEmptyBounds3();
+  for (const point of points) extendBounds3(bounds, { min: point, max: point });
+  return bounds;
 }
 
 export function mergeBounds3(a: Bounds3, b: Bounds3): Bounds3 {

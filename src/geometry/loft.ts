@@ -1,5 +1,4 @@
 import type { Point3 } from "./types";
-import { addVectors3, getCrossProduct3, subtractVectors3 } from "./vector3";
 
 /** A closed shell through planar rings of equal vertex count. A column is one vertex of each ring. */
 export interface Loft {
@@ -32,10 +31,22 @@ export function getLoftCaps({
 
 /** Returns the normal of a planar `face`, with twice its area as the length. */
 export function getAreaNormal(face: readonly Point3[]): Point3 {
-  let normal: Point3 = [0, 0, 0];
+  const origin = face[0];
+  let x = 0;
+  let y = 0;
+  let z = 0;
   for (let index = 2; index < face.length; index++) {
-    const side = subtractVectors3(face[index - 1], face[0]);
-    normal = addVectors3(normal, getCrossProduct3(side, subtractVectors3(face[index], face[0])));
+    const start = face[index - 1];
+    const end = face[index];
+    const startX = start[0] - origin[0];
+    const startY = start[1] - origin[1];
+    const startZ = start[2] - origin[2];
+    const endX = end[0] - origin[0];
+    const endY = end[1] - origin[1];
+    const endZ = end[2] - origin[2];
+    x += startY * endZ - startZ * endY;
+    y += startZ * endX - startX * endZ;
+    z += startX * endY - startY * endX;
   }
-  return normal;
+  return [x, y, z];
 }

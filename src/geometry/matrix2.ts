@@ -33,7 +33,7 @@ export function getMeanScale2(matrix: Matrix2): number {
 }
 
 export function invertMatrix2(matrix: Matrix2): Matrix2 {
-  const [a, b, c, d, e, f] = matrix;
+  const { 0: a, 1: b, 2: c, 3: d, 4: e, 5: f } = matrix;
   const determinant = getDeterminant2(matrix);
   return [
     d / determinant,

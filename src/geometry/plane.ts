@@ -57,7 +57,12 @@ export function getPlaneMatrix(plane: Plane): Matrix4 {
 
 export function toWorldPoint(plane: Plane, point: Point2): Point3 {
   const { u, v } = getPlaneAxes(plane);
-  return addScaledVector3(addScaledVector3(plane.origin, u, point[0]), v, point[1]);
+  const { origin } = plane;
+  return [
+    origin[0] + u[0] * point[0] + v[0] * point[1],
+    origin[1] + u[1] * point[0] + v[1] * point[1],
+    origin[2] + u[2] * point[0] + v[2] * point[1],
+  ];
 }
 
 /** Projects `point` on to `plane` along its normal. */

@@ -15,8 +15,8 @@ function getPointAt({ start, end }: Segment, distance: number): Point2 {
   return addScaledVector(start, getDirection(start, end), distance);
 }
 
-export function getSubsegment(segment: Segment, [min, max]: Interval): Segment {
-  return { start: getPointAt(segment, min), end: getPointAt(segment, max) };
+export function getSubsegment(segment: Segment, interval: Interval): Segment {
+  return { start: getPointAt(segment, interval[0]), end: getPointAt(segment, interval[1]) };
 }
 
 /** Returns the intervals of `segment` along which one of `others` runs within `tolerance`. */

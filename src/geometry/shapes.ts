@@ -5,7 +5,6 @@ import {
   addScaledVector,
   addVectors,
   arePointsEqual,
-  getCrossProduct,
   getDirection,
   getDotProduct,
   getMidpoint,
@@ -83,27 +82,36 @@ export function getQuadrantPoints({ center, firstAxis, secondAxis }: Ellipse): P
   ]);
 }
 
+function isTurnShallow(previous: Point2, point: Point2, next: Point2): boolean {
+  const incomingX = point[0] - previous[0];
+  const incomingY = point[1] - previous[1];
+  const outgoingX = next[0] - point[0];
+  const outgoingY = next[1] - point[1];
+  const tangent =
+    Math.abs(incomingX * outgoingY - incomingY * outgoingX) /
+    (incomingX * outgoingX + incomingY * outgoingY);
+  return tangent > MIN_TURN_TANGENT && tangent < SMOOTH_TURN_TANGENT;
+}
+
 /** For each vertex, true when it is a corner or an open end and false when it samples a curve. */
 export function getCornerFlags({ points, closed }: Polyline): boolean[] {
   const count = points.length;
   if (count <= MIN_CURVE_VERTEX_COUNT + 1) return points.map(() => true);
-  const sides = points.map((point, index) => subtractVectors(points[(index + 1) % count], point));
-  const isShallow = points.map((point, index) => {
-    if (!closed && (index === 0 || index === count - 1)) return false;
-    const incoming = sides[(index + count - 1) % count];
-    const outgoing = sides[index];
-    const tangent =
-      Math.abs(getCrossProduct(incoming, outgoing)) / getDotProduct(incoming, outgoing);
-    return tangent > MIN_TURN_TANGENT && tangent < SMOOTH_TURN_TANGENT;
-  });
-  const cornerFlags = points.map(() => true);
-  for (let startIndex = 0; startIndex < count; startIndex++) {
-    let runLength = 0;
-    while (runLength < MIN_CURVE_VERTEX_COUNT && isShallow[(startIndex + runLength) % count]) {
-      runLength++;
+  const cornerFlags = new Array<boolean>(count).fill(true);
+  // On a closed polyline, a run of shallow turns can continue past the last vertex.
+  const endPosition = closed ? count + MIN_CURVE_VERTEX_COUNT : count - 1;
+  let previous = points[0];
+  let current = points[1];
+  let runLength = 0;
+  for (let position = 1; position < endPosition; position++) {
+    const next = points[(position + 1) % count];
+    runLength = isTurnShallow(previous, current, next) ? runLength + 1 : 0;
+    if (runLength > MIN_CURVE_VERTEX_COUNT) cornerFlags[position % count] = false;
+    if (runLength === MIN_CURVE_VERTEX_COUNT) {
+      for (let step = 0; step < runLength; step++) cornerFlags[(position - step) % count] = false;
     }
-    if (runLength < MIN_CURVE_VERTEX_COUNT) continue;
-    for (let step = 0; step < runLength; step++) cornerFlags[(startIndex + step) % count] = false;
+    previous = current;
+    current = next;
   }
   return cornerFlags;
 }

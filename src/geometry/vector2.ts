@@ -52,9 +52,10 @@ export function normalizeVector(vector: Point2): Point2 {
   return length === 0 ? vector : [vector[0] / length, vector[1] / length];
 }
 
-/** Returns the unit vector from `start` to `end`. */
+/** Returns the unit vector from `start` to `end`, or the zero vector when they are equal. */
 export function getDirection(start: Point2, end: Point2): Point2 {
-  return normalizeVector(subtractVectors(end, start));
+  const length = getDistance(start, end) || 1;
+  return [(end[0] - start[0]) / length, (end[1] - start[1]) / length];
 }
 
 /** Returns `vector` turned 90° counter-clockwise. */

@@ -1,11 +1,11 @@
-import { createEmptyBounds3, EMPTY_BOUNDS3, extendBounds3, mergeBounds3 } from "@/geometry/bounds3";
+import { createEmptyBounds3, extendBounds3, mergeBounds3 } from "@/geometry/bounds3";
 import { getSegments } from "@/geometry/segment";
 import type { Bounds3 } from "@/geometry/types";
 import { getElementShape } from "@/model/element-shape";
 import { getFurnitureMatrix } from "@/model/furniture/placement";
 import { memoizeByIdentity } from "@/model/identity-cache";
 import { getLabelContour } from "@/model/label";
-import type { ElementCollections, ResolvedElement } from "@/model/resolved-elements";
+import type { ResolvedElement } from "@/model/resolved-elements";
 
 import { buildDimensionMesh, buildLabelMesh } from "./annotation-mesh";
 import { buildAssetMesh, getAssetBoxEdges } from "./asset-mesh";
@@ -97,9 +97,3 @@ export function getBodyBounds(elements: readonly ResolvedElement[]): Bounds3 {
 export function getWorldBounds(elements: readonly ResolvedElement[]): Bounds3 {
   return measureElements(elements).worldBounds;
 }
-
-/** After an edit, it measures only the collections that the edit replaced. */
-export const measureCollections = memoizeByIdentity((collections: ElementCollections) => ({
-  bodyBounds: collections.map(getBodyBounds).reduce(mergeBounds3, EMPTY_BOUNDS3),
-  worldBounds: collections.map(getWorldBounds).reduce(mergeBounds3, EMPTY_BOUNDS3),
-}));

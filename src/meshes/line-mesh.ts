@@ -6,7 +6,7 @@ import {
 } from "@/geometry/bounds3";
 import { transformFramePoint } from "@/geometry/frame";
 import { transformPoint3 } from "@/geometry/matrix4";
-import type { Bounds3, Matrix4, Segment } from "@/geometry/types";
+import type { Bounds3, Matrix4, Point3, Segment } from "@/geometry/types";
 
 import type { ElementMesh, LineSet } from "./types";
 
@@ -23,6 +23,28 @@ export function toWorldSegments(frame: Matrix4, segments: readonly Segment[]): F
     positions.set(transformFramePoint(frame, end), index * 6 + 3);
   });
   return positions;
+}
+
+/** An open polyline of edges. */
+export type EdgePath = readonly Point3[];
+
+/** Returns the edges of `paths` in the layout of a `LineSet`. */
+export function flattenEdgePaths(paths: readonly EdgePath[]): Float64Array {
+  const edges = new Float64Array(paths.reduce((sum, path) => sum + (path.length - 1) * 6, 0));
+  let offset = 0;
+  for (const path of paths) {
+    for (let index = 1; index < path.length; index++, offset += 6) {
+      const start = path[index - 1];
+      const end = path[index];
+      edges[offset] = start[0];
+      edges[offset + 1] = start[1];
+      edges[offset + 2] = start[2];
+      edges[offset + 3] = end[0];
+      edges[offset + 4] = end[1];
+      edges[offset + 5] = end[2];
+    }
+  }
+  return edges;
 }
 
 /** Returns the twelve edges of `bounds` after `matrix`, in the layout of a `LineSet`. */

@@ -3,10 +3,11 @@ import { getAreaNormal, getLoftCaps, getLoftQuads, type Loft } from "@/geometry/
 import { getSignedArea } from "@/geometry/polygon";
 import { triangulatePolygon } from "@/geometry/triangulation";
 import type { Point2, Point3 } from "@/geometry/types";
-import { addVectors3, areVectorsParallel3, normalizeVector3 } from "@/geometry/vector3";
+import { areVectorsParallel3, normalizeVector3 } from "@/geometry/vector3";
 
 import { type SurfacePart, type SurfaceWriter, writeSurfaces } from "./extrusion/surface-writer";
-import { createShellMesh, writeTriangles } from "./mesh-assembly";
+import { type EdgePath, flattenEdgePaths } from "./line-mesh";
+import { createShellMesh } from "./mesh-assembly";
 import type { ElementMesh } from "./types";
 
 export interface FinishedLoft extends Loft {
@@ -18,122 +19,168 @@ export interface FinishedLoft extends Loft {
   readonly uvGrid?: { readonly u: readonly number[]; readonly v: readonly number[] };
 }
 
-/** The offsets in ring and column of the corners of a quad, in the order of `getLoftQuads`. */
-const RING_STEPS = [0, 0, 1, 1];
-const COLUMN_STEPS = [0, 1, 1, 0];
+/** The area normal of each quad of `getLoftQuads`. */
+type QuadNormals = readonly (readonly Point3[])[];
 
-/** Returns the two of `axes` that remain without the one nearest to `normal`. */
-function getProjectionAxes(axes: readonly number[], normal: Point3): number[] {
-  let normalAxis = 0;
-  for (let axis = 1; axis < 3; axis++) {
-    if (Math.abs(normal[axis]) > Math.abs(normal[normalAxis])) normalAxis = axis;
-  }
-  return axes.filter((axis) => axis !== normalAxis);
+/** For each axis, the axes that become `u` and `v` on the faces whose normal is nearest to it. */
+type UvAxes = readonly (readonly number[])[];
+
+/** The vertices that later quads can share. The bottom is on the earlier ring. */
+interface WrittenQuad {
+  readonly bottomRight: number;
+  readonly topRight: number;
+  readonly topLeft: number;
+  /** Its entry of `UvAxes`. */
+  readonly axes: readonly number[];
 }
 
-function writeCap(writer: SurfaceWriter, cap: readonly Point3[], axes: readonly number[]): void {
+/** The longer axis comes first and becomes `u`, the direction of a texture's wood grain. */
+function getUvAxes({ rings }: Loft): UvAxes {
+  const size = getBounds3Size(getBounds3(rings.flat()));
+  const sortAxes = (a: number, b: number) => (size[a] >= size[b] ? [a, b] : [b, a]);
+  return [sortAxes(1, 2), sortAxes(0, 2), sortAxes(0, 1)];
+}
+
+/** `index` is at most one step outside a cycle of `count` items. */
+function wrapIndex(index: number, count: number): number {
+  if (index < 0) return count - 1;
+  return index < count ? index : 0;
+}
+
+function getNearestAxis(normal: Point3): number {
+  const x = Math.abs(normal[0]);
+  const y = Math.abs(normal[1]);
+  const z = Math.abs(normal[2]);
+  if (z > x && z > y) return 2;
+  return y > x ? 1 : 0;
+}
+
+function writeCap(writer: SurfaceWriter, cap: readonly Point3[], uvAxes: UvAxes): void {
   const normal = normalizeVector3(getAreaNormal(cap));
-  const [uAxis, vAxis] = getProjectionAxes(axes, normal);
+  const [uAxis, vAxis] = uvAxes[getNearestAxis(normal)];
   const boundary = cap.map((point): Point2 => [point[uAxis], point[vAxis]]);
-  const vertices = cap.map((point) =>
-    writer.addVertex(point[0], point[1], point[2], normal, point[uAxis], point[vAxis]),
-  );
+  const vertices = cap.map((point) => writer.addVertex(point, normal, point[uAxis], point[vAxis]));
   const { indices } = triangulatePolygon({ boundary, holes: [] });
-  writeTriangles(writer, vertices, indices, getSignedArea(boundary));
+  const winding = getSignedArea(boundary);
+  for (let offset = 0; offset < indices.length; offset += 3) {
+    writer.addTriangle(
+      vertices[indices[offset]],
+      vertices[indices[offset + 1]],
+      vertices[indices[offset + 2]],
+      winding,
+    );
+  }
 }
 
-function writeSides(writer: SurfaceWriter, loft: FinishedLoft, axes: readonly number[]): void {
-  const { sharpRings, sharpColumns, uvGrid } = loft;
-  const quads = getLoftQuads(loft);
-  const normals = quads.map((row) => row.map(getAreaNormal));
-  const capNormals = getLoftCaps(loft).map(getAreaNormal);
-  const rowCount = quads.length;
+/** Quads share the vertices between them where both shading and texture are continuous. */
+function writeSides(
+  writer: SurfaceWriter,
+  loft: FinishedLoft,
+  normals: QuadNormals,
+  uvAxes: UvAxes,
+): void {
+  const { rings, closed, sharpRings, sharpColumns, uvGrid } = loft;
+  const capNormals = getLoftCaps(loft).map((cap) => normalizeVector3(getAreaNormal(cap)));
+  const rowCount = normals.length;
   const columnCount = sharpColumns.length;
 
-  /** Sums by area, so that a large flat face stays flat beside a small rounded edge. */
-  function getRowNormal(row: number, column: number, columnStep: number): Point3 {
-    if (sharpColumns[(column + columnStep) % columnCount]) return normals[row][column];
-    const adjacentColumn = (column + 2 * columnStep - 1 + columnCount) % columnCount;
-    return addVectors3(normals[row][column], normals[row][adjacentColumn]);
+  /**
+   * Sums by area, so that a large flat face stays flat beside a small rounded edge. At a sharp edge
+   * a quad takes the place of its neighbour.
+   */
+  function getCornerNormal(row: number, column: number, ringStep: number, columnStep: number) {
+    const otherRow = sharpRings[row + ringStep] ? row : row + 2 * ringStep - 1;
+    if (!closed && (otherRow < 0 || otherRow === rowCount)) return capNormals[ringStep];
+    const otherColumn = sharpColumns[wrapIndex(column + columnStep, columnCount)]
+      ? column
+      : wrapIndex(column + 2 * columnStep - 1, columnCount);
+    const otherNormals = normals[wrapIndex(otherRow, rowCount)];
+    const a = normals[row][column];
+    const b = normals[row][otherColumn];
+    const c = otherNormals[column];
+    const d = otherNormals[otherColumn];
+    return normalizeVector3([
+      a[0] + b[0] + (c[0] + d[0]),
+      a[1] + b[1] + (c[1] + d[1]),
+      a[2] + b[2] + (c[2] + d[2]),
+    ]);
   }
 
-  function getCornerNormal(row: number, column: number, corner: number): Point3 {
-    const normal = getRowNormal(row, column, COLUMN_STEPS[corner]);
-    if (sharpRings[row + RING_STEPS[corner]]) return normal;
-    const adjacentRow = row + 2 * RING_STEPS[corner] - 1;
-    const isOnCap = !loft.closed && (adjacentRow < 0 || adjacentRow === rowCount);
-    if (isOnCap) return capNormals[RING_STEPS[corner]];
-    return addVectors3(
-      normal,
-      getRowNormal((adjacentRow + rowCount) % rowCount, column, COLUMN_STEPS[corner]),
+  function addCorner(
+    row: number,
+    column: number,
+    ringStep: number,
+    columnStep: number,
+    axes: readonly number[],
+  ): number {
+    const point = rings[row + ringStep][wrapIndex(column + columnStep, columnCount)];
+    return writer.addVertex(
+      point,
+      getCornerNormal(row, column, ringStep, columnStep),
+      uvGrid ? uvGrid.u[row + ringStep] : point[axes[0]],
+      uvGrid ? uvGrid.v[column + columnStep] : point[axes[1]],
     );
   }
 
+  const getContinuedQuad = (quad: WrittenQuad | undefined, axes: readonly number[]) =>
+    uvGrid || quad?.axes === axes ? quad : undefined;
+
+  /** The quad that was written last in each column. */
+  const quads: WrittenQuad[] = [];
   for (let row = 0; row < rowCount; row++) {
     for (let column = 0; column < columnCount; column++) {
-      const uvAxes = getProjectionAxes(axes, normals[row][column]);
-      const vertices = quads[row][column].map((point, corner) =>
-        writer.addVertex(
-          point[0],
-          point[1],
-          point[2],
-          normalizeVector3(getCornerNormal(row, column, corner)),
-          uvGrid ? uvGrid.u[row + RING_STEPS[corner]] : point[uvAxes[0]],
-          uvGrid ? uvGrid.v[column + COLUMN_STEPS[corner]] : point[uvAxes[1]],
-        ),
-      );
-      writer.addTriangle(vertices[0], vertices[1], vertices[2], 1);
-      writer.addTriangle(vertices[0], vertices[2], vertices[3], 1);
+      const axes = uvAxes[getNearestAxis(normals[row][column])];
+      const isLeftSmooth = column > 0 && !sharpColumns[column];
+      const left = isLeftSmooth ? getContinuedQuad(quads[column - 1], axes) : undefined;
+      const below = sharpRings[row] ? undefined : getContinuedQuad(quads[column], axes);
+      const bottomLeft = left?.bottomRight ?? below?.topLeft ?? addCorner(row, column, 0, 0, axes);
+      const bottomRight = below?.topRight ?? addCorner(row, column, 0, 1, axes);
+      const topRight = addCorner(row, column, 1, 1, axes);
+      const topLeft = left?.topRight ?? addCorner(row, column, 1, 0, axes);
+      writer.addTriangle(bottomLeft, bottomRight, topRight, 1);
+      writer.addTriangle(bottomLeft, topRight, topLeft, 1);
+      quads[column] = { bottomRight, topRight, topLeft, axes };
     }
   }
 }
 
-function createLoftPart(loft: FinishedLoft): SurfacePart {
-  const size = getBounds3Size(getBounds3(loft.rings.flat()));
-  // The longest axis comes first and becomes `u`, the direction of a texture's wood grain.
-  const axes = [0, 1, 2].sort((a, b) => size[b] - size[a]);
+function createLoftPart(loft: FinishedLoft, normals: QuadNormals): SurfacePart {
+  const uvAxes = getUvAxes(loft);
   const pointCount = loft.rings.length * loft.sharpColumns.length;
   return {
     finish: { kind: "material", materialId: loft.materialId },
     maxVertexCount: pointCount * 4,
     maxIndexCount: pointCount * 6,
     write: (writer) => {
-      writeSides(writer, loft, axes);
-      for (const cap of getLoftCaps(loft)) writeCap(writer, cap, axes);
+      writeSides(writer, loft, normals, uvAxes);
+      for (const cap of getLoftCaps(loft)) writeCap(writer, cap, uvAxes);
     },
   };
 }
 
-function getSharpEdges({ rings, closed, sharpRings, sharpColumns }: Loft): number[] {
-  const coordinates: number[] = [];
-  const columnCount = sharpColumns.length;
-  function addEdge(start: Point3, end: Point3): void {
-    coordinates.push(start[0], start[1], start[2], end[0], end[1], end[2]);
-  }
-
-  rings.forEach((ring, ringIndex) => {
-    if (!sharpRings[ringIndex] || (closed && ringIndex === 0)) return;
-    ring.forEach((point, column) => addEdge(point, ring[(column + 1) % columnCount]));
-  });
-  if (!sharpColumns.includes(true)) return coordinates;
-
-  for (const row of getLoftQuads({ rings })) {
-    const normals = row.map((quad) => normalizeVector3(getAreaNormal(quad)));
-    row.forEach((quad, column) => {
+function getSharpEdgePaths(loft: Loft, normals: QuadNormals): EdgePath[] {
+  const { rings, closed, sharpRings, sharpColumns } = loft;
+  const paths = rings
+    .filter((_, index) => sharpRings[index] && !(closed && index === 0))
+    .map((ring) => ring.concat([ring[0]]));
+  normals.forEach((rowNormals, row) => {
+    for (let column = 0; column < sharpColumns.length; column++) {
+      if (!sharpColumns[column]) continue;
       const isCoplanar = areVectorsParallel3(
-        normals[column],
-        normals[(column + columnCount - 1) % columnCount],
+        normalizeVector3(rowNormals[column]),
+        normalizeVector3(rowNormals[wrapIndex(column - 1, sharpColumns.length)]),
       );
-      if (sharpColumns[column] && !isCoplanar) addEdge(quad[0], quad[3]);
-    });
-  }
-  return coordinates;
+      if (!isCoplanar) paths.push([rings[row][column], rings[row + 1][column]]);
+    }
+  });
+  return paths;
 }
 
 /** Builds one closed shell for each of `lofts`, in one surface per material. */
 export function buildLoftMesh(lofts: readonly FinishedLoft[]): ElementMesh {
+  const normals = lofts.map((loft) => getLoftQuads(loft).map((row) => row.map(getAreaNormal)));
   return createShellMesh(
-    writeSurfaces(lofts.map(createLoftPart)),
-    new Float64Array(lofts.flatMap(getSharpEdges)),
+    writeSurfaces(lofts.map((loft, index) => createLoftPart(loft, normals[index]))),
+    flattenEdgePaths(lofts.flatMap((loft, index) => getSharpEdgePaths(loft, normals[index]))),
   );
 }

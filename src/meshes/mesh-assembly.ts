@@ -1,9 +1,12 @@
 import { EMPTY_BOUNDS3, getPositionBounds, mergeBounds3 } from "@/geometry/bounds3";
+import { createBasisMatrix, getMatrixColumn } from "@/geometry/matrix4";
 import type { Matrix4 } from "@/geometry/types";
-import { readPoint3 } from "@/geometry/vector3";
+import { WORLD_ORIGIN } from "@/geometry/vector3";
+import { areItemsIdentical, memoizeByIdentity } from "@/model/identity-cache";
 
-import { type SurfacePart, type SurfaceWriter, writeSurfaces } from "./extrusion/surface-writer";
+import { type SurfacePart, writeSurfaces } from "./extrusion/surface-writer";
 import { transformPositions, transformTriangleMesh } from "./mesh-transform";
+import { translateShellMesh } from "./mesh-translation";
 import type { ElementMesh, Surface } from "./types";
 
 /** The part of an `ElementMesh` that has no line work. */
@@ -14,56 +17,56 @@ export function createShellMesh(surfaces: readonly Surface[], edges: Float64Arra
   return { surfaces, edges, lines: [], bounds: surfaceBounds.reduce(mergeBounds3, EMPTY_BOUNDS3) };
 }
 
-export function transformShellMesh(matrix: Matrix4, { surfaces, edges }: ShellMesh): ElementMesh {
-  return createShellMesh(
-    surfaces.map((surface) => ({ ...surface, ...transformTriangleMesh(matrix, surface) })),
-    transformPositions(matrix, edges),
+/** The number of rotations and reflections of one shell that are kept. */
+const MAX_ORIENTATION_COUNT = 16;
+
+const getOrientations = memoizeByIdentity(
+  (_shell: ShellMesh): { matrix: Matrix4; mesh: ElementMesh }[] => [],
+);
+
+function orientShellMesh(matrix: Matrix4, shell: ShellMesh): ElementMesh {
+  const orientations = getOrientations(shell);
+  const match = orientations.find((orientation) => areItemsIdentical(orientation.matrix, matrix));
+  if (match) return match.mesh;
+  const mesh = createShellMesh(
+    shell.surfaces.map((surface) => ({
+      ...transformTriangleMesh(matrix, surface),
+      finish: surface.finish,
+    })),
+    transformPositions(matrix, shell.edges),
   );
+  if (orientations.push({ matrix, mesh }) > MAX_ORIENTATION_COUNT) orientations.shift();
+  return mesh;
 }
 
-function createCopyPart({ finish, positions, normals, uvs, indices }: Surface): SurfacePart {
-  const vertexCount = positions.length / 3;
+/** Results for one `shell` share their arrays when their matrices differ only in translation. */
+export function transformShellMesh(matrix: Matrix4, shell: ShellMesh): ElementMesh {
+  const linearMatrix = createBasisMatrix(
+    getMatrixColumn(matrix, 0),
+    getMatrixColumn(matrix, 1),
+    getMatrixColumn(matrix, 2),
+    WORLD_ORIGIN,
+  );
+  return translateShellMesh(orientShellMesh(linearMatrix, shell), getMatrixColumn(matrix, 3));
+}
+
+function createCopyPart(surface: Surface): SurfacePart {
   return {
-    finish,
-    maxVertexCount: vertexCount,
-    maxIndexCount: indices.length,
-    write: (writer) => {
-      const vertices = Array.from({ length: vertexCount }, (_, index) =>
-        writer.addVertex(
-          positions[index * 3],
-          positions[index * 3 + 1],
-          positions[index * 3 + 2],
-          readPoint3(normals, index),
-          uvs[index * 2],
-          uvs[index * 2 + 1],
-        ),
-      );
-      writeTriangles(writer, vertices, indices, 1);
-    },
+    finish: surface.finish,
+    maxVertexCount: surface.positions.length / 3,
+    maxIndexCount: surface.indices.length,
+    write: (writer) => writer.addMesh(surface),
   };
-}
-
-/** `indices` refer to `vertices`, which holds results of `writer.addVertex`. */
-export function writeTriangles(
-  writer: SurfaceWriter,
-  vertices: readonly number[],
-  indices: ArrayLike<number>,
-  winding: number,
-): void {
-  for (let offset = 0; offset < indices.length; offset += 3) {
-    writer.addTriangle(
-      vertices[indices[offset]],
-      vertices[indices[offset + 1]],
-      vertices[indices[offset + 2]],
-      winding,
-    );
-  }
 }
 
 /** Joins `meshes` into one mesh with one surface per finish. */
 export function mergeShellMeshes(meshes: readonly ShellMesh[]): ElementMesh {
-  return createShellMesh(
-    writeSurfaces(meshes.flatMap(({ surfaces }) => surfaces.map(createCopyPart))),
-    new Float64Array(meshes.flatMap(({ edges }) => Array.from(edges))),
-  );
+  const edges = new Float64Array(meshes.reduce((length, mesh) => length + mesh.edges.length, 0));
+  let offset = 0;
+  for (const mesh of meshes) {
+    edges.set(mesh.edges, offset);
+    offset += mesh.edges.length;
+  }
+  const parts = meshes.flatMap(({ surfaces }) => surfaces.map(createCopyPart));
+  return createShellMesh(writeSurfaces(parts), edges);
 }

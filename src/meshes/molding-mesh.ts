@@ -1,14 +1,15 @@
 import { getBounds } from "@/geometry/bounds";
 import { removeCollinearPoints } from "@/geometry/collinear-points";
 import type { Interval } from "@/geometry/interval";
-import { createTranslation } from "@/geometry/matrix4";
 import { orientContour, removeRepeatedPoints } from "@/geometry/polygon";
 import { getArcLengths } from "@/geometry/polyline-sampling";
 import { getCornerFlags } from "@/geometry/shapes";
 import type { Contour, Point3, Polyline } from "@/geometry/types";
+import { roundPoint, subtractVectors } from "@/geometry/vector2";
+import { memoizeByValue } from "@/model/memoize-by-value";
 
 import { buildLoftMesh, type FinishedLoft } from "./loft-mesh";
-import { transformShellMesh } from "./mesh-assembly";
+import { translateShellMesh } from "./mesh-translation";
 import { getSweepRuns } from "./molding-path";
 import type { ElementMesh } from "./types";
 
@@ -24,14 +25,8 @@ export interface MoldingSweep {
   readonly gaps: readonly Interval[];
 }
 
-/** Texture coordinates are metres: `u` along the path, and `v` around the profile. */
-export function buildMoldingMesh({
-  profile,
-  path,
-  level,
-  materialId,
-  gaps,
-}: MoldingSweep): ElementMesh {
+const getLocalMesh = memoizeByValue((sweep: Omit<MoldingSweep, "level">) => {
+  const { profile, path, materialId, gaps } = sweep;
   const points = orientContour(
     removeRepeatedPoints({ points: profile, closed: true }),
     "counter-clockwise",
@@ -40,15 +35,13 @@ export function buildMoldingMesh({
   const contour = removeCollinearPoints({ points, closed: true });
   const sharpColumns = getCornerFlags({ points: contour, closed: true });
   const v = getArcLengths([...contour, contour[0]]);
-  // Building near the origin keeps the caps' 32-bit texture coordinates precise.
-  const [originX, originY] = path.points[0] ?? [0, 0];
   const lofts = getSweepRuns(path, gaps, getBounds(contour).maxX).map(
     ({ sections, closed }): FinishedLoft => ({
       rings: sections.map(({ point, offset }) =>
-        contour.map(([x, y]): Point3 => [
-          point[0] - originX + offset[0] * x,
-          point[1] - originY + offset[1] * x,
-          y,
+        contour.map((vertex): Point3 => [
+          point[0] + offset[0] * vertex[0],
+          point[1] + offset[1] * vertex[0],
+          vertex[1],
         ]),
       ),
       closed,
@@ -58,5 +51,16 @@ export function buildMoldingMesh({
       uvGrid: { u: sections.map(({ distance }) => distance), v },
     }),
   );
-  return transformShellMesh(createTranslation([originX, originY, level]), buildLoftMesh(lofts));
+  return buildLoftMesh(lofts);
+});
+
+/** Texture coordinates are metres: `u` along the path, and `v` around the profile. */
+export function buildMoldingMesh(sweep: MoldingSweep): ElementMesh {
+  const { profile, level, materialId, gaps } = sweep;
+  // Near the origin, the caps' 32-bit texture coordinates are precise, and equal rooms share a mesh.
+  const origin = sweep.path.points[0] ?? [0, 0];
+  const points = sweep.path.points.map((point) => roundPoint(subtractVectors(point, origin)));
+  const path = { points, closed: sweep.path.closed };
+  const mesh = getLocalMesh({ profile, path, materialId, gaps });
+  return translateShellMesh(mesh, [origin[0], origin[1], level]);
 }

@@ -1,6 +1,5 @@
-import { isBounds3Empty } from "@/geometry/bounds3";
-import { POINT_TOLERANCE } from "@/geometry/tolerances";
-import type { Bounds3, Point3, Ray } from "@/geometry/types";
+import { clipConeToBounds } from "@/geometry/cone";
+import type { Point3, Ray } from "@/geometry/types";
 import { addScaledVector3, getCrossProduct3, normalizeVector3 } from "@/geometry/vector3";
 
 import type { ElementMesh, Surface } from "./types";
@@ -18,19 +17,6 @@ const BARYCENTRIC_TOLERANCE = 1e-9;
 
 /** A smaller determinant is the rounding error of a ray that lies in the triangle's plane. */
 const MIN_DETERMINANT = 1e-13;
-
-function doesRayHitBounds({ origin, direction }: Ray, bounds: Bounds3): boolean {
-  if (isBounds3Empty(bounds)) return false;
-  let entryDistance = 0;
-  let exitDistance = Infinity;
-  for (let axis = 0; axis < 3; axis++) {
-    const minDistance = (bounds.min[axis] - POINT_TOLERANCE - origin[axis]) / direction[axis];
-    const maxDistance = (bounds.max[axis] + POINT_TOLERANCE - origin[axis]) / direction[axis];
-    entryDistance = Math.max(entryDistance, Math.min(minDistance, maxDistance));
-    exitDistance = Math.min(exitDistance, Math.max(minDistance, maxDistance));
-  }
-  return entryDistance <= exitDistance;
-}
 
 /** Returns the nearest hit on the triangles of `surface` (Möller–Trumbore). */
 function intersectRayWithSurface(ray: Ray, surface: Surface): MeshHit | null {
@@ -81,7 +67,7 @@ function intersectRayWithSurface(ray: Ray, surface: Surface): MeshHit | null {
 
 /** Returns the nearest hit. A one-sided surface is hit from its front only. */
 export function intersectRayWithMesh(ray: Ray, mesh: ElementMesh): MeshHit | null {
-  if (!doesRayHitBounds(ray, mesh.bounds)) return null;
+  if (!clipConeToBounds(ray, mesh.bounds)) return null;
   let nearestHit: MeshHit | null = null;
   for (const surface of mesh.surfaces) {
     const hit = intersectRayWithSurface(ray, surface);

@@ -33,12 +33,14 @@ function splitIntoDashes(polyline: Polyline): Segment[] {
 }
 
 export function buildStrokeMesh(stroke: Stroke): ElementMesh {
-  const segments = stroke.lineStyle === "dashed" ? splitIntoDashes(stroke) : getSegments(stroke);
-  return createLineMesh([
-    {
-      segments: toWorldSegments(getPlaneMatrix(stroke.plane), segments),
-      color: getStrokePaint(stroke),
-      width: stroke.width,
-    },
-  ]);
+  const frame = getPlaneMatrix(stroke.plane);
+  const outline = toWorldSegments(frame, getSegments(stroke));
+  const style = { color: getStrokePaint(stroke), width: stroke.width };
+  const mesh = createLineMesh([{ segments: outline, ...style }]);
+  if (stroke.lineStyle !== "dashed") return mesh;
+  // It keeps the bounds of the outline, since a vertex can lie in a gap.
+  return {
+    ...mesh,
+    lines: [{ segments: toWorldSegments(frame, splitIntoDashes(stroke)), ...style }],
+  };
 }

@@ -1,10 +1,18 @@
-import type { Bounds3 } from "@/geometry/types";
+import type { Bounds3, Point3 } from "@/geometry/types";
 import type { ModelMaterial } from "@/model/parsed-model";
+
+/** x, y, z triples that `translation` moves into the world. Identical pieces share `positions`. */
+export interface TranslatedPositions {
+  readonly positions: Float64Array;
+  readonly translation: Point3;
+}
 
 /** Indexed triangles in world coordinates, counter-clockwise when seen from outside. */
 export interface TriangleMesh {
   /** x, y, z triples. 64-bit, because a survey can lie millions of metres from the origin. */
   readonly positions: Float64Array;
+  /** Where this is set, `positions` is computed from it when it is first read. */
+  readonly positionSource?: TranslatedPositions;
   readonly normals: Float32Array;
   /** In metres on a `material` finish, whose `uvScale` multiplies them. */
   readonly uvs: Float32Array;
@@ -46,6 +54,8 @@ export interface ElementMesh {
   readonly surfaces: readonly Surface[];
   /** The sharp edges of `surfaces`, laid out as `LineSet.segments`. */
   readonly edges: Float64Array;
+  /** Where this is set, `edges` is computed from it when it is first read. */
+  readonly edgeSource?: TranslatedPositions;
   readonly lines: readonly LineSet[];
   readonly underlay?: Underlay;
   readonly bounds: Bounds3;

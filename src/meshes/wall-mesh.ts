@@ -30,9 +30,10 @@ function removeSeams(edges: Float64Array, wall: ResolvedWall): Float64Array {
       if (wall.footprint.some((vertex) => arePointsEqual(vertex, edge.start))) continue;
     } else if (areLevelsEqual(startZ, bottom) || areLevelsEqual(startZ, top)) {
       const seams = findOverlapIntervals(edge, wall.seams, PLANE_TOLERANCE);
-      parts = subtractIntervals(getFullInterval(edge), seams).map((interval) =>
-        getSubsegment(edge, interval),
-      );
+      if (seams.length > 0) {
+        const intervals = subtractIntervals(getFullInterval(edge), seams);
+        parts = intervals.map((interval) => getSubsegment(edge, interval));
+      }
     }
     for (const { start, end } of parts) {
       keptEdges.push(start[0], start[1], startZ, end[0], end[1], endZ);

@@ -23,11 +23,16 @@ export function areItemsIdentical(a: readonly unknown[], b: readonly unknown[]):
   return true;
 }
 
+export interface Difference<Item> {
+  readonly removed: Item[];
+  readonly added: Item[];
+}
+
 /** Compares by identity. Items that keep their index from either end cost one comparison each. */
 export function diffByIdentity<Item>(
   previous: readonly Item[],
   next: readonly Item[],
-): { removed: Item[]; added: Item[] } {
+): Difference<Item> {
   if (previous === next) return { removed: [], added: [] };
   let previousEnd = previous.length;
   let nextEnd = next.length;
@@ -50,7 +55,7 @@ export function diffByIdentity<Item>(
 export function diffCollections<Item>(
   previous: readonly (readonly Item[])[],
   next: readonly (readonly Item[])[],
-): { removed: Item[]; added: Item[] } {
+): Difference<Item> {
   const length = Math.max(previous.length, next.length);
   const differences = Array.from({ length }, (_, index) =>
     diffByIdentity(previous[index] ?? [], next[index] ?? []),

@@ -109,3 +109,26 @@ export const resolveVisibleElements = memoizeByIdentity(
     return first.concat(...others);
   },
 );
+
+const getIndicesById = memoizeByIdentity((elements: readonly ResolvedElement[]) => {
+  const indicesById = new Map<string, number>();
+  for (let index = 0; index < elements.length; index++) indicesById.set(elements[index].id, index);
+  return indicesById;
+});
+
+/** Returns the elements that have one of `ids`, in the order of `collections`. */
+export function findElementsByIds(
+  collections: ElementCollections,
+  ids: ReadonlySet<string>,
+): ResolvedElement[] {
+  if (ids.size === 0) return [];
+  return collections.flatMap((elements) => {
+    const indicesById = getIndicesById(elements);
+    const indices: number[] = [];
+    for (const id of ids) {
+      const index = indicesById.get(id);
+      if (index !== undefined) indices.push(index);
+    }
+    return indices.sort((a, b) => a - b).map((index) => elements[index]);
+  });
+}

@@ -12,8 +12,12 @@ import {
 } from "@/geometry/vector3";
 import { getElementMesh } from "@/meshes/element-mesh";
 import type { Surface } from "@/meshes/types";
-import { memoizeByIdentity } from "@/model/identity-cache";
-import type { ResolvedElement } from "@/model/resolved-elements";
+import { type Difference, memoizeByIdentity } from "@/model/identity-cache";
+import {
+  type ElementCollections,
+  findElementsByIds,
+  type ResolvedElement,
+} from "@/model/resolved-elements";
 
 import { MAX_DECAL_LEVEL } from "./depth-offsets";
 
@@ -28,9 +32,7 @@ function getSurfaceArea({ positions, indices }: Surface): number {
   return area;
 }
 
-const measureDecal = memoizeByIdentity((element: ResolvedElement) => {
-  const surface = getElementMesh(element).surfaces.find(({ isDecal }) => isDecal);
-  if (!surface || surface.indices.length === 0) return null;
+const measureDecal = memoizeByIdentity((element: ResolvedElement, surface: Surface) => {
   const { min, max } = getPositionBounds(surface.positions);
   return {
     element,
@@ -46,34 +48,36 @@ const measureDecal = memoizeByIdentity((element: ResolvedElement) => {
   };
 });
 
-type Decal = NonNullable<ReturnType<typeof measureDecal>>;
+type Decal = ReturnType<typeof measureDecal>;
 
-export function hasDecal(element: ResolvedElement): boolean {
-  return measureDecal(element) !== null;
+function measureDecals(elements: readonly ResolvedElement[]): Decal[] {
+  const decals: Decal[] = [];
+  for (const element of elements) {
+    const surface = getElementMesh(element).surfaces.find(({ isDecal }) => isDecal);
+    if (surface && surface.indices.length > 0) decals.push(measureDecal(element, surface));
+  }
+  return decals;
 }
 
 /** True when both lie on one plane and their bounds share an area, not only an edge. */
 function mayOverlap(a: Decal, b: Decal): boolean {
-  const sharedAxes = [0, 1, 2].filter(
-    (axis) =>
-      Math.min(a.max[axis], b.max[axis]) - Math.max(a.min[axis], b.min[axis]) > PLANE_TOLERANCE,
-  );
+  let sharedAxisCount = 0;
+  for (let axis = 0; axis < 3; axis++) {
+    const overlap = Math.min(a.max[axis], b.max[axis]) - Math.max(a.min[axis], b.min[axis]);
+    if (overlap > PLANE_TOLERANCE) sharedAxisCount++;
+  }
+  if (sharedAxisCount < 2) return false;
   const separation = Math.abs(getDotProduct3(subtractVectors3(b.origin, a.origin), a.normal));
-  return (
-    sharedAxes.length >= 2 &&
-    areVectorsParallel3(a.normal, b.normal) &&
-    separation < PLANE_TOLERANCE
-  );
+  return areVectorsParallel3(a.normal, b.normal) && separation < PLANE_TOLERANCE;
 }
 
 /** Stacks coplanar decals so that a smaller one has a higher level than any larger one under it. */
 export function getDecalLevels(
   elements: readonly ResolvedElement[],
 ): ReadonlyMap<ResolvedElement, number> {
-  const decals = elements.flatMap((element) => measureDecal(element) ?? []);
   const levels = new Map<ResolvedElement, number>();
   const largerDecals = new RBush<Decal>();
-  for (const decal of decals.sort((a, b) => b.area - a.area)) {
+  for (const decal of measureDecals(elements).sort((a, b) => b.area - a.area)) {
     const levelBelow = largerDecals
       .search(decal)
       .filter((other) => mayOverlap(decal, other))
@@ -82,4 +86,52 @@ export function getDecalLevels(
     largerDecals.insert(decal);
   }
   return levels;
+}
+
+/** Keeps the levels of a project's decals, and restacks only those that an edit can affect. */
+export class DecalStack {
+  private readonly tree = new RBush<Decal>();
+  /** Has no entry for a decal that has never overlapped another. */
+  private readonly levels = new Map<ResolvedElement, number>();
+
+  getLevel(element: ResolvedElement): number {
+    return this.levels.get(element) ?? 0;
+  }
+
+  /** Returns the elements of `collections` whose level changed, where a new one starts at 0. */
+  updateLevels(
+    collections: ElementCollections,
+    { removed, added }: Difference<ResolvedElement>,
+  ): ResolvedElement[] {
+    const removedDecals = measureDecals(removed);
+    const addedDecals = measureDecals(added);
+    for (const decal of removedDecals) {
+      this.tree.remove(decal);
+      this.levels.delete(decal.element);
+    }
+    this.tree.load(addedDecals);
+
+    const stackedIds = this.findStackedIds(removedDecals.concat(addedDecals));
+    const changedElements: ResolvedElement[] = [];
+    getDecalLevels(findElementsByIds(collections, stackedIds)).forEach((level, element) => {
+      if (level !== this.getLevel(element)) changedElements.push(element);
+      this.levels.set(element, level);
+    });
+    return changedElements;
+  }
+
+  /** Returns the ids of the decals that a chain of overlaps connects to one of `decals`. */
+  private findStackedIds(decals: readonly Decal[]): Set<string> {
+    const stackedIds = new Set<string>();
+    const connectedDecals = new Set(decals);
+    // The loop also visits the decals that it adds.
+    for (const decal of connectedDecals) {
+      for (const other of this.tree.search(decal)) {
+        if (other === decal || !mayOverlap(decal, other)) continue;
+        connectedDecals.add(other);
+        stackedIds.add(other.element.id);
+      }
+    }
+    return stackedIds;
+  }
 }

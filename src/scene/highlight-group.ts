@@ -2,19 +2,20 @@ import { DoubleSide, Group, MeshLambertMaterial } from "three";
 import { LineMaterial } from "three/examples/jsm/lines/LineMaterial.js";
 
 import { IDENTITY_MATRIX4 } from "@/geometry/matrix4";
-import { getElementMesh, getElementWireframe } from "@/meshes/element-mesh";
+import { getElementMesh, getElementWireframe, getWorldBounds } from "@/meshes/element-mesh";
+import { fromWorldPositions } from "@/meshes/mesh-translation";
 import { areItemsIdentical } from "@/model/identity-cache";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
-import { createTriangleObject } from "./batch-geometry";
-import type { BatchObject } from "./batch-set";
-import { createLineObject } from "./line-object";
+import { LineBatch } from "./batches/line-batch";
+import { TriangleBatch } from "./batches/triangle-batch";
 
 /** Tints and outlines a few elements: the selection, or the preview of an edit. */
 export class HighlightGroup {
   readonly group = new Group();
   private elements: readonly ResolvedElement[] = [];
-  private objects: BatchObject[] = [];
+  private readonly surfaces = new TriangleBatch();
+  private readonly lines = new LineBatch();
   private readonly lineMaterial = new LineMaterial({ linewidth: 2 });
   private readonly surfaceMaterial: MeshLambertMaterial;
 
@@ -27,6 +28,13 @@ export class HighlightGroup {
       side: DoubleSide,
       forceSinglePass: true,
     });
+    this.surfaces.object.material = this.surfaceMaterial;
+    this.lines.object.material = this.lineMaterial;
+    // A wireframe can reach beyond the bounds of its element.
+    this.lines.object.frustumCulled = false;
+    for (const { object } of [this.surfaces, this.lines]) {
+      this.group.add(Object.assign(object, { renderOrder: 1, visible: false }));
+    }
   }
 
   update(elements: readonly ResolvedElement[], color: string, transform = IDENTITY_MATRIX4): void {
@@ -45,27 +53,14 @@ export class HighlightGroup {
 
   private setElements(elements: readonly ResolvedElement[]): void {
     this.elements = elements;
-    for (const object of this.objects) object.geometry.dispose();
-    this.group.clear();
-    this.objects = [];
-
+    const bounds = getWorldBounds(elements);
     const surfaces = elements.flatMap((element) => getElementMesh(element).surfaces);
-    if (surfaces.length > 0) {
-      this.addObject(
-        Object.assign(createTriangleObject(surfaces), { material: this.surfaceMaterial }),
-      );
-    }
     const wireframes = elements
-      .map((element) => getElementWireframe(element))
-      .filter(({ length }) => length > 0);
-    if (wireframes.length > 0) {
-      this.addObject(Object.assign(createLineObject(wireframes), { material: this.lineMaterial }));
-    }
-  }
-
-  private addObject(object: BatchObject): void {
-    object.renderOrder = 1;
-    this.objects.push(object);
-    this.group.add(object);
+      .map((element) => fromWorldPositions(getElementWireframe(element)))
+      .filter(({ positions }) => positions.length > 0);
+    this.surfaces.setParts(surfaces, bounds);
+    this.surfaces.object.visible = surfaces.length > 0;
+    this.lines.setParts(wireframes, bounds);
+    this.lines.object.visible = wireframes.length > 0;
   }
 }

@@ -4,29 +4,31 @@ import type { LineSegments2 } from "three/examples/jsm/lines/LineSegments2.js";
 
 import { resolvePaint } from "@/display-list/picture/palette";
 import type { Palette } from "@/display-list/picture/types";
+import type { Bounds3 } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";
-import type { LineSet, Surface, Underlay } from "@/meshes/types";
-import { diffCollections, memoizeByIdentity } from "@/model/identity-cache";
+import type { Surface, Underlay } from "@/meshes/types";
+import { areItemsIdentical, diffCollections } from "@/model/identity-cache";
 import { getLayer } from "@/model/layers";
 import { DEFAULT_MATERIAL, getMaterial } from "@/model/materials";
 import type { ElementCollections, ResolvedElement } from "@/model/resolved-elements";
 import type { Project } from "@/model/schemas/project";
 
-import { createColorAttribute, createTriangleObject } from "./batch-geometry";
-import { BatchSet } from "./batch-set";
-import { getDecalLevels, hasDecal } from "./decal-levels";
-import { getDecalDepthOffset } from "./depth-offsets";
-import { createLineObject } from "./line-object";
+import { BatchSet } from "./batches/batch-set";
+import { InstanceBatch } from "./batches/instance-batch";
+import { getVertexCount, TriangleBatch } from "./batches/triangle-batch";
+import { DecalStack } from "./decal-levels";
 import type { MaterialCache } from "./material-cache";
-import type { SurfaceVariant } from "./surface-material";
-
-/** An `edge` outlines a body, a `hatch` lies on a fill, and `drawing` is all other line work. */
-export type LineRole = "edge" | "hatch" | "drawing";
-
-interface LinePart extends LineSet {
-  readonly role: LineRole;
-  readonly layerId: string;
-}
+import {
+  createLineBatch,
+  createSurfaceBatch,
+  getInstanceKey,
+  getLineKey,
+  getLineParts,
+  getSurfaceKey,
+  getSurfaceVariant,
+  type LinePart,
+  type LineRole,
+} from "./model-parts";
 
 interface ModelStyle {
   readonly project: Pick<Project, "materials" | "layers">;
@@ -37,109 +39,137 @@ interface ModelStyle {
   readonly hasCeilingShadows: boolean;
 }
 
-const EDGE_STYLE = { color: "#55555B", width: 0.6 };
-
-/** Parts further apart than this many metres are not merged, so 32-bit positions stay exact. */
-const CELL_SIZE = 2000;
-
-function getCellKey(positions: Float64Array): string {
-  return `${Math.round(positions[0] / CELL_SIZE)} ${Math.round(positions[1] / CELL_SIZE)}`;
-}
-
-let importedMaterialCount = 0;
-const getImportedMaterialKey = memoizeByIdentity((_material: object) => importedMaterialCount++);
-
-function getSurfaceVariant(surface: Surface): SurfaceVariant {
-  if (surface.isOneSided) return "one-sided";
-  return surface.isDecal ? "decal" : "solid";
-}
-
-function getSurfaceKey(surface: Surface): string {
-  const { finish } = surface;
-  const materialId = finish.kind === "material" ? finish.materialId : "";
-  const importedKey = finish.kind === "imported" ? getImportedMaterialKey(finish.material) : "";
-  return [
-    getSurfaceVariant(surface),
-    getCellKey(surface.positions),
-    importedKey,
-    materialId,
-  ].join();
-}
-
-function getLineKey({ role, color, layerId, width, segments }: LinePart): string {
-  return [role, color === "layer" ? layerId : color, width, getCellKey(segments)].join();
-}
-
-const getLineParts = memoizeByIdentity((element: ResolvedElement): LinePart[] => {
-  const { surfaces, edges, lines } = getElementMesh(element);
-  const { layerId } = element;
-  const role = surfaces.length > 0 ? "hatch" : "drawing";
-  const parts = lines.map((lineSet): LinePart => ({ ...lineSet, role, layerId }));
-  parts.push({ ...EDGE_STYLE, segments: edges, role: "edge", layerId });
-  return parts.filter((part) => part.segments.length > 0);
-});
-
-function createSurfaceObject(surfaces: readonly Surface[], decalLevel: number): Mesh {
-  const object = createTriangleObject(surfaces);
-  if (surfaces[0].finish.kind === "color")
-    object.geometry.setAttribute("color", createColorAttribute(surfaces));
-  object.receiveShadow = true;
-  if (surfaces[0].isDecal) {
-    // Decals of all levels share their materials, so each draw call sets its own offset.
-    const depthOffset = getDecalDepthOffset(decalLevel);
-    object.onBeforeRender = () => Object.assign(object.material, depthOffset);
-    object.renderOrder = decalLevel;
-  }
-  return object;
-}
-
-/** A hatch is drawn after its own fill and writes no depth, so a fill of a higher level covers it. */
-function createLinePartObject(parts: readonly LinePart[], decalLevel: number): LineSegments2 {
-  const object = createLineObject(parts.map((part) => part.segments));
-  if (parts[0].role === "hatch") object.renderOrder = decalLevel + 0.5;
-  return object;
-}
+/** Copies of one surface are merged up to this many vertices. More are worth a draw call. */
+const MAX_MERGED_COPY_VERTEX_COUNT = 2000;
 
 /** The project's elements as a few three.js objects. */
 export class ModelGroup {
   readonly group = new Group();
   private collections: ElementCollections = [];
-  private decalLevels: ReadonlyMap<ResolvedElement, number> = new Map();
-  private readonly partLevels = new WeakMap<Surface | LinePart, number>();
+  private styleInputs: readonly unknown[] = [];
+  private readonly decalStack = new DecalStack();
+  private readonly partRemoversById = new Map<string, (() => void)[]>();
+  /** By the `positionSource` that the merged copies of a surface share. */
+  private readonly mergedVertexCounts = new WeakMap<Float64Array, number>();
+  /** Kept together, so that the shadow pass changes its shader only once for them. */
+  private readonly instanceGroup = new Group();
   private readonly lineMaterials = new Map<string, LineMaterial>();
 
   private readonly surfaces = new BatchSet<Surface, Mesh>(this.group, {
-    getKey: (surface) => `${getSurfaceKey(surface)},${this.getPartLevel(surface)}`,
-    getVertexCount: (surface) => surface.positions.length / 3,
-    createObject: (surfaces) => createSurfaceObject(surfaces, this.getPartLevel(surfaces[0])),
+    getKey: getSurfaceKey,
+    getVertexCount,
+    createBatch: createSurfaceBatch,
+  });
+
+  private readonly instances = new BatchSet<Surface, Mesh>(this.instanceGroup, {
+    getKey: getInstanceKey,
+    getVertexCount: () => 0,
+    createBatch: (surface) => new InstanceBatch(surface),
   });
 
   private readonly lines = new BatchSet<LinePart, LineSegments2>(this.group, {
-    getKey: (part) => `${getLineKey(part)},${this.getPartLevel(part)}`,
-    getVertexCount: (part) => part.segments.length / 3,
-    createObject: (parts) => createLinePartObject(parts, this.getPartLevel(parts[0])),
+    getKey: getLineKey,
+    getVertexCount: (part) => part.positions.length / 3,
+    createBatch: createLineBatch,
   });
 
   private readonly underlays = new BatchSet<Underlay, Mesh>(this.group, {
     getKey: ({ storedPath, opacity }) => `${storedPath} ${opacity}`,
-    getVertexCount: (underlay) => underlay.positions.length / 3,
-    createObject: createTriangleObject,
+    getVertexCount,
+    createBatch: () => new TriangleBatch(),
   });
 
-  constructor(private readonly materialCache: MaterialCache) {}
+  constructor(private readonly materialCache: MaterialCache) {
+    this.group.add(this.instanceGroup);
+  }
 
   update(collections: ElementCollections, style: ModelStyle): void {
-    this.setCollections(collections);
+    const { project, palette, hasCeilingShadows, clippingPlanes, visibleLineRoles } = style;
+    const styleInputs = [
+      project.materials,
+      project.layers,
+      palette,
+      hasCeilingShadows,
+      ...clippingPlanes,
+      ...visibleLineRoles,
+    ];
+    const hasGroupChanged = this.setCollections(collections);
+    if (hasGroupChanged || !areItemsIdentical(styleInputs, this.styleInputs))
+      this.applyStyle(style);
+    this.styleInputs = styleInputs;
+  }
+
+  dispose(): void {
+    this.setCollections([]);
+    this.disposeUnusedMaterials(new Set());
+  }
+
+  /** Returns true when it added or removed an object. */
+  private setCollections(collections: ElementCollections): boolean {
+    const difference = diffCollections(this.collections, collections);
+    this.collections = collections;
+    const restackedElements = this.decalStack.updateLevels(collections, difference);
+    for (const element of difference.removed) this.removeParts(element);
+    for (const element of difference.added) this.addParts(element);
+    for (const element of restackedElements) {
+      this.removeParts(element);
+      this.addParts(element);
+    }
+    return [this.surfaces, this.instances, this.underlays, this.lines]
+      .map((batchSet) => batchSet.updateObjects())
+      .includes(true);
+  }
+
+  private addParts(element: ResolvedElement): void {
+    const mesh = getElementMesh(element);
+    const { surfaces, underlay, bounds } = mesh;
+    const level = this.decalStack.getLevel(element);
+    const removers: (() => void)[] = [];
+    for (const surface of surfaces) {
+      if (surface.indices.length > 0) removers.push(this.addSurface(surface, bounds, level));
+    }
+    for (const part of getLineParts(mesh, element.layerId)) {
+      if (part.positions.length > 0) removers.push(this.lines.addPart(part, bounds, level));
+    }
+    if (underlay) removers.push(this.underlays.addPart(underlay, bounds));
+    this.partRemoversById.set(element.id, removers);
+  }
+
+  /** Returns the function that removes `surface`. */
+  private addSurface(surface: Surface, bounds: Bounds3, decalLevel: number): () => void {
+    const source = surface.positionSource?.positions;
+    if (!source) return this.surfaces.addPart(surface, bounds, decalLevel);
+    const getMergedCount = () => this.mergedVertexCounts.get(source) ?? 0;
+    if (getMergedCount() >= MAX_MERGED_COPY_VERTEX_COUNT) {
+      return this.instances.addPart(surface, bounds);
+    }
+    this.mergedVertexCounts.set(source, getMergedCount() + getVertexCount(surface));
+    const removePart = this.surfaces.addPart(surface, bounds);
+    return () => {
+      this.mergedVertexCounts.set(source, getMergedCount() - getVertexCount(surface));
+      removePart();
+    };
+  }
+
+  private removeParts({ id }: ResolvedElement): void {
+    for (const removePart of this.partRemoversById.get(id) ?? []) removePart();
+    this.partRemoversById.delete(id);
+  }
+
+  private applyStyle(style: ModelStyle): void {
     this.materialCache.setClippingPlanes(style.clippingPlanes);
     const usedMaterials = new Set<ThreeMaterial>();
-    this.surfaces.updateObjects((object, surface) => {
+    const styleSurfaces = (object: Mesh, surface: Surface) => {
       const material = this.getSurfaceMaterial(surface, style);
       object.material = material;
       const isShadowCaster = surface.isOneSided ? style.hasCeilingShadows : !surface.isDecal;
+      object.receiveShadow = true;
       object.castShadow = isShadowCaster && !material.transparent;
       usedMaterials.add(material);
-    });
-    this.underlays.updateObjects((object, { storedPath, opacity }) => {
+    };
+    this.surfaces.visitObjects(styleSurfaces);
+    this.instances.visitObjects(styleSurfaces);
+    this.underlays.visitObjects((object, { storedPath, opacity }) => {
       const id = `${storedPath} ${opacity}`;
       const material = {
         ...DEFAULT_MATERIAL,
@@ -153,59 +183,13 @@ export class ModelGroup {
       object.visible = style.visibleLineRoles.includes("drawing");
       usedMaterials.add(object.material);
     });
-    this.lines.updateObjects((object, part) => {
+    this.lines.visitObjects((object, part) => {
       object.material = this.getLineMaterial(part, style);
       object.material.clippingPlanes = style.clippingPlanes;
       object.visible = style.visibleLineRoles.includes(part.role);
       usedMaterials.add(object.material);
     });
     this.disposeUnusedMaterials(usedMaterials);
-  }
-
-  dispose(): void {
-    this.setCollections([]);
-    for (const batchSet of [this.surfaces, this.underlays, this.lines])
-      batchSet.updateObjects(() => {});
-    this.disposeUnusedMaterials(new Set());
-  }
-
-  private setCollections(collections: ElementCollections): void {
-    const { removed, added } = diffCollections(this.collections, collections);
-    this.collections = collections;
-    for (const element of removed) this.changeParts(element, "removePart");
-    if (removed.some(hasDecal) || added.some(hasDecal)) this.restackDecals();
-    for (const element of added) this.addParts(element);
-  }
-
-  /** Moves each remaining decal whose level has changed to the batch of its new level. */
-  private restackDecals(): void {
-    const previousLevels = this.decalLevels;
-    this.decalLevels = getDecalLevels(this.collections.flat());
-    for (const [element, level] of this.decalLevels) {
-      if ((previousLevels.get(element) ?? level) === level) continue;
-      this.changeParts(element, "removePart");
-      this.addParts(element);
-    }
-  }
-
-  private getPartLevel(part: Surface | LinePart): number {
-    return this.partLevels.get(part) ?? 0;
-  }
-
-  private addParts(element: ResolvedElement): void {
-    const level = this.decalLevels.get(element);
-    if (level !== undefined) {
-      const parts = [...getElementMesh(element).surfaces, ...getLineParts(element)];
-      for (const part of parts) this.partLevels.set(part, level);
-    }
-    this.changeParts(element, "addPart");
-  }
-
-  private changeParts(element: ResolvedElement, method: "addPart" | "removePart"): void {
-    const { surfaces, underlay } = getElementMesh(element);
-    for (const surface of surfaces) if (surface.indices.length > 0) this.surfaces[method](surface);
-    for (const part of getLineParts(element)) this.lines[method](part);
-    if (underlay) this.underlays[method](underlay);
   }
 
   private getSurfaceMaterial(surface: Surface, { project }: ModelStyle): ThreeMaterial {

@@ -1,15 +1,18 @@
 import { BufferGeometry, Texture } from "three";
 
 import { createGroundPlane } from "@/geometry/plane";
+import { getElementMesh } from "@/meshes/element-mesh";
+import { MeshIndex } from "@/meshes/mesh-index";
+import { createFurniture } from "@/model/furniture/placement";
 import { MATERIAL_LIBRARY } from "@/model/material-library";
 import { buildFill, buildProject, buildSolid } from "@test/builders";
+import { createIdentity } from "@test/building-fixtures";
 import { createFakeServices, PNG_BYTES } from "@test/fakes/fake-services";
 
-import { ProjectScene, type SceneState } from "./project-scene";
+import { ProjectScene } from "./project-scene";
 
-const BASE_STATE: SceneState = {
+const BASE_STATE = {
   project: buildProject(),
-  collections: [],
   camera: { position: [10, -10, 10], target: [0, 0, 0], fovDeg: 40 },
   size: { width: 390, height: 844 },
   palette: { ink: "#000000", muted: "#808080", paper: "#FFFFFF" },
@@ -37,7 +40,8 @@ function createTestScene() {
   const resources = new Set();
 
   async function drawState({ elements, ...changes }) {
-    projectScene.update({ ...BASE_STATE, collections: [elements], ...changes });
+    const { collections, bodyBounds, worldBounds } = new MeshIndex([elements]);
+    projectScene.update({ ...BASE_STATE, collections, bodyBounds, worldBounds, ...changes });
     await projectScene.materialCache.waitForTextures();
     const objects = [];
     projectScene.scene.traverseVisible((object) => object.geometry && objects.push(object));
@@ -121,7 +125,7 @@ test("caps a cut solid at the height of its clipping plane", async () => {
 
   const findObject = (type) => objects.find(({ material }) => material.type === type);
   expect(findObject("MeshStandardMaterial").material.clippingPlanes[0].constant).toBeCloseTo(1.2);
-  expect(findObject("MeshBasicMaterial").geometry.boundingBox.max.z).toBeCloseTo(1.2);
+  expect(findObject("MeshBasicMaterial").geometry.attributes.position.getZ(0)).toBeCloseTo(1.2);
 });
 
 test("draws the smaller of two overlapping fills in front, even when it was there first", async () => {
@@ -143,4 +147,28 @@ test.each([
   const elements = [buildFill({ boundary: createSquare(0, 0, 4) }), buildFill(overrides)];
 
   expect((await createTestScene().drawState({ elements })).length).toBe(1);
+});
+
+describe("many identical pieces", () => {
+  const pieces = Array.from({ length: 200 }, (_, index) =>
+    createFurniture(createIdentity(), "armchair", 0, [3 * index, 0]),
+  );
+  const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
+  const surfaces = pieces.flatMap((piece) => getElementMesh(piece).surfaces);
+
+  test("are all drawn", async () => {
+    const objects = await createTestScene().drawState({ elements: pieces, visibleLineRoles: [] });
+
+    expect(sumValues(objects.map(({ geometry, count }) => geometry.index.count * count))).toBe(
+      sumValues(surfaces.map(({ indices }) => indices.length)),
+    );
+  });
+
+  test("share most of their vertices", async () => {
+    const objects = await createTestScene().drawState({ elements: pieces, visibleLineRoles: [] });
+
+    expect(
+      sumValues(objects.map(({ geometry }) => geometry.attributes.uv.array.length)),
+    ).toBeLessThan(sumValues(surfaces.map(({ uvs }) => uvs.length)) / 10);
+  });
 });

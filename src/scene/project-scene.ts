@@ -2,9 +2,8 @@ import { Color, Group, PerspectiveCamera, Scene } from "three";
 
 import type { Palette } from "@/display-list/picture/types";
 import { roundToStep, toRadians } from "@/geometry/scalar";
-import type { Matrix4, Plane, Point3, Size } from "@/geometry/types";
+import type { Bounds3, Matrix4, Plane, Point3, Size } from "@/geometry/types";
 import { getDistance3, scaleVector3 } from "@/geometry/vector3";
-import { measureCollections } from "@/meshes/element-mesh";
 import { getLampLights } from "@/model/furniture/lamp-lights";
 import { areItemsIdentical } from "@/model/identity-cache";
 import { getRenderBackdrop, getSun } from "@/model/presentation";
@@ -17,7 +16,8 @@ import { applyCameraPose, type CameraPose } from "./camera-pose";
 import { HighlightGroup } from "./highlight-group";
 import { SceneLighting } from "./lighting";
 import { MaterialCache, type MaterialCacheOptions } from "./material-cache";
-import { type LineRole, ModelGroup } from "./model-group";
+import { ModelGroup } from "./model-group";
+import type { LineRole } from "./model-parts";
 import { SectionCut } from "./section-cut";
 import { WorkingPlaneGrid } from "./working-plane-grid";
 
@@ -34,6 +34,9 @@ interface EditingAids {
 export interface SceneState {
   readonly project: Project;
   readonly collections: ElementCollections;
+  /** Of the elements that have surfaces, and of all elements. */
+  readonly bodyBounds: Bounds3;
+  readonly worldBounds: Bounds3;
   readonly camera: CameraPose;
   readonly size: Size;
   /** Its paper is the backdrop. */
@@ -89,15 +92,14 @@ export class ProjectScene {
   }
 
   update(state: SceneState): void {
-    const { camera, collections, size, editingAids } = state;
+    const { camera, worldBounds, size, editingAids } = state;
     const origin: Point3 = [
       roundToStep(camera.target[0], ORIGIN_STEP),
       roundToStep(camera.target[1], ORIGIN_STEP),
       0,
     ];
     this.world.position.fromArray(scaleVector3(origin, -1));
-    const bounds = measureCollections(collections).worldBounds;
-    applyCameraPose(this.camera, camera, { origin, size, bounds });
+    applyCameraPose(this.camera, camera, { origin, size, bounds: worldBounds });
     this.updateModel(state);
     this.aids.visible = editingAids !== undefined;
     if (editingAids) this.updateAids(state, editingAids);
@@ -120,6 +122,7 @@ export class ProjectScene {
   private updateModel({
     project,
     collections,
+    bodyBounds,
     palette,
     lightingMode,
     visibleLineRoles,
@@ -138,7 +141,7 @@ export class ProjectScene {
     if (areItemsIdentical(inputs, this.modelInputs)) return;
     this.modelInputs = inputs;
     this.scene.background = new Color(palette.paper);
-    this.section.update(collections, sectionHeight);
+    this.section.update(collections, bodyBounds, sectionHeight);
     const { clippingPlanes } = this.section;
     this.model.update(collections, {
       project,
@@ -151,7 +154,7 @@ export class ProjectScene {
       lights: getSceneLights(project, collections),
       eyeZ,
       background: getRenderBackdrop(project),
-      bounds: measureCollections(collections).bodyBounds,
+      bounds: bodyBounds,
       mode: lightingMode,
     });
   }

@@ -6,7 +6,10 @@ import type { Edit } from "@/model/project";
 import {
   type AssetContent,
   type AssetContents,
+  type ElementCollections,
+  findElementsByIds,
   type ResolvedElement,
+  resolveVisibleCollections,
   resolveVisibleElements,
 } from "@/model/resolved-elements";
 import type { Layer, Project } from "@/model/schemas/project";
@@ -99,6 +102,10 @@ export function createDocumentStore(initialProject: Project): DocumentStore {
   }));
 }
 
+export function getVisibleCollections(state: DocumentState): ElementCollections {
+  return resolveVisibleCollections(state.project, state.assetContents);
+}
+
 export function getVisibleElements(state: DocumentState): readonly ResolvedElement[] {
   return resolveVisibleElements(state.project, state.assetContents);
 }
@@ -106,16 +113,16 @@ export function getVisibleElements(state: DocumentState): readonly ResolvedEleme
 const NO_ELEMENTS: readonly ResolvedElement[] = [];
 
 const filterSelectedElements = memoizeByIdentity(
-  (selectedIds: ReadonlySet<string>, elements: readonly ResolvedElement[], project: Project) =>
-    elements.filter(
-      (element) => selectedIds.has(element.id) && !getLayer(project, element.layerId).locked,
+  (selectedIds: ReadonlySet<string>, collections: ElementCollections, project: Project) =>
+    findElementsByIds(collections, selectedIds).filter(
+      (element) => !getLayer(project, element.layerId).locked,
     ),
 );
 
 /** Leaves out elements whose layer has since been hidden or locked. */
 export function getSelectedElements(state: DocumentState): readonly ResolvedElement[] {
   if (state.selectedIds.size === 0) return NO_ELEMENTS;
-  return filterSelectedElements(state.selectedIds, getVisibleElements(state), state.project);
+  return filterSelectedElements(state.selectedIds, getVisibleCollections(state), state.project);
 }
 
 /** Falls back to the top layer when the chosen one has been deleted. */

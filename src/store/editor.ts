@@ -1,3 +1,5 @@
+import { MeshIndex } from "@/meshes/mesh-index";
+import { isOpeningHost } from "@/model/building/host-faces";
 import { assertLayerEditable } from "@/model/layers";
 import type { Project } from "@/model/schemas/project";
 import type { Services } from "@/services/services";
@@ -8,6 +10,7 @@ import {
   createDocumentStore,
   getActiveLayer,
   getSelectedElements,
+  getVisibleCollections,
   getVisibleElements,
 } from "./document-store";
 import { RenderController } from "./render-controller";
@@ -32,6 +35,8 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
   const feedbackStore = createFeedbackStore();
   const renderStore = createRenderStore();
   const viewController = new ViewController(viewStore, documentStore);
+  const meshIndex = new MeshIndex();
+  const hostIndex = new MeshIndex();
 
   const isRendering = () => renderStore.getState().isActive;
 
@@ -41,6 +46,15 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
     getSelectedElements: () => getSelectedElements(documentStore.getState()),
     getViewport: () => getViewport(viewStore.getState()),
     getDrawingIndex: () => viewController.getDrawingIndex(),
+    getMeshIndex() {
+      meshIndex.setCollections(getVisibleCollections(documentStore.getState()));
+      return meshIndex;
+    },
+    getHostIndex() {
+      const collections = getVisibleCollections(documentStore.getState());
+      hostIndex.setCollections(collections.filter(([first]) => first && isOpeningHost(first)));
+      return hostIndex;
+    },
     getOptions: toolStore.getState,
     getSnapTolerance: () => settingsStore.getState().snapTolerance,
     getRecentSnapPoints: () => toolController.getRecentSnapPoints(),

@@ -3,7 +3,6 @@ import { clampNumber } from "@/geometry/scalar";
 import { roundCoordinate } from "@/geometry/tolerances";
 import type { Bounds3, Point3, Ray, Size } from "@/geometry/types";
 import { addScaledVector3, getDistance3 } from "@/geometry/vector3";
-import { getBodyBounds } from "@/meshes/element-mesh";
 import { addPointLight } from "@/model/edits/light-edits";
 import type { CameraView } from "@/model/schemas/presentation";
 import { createEyeLevelCamera, walkCamera } from "@/tools/render/eye-level";
@@ -115,8 +114,13 @@ export class RenderController {
     this.renderStore.setState({ selectedLightId: id });
   }
 
+  /** Returns the surface that is seen along `ray`, or null for the backdrop. */
+  pickSurface(ray: Ray) {
+    return pickSurface(this.context.getMeshIndex(), ray, this.renderStore.getState().sectionHeight);
+  }
+
   private getModelBounds(): Bounds3 {
-    return getBodyBounds(this.context.getVisibleElements());
+    return this.context.getMeshIndex().bodyBounds;
   }
 
   private fitCamera(camera: RenderCamera): RenderCamera {
@@ -149,9 +153,7 @@ export class RenderController {
   /** Returns the height of a pendant lamp, or a height above the body that would enclose it. */
   private findLightZ(x: number, y: number): number {
     const ray: Ray = { origin: [x, y, this.getModelBounds().max[2] + 1], direction: [0, 0, -1] };
-    const { sectionHeight } = this.renderStore.getState();
-    const surfaceZ =
-      pickSurface(this.context.getVisibleElements(), ray, sectionHeight)?.point[2] ?? 0;
+    const surfaceZ = this.pickSurface(ray)?.point[2] ?? 0;
     return Math.max(NEW_LIGHT_HEIGHT, roundCoordinate(surfaceZ + NEW_LIGHT_CLEARANCE));
   }
 

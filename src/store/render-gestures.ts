@@ -8,12 +8,11 @@ import { findSlotIndex } from "@/model/material-slots";
 import { getPointLights } from "@/model/presentation";
 import type { Light } from "@/model/schemas/presentation";
 import { turnCamera, walkCamera } from "@/tools/render/eye-level";
-import { pickSurface } from "@/tools/render/surface-picking";
 import { TAP_SLOP } from "@/tools/touch-router";
 import { getCameraBasis, navigateOrbitCamera } from "@/tools/viewport/orbit-camera";
 import type { NavigationStep } from "@/tools/viewport/viewport";
 
-import { type DocumentStore, getVisibleElements } from "./document-store";
+import type { DocumentStore } from "./document-store";
 import type { RenderController } from "./render-controller";
 import type { RenderStore } from "./render-store";
 
@@ -99,13 +98,7 @@ export class RenderGestures {
   }
 
   private openMaterial(point: ScreenPoint): void {
-    const ray = this.controller.getViewport().getRay(point);
-    const { sectionHeight } = this.renderStore.getState();
-    const surface = pickSurface(
-      getVisibleElements(this.documentStore.getState()),
-      ray,
-      sectionHeight,
-    );
+    const surface = this.controller.pickSurface(this.controller.getViewport().getRay(point));
     if (!surface) {
       this.renderStore.setState({ pickedSurface: null });
       return;

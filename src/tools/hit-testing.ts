@@ -1,26 +1,25 @@
 import { findOutlineSegments } from "@/display-list/line-work";
 import type { ElementDrawing } from "@/display-list/types";
 import { containsBounds, getBounds, isPointInBounds } from "@/geometry/bounds";
-import { getBounds3Center, getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
+import { getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
 import { getPolygonArea, isPointInPolygon } from "@/geometry/polygon";
 import { getDistanceToSegment, getNearestPointOnSegment } from "@/geometry/segment";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
-import type { Point2, Ray, ScreenPoint, Segment } from "@/geometry/types";
+import type { Point2, ScreenPoint, Segment } from "@/geometry/types";
 import { getScreenDistance, toPoint2 } from "@/geometry/vector2";
-import {
-  getCrossProduct3,
-  getDistance3,
-  getLength3,
-  readPoint3,
-  subtractVectors3,
-} from "@/geometry/vector3";
+import { readPoint3 } from "@/geometry/vector3";
 import { getElementMesh, getElementWireframe } from "@/meshes/element-mesh";
 import { intersectRayWithMesh } from "@/meshes/ray-intersection";
 import { getLayer } from "@/model/layers";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
 import type { PointerInput, ToolContext } from "./tool";
-import { getPlaneBounds, projectPlanePoint, type Viewport } from "./viewport/viewport";
+import {
+  getPickingCone,
+  getPlaneBounds,
+  projectPlanePoint,
+  type Viewport,
+} from "./viewport/viewport";
 
 /** A tap within this many screen points of a line hits it. */
 export const HIT_TOLERANCE = 14;
@@ -35,6 +34,8 @@ const DISTANCE_PENALTIES: Partial<Record<ResolvedElement["elementType"], number>
 
 /** Of a wall and the wardrobe against it, the one under the finger is hit. In screen points. */
 const INSIDE_BONUS = 0.25;
+
+const MIN_DENSE_HIT_COUNT = 5;
 
 interface RankedHit {
   readonly element: ResolvedElement;
@@ -51,9 +52,13 @@ export function isSelectable(context: ToolContext, element: ResolvedElement): bo
 }
 
 /** Returns the segments of line work near the finger on the working plane, nearest first. */
-export function findSegmentHits(context: ToolContext, input: PointerInput) {
+export function findSegmentHits(
+  context: ToolContext,
+  input: PointerInput,
+  tolerance = HIT_TOLERANCE,
+) {
   const viewport = context.getViewport();
-  const bounds = getPlaneBounds(viewport, input.screenPoint, HIT_TOLERANCE);
+  const bounds = getPlaneBounds(viewport, input.screenPoint, tolerance);
   const measureDistance = (segment: Segment) => {
     const nearestPoint = getNearestPointOnSegment(input.point, segment);
     return getScreenDistance(input.screenPoint, projectPlanePoint(viewport, nearestPoint));
@@ -68,7 +73,7 @@ export function findSegmentHits(context: ToolContext, input: PointerInput) {
         distance: measureDistance(segment),
       })),
     )
-    .filter((hit) => hit.distance <= HIT_TOLERANCE)
+    .filter((hit) => hit.distance <= tolerance)
     .sort((a, b) => a.distance - b.distance);
 }
 
@@ -85,16 +90,6 @@ export function findAreaHits(context: ToolContext, point: Point2): ElementDrawin
     .map(({ drawing }) => drawing);
 }
 
-/** Compares the ray with the element's bounding sphere, widened by the hit tolerance. */
-function isNearRay(element: ResolvedElement, ray: Ray, viewport: Viewport): boolean {
-  const { bounds } = getElementMesh(element);
-  const center = getBounds3Center(bounds);
-  const offset = getLength3(getCrossProduct3(subtractVectors3(center, ray.origin), ray.direction));
-  return (
-    offset <= getDistance3(center, bounds.max) + HIT_TOLERANCE / viewport.getPixelsPerMeter(center)
-  );
-}
-
 function getRayCandidates(context: ToolContext, input: PointerInput): ResolvedElement[] {
   const viewport = context.getViewport();
   if (!viewport.isPerspective) {
@@ -103,8 +98,7 @@ function getRayCandidates(context: ToolContext, input: PointerInput): ResolvedEl
       .filter((drawing) => drawing.projection || drawing.isHidden)
       .map((drawing) => drawing.element);
   }
-  const ray = viewport.getRay(input.screenPoint);
-  return context.getVisibleElements().filter((element) => isNearRay(element, ray, viewport));
+  return context.getMeshIndex().findBodies(viewport.getRay(input.screenPoint));
 }
 
 /** Returns the faces under the finger, nearest first. A decal comes before the face it lies on. */
@@ -138,11 +132,21 @@ function measureWireframeDistance(
   return minDistance;
 }
 
+/** From far away a finger covers whole rooms, so where lines are dense only close ones count. */
+function findElementsByPlaneLines(context: ToolContext, input: PointerInput): ResolvedElement[] {
+  const findWithin = (tolerance: number) =>
+    new Set(findSegmentHits(context, input, tolerance).map((hit) => hit.element));
+  const closeElements = findWithin(HIT_TOLERANCE / 4);
+  const isDense = closeElements.size >= MIN_DENSE_HIT_COUNT;
+  return Array.from(isDense ? closeElements : findWithin(HIT_TOLERANCE));
+}
+
 function findPerspectiveHits(context: ToolContext, input: PointerInput): ResolvedElement[] {
   const viewport = context.getViewport();
-  const lineHits = getRayCandidates(context, input)
+  const lineHits = context
+    .getMeshIndex()
+    .findLineWork(getPickingCone(viewport, input.screenPoint, HIT_TOLERANCE))
     .filter((element) => element.elementType !== "importedAsset")
-    .filter((element) => getElementMesh(element).surfaces.length === 0)
     .map((element) => ({
       element,
       rank: measureWireframeDistance(element, input.screenPoint, viewport),
@@ -152,7 +156,7 @@ function findPerspectiveHits(context: ToolContext, input: PointerInput): Resolve
     ...sortHits(lineHits),
     ...findSurfaceHits(context, input).map((hit) => hit.element),
     ...findAreaHits(context, input.point).map((drawing) => drawing.element),
-    ...findSegmentHits(context, input).map((hit) => hit.element),
+    ...findElementsByPlaneLines(context, input),
   ];
 }
 

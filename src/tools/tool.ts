@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { DrawingIndex } from "@/display-list/drawing-index";
 import type { Point2, ScreenPoint } from "@/geometry/types";
+import type { MeshIndex } from "@/meshes/mesh-index";
 import type { ElementIdentity } from "@/model/elements";
 import type { Edit, IdFactory } from "@/model/project";
 import type { ResolvedElement } from "@/model/resolved-elements";
@@ -27,6 +28,10 @@ export interface ToolContext {
   getViewport(): Viewport;
   /** The display list of the working plane. */
   getDrawingIndex(): DrawingIndex;
+  /** The visible elements in space. The first call builds the meshes of them all. */
+  getMeshIndex(): MeshIndex;
+  /** The same for only the walls and solids. */
+  getHostIndex(): MeshIndex;
   getOptions(): DraftingOptions;
   /** In screen points. */
   getSnapTolerance(): number;

@@ -3,9 +3,7 @@ import { CANVAS_PALETTES, RENDER_PALETTES } from "@/features/canvas-2d/palettes"
 import { getBounds3Size, isBounds3Empty } from "@/geometry/bounds3";
 import { PLANE_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
 import type { Size } from "@/geometry/types";
-import { measureCollections } from "@/meshes/element-mesh";
 import { getRenderBackdrop } from "@/model/presentation";
-import { resolveVisibleCollections } from "@/model/resolved-elements";
 import type { SceneState } from "@/scene/project-scene";
 import type { Editor } from "@/store/editor";
 import { getWorkingPlane } from "@/store/view-store";
@@ -18,11 +16,13 @@ import {
 import { getCameraBasis, getFocalLength, STANDARD_VIEWS } from "@/tools/viewport/orbit-camera";
 import { NO_INSETS } from "@/tools/viewport/viewport";
 
-function getBaseState({ documentStore, viewStore }: Editor) {
-  const { project, assetContents } = documentStore.getState();
+function getBaseState({ context, viewStore }: Editor) {
+  const { collections, bodyBounds, worldBounds } = context.getMeshIndex();
   return {
-    project,
-    collections: resolveVisibleCollections(project, assetContents),
+    project: context.getProject(),
+    collections,
+    bodyBounds,
+    worldBounds,
     size: viewStore.getState().canvasSize,
   };
 }
@@ -91,10 +91,9 @@ export function getRenderImageState(editor: Editor, aspectRatio?: number): Scene
     aspectRatio === undefined
       ? state.size
       : getEnclosingSize(editor.renderController.getFrameSize(), aspectRatio);
-  const { bodyBounds } = measureCollections(state.collections);
   const camera =
     editor.renderStore.getState().camera ??
-    fitRenderCamera(DEFAULT_RENDER_CAMERA, bodyBounds, state.size, size);
+    fitRenderCamera(DEFAULT_RENDER_CAMERA, state.bodyBounds, state.size, size);
   const fovDeg = getFieldOfView(size.height, getFocalLength(camera, state.size));
   return {
     ...state,
@@ -106,8 +105,7 @@ export function getRenderImageState(editor: Editor, aspectRatio?: number): Scene
 /** Frames the rendered model, or else the plan, in the canvas's central square. Null when empty. */
 export function getThumbnailSceneState(editor: Editor): SceneState | null {
   const state = getRenderPreviewState(editor);
-  const { collections, size, project } = state;
-  const { bodyBounds, worldBounds } = measureCollections(collections);
+  const { bodyBounds, worldBounds, size, project } = state;
   const hasModel = getBounds3Size(bodyBounds)[2] > PLANE_TOLERANCE;
   const bounds = hasModel ? bodyBounds : worldBounds;
   if (isBounds3Empty(bounds)) return null;

@@ -22,6 +22,7 @@ import { triangulatePolygon } from "@/geometry/triangulation";
 import type { Contour, Matrix2, Point3 } from "@/geometry/types";
 import { getDotProduct3, scaleVector3, subtractVectors3 } from "@/geometry/vector3";
 
+import { type EdgePath, flattenEdgePaths } from "../line-mesh";
 import type { ElementMesh, Finish } from "../types";
 import {
   createSideStrip,
@@ -56,8 +57,7 @@ interface ExtrusionBuild {
   readonly sideFinishes: readonly SideFinish[];
   readonly textureOrigin: Point3;
   readonly parts: SurfacePart[];
-  /** Each is an open polyline of edges. */
-  readonly edgePaths: (readonly Point3[])[];
+  readonly edgePaths: EdgePath[];
 }
 
 function isSideAtHeight(contour: Contour, sideIndex: number, height: number): boolean {
@@ -228,24 +228,6 @@ function addReveals(build: ExtrusionBuild, cut: FittedCut): void {
     if (strip.cornerFlags[index] && !startsOnCap) edgePaths.push([backPoint, frontPoint]);
   }
   build.parts.push(createQuadsPart(strip, revealIndices, build.finish));
-}
-
-function flattenEdgePaths(paths: readonly (readonly Point3[])[]): Float64Array {
-  const edges = new Float64Array(paths.reduce((sum, path) => sum + (path.length - 1) * 6, 0));
-  let offset = 0;
-  for (const path of paths) {
-    for (let index = 1; index < path.length; index++, offset += 6) {
-      const start = path[index - 1];
-      const end = path[index];
-      edges[offset] = start[0];
-      edges[offset + 1] = start[1];
-      edges[offset + 2] = start[2];
-      edges[offset + 3] = end[0];
-      edges[offset + 4] = end[1];
-      edges[offset + 5] = end[2];
-    }
-  }
-  return edges;
 }
 
 /**

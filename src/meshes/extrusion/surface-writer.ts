@@ -35,20 +35,13 @@ export class SurfaceWriter {
   }
 
   /** Returns the index of the new vertex. */
-  addVertex(
-    x: number,
-    y: number,
-    z: number,
-    normal: readonly number[],
-    u: number,
-    v: number,
-  ): number {
+  addVertex(point: Point3, normal: Point3, u: number, v: number): number {
     const { positions, normals, uvs } = this;
     const index = this.vertexCount++;
     const offset = index * 3;
-    positions[offset] = x;
-    positions[offset + 1] = y;
-    positions[offset + 2] = z;
+    positions[offset] = point[0];
+    positions[offset + 1] = point[1];
+    positions[offset + 2] = point[2];
     normals[offset] = normal[0];
     normals[offset + 1] = normal[1];
     normals[offset + 2] = normal[2];
@@ -146,12 +139,26 @@ export class SurfaceWriter {
     this.indexCount += faceIndices.length;
   }
 
-  getMesh(): TriangleMesh {
+  addMesh(mesh: TriangleMesh): void {
+    const { indices, vertexCount, indexCount } = this;
+    const meshIndices = mesh.indices;
+    this.positions.set(mesh.positions, vertexCount * 3);
+    this.normals.set(mesh.normals, vertexCount * 3);
+    this.uvs.set(mesh.uvs, vertexCount * 2);
+    for (let index = 0, count = meshIndices.length; index < count; index++) {
+      indices[indexCount + index] = vertexCount + meshIndices[index];
+    }
+    this.vertexCount += mesh.positions.length / 3;
+    this.indexCount += meshIndices.length;
+  }
+
+  getSurface(finish: Finish): Surface {
     return {
-      positions: this.positions.subarray(0, this.vertexCount * 3),
-      normals: this.normals.subarray(0, this.vertexCount * 3),
-      uvs: this.uvs.subarray(0, this.vertexCount * 2),
-      indices: this.indices.subarray(0, this.indexCount),
+      positions: new Float64Array(this.positions.buffer, 0, this.vertexCount * 3),
+      normals: new Float32Array(this.normals.buffer, 0, this.vertexCount * 3),
+      uvs: new Float32Array(this.uvs.buffer, 0, this.vertexCount * 2),
+      indices: new Uint32Array(this.indices.buffer, 0, this.indexCount),
+      finish,
     };
   }
 }
@@ -178,16 +185,26 @@ function getFinishKey(finish: Finish): Finish | string {
   return finish.kind === "material" ? finish.materialId : finish;
 }
 
+function writeSurface(parts: readonly SurfacePart[]): Surface {
+  let maxVertexCount = 0;
+  let maxIndexCount = 0;
+  for (const part of parts) {
+    maxVertexCount += part.maxVertexCount;
+    maxIndexCount += part.maxIndexCount;
+  }
+  const writer = new SurfaceWriter(maxVertexCount, maxIndexCount);
+  for (const part of parts) part.write(writer);
+  return writer.getSurface(parts[0].finish);
+}
+
 /** Returns one surface for each distinct finish of `parts`. */
 export function writeSurfaces(parts: readonly SurfacePart[]): Surface[] {
-  const keys = new Set(parts.map((part) => getFinishKey(part.finish)));
-  return Array.from(keys, (key) => {
-    const group = parts.filter((part) => getFinishKey(part.finish) === key);
-    const writer = new SurfaceWriter(
-      group.reduce((sum, part) => sum + part.maxVertexCount, 0),
-      group.reduce((sum, part) => sum + part.maxIndexCount, 0),
-    );
-    for (const part of group) part.write(writer);
-    return { ...writer.getMesh(), finish: group[0].finish };
-  });
+  const keys: (Finish | string)[] = [];
+  const groups: SurfacePart[][] = [];
+  for (const part of parts) {
+    const key = getFinishKey(part.finish);
+    if (!keys.includes(key)) keys.push(key);
+    (groups[keys.indexOf(key)] ??= []).push(part);
+  }
+  return groups.map(writeSurface);
 }

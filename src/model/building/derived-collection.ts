@@ -9,19 +9,41 @@ interface Entry<Source, Value> extends Bounds {
   readonly value: Value;
 }
 
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === "object" && value !== null;
+}
+
+/** Compares plain objects and arrays by their content. */
+function areValuesEqual(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (Array.isArray(a) && Array.isArray(b)) {
+    return a.length === b.length && a.every((item, index) => areValuesEqual(item, b[index]));
+  }
+  if (!isObject(a) || !isObject(b)) return false;
+  const keys = Object.keys(a);
+  return (
+    keys.length === Object.keys(b).length && keys.every((key) => areValuesEqual(a[key], b[key]))
+  );
+}
+
 /**
  * Holds one derived value per source in a spatial index. An update derives only the values whose
  * source or surroundings changed, and a value that comes out equal keeps its identity.
  */
 export class DerivedCollection<Source extends { readonly id: string }, Value> {
-  /** In the order of the sources. */
-  values: readonly Value[] = [];
   private sources: readonly Source[] = [];
+  /** Null from a change until `values` is read. */
+  private sortedValues: readonly Value[] | null = null;
   private readonly entriesById = new Map<string, Entry<Source, Value>>();
   private readonly tree = new RBush<Entry<Source, Value>>();
 
   /** `getValueBounds` holds everything that a value depends on, and all that it affects. */
   constructor(private readonly getValueBounds: (value: Value) => Bounds) {}
+
+  /** In the order of the sources. The list keeps its identity until the collection changes. */
+  get values(): readonly Value[] {
+    return (this.sortedValues ??= this.listValues());
+  }
 
   readonly search = (bounds: Bounds): Value[] =>
     this.tree.search(bounds).map((entry) => entry.value);
@@ -57,7 +79,7 @@ export class DerivedCollection<Source extends { readonly id: string }, Value> {
     for (const source of staleSources.values()) {
       const value = deriveValue(source);
       const entry = this.entriesById.get(source.id);
-      if (entry && JSON.stringify(entry.value) === JSON.stringify(value)) {
+      if (entry && areValuesEqual(entry.value, value)) {
         entry.source = source;
         continue;
       }
@@ -67,7 +89,8 @@ export class DerivedCollection<Source extends { readonly id: string }, Value> {
 
     this.replaceEntries(oldEntries, newEntries);
     const changedBounds = oldEntries.concat(newEntries);
-    if (sources !== this.sources || changedBounds.length > 0) this.setSources(sources);
+    if (sources !== this.sources || changedBounds.length > 0) this.sortedValues = null;
+    this.sources = sources;
     return changedBounds;
   }
 
@@ -80,13 +103,12 @@ export class DerivedCollection<Source extends { readonly id: string }, Value> {
     this.tree.load(newEntries);
   }
 
-  private setSources(sources: readonly Source[]): void {
+  private listValues(): Value[] {
     const values: Value[] = [];
-    for (let index = 0; index < sources.length; index++) {
-      const entry = this.entriesById.get(sources[index].id);
+    for (const { id } of this.sources) {
+      const entry = this.entriesById.get(id);
       if (entry) values.push(entry.value);
     }
-    this.sources = sources;
-    this.values = values;
+    return values;
   }
 }

@@ -121,7 +121,7 @@ function findGaps(path: Polyline, interruptions: readonly Segment[]): Interval[]
   let distance = 0;
   for (const segment of getSegments(path)) {
     for (const [min, max] of findOverlapIntervals(segment, interruptions, MOLDING_REACH)) {
-      gaps.push([distance + min, distance + max]);
+      gaps.push([roundCoordinate(distance + min), roundCoordinate(distance + max)]);
     }
     distance += getDistance(segment.start, segment.end);
   }

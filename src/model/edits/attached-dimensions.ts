@@ -85,10 +85,10 @@ export function updateAttachedEnds(
   dimension: Dimension,
   changes: ReadonlyMap<string | null, ElementChange>,
 ): Dimension {
-  const { plane, start, end } = dimension;
   const startChange = changes.get(dimension.startElementId);
   const endChange = changes.get(dimension.endElementId);
   if ((!startChange && !endChange) || changes.has(dimension.id)) return dimension;
+  const { plane, start, end } = dimension;
   return {
     ...dimension,
     start: startChange ? followVertex(start, plane, startChange) : start,

@@ -1,7 +1,9 @@
+import { expandBounds, isPointInBounds, mergeBounds } from "@/geometry/bounds";
 import type { Point2 } from "@/geometry/types";
 
 import { resolveBuilding } from "../building/building-index";
-import { areItemsIdentical, diffByIdentity } from "../identity-cache";
+import { getJoinBounds } from "../building/wall";
+import { diffByIdentity } from "../identity-cache";
 import { type ElementChange, updateAttachedEnds } from "./attached-dimensions";
 import { assertOpeningsFit, renumberOpeningFace } from "./hosted-elements";
 import { findDisplacedRoomPosition, isWallChange } from "./joined-walls";
@@ -13,8 +15,12 @@ type ChangesById = ReadonlyMap<string, ElementChange>;
 
 /** Returns `items` itself when `update` changes none of them. */
 function updateItems<Item>(items: readonly Item[], update: (item: Item) => Item): readonly Item[] {
-  const updatedItems = items.map(update);
-  return areItemsIdentical(items, updatedItems) ? items : updatedItems;
+  let updatedItems: Item[] | null = null;
+  for (let index = 0; index < items.length; index++) {
+    const item = update(items[index]);
+    if (item !== items[index]) (updatedItems ??= items.concat())[index] = item;
+  }
+  return updatedItems ?? items;
 }
 
 /** Adds the walls and openings whose corners moved, though the edit may not have named them. */
@@ -52,11 +58,14 @@ function updateRoomPositions(before: Project, after: Project, changes: ChangesBy
 function updateFurniturePositions(project: Project, changes: ChangesById) {
   const wallChanges = Array.from(changes.values()).filter(isWallChange);
   if (wallChanges.length === 0) return project.furniture;
-  return updateItems(project.furniture, (piece) =>
-    changes.has(piece.id) || getLayer(project, piece.layerId).locked
-      ? piece
-      : followMovedWall(piece, wallChanges),
-  );
+  const wallBounds = wallChanges.map(({ before }) => getJoinBounds(before)).reduce(mergeBounds);
+  return updateItems(project.furniture, (piece) => {
+    const canFollow =
+      isPointInBounds(piece.position, expandBounds(wallBounds, piece.size.depth)) &&
+      !changes.has(piece.id) &&
+      !getLayer(project, piece.layerId).locked;
+    return canFollow ? followMovedWall(piece, wallChanges) : piece;
+  });
 }
 
 /**

@@ -23,7 +23,7 @@ import {
 import type { Furniture, Wall } from "../schemas/building";
 
 function isBackAgainstWall({ level, position, rotation, size }: Furniture, wall: Wall): boolean {
-  // Every piece of the project is tested, so a cheap test comes first.
+  // Many pieces can be tested against many walls, so a cheap test comes first.
   const reach = getWallLength(wall) + wall.thickness + size.depth;
   if (getDistance(wall.start, position) > reach) return false;
   const side = getNearestSide(wall, position);

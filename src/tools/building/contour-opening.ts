@@ -31,7 +31,8 @@ export function findContourOpening(
     direction: scaleVector3(plane.normal, -1),
   };
   const [hit] = context
-    .getVisibleElements()
+    .getHostIndex()
+    .findBodies(ray)
     .filter(isOpeningHost)
     .flatMap((host) => {
       const meshHit = intersectRayWithMesh(ray, getElementMesh(removeCuts(host)));

@@ -1,3 +1,4 @@
+import { getBounds, getBoundsCenter, getBoundsSize } from "@/geometry/bounds";
 import { findContourContact } from "@/geometry/contour-intersection";
 import { getFrameOrigin, isFrameParallel } from "@/geometry/frame";
 import { invertMatrix2, transformPoints2 } from "@/geometry/matrix2";
@@ -6,6 +7,8 @@ import { getProjectionMatrix, getSignedDistance, toWorldPoint } from "@/geometry
 import { isPointInContour, removeRepeatedPoints } from "@/geometry/polygon";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Contour, Plane } from "@/geometry/types";
+import { getLength } from "@/geometry/vector2";
+import { scaleVector3 } from "@/geometry/vector3";
 import { EditError } from "@/model/edit-error";
 import { addElements, removeElements, replaceElements } from "@/model/edits/element-edits";
 import { filterByType } from "@/model/elements";
@@ -25,10 +28,22 @@ function getDistanceFromPlane(solid: Solid, plane: Plane): number {
   return base * top <= 0 || distance < PLANE_TOLERANCE ? 0 : distance;
 }
 
+/** Returns the solids that may lie behind `contour` or in front of it. */
+function findSolidsInLine(context: ToolContext, plane: Plane, contour: Contour) {
+  const bounds = getBounds(contour);
+  const origin = toWorldPoint(plane, getBoundsCenter(bounds));
+  const radius = getLength(getBoundsSize(bounds)) / 2;
+  const hostIndex = context.getHostIndex();
+  const hosts = [-1, 1].flatMap((sign) =>
+    hostIndex.findBodies({ origin, direction: scaleVector3(plane.normal, sign), radius }),
+  );
+  return filterByType(Array.from(new Set(hosts)), "solid");
+}
+
 /** Of the solids that `contour` overlaps, prefers a selected one, then the nearest. */
 function findHoleTarget(context: ToolContext, plane: Plane, contour: Contour) {
   const selectedElements = context.getSelectedElements();
-  const targets = filterByType(context.getVisibleElements(), "solid")
+  const targets = findSolidsInLine(context, plane, contour)
     .filter((solid) => isSelectable(context, solid) && isFrameParallel(getSolidFrame(solid), plane))
     .map((solid) => {
       const matrix = invertMatrix2(getProjectionMatrix(getSolidFrame(solid), plane));

@@ -2,6 +2,7 @@ import { createGroundPlane, intersectRayWithPlane } from "@/geometry/plane";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Ray } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";
+import type { MeshIndex } from "@/meshes/mesh-index";
 import { intersectRayWithMesh, type MeshHit } from "@/meshes/ray-intersection";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import { getDecalLevels } from "@/scene/decal-levels";
@@ -21,14 +22,14 @@ function skipRemovedSpace(ray: Ray, sectionHeight: number): Ray | null {
 
 /** Returns the surface that is seen along `ray`, or null for the backdrop. */
 export function pickSurface(
-  elements: readonly ResolvedElement[],
+  meshIndex: MeshIndex,
   ray: Ray,
   sectionHeight: number | null,
 ): SurfaceHit | null {
   const maxZ = sectionHeight ?? Infinity;
   const keptRay = skipRemovedSpace(ray, maxZ);
   if (!keptRay) return null;
-  const hits = elements.flatMap((element) => {
+  const hits = meshIndex.findBodies(keptRay).flatMap((element) => {
     const hit = intersectRayWithMesh(keptRay, getElementMesh(element));
     return hit && hit.point[2] <= maxZ + PLANE_TOLERANCE ? [{ ...hit, element }] : [];
   });

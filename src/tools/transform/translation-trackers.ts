@@ -6,7 +6,7 @@ import {
   toPlaneVector,
   toWorldPoint,
 } from "@/geometry/plane";
-import type { Point2, Point3, Ray } from "@/geometry/types";
+import type { Point2, Point3, Ray, ScreenPoint } from "@/geometry/types";
 import { getAngle } from "@/geometry/vector2";
 import {
   addScaledVector3,
@@ -24,7 +24,7 @@ import { addSnapFeedback } from "../draft";
 import { findSurfaceHits } from "../hit-testing";
 import { snapLength, snapPoint } from "../point-input";
 import { POINT_SNAP_KINDS, type SnapKind } from "../snapping/types";
-import { createVertexFinder, type VertexFinder } from "../snapping/vertex-snap";
+import { type ElementSearch, findNearestVertex } from "../snapping/vertex-snap";
 import type { PointerInput, ToolContext } from "../tool";
 import type { TransformStep, TransformTracker } from "./transform-commands";
 
@@ -52,20 +52,20 @@ function createTranslationStep(
   };
 }
 
-function createEndpointFinder(
-  context: ToolContext,
-  elements: readonly ResolvedElement[],
-): VertexFinder {
-  const snappedElements = context.getOptions().snapSettings.endpoint ? elements : [];
-  return createVertexFinder(snappedElements, context.getViewport(), context.getSnapTolerance());
+type VertexFinder = (screenPoint: ScreenPoint) => Point3 | null;
+
+function createEndpointFinder(context: ToolContext, searchElements: ElementSearch): VertexFinder {
+  if (!context.getOptions().snapSettings.endpoint) return () => null;
+  return (point) =>
+    findNearestVertex(searchElements, context.getViewport(), point, context.getSnapTolerance());
 }
 
 function createTargetFinder(context: ToolContext, movedElements: readonly ResolvedElement[]) {
   const excludedElements = new Set(movedElements);
-  const otherElements = context
-    .getVisibleElements()
-    .filter((element) => !excludedElements.has(element));
-  return createEndpointFinder(context, otherElements);
+  const meshIndex = context.getMeshIndex();
+  return createEndpointFinder(context, (cone) =>
+    meshIndex.findWireframes(cone).filter((element) => !excludedElements.has(element)),
+  );
 }
 
 /** Moves `base` to the snapped point under the finger. */
@@ -126,7 +126,7 @@ export function trackFreeTranslation(
   const { plane, isPerspective } = context.getViewport();
   const planePoint = toWorldPoint(plane, start.point);
   if (isPerspective) {
-    const vertex = createEndpointFinder(context, elements)(start.screenPoint);
+    const vertex = createEndpointFinder(context, () => elements)(start.screenPoint);
     if (vertex)
       return trackSpatialTranslation(context, vertex, createTargetFinder(context, elements));
     return trackSpatialTranslation(

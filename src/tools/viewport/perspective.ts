@@ -3,11 +3,9 @@ import type { Plane, Point3, Ray, ScreenPoint, Size } from "@/geometry/types";
 import {
   addScaledVector3,
   getDistance3,
-  getDotProduct3,
   interpolatePoints3,
   normalizeVector3,
   scaleVector3,
-  subtractVectors3,
 } from "@/geometry/vector3";
 
 import { getCameraBasis, getFocalLength, type OrbitCamera } from "./orbit-camera";
@@ -25,14 +23,17 @@ export function createPerspectiveViewport(camera: OrbitCamera, plane: Plane, siz
   const minDepth = camera.distance * MIN_DEPTH_RATIO;
   const maxReach = camera.distance * MAX_REACH_RATIO;
 
-  const getDepth = (point: Point3) => getDotProduct3(subtractVectors3(position, point), backward);
+  const measureAlong = (axis: Point3, point: Point3) =>
+    (point[0] - position[0]) * axis[0] +
+    (point[1] - position[1]) * axis[1] +
+    (point[2] - position[2]) * axis[2];
+  const getDepth = (point: Point3) => -measureAlong(backward, point);
 
   function projectPoint(point: Point3): ScreenPoint {
-    const offset = subtractVectors3(point, position);
     const scale = focalLength / getDepth(point);
     return {
-      x: size.width / 2 + getDotProduct3(offset, right) * scale,
-      y: size.height / 2 - getDotProduct3(offset, up) * scale,
+      x: size.width / 2 + measureAlong(right, point) * scale,
+      y: size.height / 2 - measureAlong(up, point) * scale,
     };
   }
 

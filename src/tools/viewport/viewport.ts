@@ -1,6 +1,8 @@
 import { getBounds } from "@/geometry/bounds";
+import type { Cone } from "@/geometry/cone";
 import { toWorldPoint } from "@/geometry/plane";
 import type { Bounds, Plane, Point2, Point3, Ray, ScreenPoint, Size } from "@/geometry/types";
+import { getDistance3, getDotProduct3 } from "@/geometry/vector3";
 
 /** Converts between the screen and the working plane. It is all that a tool knows of a view. */
 export interface Viewport {
@@ -66,4 +68,15 @@ export function getPlaneBounds(viewport: Viewport, center: ScreenPoint, radius: 
       ),
     ),
   );
+}
+
+/** Returns a cone that holds all that a perspective `viewport` shows within `radius` of `center`. */
+export function getPickingCone(viewport: Viewport, center: ScreenPoint, radius: number): Cone {
+  // A distance on screen spans its widest angle in the middle.
+  const x = viewport.size.width / 2;
+  const y = viewport.size.height / 2;
+  const left = viewport.getRay({ x: x - radius / 2, y }).direction;
+  const right = viewport.getRay({ x: x + radius / 2, y }).direction;
+  const slope = getDistance3(left, right) / getDotProduct3(left, right);
+  return { ...viewport.getRay(center), slope };
 }
