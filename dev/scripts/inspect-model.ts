@@ -5,6 +5,7 @@ import type { CompanionFile } from "@/formats/obj/mtl-materials";
 import { parseObj } from "@/formats/obj/parse-obj";
 import { isUsdzFile, parseUsdz } from "@/formats/usdz/parse-usdz";
 import { getBounds3Size } from "@/geometry/bounds3";
+import { runToCompletion } from "@test/run-to-completion";
 
 const COMPANION_EXTENSION = /\.(mtl|png|jpe?g|bmp|gif|tga|tiff?|webp)$/i;
 
@@ -18,8 +19,8 @@ function readCompanions(directory: string): CompanionFile[] {
 export function inspectModel(filePath: string): object {
   const bytes = readFileSync(filePath);
   const { meshes, bounds, missingFileNames } = isUsdzFile(bytes)
-    ? parseUsdz(bytes)
-    : parseObj(bytes, readCompanions(path.dirname(filePath)));
+    ? runToCompletion(parseUsdz(bytes))
+    : runToCompletion(parseObj(bytes, readCompanions(path.dirname(filePath))));
   const [width, depth, height] = getBounds3Size(bounds);
   return {
     triangleCount: meshes.reduce((sum, mesh) => sum + mesh.indices.length / 3, 0),

@@ -45,6 +45,15 @@ export function* scaleProgress<Result>(
   return step.value;
 }
 
+/** Returns the options for one phase of a larger task, which runs from `start` to `end`. */
+export function scaleTaskOptions(
+  { onProgress, signal }: TaskOptions,
+  start: number,
+  end: number,
+): TaskOptions {
+  return { signal, onProgress: (fraction) => onProgress?.(start + (end - start) * fraction) };
+}
+
 /** Runs one task per item, in order. Each has an equal share of the progress. */
 export function* mapTasks<Item, Result>(
   items: readonly Item[],

@@ -30,14 +30,12 @@ export async function loadAssetContent(
   try {
     const bytes = await readFile(asset.storedPath);
     if (!bytes) return MISSING_CONTENT;
-    switch (asset.type) {
-      case "dxf":
-        return { kind: "drawing", drawing: await runInTimeSlices(parseDxf(bytes), { signal }) };
-      case "obj":
-        return { kind: "model", model: parseObj(bytes, await readCompanionFiles(asset, readFile)) };
-      case "usdz":
-        return { kind: "model", model: parseUsdz(bytes) };
+    if (asset.type === "dxf") {
+      return { kind: "drawing", drawing: await runInTimeSlices(parseDxf(bytes), { signal }) };
     }
+    const companions = await readCompanionFiles(asset, readFile);
+    const task = asset.type === "obj" ? parseObj(bytes, companions) : parseUsdz(bytes);
+    return { kind: "model", model: await runInTimeSlices(task, { signal }) };
   } catch (error) {
     if (error instanceof ExpectedError) return MISSING_CONTENT;
     throw error;

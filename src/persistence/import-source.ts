@@ -148,7 +148,8 @@ export async function readImportSource(
     case "obj":
     case "usdz": {
       const companions = files.filter((file) => file !== mainFile);
-      const model = type === "obj" ? parseObj(bytes, companions) : parseUsdz(bytes);
+      const task = type === "obj" ? parseObj(bytes, companions) : parseUsdz(bytes);
+      const model = await runInTimeSlices(task, options);
       return { kind: "model", type, fileName, bytes, companions, model };
     }
     case "image":

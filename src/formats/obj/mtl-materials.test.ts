@@ -1,6 +1,7 @@
 import { strToU8 } from "fflate";
 
 import { GIF_BYTES, PNG_BYTES, roundValues } from "@test/model-files";
+import { runToCompletion } from "@test/run-to-completion";
 
 import { parseObj } from "./parse-obj";
 
@@ -9,7 +10,9 @@ const OAK_IMAGE = { fileName: "oak.png", bytes: PNG_BYTES };
 
 function parseWithMaterial(statements: string, images = [OAK_IMAGE]) {
   const library = { fileName: "chair.mtl", bytes: strToU8(`newmtl Oak\n${statements}\n`) };
-  return parseObj(strToU8(`mtllib chair.mtl\nusemtl Oak\n${GEOMETRY}`), [library, ...images]);
+  return runToCompletion(
+    parseObj(strToU8(`mtllib chair.mtl\nusemtl Oak\n${GEOMETRY}`), [library, ...images]),
+  );
 }
 
 function readMaterial(statements: string, images = [OAK_IMAGE]) {
@@ -55,9 +58,9 @@ test("bakes the scale and offset of a map into the texture coordinates", () => {
 test.each(["Material #25", "Küche 厨房"])("finds the material named %s", (name) => {
   const library = { fileName: "My Chair.MTL", bytes: strToU8(`\uFEFFnewmtl ${name}\r\nKd 1 0 0`) };
 
-  const model = parseObj(strToU8(`mtllib .\\my chair.mtl\nusemtl\t${name}\n${GEOMETRY}`), [
-    library,
-  ]);
+  const model = runToCompletion(
+    parseObj(strToU8(`mtllib .\\my chair.mtl\nusemtl\t${name}\n${GEOMETRY}`), [library]),
+  );
 
   expect(model.meshes[0].material.baseColor).toBe("#FF0000");
 });
@@ -65,7 +68,9 @@ test.each(["Material #25", "Küche 厨房"])("finds the material named %s", (nam
 test("uses the only library picked although it was renamed", () => {
   const library = { fileName: "chair.mtl", bytes: strToU8("newmtl Oak\nKd 1 0 0") };
 
-  const model = parseObj(strToU8(`mtllib untitled.mtl\nusemtl Oak\n${GEOMETRY}`), [library]);
+  const model = runToCompletion(
+    parseObj(strToU8(`mtllib untitled.mtl\nusemtl Oak\n${GEOMETRY}`), [library]),
+  );
 
   expect(model.meshes[0].material.baseColor).toBe("#FF0000");
 });
@@ -76,13 +81,17 @@ test("chooses among several libraries by base name", () => {
     { fileName: "CHAIR.mtl", bytes: strToU8("newmtl Oak\nd 0.7") },
   ];
 
-  const model = parseObj(strToU8(`mtllib ./chair.mtl\nusemtl Oak\n${GEOMETRY}`), libraries);
+  const model = runToCompletion(
+    parseObj(strToU8(`mtllib ./chair.mtl\nusemtl Oak\n${GEOMETRY}`), libraries),
+  );
 
   expect(model.meshes[0].material.opacity).toBe(0.7);
 });
 
 test("reports each missing library", () => {
-  const model = parseObj(strToU8(`mtllib wood.mtl soft fabrics.mtl\n${GEOMETRY}`), []);
+  const model = runToCompletion(
+    parseObj(strToU8(`mtllib wood.mtl soft fabrics.mtl\n${GEOMETRY}`), []),
+  );
 
   expect(model.missingFileNames).toEqual(["wood.mtl", "soft fabrics.mtl"]);
 });

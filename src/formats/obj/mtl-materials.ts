@@ -100,7 +100,7 @@ export function createMaterialReader(
   const libraryText = findLibraries([...new Set(libraryPaths)])
     .map(decodeLines)
     .join("\n");
-  const { materialsInfo } = new MTLLoader().parse(libraryText.replaceAll("\t", " "), "");
+  const { materialsInfo } = new MTLLoader().parse(libraryText, "");
   const statementsByName = new Map<string, MtlStatements>(Object.entries(materialsInfo));
 
   return (name) => {

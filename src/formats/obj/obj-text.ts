@@ -1,30 +1,26 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 
-/** In file units. Beyond this, a 32-bit coordinate is coarser than a thousandth of a unit. */
-const MAX_PRECISE_COORDINATE = 10_000;
+import { decodeInBlocks } from "../text-blocks";
+import type { PausableTask } from "../time-slices";
 
-const VERTEX_RECORD = /^v[ \t]+(\S+)[ \t]+(\S+)[ \t]+(\S+)/m;
-const GEOMETRY_RECORD = /^[vf]/m;
 const NAME_RECORD = /^(usemtl|mtllib|o|g)(?:\s+(.*))?$/;
 const NUMERIC_RECORD = /^(?:v[nt]?|f)\s[^#]*/;
 const DECIMAL_COMMA = /(\d),(\d)/g;
 
-export interface ObjText {
-  readonly text: string;
-  readonly faceCount: number;
-  /** The argument of each `mtllib` record. */
-  readonly libraryLists: readonly string[];
+function normalizeWhitespace(text: string): string {
+  const lines = text.includes("\r") ? text.replaceAll("\r\n", "\n").replaceAll("\r", "\n") : text;
+  return lines.replaceAll("\t", " ");
 }
 
-/** Decodes UTF-8, or the encoding of the byte order mark, and ends every line with a line feed. */
+/** Decodes a small file, with a line feed for every line end and a space for every tab. */
 export function decodeLines(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes).replaceAll("\r\n", "\n").replaceAll("\r", "\n");
+  return normalizeWhitespace(legacyHookDecode(bytes));
 }
 
 /** Returns "" for a record that is not needed to draw faces. */
 function normalizeRecord(record: string): string {
   const nameMatch = NAME_RECORD.exec(record);
-  if (nameMatch) return `${nameMatch[1]} ${nameMatch[2] ?? ""}`.replaceAll("\t", " ");
+  if (nameMatch) return `${nameMatch[1]} ${nameMatch[2] ?? ""}`;
   return NUMERIC_RECORD.exec(record)?.[0].replace(DECIMAL_COMMA, "$1.$2") ?? "";
 }
 
@@ -33,45 +29,41 @@ function hasSpecialCharacter(text: string): boolean {
   return text.includes("#") || text.includes(",") || text.includes("\\");
 }
 
-/** Moves a georeferenced model to its first vertex before OBJLoader rounds it to 32 bits. */
-function moveNearOrigin(text: string): string {
-  const origin = VERTEX_RECORD.exec(text)?.slice(1).map(parseFloat) ?? [];
-  if (!origin.some((coordinate) => Math.abs(coordinate) > MAX_PRECISE_COORDINATE)) return text;
-  return text.replace(
-    new RegExp(VERTEX_RECORD, "gm"),
-    (_record, x: string, y: string, z: string) =>
-      `v ${parseFloat(x) - origin[0]} ${parseFloat(y) - origin[1]} ${parseFloat(z) - origin[2]}`,
-  );
-}
-
 /**
- * Rewrites an OBJ file in the subset that OBJLoader reads correctly. One `l` or `p` record would
- * turn a whole object into lines or points, and a trailing comment would become face corners.
+ * Calls `onRecord` with each record in the form that OBJLoader reads correctly: on one line, with
+ * decimal points, and without a trailing comment, which would become face corners.
  */
-export function readObjText(bytes: Uint8Array): ObjText {
-  const text = decodeLines(bytes);
-  const lines = text.split("\n");
-  // Most files have comments only in their header, and then no line needs to be searched.
-  const isBodyPlain = !hasSpecialCharacter(text.substring(text.search(GEOMETRY_RECORD)));
-  // OBJLoader would give faces before the first `o` and `usemtl` to that object and material.
-  const records = ["o", "usemtl (none)"];
-  const libraryLists: string[] = [];
-  let faceCount = 0;
-  for (let index = 0, lineCount = lines.length; index < lineCount; index++) {
-    let record = lines[index];
-    const isGeometry = record[0] === "v" || record[0] === "f";
-    const isPlain = isGeometry && (isBodyPlain || !hasSpecialCharacter(record));
-    if (!isPlain) {
-      record = record.trim();
-      if (record[0] === "#") continue;
-      while (record.endsWith("\\") && index + 1 < lineCount) {
-        record = `${record.slice(0, -1)} ${lines[++index].trim()}`;
-      }
-      record = normalizeRecord(record);
-      if (record.startsWith("mtllib ")) libraryLists.push(record.slice("mtllib ".length));
-    }
-    if (record[0] === "f") faceCount++;
-    records.push(record);
+export function* readObjRecords(
+  bytes: Uint8Array,
+  onRecord: (record: string) => void,
+): PausableTask<void> {
+  let unfinishedLine = "";
+  let continuedRecord = "";
+  let isAfterCarriageReturn = false;
+
+  function readSpecialLine(line: string): void {
+    const record = continuedRecord + line.trim();
+    const isContinued = record[0] !== "#" && record.endsWith("\\");
+    continuedRecord = isContinued ? `${record.slice(0, -1)} ` : "";
+    if (!isContinued) onRecord(normalizeRecord(record));
   }
-  return { text: moveNearOrigin(records.join("\n")), faceCount, libraryLists };
+
+  function readBlock(block: string): void {
+    const text = isAfterCarriageReturn && block[0] === "\n" ? block.slice(1) : block;
+    isAfterCarriageReturn = block.endsWith("\r");
+    const lines = normalizeWhitespace(text).split("\n");
+    lines[0] = unfinishedLine + lines[0];
+    unfinishedLine = lines[lines.length - 1];
+    // Most files have comments only in their header, and then no line needs to be searched.
+    const isBlockPlain = !hasSpecialCharacter(text);
+    for (let index = 0, lineCount = lines.length - 1; index < lineCount; index++) {
+      const line = lines[index];
+      const isGeometry = continuedRecord === "" && (line[0] === "v" || line[0] === "f");
+      if (isGeometry && ((isBlockPlain && index > 0) || !hasSpecialCharacter(line))) onRecord(line);
+      else readSpecialLine(line);
+    }
+  }
+
+  yield* decodeInBlocks(bytes, readBlock);
+  readSpecialLine(unfinishedLine);
 }

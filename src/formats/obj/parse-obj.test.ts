@@ -1,6 +1,7 @@
 import { strToU8 } from "fflate";
 
 import { buildUsdz, getAreaVectors, roundValues } from "@test/model-files";
+import { runToCompletion } from "@test/run-to-completion";
 
 import { isObjFile, parseObj } from "./parse-obj";
 
@@ -9,7 +10,7 @@ const TRIANGLE = `${VERTICES}f 1 2 3\n`;
 const Z_UP_POSITIONS = [0, 0, 0, 2.5, 0, 0, 0, 0, 4];
 
 function parseText(text: string) {
-  return parseObj(strToU8(text), []);
+  return runToCompletion(parseObj(strToU8(text), []));
 }
 
 describe("geometry", () => {
@@ -51,6 +52,12 @@ describe("geometry", () => {
     ]);
   });
 
+  test("shares the vertices of faces that have the same normal", () => {
+    const { meshes } = parseText(`${TRIANGLE}v 2.5 4 0\nf 3 2 4\n`);
+
+    expect(Array.from(meshes[0].indices)).toEqual([0, 1, 2, 2, 1, 3]);
+  });
+
   test("replaces a zero normal with the normal of its face", () => {
     const { meshes } = parseText(`${VERTICES}vn 0 0 0\nf 1//1 2//1 3//1\n`);
 
@@ -63,6 +70,49 @@ describe("geometry", () => {
     );
 
     expect(roundValues(bounds.max)).toEqual([2.502, 0.007, 4]);
+  });
+});
+
+describe("a large file", () => {
+  const SQUARE_COUNT = 4000;
+
+  /** A row of unit squares, whose faces come after all of the vertices. */
+  function writeStrip(faceHeader = "") {
+    const vertices = Array.from({ length: SQUARE_COUNT + 1 }, (_, x) => `v ${x} 0 0\nv ${x} 1 0\n`);
+    const faces = Array.from({ length: SQUARE_COUNT }, (_, x) =>
+      [`${faceHeader}f`, 2 * x + 1, 2 * x + 3, 2 * x + 4, 2 * x + 2].join(" "),
+    );
+    return vertices.join("") + faces.join("\n");
+  }
+
+  function countSquareHalves(mesh) {
+    return getAreaVectors(mesh).filter((vector) => vector.join() === "0,-0.5,0").length;
+  }
+
+  test("becomes one mesh with all of its faces", () => {
+    expect(parseText(writeStrip()).meshes.map(countSquareHalves)).toEqual([8000]);
+  });
+
+  test("pauses, with progress that rises to 1", () => {
+    const fractions = Array.from(parseObj(strToU8(writeStrip()), []));
+
+    expect(fractions.length).toBeGreaterThan(10);
+    expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
+    expect(fractions.at(-1)).toBe(1);
+  });
+
+  test("keeps 1,000 objects apart and joins the rest to the last", () => {
+    const { meshes } = parseText(writeStrip("o Slat\n"));
+
+    expect([meshes.length, countSquareHalves(meshes[999])]).toEqual([1000, 6002]);
+  });
+
+  test.each([5, 6, 7, 8])("reads a continued line that is cut after %d bytes", (length) => {
+    const header = `${VERTICES}#`.padEnd(65_535 - length, "-");
+
+    const { meshes } = parseText(`${header}\nf 1 2\\\r\n3\r\n`);
+
+    expect(roundValues(meshes[0].positions)).toEqual(Z_UP_POSITIONS);
   });
 });
 
@@ -102,7 +152,9 @@ describe("refusals", () => {
   });
 
   test("refuses a file over 50 MB", () => {
-    expect(() => parseObj(new Uint8Array(50 * 2 ** 20 + 1), [])).toThrow("model-file-too-large");
+    expect(() => runToCompletion(parseObj(new Uint8Array(50 * 2 ** 20 + 1), []))).toThrow(
+      "model-file-too-large",
+    );
   });
 });
 

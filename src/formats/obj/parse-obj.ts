@@ -1,20 +1,28 @@
-import type { Group } from "three";
 import { OBJLoader } from "three/examples/jsm/loaders/OBJLoader.js";
 
 import type { ParsedModel } from "@/model/parsed-model";
 
-import { buildParsedModel } from "../build-parsed-model";
-import { groupRangesByMaterial, isMesh, type MeshPart } from "../mesh-parts";
+import { isMesh, type MaterialBinding } from "../mesh-parts";
+import { ModelBuilder } from "../model-builder";
 import { ModelError } from "../model-error";
 import { assertModelFileSize, assertTriangleCount } from "../model-limits";
 import { ModelResources } from "../model-resources";
+import { type PausableTask, scaleProgress } from "../time-slices";
 import { type CompanionFile, createMaterialReader } from "./mtl-materials";
-import { decodeLines, readObjText } from "./obj-text";
+import { writeObjChunk } from "./obj-chunk";
+import { type ObjContent, readObjContent } from "./obj-content";
+import { decodeLines } from "./obj-text";
 import { triangulateFace } from "./triangulate-face";
 
 /** In bytes. Leaves room for a long licence comment before the first vertex. */
 const DETECTION_LENGTH = 65_536;
-const VERTEX_LINE = /^[ \t]*v(?:[ \t]+[-+]?[\d.]\S*){3}/m;
+const VERTEX_LINE = /^ *v(?: +[-+]?[\d.]\S*){3}/m;
+
+interface GroupChunk {
+  readonly groupIndex: number;
+  readonly binding: MaterialBinding;
+  readonly text: string;
+}
 
 export function isObjFile(bytes: Uint8Array): boolean {
   const text = decodeLines(bytes.subarray(0, DETECTION_LENGTH));
@@ -23,34 +31,52 @@ export function isObjFile(bytes: Uint8Array): boolean {
   return vertexOffset >= 0 && !text.slice(0, vertexOffset).includes("\0");
 }
 
-/** Refuses an oversized model before parsing, or else at the face that exceeds the limit. */
-function loadObjects(text: string, faceCount: number): Group {
-  let triangleCount = faceCount;
-  assertTriangleCount(triangleCount);
-  const countAndTriangulate: typeof triangulateFace = (corners, vertices) => {
-    triangleCount += corners.length - 3;
-    assertTriangleCount(triangleCount);
-    return triangulateFace(corners, vertices);
-  };
-  return Object.assign(new OBJLoader(), { triangulateFace: countAndTriangulate }).parse(text);
+/** OBJLoader cannot pause, so it gets many small files. An oversized model is refused first. */
+function* writeChunks(
+  content: ObjContent,
+  readMaterial: (name: string) => MaterialBinding,
+): PausableTask<GroupChunk[]> {
+  const chunks: GroupChunk[] = [];
+  let faceCount = 0;
+  let triangleCount = 0;
+  for (const [groupIndex, { materialName, faces }] of content.groups.entries()) {
+    const binding = readMaterial(materialName);
+    for (let startIndex = 0; startIndex < faces.length;) {
+      const chunk = writeObjChunk(content, faces, startIndex, binding.material.texture !== null);
+      chunks.push({ groupIndex, binding, text: chunk.text });
+      startIndex += chunk.faceCount;
+      faceCount += chunk.faceCount;
+      triangleCount += chunk.triangleCount;
+      assertTriangleCount(triangleCount);
+      yield faceCount / content.faceCount;
+    }
+  }
+  return chunks;
+}
+
+function* loadChunks(chunks: readonly GroupChunk[], builder: ModelBuilder): PausableTask<void> {
+  const loader = Object.assign(new OBJLoader(), { triangulateFace });
+  for (const [index, { groupIndex, binding, text }] of chunks.entries()) {
+    for (const { geometry, matrix } of loader.parse(text).children.filter(isMesh)) {
+      const { count } = geometry.getAttribute("position");
+      builder.addPart(groupIndex, { ...binding, geometry, start: 0, count, matrix });
+    }
+    yield (index + 1) / chunks.length;
+  }
 }
 
 /** Throws a `ModelError`. A missing or unusable companion is reported in the result instead. */
-export function parseObj(objBytes: Uint8Array, companions: readonly CompanionFile[]): ParsedModel {
+export function* parseObj(
+  objBytes: Uint8Array,
+  companions: readonly CompanionFile[],
+): PausableTask<ParsedModel> {
   assertModelFileSize(objBytes.length);
   if (!isObjFile(objBytes)) throw new ModelError("model-unreadable");
-  const { text, faceCount, libraryLists } = readObjText(objBytes);
-  const root = loadObjects(text, faceCount);
-
+  const content = yield* scaleProgress(readObjContent(objBytes), 0, 0.1);
   const resources = new ModelResources();
-  const readMaterial = createMaterialReader(libraryLists, companions, resources);
-  const parts = root.children.filter(isMesh).flatMap((mesh) =>
-    [...groupRangesByMaterial(mesh)].map(([material, ranges]): MeshPart => ({
-      ...readMaterial(material?.name ?? ""),
-      geometry: mesh.geometry,
-      ranges,
-      matrix: mesh.matrix,
-    })),
-  );
-  return buildParsedModel(parts, resources, null);
+  const readMaterial = createMaterialReader(content.libraryLists, companions, resources);
+  const chunks = yield* scaleProgress(writeChunks(content, readMaterial), 0.1, 0.3);
+  const builder = new ModelBuilder();
+  yield* scaleProgress(loadChunks(chunks, builder), 0.3, 1);
+  return builder.buildModel(resources, null);
 }

@@ -1,6 +1,6 @@
 import earcut from "earcut";
 
-/** The vertex, texture and normal index of a face corner, as written in the file. */
+/** The vertex, texture and normal index of a face corner, each counted from 1. */
 type FaceCorner = readonly string[];
 
 /** Returns u, v pairs in the coordinate plane nearest to the face's own, counter-clockwise. */
@@ -8,8 +8,7 @@ function projectFace(corners: readonly FaceCorner[], vertices: readonly number[]
   const cornerCount = corners.length;
   const offsets: number[] = [];
   for (let index = 0; index < cornerCount; index++) {
-    const vertexNumber = Number(corners[index][0]);
-    offsets.push(vertexNumber < 0 ? vertices.length + vertexNumber * 3 : (vertexNumber - 1) * 3);
+    offsets.push((+corners[index][0] - 1) * 3);
   }
 
   // Newell's method: twice the signed area of the face as seen along each axis.
@@ -48,6 +47,31 @@ function hasReversedFanTriangle(points: readonly number[]): boolean {
   return false;
 }
 
+/** The common case, tested without allocation: both triangles of the fan face the same way. */
+function isFanQuad(corners: readonly FaceCorner[], vertices: readonly number[]): boolean {
+  if (corners.length !== 4) return false;
+  const a = (+corners[0][0] - 1) * 3;
+  const b = (+corners[1][0] - 1) * 3;
+  const c = (+corners[2][0] - 1) * 3;
+  const d = (+corners[3][0] - 1) * 3;
+  let abDotAc = 0;
+  let acDotAd = 0;
+  let abDotAd = 0;
+  let acDotAc = 0;
+  for (let axis = 0; axis < 3; axis++) {
+    const origin = vertices[a + axis];
+    const ab = vertices[b + axis] - origin;
+    const ac = vertices[c + axis] - origin;
+    const ad = vertices[d + axis] - origin;
+    abDotAc += ab * ac;
+    acDotAd += ac * ad;
+    abDotAd += ab * ad;
+    acDotAc += ac * ac;
+  }
+  // (ab × ac) · (ac × ad) > 0, by the Binet–Cauchy identity.
+  return abDotAc * acDotAd > abDotAd * acDotAc;
+}
+
 /**
  * Returns three indices into `corners` per triangle, or null where OBJLoader's own triangle fan
  * is right. `vertices` holds the x, y, z triples read so far. The patched OBJLoader calls this.
@@ -56,6 +80,7 @@ export function triangulateFace(
   corners: readonly FaceCorner[],
   vertices: readonly number[],
 ): number[] | null {
+  if (isFanQuad(corners, vertices)) return null;
   const points = projectFace(corners, vertices);
   return hasReversedFanTriangle(points) ? earcut(points) : null;
 }

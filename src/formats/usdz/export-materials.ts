@@ -34,7 +34,7 @@ function getFinishKey(finish: Finish): string | ModelMaterial {
 /** Creates one three material per finish and one texture per image, so each is written once. */
 export class ExportMaterials {
   private readonly materials = new Map<string | ModelMaterial, MeshStandardMaterial>();
-  private readonly textures = new Map<Uint8Array, Texture>();
+  private readonly textures = new Map<Uint8Array, Texture<Uint8Array>>();
 
   constructor(private readonly source: MaterialSource) {}
 
@@ -43,6 +43,11 @@ export class ExportMaterials {
     const material = this.materials.get(key) ?? this.createMaterial(finish);
     this.materials.set(key, material);
     return material;
+  }
+
+  /** Of the materials created so far. Each holds its encoded image. */
+  getTextures(): Texture<Uint8Array>[] {
+    return Array.from(this.textures.values());
   }
 
   private createMaterial(finish: Finish): MeshStandardMaterial {
@@ -73,7 +78,6 @@ export class ExportMaterials {
   private getTexture(imageBytes: Uint8Array, wrapping: Wrapping): Texture {
     const cachedTexture = this.textures.get(imageBytes);
     if (cachedTexture) return cachedTexture;
-    // The patched USDZExporter stores an encoded image as it is.
     const texture = new Texture(imageBytes);
     texture.wrapS = wrapping;
     texture.wrapT = wrapping;

@@ -12,6 +12,7 @@ import {
 import { buildExportSource } from "@test/export-sources";
 import { PNG_BYTES } from "@test/fakes/fake-services";
 import { roundValues } from "@test/model-files";
+import { runToCompletion } from "@test/run-to-completion";
 
 import { exportProjectUsdz } from "./export-project";
 import { parseUsdz } from "./parse-usdz";
@@ -23,7 +24,9 @@ async function readTexture(path) {
 }
 
 async function exportModel(project, assetContents?) {
-  return parseUsdz(await exportProjectUsdz(buildExportSource(project, assetContents), readTexture));
+  return runToCompletion(
+    parseUsdz(await exportProjectUsdz(buildExportSource(project, assetContents), readTexture)),
+  );
 }
 
 test("writes the visible solids at true size", async () => {

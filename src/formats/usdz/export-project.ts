@@ -9,10 +9,10 @@ import type { ExportSource } from "../export-source";
 import {
   type PausableTask,
   runInTimeSlices,
-  scaleProgress,
+  scaleTaskOptions,
   type TaskOptions,
 } from "../time-slices";
-import { exportUsdz } from "./export-usdz";
+import { exportUsdz, type UsdzContent } from "./export-usdz";
 import type { PlanarLines } from "./ribbon-surface";
 
 type SceneSource = Pick<ExportSource, "project" | "elements">;
@@ -71,15 +71,16 @@ function* collectMeshes({ project, elements }: SceneSource): PausableTask<LayerM
 export async function exportProjectUsdz(
   source: SceneSource,
   readTexture: TextureReader,
-  taskOptions?: TaskOptions,
+  options: TaskOptions = {},
 ): Promise<Uint8Array> {
   const { project } = source;
-  const meshes = await runInTimeSlices(scaleProgress(collectMeshes(source), 0, 0.5), taskOptions);
+  const meshes = await runInTimeSlices(collectMeshes(source), scaleTaskOptions(options, 0, 0.15));
   const surfaces = meshes.flatMap(({ mesh }) => mesh.surfaces);
-  return exportUsdz({
+  const content: UsdzContent = {
     surfaces,
     lines: meshes.flatMap(getHatches),
     getMaterial: (materialId) => getMaterial(project.materials, materialId),
     textures: await readTextures(project, surfaces, readTexture),
-  });
+  };
+  return exportUsdz(content, scaleTaskOptions(options, 0.15, 1));
 }

@@ -5,8 +5,10 @@ import { strFromU8, unzipSync } from "fflate";
 import type { Surface } from "@/meshes/types";
 import { DEFAULT_MATERIAL } from "@/model/materials";
 import { getAreaVectors, JPEG_BYTES, PNG_BYTES, roundValues } from "@test/model-files";
+import { runToCompletion } from "@test/run-to-completion";
 
 import { DEFAULT_MODEL_MATERIAL } from "../model-resources";
+import { TaskCancelledError } from "../time-slices";
 import { exportUsdz, type UsdzContent } from "./export-usdz";
 import { parseUsdz } from "./parse-usdz";
 
@@ -24,13 +26,16 @@ function buildFloor(overrides: Partial<Surface> = {}, [x, y] = [0, 0]): Surface 
   };
 }
 
-function exportContent(overrides: Partial<UsdzContent> = {}) {
+function exportContent(overrides: Partial<UsdzContent> = {}, options = {}) {
   const textures = new Map([["assets/oak.png", PNG_BYTES]]);
-  return exportUsdz({ surfaces: [buildFloor()], getMaterial: () => OAK, textures, ...overrides });
+  return exportUsdz(
+    { surfaces: [buildFloor()], getMaterial: () => OAK, textures, ...overrides },
+    options,
+  );
 }
 
 async function exportAndImport(overrides: Partial<UsdzContent> = {}) {
-  return parseUsdz(await exportContent(overrides));
+  return runToCompletion(parseUsdz(await exportContent(overrides)));
 }
 
 function readEntries(bytes: Uint8Array, extension: string) {
@@ -95,6 +100,32 @@ describe("geometry", () => {
   test("refuses to write an empty model", async () => {
     await expect(exportContent({ surfaces: [] })).rejects.toThrow("model-nothing-to-export");
   });
+});
+
+describe("a large surface", () => {
+  const indices = Uint32Array.from({ length: 15_000 }, (_, index) => index % 3);
+  const surfaces = [buildFloor({ indices })];
+
+  test("is written as meshes of at most 2,000 triangles", async () => {
+    const { meshes } = await exportAndImport({ surfaces });
+
+    expect(meshes.map((mesh) => mesh.indices.length / 3)).toEqual([2000, 2000, 1000]);
+  });
+
+  test("can be cancelled between two meshes", async () => {
+    const controller = new AbortController();
+    const onProgress = (fraction) => fraction > 0.5 && fraction < 1 && controller.abort();
+
+    const result = exportContent({ surfaces }, { onProgress, signal: controller.signal });
+
+    await expect(result).rejects.toThrow(TaskCancelledError);
+  });
+});
+
+test("starts the data of each entry at a multiple of 64 bytes", async () => {
+  const archive = Buffer.from(await exportContent());
+
+  expect(readEntries(archive, "").map((data) => archive.indexOf(data) % 64)).toEqual([0, 0, 0]);
 });
 
 describe("materials", () => {

@@ -1,13 +1,13 @@
 import { ModelError } from "../model-error";
 import { assertObjectCount, assertTriangleCount } from "../model-limits";
+import type { PausableTask } from "../time-slices";
 import {
   createLayerStackReader,
+  getAttributeValue,
   type Layer,
   type LayerData,
-  type PackageAssets,
   resolveAssetPath,
   type Spec,
-  SPEC_TYPES,
   type SpecFields,
 } from "./usd-layers";
 
@@ -16,8 +16,21 @@ const DEFAULT_METERS_PER_UNIT = 0.01;
 const SPECIFIERS = { def: 0, over: 1 };
 const REFERENCE_ITEM = /(?=[@<])(?:@([^@]*)@)?(?:<([^>]*)>)?/g;
 
-/** For a mesh that inherits no binding, USDLoader searches the whole stage for a material. */
-const EMPTY_BINDING: Spec = { specType: SPEC_TYPES.relationship, fields: { targetPaths: ["/"] } };
+/** A prim with the opinions of all layers merged. */
+export interface StagePrim {
+  readonly path: string;
+  readonly fields: SpecFields;
+  readonly properties: ReadonlyMap<string, Spec>;
+  readonly parent: StagePrim | null;
+  readonly children: StagePrim[];
+}
+
+export interface Stage {
+  /** Holds the unit and the up axis. */
+  readonly rootSpec: Spec;
+  /** By path. A prim comes before its children. */
+  readonly prims: ReadonlyMap<string, StagePrim>;
+}
 
 /** A prim of one layer that contributes to a prim of the stage. */
 interface Site {
@@ -59,7 +72,7 @@ function mergeProperties(sites: readonly Site[]): Map<string, Spec> {
   return properties;
 }
 
-function mergePrim(opinions: readonly SpecFields[]): Spec {
+function mergeFields(opinions: readonly SpecFields[]): SpecFields {
   const fields = {
     ...opinions.reduce((merged, weaker) => ({ ...weaker, ...merged })),
     typeName: opinions.find(({ typeName }) => typeName)?.typeName,
@@ -68,7 +81,7 @@ function mergePrim(opinions: readonly SpecFields[]): Spec {
   };
   // USDLoader would draw each prototype once, in the wrong position.
   if (fields.typeName === "PointInstancer") throw new ModelError("model-point-instancer");
-  return { specType: SPEC_TYPES.prim, fields };
+  return fields;
 }
 
 function isRendered(opinions: readonly SpecFields[], properties: Map<string, Spec>): boolean {
@@ -82,19 +95,18 @@ function isRendered(opinions: readonly SpecFields[], properties: Map<string, Spe
   );
 }
 
-function countTriangles(properties: Map<string, Spec>): number {
-  const getLength = (name: string) =>
-    (properties.get(name)?.fields.default as ArrayLike<number> | undefined)?.length ?? 0;
+export function countTriangles({ properties }: StagePrim): number {
+  const getLength = (name: string) => getAttributeValue(properties.get(name))?.length ?? 0;
   return Math.max(0, getLength("faceVertexIndices") - 2 * getLength("faceVertexCounts"));
 }
 
 /**
- * Resolves sublayers, variants, references and payloads into one layer of the prims that are
- * rendered. The patched USDLoader calls this; by itself it drops or misplaces instanced parts.
+ * Resolves sublayers, variants, references and payloads into the prims that are rendered. By
+ * itself, USDLoader drops or misplaces instanced parts. The first of `layers` is the root.
  */
-export function flattenStage(assets: PackageAssets, rootFileName: string): LayerData {
-  const readLayerStack = createLayerStackReader(assets);
-  const specsByPath: Record<string, Spec> = {};
+export function* flattenStage(layers: ReadonlyMap<string, LayerData>): PausableTask<Stage> {
+  const readLayerStack = createLayerStackReader(layers);
+  const prims = new Map<string, StagePrim>();
   let siteCount = 0;
   let triangleCount = 0;
 
@@ -139,33 +151,38 @@ export function flattenStage(assets: PackageAssets, rootFileName: string): Layer
     });
   }
 
-  function addChildren(parentSites: readonly Site[], parentPath: string): void {
+  function* addChildren(
+    parentSites: readonly Site[],
+    parent: StagePrim | null,
+  ): PausableTask<void> {
     const names = parentSites.flatMap(({ layer, path }) => layer.childNames.get(path) ?? []);
     for (const name of new Set(names)) {
-      const stagePath = `${parentPath}/${name}`;
+      const stagePath = `${parent?.path ?? ""}/${name}`;
       const childSites = parentSites.map((site) => ({ ...site, path: `${site.path}/${name}` }));
       const sites = expandSites(childSites, stagePath, {});
       const opinions = sites.map(getFields);
       const properties = mergeProperties(sites);
       if (!isRendered(opinions, properties)) continue;
 
-      triangleCount += countTriangles(properties);
+      const fields = mergeFields(opinions);
+      const prim = { path: stagePath, fields, properties, parent, children: [] };
+      prims.set(stagePath, prim);
+      parent?.children.push(prim);
+      triangleCount += countTriangles(prim);
       assertTriangleCount(triangleCount);
-      specsByPath[stagePath] = mergePrim(opinions);
-      if (!parentPath) specsByPath[`${stagePath}.material:binding`] = EMPTY_BINDING;
-      properties.forEach((spec, propertyName) => {
-        specsByPath[`${stagePath}.${propertyName}`] = spec;
-      });
-      addChildren(sites, stagePath);
+      // The number of prims is unknown until the end.
+      yield 0;
+      yield* addChildren(sites, prim);
     }
   }
 
+  const [rootFileName] = layers.keys();
   const layerStack = readLayerStack(rootFileName);
   const { specType, fields } = layerStack[0].specsByPath["/"];
-  specsByPath["/"] = { specType, fields: { metersPerUnit: DEFAULT_METERS_PER_UNIT, ...fields } };
-  addChildren(
+  const rootSpec = { specType, fields: { metersPerUnit: DEFAULT_METERS_PER_UNIT, ...fields } };
+  yield* addChildren(
     layerStack.map((layer) => ({ layer, path: "", layerStack, toStagePath: (path) => path })),
-    "",
+    null,
   );
-  return { specsByPath };
+  return { rootSpec, prims };
 }

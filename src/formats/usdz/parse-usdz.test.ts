@@ -1,6 +1,9 @@
 import { readFileSync } from "node:fs";
 
+import { strToU8, zipSync } from "fflate";
+
 import { buildUsdz, getAreaVectors, PNG_BYTES, roundValues } from "@test/model-files";
+import { runToCompletion } from "@test/run-to-completion";
 
 import { isUsdzFile, parseUsdz } from "./parse-usdz";
 
@@ -48,7 +51,9 @@ function writeTransform(operation: string, value: string) {
 }
 
 function parseLayer(prims: string, metadata?: string, entries = {}) {
-  return parseUsdz(buildUsdz({ "root.usda": writeLayer(prims, metadata), ...entries }));
+  return runToCompletion(
+    parseUsdz(buildUsdz({ "root.usda": writeLayer(prims, metadata), ...entries })),
+  );
 }
 
 describe("geometry", () => {
@@ -92,11 +97,94 @@ describe("geometry", () => {
   );
 });
 
+describe("a large mesh", () => {
+  const SQUARE_COUNT = 6000;
+
+  function writeList(length, writeItem) {
+    return `[${Array.from({ length }, (_, index) => writeItem(index)).join(", ")}]`;
+  }
+
+  /** A row of squares that folds up and down, so its smooth normals are vertical between its ends. */
+  function writeZigzag(attributes = "") {
+    return writePrim(
+      'def Mesh "Roof"',
+      `int[] faceVertexCounts = ${writeList(SQUARE_COUNT, () => 4)}
+       int[] faceVertexIndices = ${writeList(SQUARE_COUNT, (x) => [0, 2, 3, 1].map((index) => 2 * x + index))}
+       point3f[] points = ${writeList(SQUARE_COUNT + 1, (x) => `(${x}, 0, ${x % 2}), (${x}, 1, ${x % 2})`)}
+       ${attributes}`,
+    );
+  }
+
+  function writeMaterial(name, color) {
+    const inputs = `uniform token info:id = "UsdPreviewSurface"\ncolor3f inputs:diffuseColor = ${color}`;
+    return writePrim(`def Material "${name}"`, writePrim('def Shader "Surface"', inputs));
+  }
+
+  const Z_UP = 'metersPerUnit = 1\nupAxis = "Z"';
+
+  test("stays one mesh with all of its faces", () => {
+    const { meshes, bounds } = parseLayer(writeZigzag(), Z_UP);
+
+    expect(meshes.map((mesh) => mesh.indices.length / 3)).toEqual([12_000]);
+    expect(roundValues(bounds.max)).toEqual([6000, 1, 1]);
+  });
+
+  test("pauses, with progress that rises to 1", () => {
+    const fractions = roundValues([
+      ...parseUsdz(buildUsdz({ "a.usda": writeLayer(writeZigzag()) })),
+    ]);
+
+    expect(fractions.length).toBeGreaterThan(10);
+    expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
+    expect(fractions.at(-1)).toBe(1);
+  });
+
+  test("is smoothed without seams", () => {
+    const { normals } = parseLayer(writeZigzag(), Z_UP).meshes[0];
+
+    const tiltedNormals = normals.filter((value, index) => index % 3 === 2 && value < 0.99);
+    expect(tiltedNormals).toHaveLength(4);
+  });
+
+  test("keeps the normal of each corner", () => {
+    const list = writeList(4 * SQUARE_COUNT, (corner) =>
+      corner < 20_000 ? "(0, 0, 1)" : "(0, 1, 0)",
+    );
+
+    const { normals } = parseLayer(writeZigzag(`normal3f[] normals = ${list}`), Z_UP).meshes[0];
+
+    expect(roundValues([...normals.slice(0, 3), ...normals.slice(-3)])).toEqual([0, 0, 1, 0, 1, 0]);
+  });
+
+  test("gives a subset its own material, and the other faces that of the mesh", () => {
+    const subset = writePrim(
+      'def GeomSubset "Tile"',
+      "int[] indices = [5000]\nrel material:binding = </Red>",
+    );
+    const materials = writeMaterial("Red", "(1, 0, 0)") + writeMaterial("Blue", "(0, 0, 1)");
+
+    const { meshes } = parseLayer(
+      writeZigzag(`rel material:binding = </Blue>\n${subset}`) + materials,
+    );
+
+    expect(meshes.map((mesh) => [mesh.material.baseColor, mesh.positions[0]])).toEqual([
+      ["#0000FF", 0],
+      ["#FF0000", 5000],
+    ]);
+  });
+
+  test("is read from a compressed archive", () => {
+    const bytes = zipSync({ "root.usda": strToU8(writeLayer(writeZigzag())) });
+
+    expect(runToCompletion(parseUsdz(bytes)).meshes[0].indices).toHaveLength(36_000);
+  });
+});
+
 describe("composition", () => {
   test.each(["usda", "usdc"])("places and colours each instance in a %s layer", (extension) => {
     const layer = readFileSync(`test/fixtures/instances.${extension}`);
 
-    const { meshes } = parseUsdz(buildUsdz({ [`root.${extension}`]: layer }));
+    const { meshes } = runToCompletion(parseUsdz(buildUsdz({ [`root.${extension}`]: layer })));
 
     expect(meshes.map((mesh) => [mesh.positions[0], mesh.material.baseColor])).toEqual([
       [5, "#FF0000"],
@@ -151,6 +239,14 @@ describe("textures", () => {
     expect(roundValues(meshes[0].uvs)).toEqual([0, 0, 0, 2, -3, 0]);
   });
 
+  test("reads texture coordinates that have a plain type and any name", () => {
+    const prims = TEXTURED_MESH.replace("texCoord2f[] primvars:st", "float2[] primvars:Texture_uv");
+
+    const { meshes } = parseLayer(prims, undefined, { "maps/oak.png": PNG_BYTES });
+
+    expect(roundValues(meshes[0].uvs)).toEqual([0, 0, 0, 2, -3, 0]);
+  });
+
   test("reports an image that the archive lacks", () => {
     expect(parseLayer(TEXTURED_MESH).missingFileNames).toEqual(["oak.png"]);
   });
@@ -183,11 +279,18 @@ describe("refusals", () => {
     const bytes = Buffer.from(usdzBytes);
     bytes.write("7", bytes.indexOf("2, 0, 0"));
 
-    expect(() => parseUsdz(bytes)).toThrow("model-unreadable");
+    expect(() => runToCompletion(parseUsdz(bytes))).toThrow("model-unreadable");
   });
 
   test("refuses a truncated archive", () => {
-    expect(() => parseUsdz(usdzBytes.slice(0, 100))).toThrow("model-unreadable");
+    expect(() => runToCompletion(parseUsdz(usdzBytes.slice(0, 100)))).toThrow("model-unreadable");
+  });
+
+  test("refuses an entry that unpacks to more than its stated size", () => {
+    const bytes = Buffer.from(zipSync({ "root.usda": strToU8(writeLayer(writeMesh("Seat"))) }));
+    bytes.writeUInt32LE(10, bytes.indexOf("PK\x01\x02") + 24);
+
+    expect(() => runToCompletion(parseUsdz(bytes))).toThrow("model-unreadable");
   });
 
   test("refuses an archive that declares more than 150 MB of content", () => {
@@ -195,7 +298,7 @@ describe("refusals", () => {
     const unpackedSizeOffset = bytes.indexOf("PK\x01\x02") + 24;
     bytes.writeUInt32LE(150 * 2 ** 20 + 1, unpackedSizeOffset);
 
-    expect(() => parseUsdz(bytes)).toThrow("model-unpacked-too-large");
+    expect(() => runToCompletion(parseUsdz(bytes))).toThrow("model-unpacked-too-large");
   });
 });
 

@@ -1,22 +1,28 @@
-import { LoadingManager, Matrix4, type Object3D } from "three";
+import { Matrix4, type Object3D } from "three";
 import { strFromU8 } from "three/examples/jsm/libs/fflate.module.js";
-import { USDLoader } from "three/examples/jsm/loaders/USDLoader.js";
 
 import type { ParsedModel } from "@/model/parsed-model";
 
-import { buildParsedModel } from "../build-parsed-model";
-import { groupRangesByMaterial, isMesh, type MeshPart } from "../mesh-parts";
+import { isMesh, type MeshPart } from "../mesh-parts";
+import { ModelBuilder } from "../model-builder";
 import { ModelError } from "../model-error";
 import { assertModelFileSize } from "../model-limits";
 import { ModelResources } from "../model-resources";
-import { flattenStage } from "./flatten-stage";
+import { type PausableTask, scaleProgress } from "../time-slices";
+import { countTriangles, flattenStage, type Stage, type StagePrim } from "./flatten-stage";
+import { composeStage } from "./usd-loader";
 import { readUsdMaterial } from "./usd-materials";
-import { LAYER_EXTENSION, validateArchive } from "./usdz-archive";
+import { forEachMeshChunk } from "./usd-mesh-chunks";
+import { extractSubstage, isGeometryPrim } from "./usd-substage";
+import { LAYER_EXTENSION, readUsdzAssets, type UsdzAssets } from "./usdz-archive";
 
 const ZIP_SIGNATURE = "PK\x03\x04";
 const ZIP_NAME_LENGTH_OFFSET = 26;
 const ZIP_NAME_OFFSET = 30;
 const IDENTITY_MATRIX = new Matrix4();
+
+/** For progress: building a prim takes as long as building this many triangles. */
+const PRIM_WORKLOAD = 100;
 
 /** A USDZ file is a zip archive whose first entry is a USD layer. */
 export function isUsdzFile(bytes: Uint8Array): boolean {
@@ -27,18 +33,6 @@ export function isUsdzFile(bytes: Uint8Array): boolean {
     readText(0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE &&
     LAYER_EXTENSION.test(readText(ZIP_NAME_OFFSET, nameLength))
   );
-}
-
-function loadStage(bytes: Uint8Array): Object3D {
-  try {
-    validateArchive(bytes);
-    // `keepEncodedImages` and `flattenStage` are options of the patched USDLoader.
-    const manager = Object.assign(new LoadingManager(), { keepEncodedImages: true });
-    const loader = Object.assign(new USDLoader(manager), { flattenStage });
-    return loader.parse(new Uint8Array(bytes).buffer);
-  } catch (cause) {
-    throw cause instanceof ModelError ? cause : new ModelError("model-unreadable", {}, { cause });
-  }
 }
 
 function collectParts(
@@ -52,22 +46,57 @@ function collectParts(
   const childParts = object.children.flatMap((child) => collectParts(child, matrix, resources));
   if (!isMesh(object) || !object.geometry.hasAttribute("position")) return childParts;
 
-  if (object.geometry.index) object.geometry = object.geometry.toNonIndexed();
-  const ownParts = [...groupRangesByMaterial(object)].map(([material, ranges]): MeshPart => ({
-    ...readUsdMaterial(material, resources),
-    geometry: object.geometry,
-    ranges,
+  const { material, userData } = object;
+  const geometry = object.geometry.index ? object.geometry.toNonIndexed() : object.geometry;
+  const groups = Array.isArray(material)
+    ? geometry.groups
+    : [{ start: 0, count: geometry.getAttribute("position").count }];
+  const ownParts = groups.map(({ start, count, materialIndex = 0 }): MeshPart => ({
+    ...readUsdMaterial([material].flat()[materialIndex], resources),
+    geometry,
+    start,
+    count,
     matrix,
-    isClockwise: object.userData.orientation === "leftHanded",
+    isClockwise: userData.orientation === "leftHanded",
   }));
   return ownParts.concat(childParts);
 }
 
+function* buildStageModel(stage: Stage, { images }: UsdzAssets): PausableTask<ParsedModel> {
+  const resources = new ModelResources();
+  const builder = new ModelBuilder();
+  const prims = Array.from(stage.prims.values()).filter(isGeometryPrim);
+  const workloads = prims.map((prim) => PRIM_WORKLOAD + countTriangles(prim));
+  const totalWorkload = workloads.reduce((sum, workload) => sum + workload, 0);
+
+  let start = 0;
+  for (const [index, prim] of prims.entries()) {
+    const addChunk = (chunk: StagePrim) => {
+      const root = composeStage(extractSubstage(stage, chunk), images);
+      for (const part of collectParts(root, IDENTITY_MATRIX, resources))
+        builder.addPart(index, part);
+    };
+    const end = start + workloads[index] / totalWorkload;
+    if (prim.fields.typeName === "Mesh") {
+      yield* scaleProgress(forEachMeshChunk(prim, addChunk), start, end);
+    } else {
+      addChunk(prim);
+      yield end;
+    }
+    start = end;
+  }
+  return builder.buildModel(resources, 1);
+}
+
 /** Returns the model in metres, or throws a `ModelError`. */
-export function parseUsdz(bytes: Uint8Array): ParsedModel {
+export function* parseUsdz(bytes: Uint8Array): PausableTask<ParsedModel> {
   assertModelFileSize(bytes.length);
   if (!isUsdzFile(bytes)) throw new ModelError("model-unreadable");
-  const resources = new ModelResources();
-  const parts = collectParts(loadStage(bytes), IDENTITY_MATRIX, resources);
-  return buildParsedModel(parts, resources, 1);
+  try {
+    const assets = yield* scaleProgress(readUsdzAssets(bytes), 0, 0.35);
+    const stage = yield* scaleProgress(flattenStage(assets.layers), 0.35, 0.35);
+    return yield* scaleProgress(buildStageModel(stage, assets), 0.35, 1);
+  } catch (cause) {
+    throw cause instanceof ModelError ? cause : new ModelError("model-unreadable", {}, { cause });
+  }
 }

@@ -17,6 +17,7 @@ export interface SpecFields {
   readonly defaultPrim?: string;
   readonly metersPerUnit?: number;
   readonly default?: unknown;
+  readonly timeSamples?: { readonly times: readonly number[]; readonly values: readonly unknown[] };
   readonly targetPaths?: readonly string[] | null;
   readonly connectionPaths?: readonly string[] | null;
 }
@@ -38,8 +39,14 @@ export interface Layer extends LayerData {
   readonly propertyNames: ReadonlyMap<string, readonly string[]>;
 }
 
-/** The layers and images of a USDZ file, by entry name. */
-export type PackageAssets = Readonly<Partial<Record<string, LayerData | Uint8Array>>>;
+export type NumberArray = readonly number[] | Int32Array | Float32Array;
+
+/** Returns the value of an array attribute. For an animated one, that at time 0 or the first. */
+export function getAttributeValue(spec: Spec | undefined): NumberArray | undefined {
+  const samples = spec?.fields.timeSamples;
+  const value = spec?.fields.default ?? samples?.values[Math.max(0, samples.times.indexOf(0))];
+  return value as NumberArray | undefined;
+}
 
 /** Returns the entry name for `assetPath` as written in `layer`. */
 export function resolveAssetPath(layer: Layer, assetPath: string): string {
@@ -72,15 +79,15 @@ function indexLayer(fileName: string, { specsByPath }: LayerData): Layer {
 }
 
 /** Returns a function from an entry name to that layer and its sublayers, strongest first. */
-export function createLayerStackReader(assets: PackageAssets): (fileName: string) => Layer[] {
+export function createLayerStackReader(
+  layers: ReadonlyMap<string, LayerData>,
+): (fileName: string) => Layer[] {
   const layerStacks = new Map<string, Layer[]>();
   return function readLayerStack(fileName): Layer[] {
     const cachedStack = layerStacks.get(fileName);
     if (cachedStack) return cachedStack;
-    const data = assets[fileName];
-    if (!data || !("specsByPath" in data)) {
-      throw new ModelError("model-layer-missing", { fileName: getBaseName(fileName) });
-    }
+    const data = layers.get(fileName);
+    if (!data) throw new ModelError("model-layer-missing", { fileName: getBaseName(fileName) });
     const layer = indexLayer(fileName, data);
     const sublayers = (layer.specsByPath["/"].fields.subLayers ?? []).flatMap((assetPath) =>
       readLayerStack(resolveAssetPath(layer, assetPath)),

@@ -31,11 +31,8 @@ function isStandardMaterial(material: Material): material is MeshStandardMateria
   return "isMeshStandardMaterial" in material;
 }
 
-export function readUsdMaterial(
-  source: Material | null,
-  resources: ModelResources,
-): MaterialBinding {
-  if (!source || !isStandardMaterial(source)) return { material: DEFAULT_MODEL_MATERIAL };
+export function readUsdMaterial(source: Material, resources: ModelResources): MaterialBinding {
+  if (!isStandardMaterial(source)) return { material: DEFAULT_MODEL_MATERIAL };
   const { map } = source;
   const { roughness, metalness } = DEFAULT_MODEL_MATERIAL;
   const material = resources.shareMaterial({

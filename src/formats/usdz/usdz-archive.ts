@@ -1,52 +1,69 @@
-import { crc32 } from "@exodus/bytes/crc.js";
-import { unzipSync } from "three/examples/jsm/libs/fflate.module.js";
+import { Inflate } from "three/examples/jsm/libs/fflate.module.js";
 
 import { assertUnpackedModelSize } from "../model-limits";
+import { type PausableTask, scaleProgress } from "../time-slices";
+import type { LayerData } from "./usd-layers";
+import { parseLayer } from "./usd-loader";
+import { isLargeTextLayer, parseLargeTextLayer } from "./usd-text-layer";
+import { computeChecksum, readZipEntries, type ZipEntry } from "./zip-entries";
 
 export const LAYER_EXTENSION = /\.usd[ac]?$/i;
+const IMAGE_EXTENSION = /\.(png|jpe?g|avif)$/i;
 
-/** The fixed length and field offsets of two zip records, in bytes. */
-const END_RECORD = { length: 22, entryCount: 10, directoryOffset: 16 };
-const DIRECTORY_ENTRY = { length: 46, checksum: 16, variableLengths: [28, 30, 32] };
-const END_RECORD_SIGNATURE = 0x06054b50;
+/** In bytes. A compressed block can unpack to a thousand times its length. */
+const COMPRESSED_BLOCK_LENGTH = 2048;
 
-/** Reads the archive's directory and unpacks nothing. */
-function getUnpackedSize(bytes: Uint8Array): number {
-  let unpackedSize = 0;
-  unzipSync(bytes, {
-    filter: (entry) => {
-      unpackedSize += Math.max(entry.size, entry.originalSize);
-      return false;
-    },
+/** The content of a USDZ file, by entry name. */
+export interface UsdzAssets {
+  readonly layers: Map<string, LayerData>;
+  readonly images: Record<string, Uint8Array>;
+}
+
+/** Throws a RangeError as soon as the data exceeds its stated size. */
+function* unpackEntry({ data, isCompressed, unpackedSize }: ZipEntry): PausableTask<Uint8Array> {
+  if (!isCompressed) return data;
+  const bytes = new Uint8Array(unpackedSize);
+  let length = 0;
+  const inflater = new Inflate((block) => {
+    bytes.set(block, length);
+    length += block.length;
   });
-  return unpackedSize;
+  for (let start = 0; start < data.length; start += COMPRESSED_BLOCK_LENGTH) {
+    const end = start + COMPRESSED_BLOCK_LENGTH;
+    inflater.push(data.subarray(start, end), end >= data.length);
+    yield start / data.length;
+  }
+  return bytes;
 }
 
-/** Returns the CRC-32 values in the archive's directory, which fflate does not expose. */
-function readChecksums(bytes: Uint8Array): Set<number> {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  let endOffset = bytes.length - END_RECORD.length;
-  while (view.getUint32(endOffset, true) !== END_RECORD_SIGNATURE) endOffset--;
-
-  const checksums = new Set<number>();
-  const entryCount = view.getUint16(endOffset + END_RECORD.entryCount, true);
-  let entryOffset = view.getUint32(endOffset + END_RECORD.directoryOffset, true);
-  for (let index = 0; index < entryCount; index++) {
-    checksums.add(view.getUint32(entryOffset + DIRECTORY_ENTRY.checksum, true));
-    entryOffset += DIRECTORY_ENTRY.variableLengths.reduce(
-      (length, fieldOffset) => length + view.getUint16(entryOffset + fieldOffset, true),
-      DIRECTORY_ENTRY.length,
-    );
-  }
-  return checksums;
+/** Verifies the layer first, because one wrong byte can make USDLoader exhaust memory. */
+function* readLayer(entry: ZipEntry): PausableTask<LayerData> {
+  const unpackedProgress = entry.isCompressed ? 0.3 : 0;
+  const bytes = yield* scaleProgress(unpackEntry(entry), 0, unpackedProgress);
+  const checksum = yield* scaleProgress(computeChecksum(bytes), unpackedProgress, 0.4);
+  if (checksum !== entry.checksum) throw new Error(`CRC-32 mismatch in entry ${entry.name}`);
+  if (!isLargeTextLayer(bytes)) return parseLayer(bytes);
+  return yield* scaleProgress(parseLargeTextLayer(bytes), 0.4, 1);
 }
 
-/** Throws for an oversized or damaged archive. One wrong byte can make USDLoader exhaust memory. */
-export function validateArchive(bytes: Uint8Array): void {
-  assertUnpackedModelSize(getUnpackedSize(bytes));
-  const checksums = readChecksums(bytes);
-  const layers = unzipSync(bytes, { filter: ({ name }) => LAYER_EXTENSION.test(name) });
-  for (const [name, layerBytes] of Object.entries(layers)) {
-    if (!checksums.has(crc32(layerBytes))) throw new Error(`CRC-32 mismatch in entry ${name}`);
+/** Throws for an oversized or damaged archive. */
+export function* readUsdzAssets(archive: Uint8Array): PausableTask<UsdzAssets> {
+  const entries = readZipEntries(archive);
+  assertUnpackedModelSize(
+    entries.reduce((sum, { data, unpackedSize }) => sum + Math.max(data.length, unpackedSize), 0),
+  );
+  const assets: UsdzAssets = { layers: new Map(), images: {} };
+  let start = 0;
+  for (const entry of entries) {
+    const end = Math.min(1, start + entry.data.length / archive.length);
+    if (LAYER_EXTENSION.test(entry.name)) {
+      assets.layers.set(entry.name, yield* scaleProgress(readLayer(entry), start, end));
+    } else if (IMAGE_EXTENSION.test(entry.name)) {
+      // A copy, so that a texture does not keep the whole archive in memory.
+      assets.images[entry.name] = (yield* scaleProgress(unpackEntry(entry), start, end)).slice();
+    }
+    start = end;
+    yield end;
   }
+  return assets;
 }
