@@ -1,14 +1,16 @@
 import { expandBounds, transformBounds } from "@/geometry/bounds";
 import { clipContourToBounds } from "@/geometry/contour-clipping";
 import {
+  getDeterminant2,
   IDENTITY_MATRIX2,
   invertMatrix2,
   multiplyMatrices2,
   transformPoints2,
 } from "@/geometry/matrix2";
-import { orientContour } from "@/geometry/polygon";
+import { getSignedArea } from "@/geometry/polygon";
 import { clipSegmentToBounds } from "@/geometry/segment";
 import type { Bounds, Contour, Matrix2, Polygon, Polyline, Size } from "@/geometry/types";
+import { memoizeByIdentity } from "@/model/identity-cache";
 
 import { MEDIUM_LIMITS, type MediumLimits } from "./media";
 import type { PictureOptions } from "./types";
@@ -25,11 +27,27 @@ export function getVisibleBounds(matrix: Matrix2, size: Size): Bounds {
   return transformBounds(invertMatrix2(matrix), getClipBounds(size));
 }
 
+/** Returns the text of each fraction of a point, such as "", ".1" and ".2" for 10 steps. */
+const getFractionTexts = memoizeByIdentity(({ stepsPerPoint }: MediumLimits) =>
+  Array.from({ length: stepsPerPoint }, (_, step) => String(step / stepsPerPoint).slice(1)),
+);
+
+/** Hermes formats an integer several times faster than a fraction. */
+function formatCoordinate(value: number, fractionTexts: readonly string[]): string {
+  const stepsPerPoint = fractionTexts.length;
+  if (value < 0) return String(Math.round(value * stepsPerPoint) / stepsPerPoint);
+  const stepCount = (value * stepsPerPoint + 0.5) | 0;
+  return ((stepCount / stepsPerPoint) | 0) + fractionTexts[stepCount % stepsPerPoint];
+}
+
 /** Writes SVG path data in picture coordinates: clipped, rounded, and without invisible detail. */
 export class PathWriter {
   readonly matrix: Matrix2;
   private readonly clipBounds: Bounds;
-  private readonly limits: MediumLimits;
+  private readonly minSquaredStep: number;
+  private readonly fractionTexts: readonly string[];
+  /** Reused, because allocating it for each polyline would cost more than filling it. */
+  private readonly coordinates: number[] = [];
   private pathData = "";
 
   /** `localMatrix` maps the coordinates of the added geometry to the view's plane. */
@@ -39,16 +57,22 @@ export class PathWriter {
   ) {
     this.matrix = multiplyMatrices2(options.matrix, localMatrix);
     this.clipBounds = getClipBounds(options.size);
-    this.limits = MEDIUM_LIMITS[options.medium];
+    const limits = MEDIUM_LIMITS[options.medium];
+    this.minSquaredStep = limits.minFeatureSize * limits.minFeatureSize;
+    this.fractionTexts = getFractionTexts(limits);
   }
 
   getPathData(): string {
     return this.pathData;
   }
 
+  clearPath(): void {
+    this.pathData = "";
+  }
+
   addPolyline({ points, closed }: Polyline): void {
     const vertexCount = closed ? points.length + 1 : points.length;
-    const coordinates = new Array<number>(vertexCount * 2);
+    const { coordinates } = this;
     for (let index = 0; index < vertexCount; index++) {
       const point = points[index < points.length ? index : 0];
       coordinates[index * 2] = point[0];
@@ -67,13 +91,12 @@ export class PathWriter {
   /** Winds holes against the boundary, so that overlapping polygons can share one path. */
   addPolygon({ boundary, holes }: Polygon): void {
     this.addContour(boundary, "counter-clockwise");
-    for (const hole of holes) this.addContour(hole, "clockwise");
+    for (let index = 0; index < holes.length; index++) this.addContour(holes[index], "clockwise");
   }
 
   /** Adds the polyline through the x, y pairs from `startIndex` up to, but excluding, `endIndex`. */
   addVertexRange(coordinates: ArrayLike<number>, startIndex: number, endIndex: number): void {
-    const { matrix, clipBounds } = this;
-    const minSquaredStep = this.limits.minFeatureSize * this.limits.minFeatureSize;
+    const { matrix, clipBounds, minSquaredStep } = this;
     const xx = matrix[0];
     const xy = matrix[1];
     const yx = matrix[2];
@@ -122,17 +145,60 @@ export class PathWriter {
   }
 
   private addContour(contour: Contour, winding: "clockwise" | "counter-clockwise"): void {
-    const points = orientContour(transformPoints2(this.matrix, contour), winding);
-    const clippedPoints = clipContourToBounds(points, this.clipBounds);
-    if (clippedPoints.length < 3) return;
-    clippedPoints.forEach((point, index) => {
-      this.addCommand(index === 0 ? "M" : "L", point[0], point[1]);
-    });
+    const { matrix, clipBounds } = this;
+    const isCounterClockwise = getSignedArea(contour) * getDeterminant2(matrix) >= 0;
+    const isReversed = isCounterClockwise !== (winding === "counter-clockwise");
+    let vertexCount = contour.length;
+    if (!this.loadContour(contour, matrix, isReversed)) {
+      const clippedContour = clipContourToBounds(transformPoints2(matrix, contour), clipBounds);
+      this.loadContour(clippedContour, IDENTITY_MATRIX2, isReversed);
+      vertexCount = clippedContour.length;
+    }
+    if (vertexCount >= 3) this.addLoadedContour(vertexCount);
+  }
+
+  /** Transforms `contour` into `coordinates`. Returns false when it leaves `clipBounds`. */
+  private loadContour(contour: Contour, matrix: Matrix2, isReversed: boolean): boolean {
+    const { coordinates } = this;
+    const { minX, minY, maxX, maxY } = this.clipBounds;
+    let isInside = true;
+    for (let index = 0, { length } = contour; index < length; index++) {
+      const point = contour[isReversed ? length - 1 - index : index];
+      const x = matrix[0] * point[0] + matrix[2] * point[1] + matrix[4];
+      const y = matrix[1] * point[0] + matrix[3] * point[1] + matrix[5];
+      if (x < minX || x > maxX || y < minY || y > maxY) isInside = false;
+      coordinates[index * 2] = x;
+      coordinates[index * 2 + 1] = y;
+    }
+    return isInside;
+  }
+
+  /** A vertex is dropped only between two short steps, so that a thin shape keeps its width. */
+  private addLoadedContour(vertexCount: number): void {
+    const { coordinates, minSquaredStep } = this;
+    const lastOffset = vertexCount * 2 - 2;
+    let keptX = coordinates[0];
+    let keptY = coordinates[1];
+    this.addCommand("M", keptX, keptY);
+    for (let offset = 2; offset < lastOffset; offset += 2) {
+      const x = coordinates[offset];
+      const y = coordinates[offset + 1];
+      if ((x - keptX) * (x - keptX) + (y - keptY) * (y - keptY) < minSquaredStep) {
+        const nextStepX = coordinates[offset + 2] - x;
+        const nextStepY = coordinates[offset + 3] - y;
+        if (nextStepX * nextStepX + nextStepY * nextStepY < minSquaredStep) continue;
+      }
+      this.addCommand("L", x, y);
+      keptX = x;
+      keptY = y;
+    }
+    this.addCommand("L", coordinates[lastOffset], coordinates[lastOffset + 1]);
     this.pathData += "Z";
   }
 
   private addCommand(command: "M" | "L", x: number, y: number): void {
-    const steps = this.limits.stepsPerPoint;
-    this.pathData += command + Math.round(x * steps) / steps + " " + Math.round(y * steps) / steps;
+    const { fractionTexts } = this;
+    this.pathData +=
+      command + formatCoordinate(x, fractionTexts) + " " + formatCoordinate(y, fractionTexts);
   }
 }

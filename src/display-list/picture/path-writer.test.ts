@@ -1,0 +1,32 @@
+import { IDENTITY_MATRIX2 } from "@/geometry/matrix2";
+import { toPoints } from "@test/points";
+
+import { PathWriter } from "./path-writer";
+
+function createWriter(medium = "screen") {
+  return new PathWriter({ matrix: IDENTITY_MATRIX2, size: { width: 100, height: 100 }, medium });
+}
+
+test("coordinates on paper are rounded to a hundredth of a point", () => {
+  const writer = createWriter("paper");
+
+  writer.addSegments([-1.234, 0.051, 9.999, 20.3]);
+
+  expect(writer.getPathData()).toBe("M-1.23 0.05L10 20.3");
+});
+
+test("a long polygon that is thinner than a pixel keeps its width", () => {
+  const writer = createWriter();
+
+  writer.addPolygon({ boundary: toPoints(0, 0, 50, 0, 50, 0.2, 0, 0.2), holes: [] });
+
+  expect(writer.getPathData()).toBe("M0 0L50 0L50 0.2L0 0.2Z");
+});
+
+test("a rounded corner that is smaller than a pixel keeps only its ends", () => {
+  const writer = createWriter();
+
+  writer.addPolygon({ boundary: toPoints(0, 0, 9.7, 0, 9.9, 0.1, 10, 0.3, 10, 10), holes: [] });
+
+  expect(writer.getPathData()).toBe("M0 0L9.7 0L10 0.3L10 10Z");
+});
