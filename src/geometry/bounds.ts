@@ -74,6 +74,10 @@ export function getBoundsSize(bounds: Bounds): Point2 {
   return [bounds.maxX - bounds.minX, bounds.maxY - bounds.minY];
 }
 
+export function getBoundsArea(bounds: Bounds): number {
+  return (bounds.maxX - bounds.minX) * (bounds.maxY - bounds.minY);
+}
+
 /** Returns the four corners counter-clockwise from the minimum. */
 export function getBoundsCorners({ minX, minY, maxX, maxY }: Bounds): Point2[] {
   return [

@@ -33,9 +33,11 @@ function buildCutItem(polygon: Polygon, isWall: boolean): ShapeItem {
 }
 
 /** Draws an element as an architect's section: solid where it is cut, and outlined beyond. */
-export function buildSectionDrawing(element: ResolvedElement, view: DrawingView): ElementDrawing {
-  const mesh = getElementMesh(element);
-  const projection = projectMesh(mesh, view.plane, view.cutDistance);
+export function drawProjection(
+  element: ResolvedElement,
+  projection: MeshProjection,
+  isRegionBoundary: boolean,
+): ElementDrawing {
   return {
     element,
     bounds: projection.bounds,
@@ -43,10 +45,16 @@ export function buildSectionDrawing(element: ResolvedElement, view: DrawingView)
       buildCutItem(polygon, element.elementType === "wall"),
     ),
     outlines: projection.cutPolygons.flatMap(toClosedPolylines),
-    isRegionBoundary: mesh.surfaces.length > 0,
+    isRegionBoundary,
     areas: projection.cutPolygons,
     projection,
   };
+}
+
+export function buildSectionDrawing(element: ResolvedElement, view: DrawingView): ElementDrawing {
+  const mesh = getElementMesh(element);
+  const projection = projectMesh(mesh, view.plane, view.cutDistance);
+  return drawProjection(element, projection, mesh.surfaces.length > 0);
 }
 
 /** Furniture is lighter than the building: outlined where it is cut, and no boundary of a region. */

@@ -1,15 +1,12 @@
-import { isBoundsEmpty } from "@/geometry/bounds";
-import { transformPoints2 } from "@/geometry/matrix2";
-import { IDENTITY_MATRIX4 } from "@/geometry/matrix4";
-import { getProjectionMatrix } from "@/geometry/plane";
 import { GAP_TOLERANCE } from "@/geometry/tolerances";
 import type { Point2 } from "@/geometry/types";
 import { removeCuts, type ResolvedSolid } from "@/model/building/opening-fit";
 import { getFaceSegment, getWallLength, WALL_SIDES } from "@/model/building/wall";
 import type { ResolvedWall } from "@/model/building/wall-seams";
 
+import { projectWallInPlan } from "../section/wall-section";
 import type { DrawingView, ElementDrawing } from "../types";
-import { buildSectionDrawing } from "./section-drawing";
+import { buildSectionDrawing, drawProjection } from "./section-drawing";
 
 /**
  * Returns the footprint in open pieces. A face is divided where the drawn line ends, because the
@@ -37,17 +34,13 @@ function getFootprintPaths(wall: ResolvedWall): (readonly Point2[])[] {
 
 /** In plan, tools find the uncut footprint, so a doorway does not open a region. */
 export function buildWallDrawing(wall: ResolvedWall, view: DrawingView): ElementDrawing {
-  const drawing = buildSectionDrawing(wall, view);
-  if (view.plane.kind !== "ground" || isBoundsEmpty(drawing.bounds)) return drawing;
-  const matrix = getProjectionMatrix(IDENTITY_MATRIX4, view.plane);
+  if (view.plane.kind !== "ground") return buildSectionDrawing(wall, view);
+  const drawing = drawProjection(wall, projectWallInPlan(wall, view), true);
   const isCut = drawing.items.length > 0;
   return {
     ...drawing,
-    outlines: getFootprintPaths(wall).map((points) => ({
-      points: transformPoints2(matrix, points),
-      closed: false,
-    })),
-    areas: isCut ? [{ boundary: transformPoints2(matrix, wall.footprint), holes: [] }] : [],
+    outlines: getFootprintPaths(wall).map((points) => ({ points, closed: false })),
+    areas: isCut ? [{ boundary: wall.footprint, holes: [] }] : [],
   };
 }
 

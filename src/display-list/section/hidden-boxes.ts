@@ -1,4 +1,4 @@
-import { getBounds } from "@/geometry/bounds";
+import { getBounds, getBoundsArea } from "@/geometry/bounds";
 import { getConvexHull } from "@/geometry/convex-hull";
 import { PLANE_TOLERANCE, POINT_TOLERANCE } from "@/geometry/tolerances";
 import type { Bounds, Plane, Point2 } from "@/geometry/types";
@@ -113,16 +113,14 @@ function subtractFace(pieces: readonly Piece[], depth: LinearField, face: Occlud
   return remainders;
 }
 
-function getArea({ minX, minY, maxX, maxY }: Bounds): number {
-  return (maxX - minX) * (maxY - minY);
-}
-
 /** True when `occluders` hide the upright rectangle that fills `bounds` and whose z is `depth`. */
 function isSideHidden(bounds: Bounds, depth: LinearField, occluders: readonly MeshProjection[]) {
   const { minX, minY, maxX, maxY } = bounds;
   let pieces: Piece[] = [[minX, minY, maxX, minY, maxX, maxY, minX, maxY]];
   for (const occluder of occluders) {
-    const faces = findOccludingFaces(occluder, bounds).sort((a, b) => getArea(b) - getArea(a));
+    const faces = findOccludingFaces(occluder, bounds).sort(
+      (a, b) => getBoundsArea(b) - getBoundsArea(a),
+    );
     for (let index = 0; index < faces.length; index++) {
       pieces = subtractFace(pieces, depth, faces[index]);
       if (pieces.length === 0) return true;

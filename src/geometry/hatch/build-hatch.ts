@@ -1,4 +1,4 @@
-import { doBoundsIntersect, getBounds, getBoundsSize, transformBounds } from "../bounds";
+import { doBoundsIntersect, getBounds, getBoundsArea, transformBounds } from "../bounds";
 import {
   composeMatrix2,
   getDeterminant2,
@@ -102,8 +102,7 @@ export function buildHatch(
   const passes = lineFamilies.map((family) => createLinePass(family, patternMatrix));
   if (motif) passes.push(createMotifPass(motif, patternMatrix));
 
-  const [width, height] = getBoundsSize(bounds);
-  const boundsArea = width * height;
+  const boundsArea = getBoundsArea(bounds);
   const coveredArea = clampNumber(getPolygonArea(polygon), boundsArea * MIN_COVERAGE, boundsArea);
   const area = coveredArea / getDeterminant2(patternMatrix);
   if (area === 0) return new Float64Array(0);
