@@ -31,13 +31,14 @@ import { nodeBundledAssets } from "../services/node-bundled-assets";
 const i18n = createI18n("en");
 const { t } = i18n;
 const fileSystem = createMemoryFileSystem();
-const { projectFiles, projectPackages } = createPersistence({
+const persistence = createPersistence({
   fileSystem,
   archiver: createFflateArchiver(fileSystem),
   keyValueStore: createMemoryKeyValueStore(),
   bundledAssets: nodeBundledAssets,
   createId: randomUUID,
 });
+const { projectFiles, projectPackages } = persistence;
 
 const OUTPUT_FORMATS = ["rjproject", ...EXCHANGE_FORMATS] as const;
 
@@ -50,7 +51,7 @@ async function exportProject(project: Project, format: FileFormat): Promise<Uint
   const assetContents = new Map<string, AssetContent>();
   for (const asset of project.importedAssets) {
     if (assetContents.has(asset.storedPath)) continue;
-    assetContents.set(asset.storedPath, await loadAssetContent(asset, readProjectFile));
+    assetContents.set(asset.storedPath, await loadAssetContent(persistence, project.id, asset));
   }
   const elements = resolveVisibleElements(project, assetContents);
   const source = createExportSource(project, elements, i18n, ["en-GB"]);

@@ -25,7 +25,7 @@ export async function publishProject(
 }
 
 export function createFileProjectStore(context: StorageContext): ProjectStore {
-  const { index, enqueueTask, runStaged } = context;
+  const { index, modelCache, enqueueTask, runStaged } = context;
   const { fileSystem } = context.services;
   const deletedUri = joinUri(fileSystem.documentDirectory, "deleted");
   void enqueueTask(() => deleteTemporaryEntry(fileSystem, deletedUri));
@@ -76,6 +76,7 @@ export function createFileProjectStore(context: StorageContext): ProjectStore {
     await fileSystem.move(projectUri, deletedUri);
     index.deleteEntry(projectId);
     await deleteTemporaryEntry(fileSystem, deletedUri);
+    await modelCache.deleteProjectModels(projectId);
   }
 
   return {

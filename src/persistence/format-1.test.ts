@@ -15,16 +15,13 @@ const PACKAGE_BYTES = new Uint8Array(readFileSync("test/fixtures/format-1.rjproj
 
 async function importFixture() {
   const services = createFakeServices();
-  const { projectPackages, projectFiles } = createPersistence(services);
+  const persistence = createPersistence(services);
   const uri = `${services.fileSystem.cacheDirectory}/format-1.rjproject`;
   await services.fileSystem.writeBytes(uri, PACKAGE_BYTES);
-  const project = await projectPackages.importPackage(uri);
+  const project = await persistence.projectPackages.importPackage(uri);
   const assetContents = new Map();
   for (const asset of project.importedAssets) {
-    assetContents.set(
-      asset.storedPath,
-      await loadAssetContent(asset, (path) => projectFiles.readFile(project.id, path)),
-    );
+    assetContents.set(asset.storedPath, await loadAssetContent(persistence, project.id, asset));
   }
   return { project, assetContents };
 }

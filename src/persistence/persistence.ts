@@ -1,6 +1,7 @@
 import { createTaskQueue } from "@/services/task-queue";
 
 import { createFileProjectStore } from "./file-project-store";
+import { createModelCache, type ModelCache } from "./model-cache";
 import { createProjectFiles, type ProjectFiles } from "./project-files";
 import { createProjectIndex } from "./project-index";
 import { createProjectPackages, type ProjectPackages } from "./project-packages";
@@ -13,19 +14,22 @@ export interface Persistence {
   readonly projectStore: ProjectStore;
   readonly projectFiles: ProjectFiles;
   readonly projectPackages: ProjectPackages;
+  readonly modelCache: ModelCache;
 }
 
 /** Call once per launch: it deletes the temporary files of earlier launches. */
 export function createPersistence(services: StorageServices): Persistence {
   void deleteSharedFiles(services.fileSystem);
+  const modelCache = createModelCache(services.fileSystem);
   const context: StorageContext = {
     services,
     index: createProjectIndex(services),
+    modelCache,
     enqueueTask: createTaskQueue(),
     runStaged: createStaging(services),
   };
   const projectStore = createFileProjectStore(context);
   const projectFiles = createProjectFiles(context);
   const projectPackages = createProjectPackages(context, projectStore, projectFiles);
-  return { projectStore, projectFiles, projectPackages };
+  return { projectStore, projectFiles, projectPackages, modelCache };
 }

@@ -42,7 +42,7 @@ async function readBundledTexture<Result>(
 }
 
 export function createProjectFiles(context: StorageContext): ProjectFiles {
-  const { index, enqueueTask, runStaged } = context;
+  const { index, modelCache, enqueueTask, runStaged } = context;
   const { fileSystem, bundledAssets, createId } = context.services;
 
   function getFileUri(projectId: string, path: string): string {
@@ -106,6 +106,7 @@ export function createProjectFiles(context: StorageContext): ProjectFiles {
     removeUnusedAssets: (projectId) =>
       enqueueTask(async () => {
         for (const path of await findUnusedAssets(projectId)) {
+          await modelCache.deleteModel(projectId, path);
           await fileSystem.delete(getFileUri(projectId, path));
         }
       }),

@@ -11,12 +11,14 @@ import { createEditor, type EditorDependencies } from "./editor";
 /** An editor whose project is saved as it changes, and whose imported files load behind it. */
 export function openEditorSession(
   project: Project,
-  dependencies: EditorDependencies & Pick<Persistence, "projectStore" | "projectFiles">,
+  dependencies: EditorDependencies &
+    Pick<Persistence, "projectStore" | "projectFiles" | "modelCache">,
 ) {
   const { projectStore, projectFiles } = dependencies;
   const editor = createEditor(project, dependencies);
   const { documentStore, viewController } = editor;
   const saveStore = createStore<SaveStatus>(() => ({ state: "saved" }));
+  const loadingStore = createStore(() => ({ fileName: "", fraction: 0 }));
   const abortController = new AbortController();
   const readFile = (path: string) => projectFiles.readFile(project.id, path);
 
@@ -32,11 +34,13 @@ export function openEditorSession(
 
   async function loadAssets() {
     const { signal } = abortController;
-    const readOrSkipFile = (path: string) => readFile(path).catch(() => null);
     const assetsByPath = new Map(project.importedAssets.map((asset) => [asset.storedPath, asset]));
     for (const [storedPath, asset] of assetsByPath) {
       if (signal.aborted) return;
-      const content = await loadAssetContent(asset, readOrSkipFile, signal);
+      const content = await loadAssetContent(dependencies, project.id, asset, {
+        signal,
+        onProgress: (fraction) => loadingStore.setState({ fileName: asset.fileName, fraction }),
+      });
       documentStore.getState().setAssetContent(storedPath, content);
       if (!editor.touchRouter.hasReceivedTouch()) viewController.fitAllViews();
     }
@@ -45,6 +49,8 @@ export function openEditorSession(
   return {
     ...editor,
     saveStore,
+    /** The progress of the imported file that is being parsed. */
+    loadingStore,
     readFile,
     /** Resolves once the files that the project held when it opened have been parsed. */
     assetsLoaded: loadAssets().catch((error) => {

@@ -24,7 +24,7 @@ function createImportEditor(project = {}) {
     },
     getBounds: () => getWorldBounds(editor.context.getVisibleElements()),
     countStoredFiles: () =>
-      services.fileSystem.listFileUris().filter((uri) => uri.includes("/assets/")).length,
+      services.fileSystem.listFileUris().filter((uri) => /projects.*assets/.test(uri)).length,
   };
 }
 

@@ -1,7 +1,8 @@
 import { getBounds, getBoundsCorners, mergeBounds, transformBounds } from "@/geometry/bounds";
 import { getBounds3Corners } from "@/geometry/bounds3";
 import { transformPoints2 } from "@/geometry/matrix2";
-import { getSignedDistance, toPlanePoint } from "@/geometry/plane";
+import { multiplyMatrices4 } from "@/geometry/matrix4";
+import { toPlanePoint } from "@/geometry/plane";
 import { toClosedPolylines } from "@/geometry/polygon";
 import { createRectangle } from "@/geometry/shapes";
 import { PLACEHOLDER_COLOR } from "@/meshes/asset-mesh";
@@ -14,7 +15,7 @@ import type { ReferenceImage } from "@/model/schemas/elements";
 import { getFramePlacement } from "../drawing-view";
 import { getModelSection } from "../section/model-section";
 import { getSurfaceOutlines } from "../section/surface-outlines";
-import { getMaxKeptZ } from "../section/view-space";
+import { getMaxKeptZ, getViewMatrix } from "../section/view-space";
 import type { DrawingView, ElementDrawing, ShapeItem } from "../types";
 
 function buildImportedDrawing(
@@ -47,18 +48,14 @@ function buildModelDrawing(
   model: ParsedModel,
   view: DrawingView,
 ): ElementDrawing {
-  const mesh = getElementMesh(asset);
-  const hulls = getSurfaceOutlines(mesh, view.plane, view.cutDistance);
+  const viewMatrix = multiplyMatrices4(getViewMatrix(view.plane), getAssetMatrix(asset));
+  const { hulls, farthestZ, nearestZ } = getSurfaceOutlines(model, viewMatrix, view.cutDistance);
   const areas = hulls.map((boundary) => ({ boundary, holes: [] }));
-  const section = getModelSection(model, getAssetMatrix(asset), view);
+  const section = getModelSection(model, viewMatrix, view.cutDistance);
   const cutPolygons = section?.cutPolygons ?? [];
   const outlines = section
     ? section.visibleEdges.concat(cutPolygons.flatMap(toClosedPolylines))
     : areas.flatMap(toClosedPolylines);
-  const depths = getBounds3Corners(mesh.bounds).map((point) =>
-    getSignedDistance(view.plane, point),
-  );
-  const nearestDepth = Math.max(...depths);
   const symbol = { kind: "shape", pass: "symbol" } as const;
   return {
     element: asset,
@@ -71,8 +68,7 @@ function buildModelDrawing(
     outlines,
     areas,
     // A cut model, such as a room scan, goes under the furniture that stands in it.
-    stackingOrder:
-      nearestDepth > getMaxKeptZ(view.cutDistance) ? Math.min(...depths) : nearestDepth,
+    stackingOrder: nearestZ > getMaxKeptZ(view.cutDistance) ? farthestZ : nearestZ,
   };
 }
 

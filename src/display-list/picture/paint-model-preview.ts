@@ -1,4 +1,4 @@
-import { getPositionBounds, mergeBounds3 } from "@/geometry/bounds3";
+import { createEmptyBounds3, extendBounds3, getPositionBounds } from "@/geometry/bounds3";
 import { createRotation, multiplyMatrices4 } from "@/geometry/matrix4";
 import type { Matrix4, Size } from "@/geometry/types";
 import { normalizeVector3, WORLD_ORIGIN, X_AXIS, Z_AXIS } from "@/geometry/vector3";
@@ -25,6 +25,7 @@ const OUTLINE_TONE = 1;
 /** A larger depth difference between adjacent pixels, in pixels, is drawn as an outline. */
 const OUTLINE_DEPTH = 9;
 const TRIANGLES_PER_STEP = 20;
+const COORDINATES_PER_STEP = 30_000;
 
 /** Rows run from the bottom up. */
 interface Raster extends Size {
@@ -117,6 +118,22 @@ function traceRuns({ width, height, tones }: Raster): Picture {
   return { shapes: shapes.filter((shape) => shape.pathData !== "").reverse(), texts: [] };
 }
 
+/** Calls `onBlock` with consecutive parts of the transformed `positions`, and pauses between them. */
+function* transformInBlocks(
+  matrix: Matrix4,
+  positions: Float32Array,
+  progress: number,
+  onBlock: (block: Float64Array, offset: number) => void,
+): Generator<number, void, void> {
+  for (let offset = 0; offset < positions.length; offset += COORDINATES_PER_STEP) {
+    onBlock(
+      transformPositions(matrix, positions.subarray(offset, offset + COORDINATES_PER_STEP)),
+      offset,
+    );
+    yield progress;
+  }
+}
+
 /**
  * Paints a shaded axonometric of `model` through a depth buffer, so that the picture has few paths
  * whatever the triangle count. `margin` is at least 2. It yields its progress, as a `PausableTask`.
@@ -128,8 +145,13 @@ export function* paintModelPreview(
   margin: number,
 ): Generator<number, Picture, void> {
   const viewMatrix = multiplyMatrices4(VIEW_MATRIX, modelMatrix);
-  const viewPositions = model.meshes.map((mesh) => transformPositions(viewMatrix, mesh.positions));
-  const { min, max } = viewPositions.map(getPositionBounds).reduce(mergeBounds3);
+  const bounds = createEmptyBounds3();
+  for (const { positions } of model.meshes) {
+    yield* transformInBlocks(viewMatrix, positions, 0, (block) =>
+      extendBounds3(bounds, getPositionBounds(block)),
+    );
+  }
+  const { min, max } = bounds;
   const scale = Math.min(
     (width - 2 * margin) / (max[0] - min[0]),
     (height - 2 * margin) / (max[1] - min[1]),
@@ -141,12 +163,18 @@ export function* paintModelPreview(
 
   const depths = new Float32Array(width * height).fill(-Infinity);
   const raster = { width, height, depths, tones: new Uint8Array(width * height) };
-  for (const [meshIndex, { indices }] of model.meshes.entries()) {
-    const positions = transformPositions(fitMatrix, viewPositions[meshIndex]);
+  const rasterMatrix = multiplyMatrices4(fitMatrix, viewMatrix);
+  for (const [meshIndex, mesh] of model.meshes.entries()) {
+    const { indices } = mesh;
+    const progress = meshIndex / model.meshes.length;
+    const positions = new Float64Array(mesh.positions.length);
+    yield* transformInBlocks(rasterMatrix, mesh.positions, progress, (block, offset) =>
+      positions.set(block, offset),
+    );
     for (let index = 0; index < indices.length; index += 3) {
       const a = indices[index] * 3;
       rasterizeTriangle(raster, positions, a, indices[index + 1] * 3, indices[index + 2] * 3);
-      if (index % (3 * TRIANGLES_PER_STEP) === 0) yield meshIndex / model.meshes.length;
+      if (index % (3 * TRIANGLES_PER_STEP) === 0) yield progress;
     }
   }
   drawOutlines(raster);

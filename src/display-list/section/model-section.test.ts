@@ -1,17 +1,15 @@
 import { parseObj } from "@/formats/obj/parse-obj";
 import { getBounds } from "@/geometry/bounds";
 import { createTranslation } from "@/geometry/matrix4";
-import { GROUND_PLANE } from "@/geometry/plane";
 import { getPolylineLength } from "@/geometry/segment";
 import { buildObjBox } from "@test/model-files";
 import { runToCompletion } from "@test/run-to-completion";
 
-import { createDrawingView } from "../drawing-view";
 import { getModelSection } from "./model-section";
 
 function drawBoxInPlan(height: number) {
   const model = runToCompletion(parseObj(buildObjBox(2, height, 1), []));
-  return getModelSection(model, createTranslation([10, 20, 0]), createDrawingView(GROUND_PLANE));
+  return getModelSection(model, createTranslation([10, 20, 0]), 1.2);
 }
 
 test("outlines a low box without the diagonals of its triangles", () => {

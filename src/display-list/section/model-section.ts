@@ -1,19 +1,17 @@
 import { transformBounds3 } from "@/geometry/bounds3";
 import { composeMatrix2, transformPolygon, transformPolylines } from "@/geometry/matrix2";
-import { createTranslation, getMatrixColumn, multiplyMatrices4 } from "@/geometry/matrix4";
+import { getMatrixColumn } from "@/geometry/matrix4";
 import { GROUND_PLANE } from "@/geometry/plane";
 import type { Matrix4, Polygon, Polyline } from "@/geometry/types";
 import { findCreaseEdges } from "@/meshes/crease-edges";
 import { transformPositions } from "@/meshes/mesh-transform";
-import { buildModelMesh } from "@/meshes/model-mesh";
+import { buildModelMesh, removeTranslation } from "@/meshes/model-mesh";
 import { memoizeByIdentity } from "@/model/identity-cache";
 import { memoizeByValue } from "@/model/memoize-by-value";
 import type { ParsedModel } from "@/model/parsed-model";
 
-import type { DrawingView } from "../types";
 import { projectMesh } from "./project-mesh";
 import { findSilhouettes } from "./silhouettes";
-import { getViewMatrix } from "./view-space";
 import { findVisibleEdges } from "./visible-edges";
 
 /** Hidden-line removal blocks the thread, and costs most on loose faces such as foliage. */
@@ -56,21 +54,20 @@ const getSectionBuilder = memoizeByIdentity((model: ParsedModel) => {
 
 /**
  * Returns the model's own visible edges and cut faces, or null when it is too detailed.
- * Moved and duplicated models share one result. `worldMatrix` maps the model's units to the world.
+ * Moved and duplicated models share one result. `viewMatrix` maps the model to view space.
  */
 export function getModelSection(
   model: ParsedModel,
-  worldMatrix: Matrix4,
-  view: DrawingView,
+  viewMatrix: Matrix4,
+  cutDistance: number,
 ): ModelSection | null {
   const buildSection = getSectionBuilder(model);
   if (!buildSection) return null;
 
-  const viewMatrix = multiplyMatrices4(getViewMatrix(view.plane), worldMatrix);
   const [x, y, z] = getMatrixColumn(viewMatrix, 3);
-  const linearMatrix = multiplyMatrices4(createTranslation([-x, -y, -z]), viewMatrix);
+  const linearMatrix = removeTranslation(viewMatrix);
   const nearestZ = transformBounds3(linearMatrix, model.bounds).max[2];
-  const section = buildSection(linearMatrix, Math.min(view.cutDistance - z, nearestZ));
+  const section = buildSection(linearMatrix, Math.min(cutDistance - z, nearestZ));
   const translation = composeMatrix2([x, y]);
   return {
     visibleEdges: transformPolylines(translation, section.visibleEdges),

@@ -1,4 +1,4 @@
-import { GROUND_PLANE } from "@/geometry/plane";
+import { IDENTITY_MATRIX4 } from "@/geometry/matrix4";
 import { createRectangle } from "@/geometry/shapes";
 import { buildSolidMesh } from "@/meshes/solid-mesh";
 import { buildSolid } from "@test/builders";
@@ -6,12 +6,16 @@ import { buildBoxMesh, combineMeshes } from "@test/mesh-builders";
 
 import { getSurfaceOutlines } from "./surface-outlines";
 
+function getHulls({ surfaces }) {
+  return getSurfaceOutlines({ meshes: surfaces }, IDENTITY_MATRIX4, 1.2).hulls;
+}
+
 test("outlines a notched surface with its convex hull", () => {
   const mesh = buildSolidMesh(
     buildSolid({ profile: [...createRectangle([0, 0], [4, 3]), [1, 1]] }),
   );
 
-  expect(getSurfaceOutlines(mesh, GROUND_PLANE, 1.2)).toEqual([createRectangle([0, 0], [4, 3])]);
+  expect(getHulls(mesh)).toEqual([createRectangle([0, 0], [4, 3])]);
 });
 
 test("lists the farthest surface first", () => {
@@ -20,12 +24,12 @@ test("lists the farthest surface first", () => {
     buildBoxMesh([0, 0, 0], [1, 1, 0.7]),
   ]);
 
-  expect(getSurfaceOutlines(mesh, GROUND_PLANE, 1.2)).toEqual([
+  expect(getHulls(mesh)).toEqual([
     createRectangle([0, 0], [1, 1]),
     createRectangle([0, 0], [2, 2]),
   ]);
 });
 
 test("leaves out a surface wholly in front of the cut", () => {
-  expect(getSurfaceOutlines(buildBoxMesh([0, 0, 2], [1, 1, 3]), GROUND_PLANE, 1.2)).toEqual([]);
+  expect(getHulls(buildBoxMesh([0, 0, 2], [1, 1, 3]))).toEqual([]);
 });
