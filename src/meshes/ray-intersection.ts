@@ -66,7 +66,10 @@ function intersectRayWithSurface(ray: Ray, surface: Surface): MeshHit | null {
 }
 
 /** Returns the nearest hit. A one-sided surface is hit from its front only. */
-export function intersectRayWithMesh(ray: Ray, mesh: ElementMesh): MeshHit | null {
+export function intersectRayWithMesh(
+  ray: Ray,
+  mesh: Pick<ElementMesh, "surfaces" | "bounds">,
+): MeshHit | null {
   if (!clipConeToBounds(ray, mesh.bounds)) return null;
   let nearestHit: MeshHit | null = null;
   for (const surface of mesh.surfaces) {
