@@ -1,11 +1,17 @@
-import { getMatrixColumn, transformPoint3 } from "./matrix4";
+import { getMatrixColumn } from "./matrix4";
 import type { Matrix4, Plane, Point2, Point3 } from "./types";
 import { areVectorsParallel3, getCrossProduct3, getLength3, normalizeVector3 } from "./vector3";
 
 // A frame is a matrix whose XY plane carries 2D content into the world.
 
 export function transformFramePoint(frame: Matrix4, point: Point2): Point3 {
-  return transformPoint3(frame, [point[0], point[1], 0]);
+  const x = point[0];
+  const y = point[1];
+  return [
+    frame[0] * x + frame[4] * y + frame[12],
+    frame[1] * x + frame[5] * y + frame[13],
+    frame[2] * x + frame[6] * y + frame[14],
+  ];
 }
 
 export function getFrameOrigin(frame: Matrix4): Point3 {

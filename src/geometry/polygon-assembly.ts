@@ -1,11 +1,10 @@
 import { containsBounds, expandBounds, getBounds } from "./bounds";
-import { isPointBetween, removeCollinearPoints } from "./collinear-points";
+import { removeCollinearPoints } from "./collinear-points";
 import { PointWelder } from "./point-welder";
-import { getPolygonContours, getSignedArea, isPointInContour, orientContour } from "./polygon";
-import { getSegments } from "./segment";
+import { getSignedArea, isPointInContour } from "./polygon";
 import { POINT_TOLERANCE } from "./tolerances";
 import type { Contour, Polygon, Segment } from "./types";
-import { getDistance, getMidpoint } from "./vector2";
+import { getMidpoint } from "./vector2";
 
 export interface PolygonAssembly {
   readonly polygons: Polygon[];
@@ -14,7 +13,7 @@ export interface PolygonAssembly {
 }
 
 /** Gives each clockwise loop to the smallest counter-clockwise loop around it, as a hole. */
-function nestLoops(loops: readonly Contour[]): Polygon[] {
+export function nestLoops(loops: readonly Contour[]): Polygon[] {
   if (loops.length === 1) return [{ boundary: loops[0], holes: [] }];
   const entries = loops
     .map((loop) => ({
@@ -94,58 +93,4 @@ function traceLoops(segments: readonly Segment[]): { loops: Contour[]; openSegme
 export function assemblePolygons(segments: readonly Segment[]): PolygonAssembly {
   const { loops, openSegments } = traceLoops(segments);
   return { polygons: nestLoops(loops), openSegments };
-}
-
-/** Returns the index of the segment of `outline` that `side` lies on, or −1. */
-function findContainingSegment(outline: readonly Segment[], side: Segment): number {
-  for (let index = 0; index < outline.length; index++) {
-    const { start, end } = outline[index];
-    if (isPointBetween(side.start, start, end) && isPointBetween(side.end, start, end))
-      return index;
-  }
-  return -1;
-}
-
-/** Appends what is left of `segment` without `overlaps`, which lie on it and run against it. */
-function appendRemainder(
-  remainders: Segment[],
-  { start, end }: Segment,
-  overlaps: Segment[],
-): void {
-  overlaps.sort((a, b) => getDistance(start, a.end) - getDistance(start, b.end));
-  let resumePoint = start;
-  for (const overlap of overlaps) {
-    remainders.push({ start: resumePoint, end: overlap.end });
-    resumePoint = overlap.start;
-  }
-  remainders.push({ start: resumePoint, end });
-}
-
-/**
- * Subtracts disjoint `contours` that lie inside `polygon`. A contour with a side on the polygon's
- * outline makes a notch or splits it. Unlike `subtractPolygons`, this rounds no coordinate.
- */
-export function subtractInnerContours(polygon: Polygon, contours: readonly Contour[]): Polygon[] {
-  const outline = getPolygonContours(polygon).flatMap((ring, index) =>
-    getSegments({
-      points: orientContour(ring, index === 0 ? "counter-clockwise" : "clockwise"),
-      closed: true,
-    }),
-  );
-  const overlapsBySegment = outline.map((): Segment[] => []);
-  const holes: Contour[] = [];
-  const segments: Segment[] = [];
-  for (const contour of contours) {
-    const hole = orientContour(contour, "clockwise");
-    const sides = getSegments({ points: hole, closed: true });
-    const outlineIndices = sides.map((side) => findContainingSegment(outline, side));
-    if (outlineIndices.every((index) => index < 0)) holes.push(hole);
-    else
-      sides.forEach((side, index) => {
-        if (outlineIndices[index] < 0) segments.push(side);
-        else overlapsBySegment[outlineIndices[index]].push(side);
-      });
-  }
-  outline.forEach((segment, index) => appendRemainder(segments, segment, overlapsBySegment[index]));
-  return nestLoops(traceLoops(segments).loops.concat(holes));
 }

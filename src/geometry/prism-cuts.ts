@@ -12,7 +12,7 @@ import {
 import { clampNumber } from "./scalar";
 import { clipSegmentToBounds } from "./segment";
 import { PLANE_TOLERANCE, POINT_TOLERANCE } from "./tolerances";
-import type { Bounds, Contour, Point2 } from "./types";
+import type { Bounds, Contour, Matrix2, Point2 } from "./types";
 
 /** An opening from one side face through to the parallel face behind it. */
 export interface SideCut extends SideFace {
@@ -47,6 +47,13 @@ export type CutFit =
   | { readonly fits: true; readonly cut: FittedCut }
   | { readonly fits: false; readonly reason: CutFailure };
 
+/** The profile in the axes of one face: (distance along the face, distance outward). */
+interface FaceView {
+  /** From the coordinates of the prism's rings. */
+  readonly matrix: Matrix2;
+  readonly rings: readonly Contour[];
+}
+
 /** The part of a face that lies behind a cut. Lengths are in the axes of the cut's own face. */
 interface FaceBehind extends SideFace {
   readonly width: number;
@@ -74,13 +81,35 @@ export function getFootprint(
   ];
 }
 
+/** The side faces of one prism. Each is worked out once, for all of the cuts on it. */
+class PrismFaces {
+  private readonly layoutsByRing: SideFaceLayout[][];
+  private readonly viewsByRing: FaceView[][];
+
+  constructor(readonly prism: Prism) {
+    this.layoutsByRing = prism.rings.map(() => []);
+    this.viewsByRing = prism.rings.map(() => []);
+  }
+
+  getLayout(face: SideFace): SideFaceLayout {
+    const layouts = this.layoutsByRing[face.ringIndex];
+    return (layouts[face.segmentIndex] ??= getSideFaceLayout(this.prism, face));
+  }
+
+  getView(face: SideFace): FaceView {
+    return (this.viewsByRing[face.ringIndex][face.segmentIndex] ??= this.createView(face));
+  }
+
+  private createView(face: SideFace): FaceView {
+    const matrix = invertMatrix2(this.getLayout(face).profileMatrix);
+    return { matrix, rings: this.prism.rings.map((ring) => transformPoints2(matrix, ring.points)) };
+  }
+}
+
 /** Projects `cut` along the normal of its own face on to `face`. */
-function projectCut(prism: Prism, cut: PlacedCut, face: SideFace): PlacedCut {
-  const layout = getSideFaceLayout(prism, face);
-  const toCutFace = multiplyMatrices2(
-    invertMatrix2(cut.layout.profileMatrix),
-    layout.profileMatrix,
-  );
+function projectCut(prismFaces: PrismFaces, cut: PlacedCut, face: SideFace): PlacedCut {
+  const layout = prismFaces.getLayout(face);
+  const toCutFace = multiplyMatrices2(prismFaces.getView(cut).matrix, layout.profileMatrix);
   const contour = cut.contour.map((point): Point2 => [
     (point[0] - toCutFace[4]) / toCutFace[0],
     point[1],
@@ -89,18 +118,17 @@ function projectCut(prism: Prism, cut: PlacedCut, face: SideFace): PlacedCut {
 }
 
 /** Returns the parts of the prism's faces that lie behind `bounds` on a face, nearest first. */
-function findFacesBehind(prism: Prism, layout: SideFaceLayout, bounds: Bounds): FaceBehind[] {
-  const toFace = invertMatrix2(layout.profileMatrix);
+function findFacesBehind(view: FaceView, bounds: Bounds): FaceBehind[] {
   const minX = bounds.minX - POINT_TOLERANCE;
   const maxX = bounds.maxX + POINT_TOLERANCE;
   const sweptBounds = { minX, maxX, minY: -Infinity, maxY: -PLANE_TOLERANCE };
   const faces: FaceBehind[] = [];
-  prism.rings.forEach((ring, ringIndex) => {
-    const points = transformPoints2(toFace, ring.points);
+  view.rings.forEach((points, ringIndex) => {
     for (let segmentIndex = 0; segmentIndex < points.length; segmentIndex++) {
       const start = points[segmentIndex];
       const end = points[(segmentIndex + 1) % points.length];
       if ((start[0] < minX && end[0] < minX) || (start[0] > maxX && end[0] > maxX)) continue;
+      if (start[1] > sweptBounds.maxY && end[1] > sweptBounds.maxY) continue;
       const part = clipSegmentToBounds({ start, end }, sweptBounds);
       if (!part) continue;
       const minDepth = -Math.max(part.start[1], part.end[1]);
@@ -117,10 +145,11 @@ function findFacesBehind(prism: Prism, layout: SideFaceLayout, bounds: Bounds): 
   return faces.sort((a, b) => a.minDepth - b.minDepth);
 }
 
-function fitCut(prism: Prism, cut: SideCut): FittedCut | CutFailure {
+function fitCut(prismFaces: PrismFaces, cut: SideCut): FittedCut | CutFailure {
+  const { prism } = prismFaces;
   const { ringIndex, segmentIndex } = cut;
   if (!prism.rings[ringIndex]?.points[segmentIndex]) return "outside-face";
-  const layout = getSideFaceLayout(prism, cut);
+  const layout = prismFaces.getLayout(cut);
   const faceBounds = { minX: 0, minY: prism.bottom, maxX: layout.length, maxY: prism.top };
   if (!containsBounds(expandBounds(faceBounds, PLANE_TOLERANCE), getBounds(cut.contour))) {
     return "outside-face";
@@ -131,7 +160,7 @@ function fitCut(prism: Prism, cut: SideCut): FittedCut | CutFailure {
   ]);
   const bounds = getBounds(contour);
 
-  const faces = findFacesBehind(prism, layout, bounds);
+  const faces = findFacesBehind(prismFaces.getView(cut), bounds);
   const parallelFace = faces.find(
     (face) =>
       face.width > PLANE_TOLERANCE && face.maxDepth - face.minDepth <= MAX_FACE_SLOPE * face.width,
@@ -143,7 +172,7 @@ function fitCut(prism: Prism, cut: SideCut): FittedCut | CutFailure {
     return "outside-opposite-face";
 
   const front = { ringIndex, segmentIndex, contour, layout };
-  const opposite = projectCut(prism, front, parallelFace);
+  const opposite = projectCut(prismFaces, front, parallelFace);
   const findVertexAt = (distance: number) => contour.findIndex((point) => point[0] === distance);
   const footprint = getFootprint(
     front,
@@ -184,9 +213,10 @@ function doCutsMeet(a: FittedCut, b: FittedCut): boolean {
  * cuts that overlap or touch, the later one does not fit.
  */
 export function fitCuts(prism: Prism, cuts: readonly SideCut[]): CutFit[] {
+  const prismFaces = new PrismFaces(prism);
   const fittedCuts: FittedCut[] = [];
   return cuts.map((sideCut) => {
-    const cut = fitCut(prism, sideCut);
+    const cut = fitCut(prismFaces, sideCut);
     if (typeof cut === "string") return { fits: false, reason: cut };
     if (fittedCuts.some((other) => doCutsMeet(cut, other))) {
       return { fits: false, reason: "overlaps-cut" };

@@ -1,3 +1,5 @@
+import { getBounds, getBoundsArea } from "./bounds";
+import { getSignedArea } from "./polygon";
 import { toRadians } from "./scalar";
 import { POINT_TOLERANCE } from "./tolerances";
 import type { Contour, Point2, Polyline } from "./types";
@@ -32,6 +34,9 @@ const MIN_TURN_TANGENT = Math.tan(toRadians(POINT_TOLERANCE));
 /** Fewer consecutive shallow turns than this are corners of a polyline, not a curve. */
 const MIN_CURVE_VERTEX_COUNT = 3;
 
+/** A contour that covers more than this fraction of its bounds is a rectangle. */
+const MIN_RECTANGLE_COVERAGE = 1 - 1e-6;
+
 /** The contour starts at `corner` and runs along the `u` axis first. */
 export function createRectangle(corner: Point2, oppositeCorner: Point2): Contour {
   return [corner, [oppositeCorner[0], corner[1]], oppositeCorner, [corner[0], oppositeCorner[1]]];
@@ -44,6 +49,12 @@ export function isRectangle(contour: Contour): boolean {
   return (
     arePointsEqual(addVectors(contour[1], side), contour[2]) &&
     Math.abs(getDotProduct(getDirection(contour[0], contour[1]), side)) <= POINT_TOLERANCE
+  );
+}
+
+export function isUprightRectangle(contour: Contour): boolean {
+  return (
+    Math.abs(getSignedArea(contour)) > getBoundsArea(getBounds(contour)) * MIN_RECTANGLE_COVERAGE
   );
 }
 

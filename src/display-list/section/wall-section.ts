@@ -1,8 +1,8 @@
 import { getBounds, getBoundsArea } from "@/geometry/bounds";
 import { removeCollinearPoints } from "@/geometry/collinear-points";
 import { clipToHalfPlane } from "@/geometry/contour-clipping";
+import { subtractInnerContours } from "@/geometry/inner-subtraction";
 import { getSignedArea, orientContour } from "@/geometry/polygon";
-import { subtractInnerContours } from "@/geometry/polygon-assembly";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Contour } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";

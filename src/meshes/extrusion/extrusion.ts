@@ -1,7 +1,9 @@
+import { getBoundsCorners } from "@/geometry/bounds";
 import { getPositionBounds } from "@/geometry/bounds3";
+import { transformFramePoint } from "@/geometry/frame";
+import { subtractInnerContours } from "@/geometry/inner-subtraction";
 import { createBasisMatrix, getMatrixColumn, transformPoint3 } from "@/geometry/matrix4";
 import { getPolygonContours } from "@/geometry/polygon";
-import { subtractInnerContours } from "@/geometry/polygon-assembly";
 import {
   createPrism,
   createRing,
@@ -16,10 +18,10 @@ import {
   type PlacedCut,
   type SideCut,
 } from "@/geometry/prism-cuts";
-import { createRectangle } from "@/geometry/shapes";
+import { triangulateRectangleRow } from "@/geometry/rectangle-row";
 import { POINT_TOLERANCE } from "@/geometry/tolerances";
-import { triangulatePolygon } from "@/geometry/triangulation";
-import type { Contour, Matrix2, Point3 } from "@/geometry/types";
+import { triangulatePolygon, type Triangulation } from "@/geometry/triangulation";
+import type { Bounds, Contour, Matrix2, Point3 } from "@/geometry/types";
 import { getDotProduct3, scaleVector3, subtractVectors3 } from "@/geometry/vector3";
 
 import { type EdgePath, flattenEdgePaths } from "../line-mesh";
@@ -108,13 +110,14 @@ function addCaps(build: ExtrusionBuild, topFinish = build.finish): void {
   const { prism, parts, edgePaths } = build;
   const contours = prism.rings.map((ring) => ring.points);
   const profile = { boundary: contours[0], holes: contours.slice(1) };
-  const triangulation = triangulatePolygon(profile);
+  let triangulation: Triangulation | undefined;
   for (const facing of [1, -1]) {
     const height = facing > 0 ? prism.top : prism.bottom;
     const finish = facing > 0 ? topFinish : build.finish;
     const { frame, uvMatrix } = getCapPlacement(build, height, facing);
     const gaps = findCapGaps(build.cuts, height);
     if (gaps.length === 0) {
+      triangulation ??= triangulatePolygon(profile);
       parts.push(createFlatPart({ triangulation, frame, uvMatrix }, finish));
       for (const strip of build.strips)
         edgePaths.push(facing > 0 ? strip.topPoints : strip.bottomPoints);
@@ -125,7 +128,7 @@ function addCaps(build: ExtrusionBuild, topFinish = build.finish): void {
         createFlatPart({ triangulation: triangulatePolygon(piece), frame, uvMatrix }, finish),
       );
       for (const contour of getPolygonContours(piece)) {
-        const points = contour.map((point) => transformPoint3(frame, [point[0], point[1], 0]));
+        const points = contour.map((point) => transformFramePoint(frame, point));
         edgePaths.push(points.concat([points[0]]));
       }
     }
@@ -145,6 +148,13 @@ function createQuadsPart(
   };
 }
 
+function triangulateCutFace(bounds: Bounds, contours: readonly Contour[]): Triangulation[] {
+  const rowTriangulation = triangulateRectangleRow(bounds, contours);
+  if (rowTriangulation) return [rowTriangulation];
+  const face = { boundary: getBoundsCorners(bounds), holes: [] };
+  return subtractInnerContours(face, contours).map(triangulatePolygon);
+}
+
 /** Adds one side face less `faceCuts`, which all lie on it. */
 function addCutFace(
   build: ExtrusionBuild,
@@ -155,43 +165,32 @@ function addCutFace(
   const { bottom, top } = build.prism;
   const { length, frame } = faceCuts[0].layout;
   const uvMatrix = getSideUvMatrix(strip, faceCuts[0].segmentIndex, bottom);
-  const face = { boundary: createRectangle([0, bottom], [length, top]), holes: [] };
+  const bounds = { minX: 0, minY: bottom, maxX: length, maxY: top };
   const contours = faceCuts.map((cut) => cut.contour);
-  for (const polygon of subtractInnerContours(face, contours)) {
-    const triangulation = triangulatePolygon(polygon);
+  for (const triangulation of triangulateCutFace(bounds, contours)) {
     build.parts.push(createFlatPart({ triangulation, frame, uvMatrix }, finish));
   }
 }
 
-/** Returns a sparse array of the `faces` of one ring, by segment index. */
-function groupBySegment<Face extends SideFace>(
-  faces: readonly Face[],
-  ringIndex: number,
-): (Face[] | undefined)[] {
-  const groups: Face[][] = [];
-  for (const face of faces) {
-    if (face.ringIndex === ringIndex) (groups[face.segmentIndex] ??= []).push(face);
-  }
-  return groups;
-}
-
 function addSides(build: ExtrusionBuild, ringIndex: number): void {
   const strip = build.strips[ringIndex];
-  const cutsBySegment = groupBySegment(
-    build.cuts.flatMap((cut) => [cut, cut.opposite]),
-    ringIndex,
-  );
-  const finishesBySegment = groupBySegment(build.sideFinishes, ringIndex);
+  const { bottomPoints, topPoints, cornerFlags } = strip;
+  const isOnRing = (face: SideFace) => face.ringIndex === ringIndex;
+  const cuts = build.cuts.flatMap((cut) => [cut, cut.opposite]).filter(isOnRing);
+  const sideFinishes = build.sideFinishes.filter(isOnRing);
+  const ownPartIndices = new Set([...cuts, ...sideFinishes].map((face) => face.segmentIndex));
+  for (const index of ownPartIndices) {
+    const isOnSegment = (face: SideFace) => face.segmentIndex === index;
+    const faceCuts = cuts.filter(isOnSegment);
+    const finish = sideFinishes.find(isOnSegment)?.finish ?? build.finish;
+    if (faceCuts.length > 0) addCutFace(build, strip, faceCuts, finish);
+    else build.parts.push(createQuadsPart(strip, [index], finish));
+  }
+
   const plainIndices: number[] = [];
-  for (let index = 0; index < strip.normals.length; index++) {
-    const faceCuts = cutsBySegment[index];
-    const ownFinish = finishesBySegment[index]?.[0].finish;
-    if (faceCuts) addCutFace(build, strip, faceCuts, ownFinish ?? build.finish);
-    else if (ownFinish) build.parts.push(createQuadsPart(strip, [index], ownFinish));
-    else plainIndices.push(index);
-    if (strip.cornerFlags[index]) {
-      build.edgePaths.push([strip.bottomPoints[index], strip.topPoints[index]]);
-    }
+  for (let index = 0; index < cornerFlags.length; index++) {
+    if (!ownPartIndices.has(index)) plainIndices.push(index);
+    if (cornerFlags[index]) build.edgePaths.push([bottomPoints[index], topPoints[index]]);
   }
   build.parts.push(createQuadsPart(strip, plainIndices, build.finish));
 }
@@ -203,13 +202,15 @@ function addReveals(build: ExtrusionBuild, cut: FittedCut): void {
   // A face's frame is left-handed on a ring of negative winding, which swaps inside and outside.
   const ring = createRing(contour, prism.rings[ringIndex].winding > 0 ? "hole" : "boundary");
   const backPoints = opposite.contour.map((point) =>
-    transformPoint3(opposite.layout.frame, [point[0], point[1], 0]),
+    transformFramePoint(opposite.layout.frame, point),
   );
-  const strip = {
-    ...createSideStrip({ frame: layout.frame, bottom: -depth, top: 0 }, ring, build.textureOrigin),
-    // The opposite face may be slightly out of parallel, and the reveals have to end exactly on it.
-    bottomPoints: backPoints.concat([backPoints[0]]),
-  };
+  const strip = createSideStrip(
+    { frame: layout.frame, bottom: -depth, top: 0 },
+    ring,
+    build.textureOrigin,
+  );
+  // The opposite face may be slightly out of parallel, and the reveals have to end exactly on it.
+  strip.bottomPoints = backPoints.concat([backPoints[0]]);
   const isOnCap = contour.map(
     (_, index) =>
       isSideAtHeight(contour, index, prism.bottom) || isSideAtHeight(contour, index, prism.top),
@@ -252,10 +253,14 @@ export function buildExtrusion(extrusion: Extrusion): ElementMesh {
   for (const cut of build.cuts) addReveals(build, cut);
 
   const edges = flattenEdgePaths(build.edgePaths);
+  // Without cuts, the outer ring alone gives the bounds.
+  const { bottomPoints, topPoints } = build.strips[0];
   return {
     surfaces: writeSurfaces(build.parts),
     edges,
     lines: [],
-    bounds: getPositionBounds(edges),
+    bounds: getPositionBounds(
+      build.cuts.length > 0 ? edges : flattenEdgePaths([bottomPoints, topPoints]),
+    ),
   };
 }

@@ -18,7 +18,7 @@ export const TEXTURE_ORIGIN_STEP_METERS = 120;
 /** The side faces of one ring, unrolled. Arrays of vertices repeat the first vertex at the end. */
 export interface SideStrip {
   readonly winding: number;
-  readonly bottomPoints: readonly Point3[];
+  bottomPoints: readonly Point3[];
   readonly topPoints: readonly Point3[];
   readonly height: number;
   /** The texture coordinates of `bottomPoints`. */
@@ -54,10 +54,11 @@ export function createSideStrip(
   const directionX = direction[0];
   const directionY = direction[1];
   const directionZ = direction[2];
-  const bottomPoints: Point3[] = [];
-  const topPoints: Point3[] = [];
-  for (let index = 0, count = points.length; index <= count; index++) {
-    const point = points[index % count];
+  const count = points.length;
+  const bottomPoints = new Array<Point3>(count + 1);
+  const topPoints = new Array<Point3>(count + 1);
+  for (let index = 0; index <= count; index++) {
+    const point = points[index < count ? index : 0];
     const x = frame[0] * point[0] + frame[4] * point[1] + frame[12];
     const y = frame[1] * point[0] + frame[5] * point[1] + frame[13];
     const z = frame[2] * point[0] + frame[6] * point[1] + frame[14];
