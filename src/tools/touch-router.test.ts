@@ -98,6 +98,60 @@ describe("with stylus only", () => {
     expect(editor.viewStore.getState().cameras.top.center[0]).toBeCloseTo(-1);
   });
 
+  describe("and a palm that lands first", () => {
+    const PALM = { id: 0, x: 300, y: 600 };
+
+    function restPalm() {
+      const editor = createStylusEditor();
+      editor.touchRouter.handleTouchesDown([PALM]);
+      return {
+        ...editor,
+        lowerStylus: () => editor.touchRouter.handleTouchesDown([{ id: 1, x: 100, y: 300 }], true),
+        liftStylus: () => editor.touchRouter.handleTouchesUp([{ id: 1, x: 200, y: 300 }]),
+      };
+    }
+
+    test("the stylus draws one stroke after another", () => {
+      const editor = restPalm();
+
+      editor.lowerStylus();
+      editor.liftStylus();
+      editor.lowerStylus();
+      editor.liftStylus();
+
+      expect(editor.getStrokes()).toHaveLength(2);
+    });
+
+    test("the palm does not pan during the stroke", () => {
+      const editor = restPalm();
+      editor.lowerStylus();
+
+      editor.touchRouter.handleTouchesMove([{ ...PALM, x: 200 }]);
+
+      expect(editor.viewStore.getState().cameras.top.center).toEqual([0, 0]);
+    });
+
+    test("lifting both is no two-finger tap", () => {
+      const editor = restPalm();
+      editor.lowerStylus();
+      editor.liftStylus();
+
+      editor.touchRouter.handleTouchesUp([PALM]);
+
+      expect(editor.getUndoCount()).toBe(1);
+    });
+
+    test("the stroke continues when the system rejects the palm", () => {
+      const editor = restPalm();
+      editor.lowerStylus();
+
+      editor.touchRouter.handleTouchesCancelled([PALM]);
+      editor.liftStylus();
+
+      expect(editor.getStrokes()).toHaveLength(1);
+    });
+  });
+
   test("a palm does not interrupt the stylus", () => {
     const { touchRouter, getStrokes } = createStylusEditor();
     touchRouter.handleTouchesDown([{ id: 0, x: 100, y: 300 }], true);

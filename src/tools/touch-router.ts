@@ -94,7 +94,8 @@ export class TouchRouter {
     }
     this.maxFingerCount = Math.max(this.maxFingerCount, this.touches.size);
 
-    if (this.touches.size === 1 && (isStylus || !this.target.isStylusOnly())) {
+    if (this.canBeginDrawing(isStylus)) {
+      if (this.state.phase === "navigating") this.target.endNavigation();
       this.state = { phase: "drawing", touchId: touches[0].id, isStylus };
       this.target.beginPointer(touches[0]);
     } else if (this.state.phase === "drawing") {
@@ -137,6 +138,13 @@ export class TouchRouter {
     if (isTap) this.target.handleMultiTap(this.maxFingerCount);
   }
 
+  /** The system can reject a palm on its own, which leaves the stroke in progress. */
+  handleTouchesCancelled(touches: readonly Touch[]): void {
+    for (const touch of touches) this.touches.delete(touch.id);
+    const isStillDrawing = this.state.phase === "drawing" && this.touches.has(this.state.touchId);
+    if (!isStillDrawing) this.cancelTouches();
+  }
+
   /** The system took the touches, as for an incoming call. */
   cancelTouches(): void {
     const { phase } = this.state;
@@ -151,6 +159,12 @@ export class TouchRouter {
     const touches = Array.from(this.touches.values());
     if (touches.some(({ start }) => getScreenDistance(start, point) <= TAP_SLOP))
       this.cancelTouches();
+  }
+
+  /** With stylus only, the stylus draws even when a palm has landed before it. */
+  private canBeginDrawing(isStylus: boolean): boolean {
+    if (this.target.isStylusOnly()) return isStylus && this.state.phase !== "drawing";
+    return this.touches.size === 1;
   }
 
   private navigateView(): void {

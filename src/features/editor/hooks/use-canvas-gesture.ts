@@ -38,7 +38,9 @@ export function useCanvasGesture() {
       })
       .onTouchesMove(({ changedTouches }) => touchRouter.handleTouchesMove(changedTouches))
       .onTouchesUp(({ changedTouches }) => touchRouter.handleTouchesUp(changedTouches))
-      .onTouchesCancelled(() => touchRouter.cancelTouches())
+      .onTouchesCancelled(({ changedTouches }) =>
+        touchRouter.handleTouchesCancelled(changedTouches),
+      )
       .onFinalize(() => touchRouter.cancelTouches());
   }, [touchRouter, settingsStore, t]);
 }
