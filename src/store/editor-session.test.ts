@@ -1,6 +1,7 @@
 import { createPersistence } from "@/persistence/persistence";
 import { buildImportedAsset, buildProject, buildStroke } from "@test/builders";
 import { createFakeServices } from "@test/fakes/fake-services";
+import { CANVAS_SIZE } from "@test/touch-driver";
 
 import { openEditorSession } from "./editor-session";
 import { createSettingsStore } from "./settings-store";
@@ -51,6 +52,57 @@ test("closing saves the last edit at once", async () => {
   await session.closeSession();
 
   expect((await loadProject()).name).toBe("Flat B");
+});
+
+describe("an unfinished wall", () => {
+  async function beginWall() {
+    const { session, loadProject } = await openSession();
+    session.viewController.setCanvasSize(CANVAS_SIZE);
+    session.toolController.activateTool("wall");
+    session.touchRouter.handleTouchesDown([{ id: 0, x: 100, y: 100 }]);
+    session.touchRouter.handleTouchesUp([{ id: 0, x: 100, y: 100 }]);
+    session.toolController.tools.wall.addSegment(3.847, 0);
+    return { session, loadProject };
+  }
+
+  test("is saved after 2 s", async () => {
+    const { loadProject } = await beginWall();
+
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect((await loadProject()).walls).toHaveLength(1);
+  });
+
+  test("is saved with a segment that was typed during the save", async () => {
+    const { session, loadProject } = await beginWall();
+    const saving = session.saveNow();
+    await Promise.resolve();
+
+    session.toolController.tools.wall.addSegment(2.915, 90);
+    await saving;
+
+    expect((await loadProject()).walls).toHaveLength(2);
+  });
+
+  test("leaves the saved project when it is undone", async () => {
+    const { session, loadProject } = await beginWall();
+    await session.saveNow();
+
+    session.undoStep();
+    await session.saveNow();
+
+    expect((await loadProject()).walls).toEqual([]);
+  });
+
+  test("is not saved twice once it is finished", async () => {
+    const { session, loadProject } = await beginWall();
+    await session.saveNow();
+
+    session.toolController.tools.wall.finishPath();
+    await session.saveNow();
+
+    expect((await loadProject()).walls).toHaveLength(1);
+  });
 });
 
 test("a missing file becomes a placeholder and the rest of the project opens", async () => {

@@ -5,10 +5,14 @@ import type { Project } from "@/model/schemas/project";
 import { loadAssetContent } from "@/persistence/asset-loading";
 import { createAutosave, type SaveStatus } from "@/persistence/autosave";
 import type { Persistence } from "@/persistence/persistence";
+import { includeUnfinishedPaths, subscribeToPaths } from "@/tools/unfinished-paths";
 
 import { createEditor, type EditorDependencies } from "./editor";
 
-/** An editor whose project is saved as it changes, and whose imported files load behind it. */
+/**
+ * An editor whose project is saved as it changes, with the paths that are still being drawn, and
+ * whose imported files load behind it.
+ */
 export function openEditorSession(
   project: Project,
   dependencies: EditorDependencies &
@@ -17,6 +21,7 @@ export function openEditorSession(
   const { projectStore, projectFiles } = dependencies;
   const editor = createEditor(project, dependencies);
   const { documentStore, viewController } = editor;
+  const { tools } = editor.toolController;
   const saveStore = createStore<SaveStatus>(() => ({ state: "saved" }));
   const loadingStore = createStore(() => ({ fileName: "", fraction: 0 }));
   const abortController = new AbortController();
@@ -24,13 +29,20 @@ export function openEditorSession(
 
   const autosave = createAutosave({
     save: (changedProject) =>
-      projectStore.save({ ...changedProject, modifiedAt: new Date().toISOString() }),
+      projectStore.save({
+        ...includeUnfinishedPaths(changedProject, tools),
+        modifiedAt: new Date().toISOString(),
+      }),
     onStatusChange: (status) => saveStore.setState(status, true),
     isBusy: () => editor.touchRouter.hasActiveTouch(),
   });
   const stopAutosaving = documentStore.subscribe((state, previousState) => {
     if (state.project !== previousState.project) autosave.scheduleSave(state.project);
   });
+  // The autosave compares by identity, so a copy marks the project as changed.
+  const stopAutosavingPaths = subscribeToPaths(tools, () =>
+    autosave.scheduleSave({ ...documentStore.getState().project }),
+  );
 
   async function loadAssets() {
     const { signal } = abortController;
@@ -61,6 +73,7 @@ export function openEditorSession(
     async closeSession() {
       abortController.abort();
       stopAutosaving();
+      stopAutosavingPaths();
       await autosave.flush();
       autosave.dispose();
     },

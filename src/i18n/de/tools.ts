@@ -100,6 +100,12 @@ export const tools = {
     undoPoint: "Punkt zurück",
     unite: "Vereinigen",
   },
+  unfinished: {
+    title: "Ihr Linienzug ist noch nicht fertig",
+    continue: "Weiterzeichnen",
+    keep: "Als Linie sichern und verlassen",
+    discard: "Verwerfen und verlassen",
+  },
   directions: { left: "Links", up: "Oben", down: "Unten", right: "Rechts" },
   movingEnds: {
     left: "Links ändern",

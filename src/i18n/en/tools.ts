@@ -100,6 +100,12 @@ export const tools = {
     undoPoint: "Undo point",
     unite: "Unite",
   },
+  unfinished: {
+    title: "What you were drawing is not finished",
+    continue: "Keep drawing",
+    keep: "Save it as a line and leave",
+    discard: "Discard it and leave",
+  },
   directions: { left: "Left", up: "Up", down: "Down", right: "Right" },
   movingEnds: {
     left: "Move left end",

@@ -100,6 +100,12 @@ export const tools = {
     undoPoint: "撤销点",
     unite: "并集",
   },
+  unfinished: {
+    title: "正在绘制的内容尚未完成",
+    continue: "继续绘制",
+    keep: "保存为线条并离开",
+    discard: "放弃并离开",
+  },
   directions: { left: "向左", up: "向上", down: "向下", right: "向右" },
   movingEnds: {
     left: "移动左端",

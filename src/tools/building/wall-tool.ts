@@ -12,6 +12,7 @@ import { raiseWalls } from "@/model/edits/raised-walls";
 import { addWalls, createWalls, type WallPath, type WallStyle } from "@/model/edits/wall-edits";
 import { filterByType } from "@/model/elements";
 import type { Stroke } from "@/model/schemas/elements";
+import type { Project } from "@/model/schemas/project";
 
 import { createAreaShape, type DraftShape } from "../draft";
 import type { ToolContext } from "../tool";
@@ -37,6 +38,8 @@ export class WallTool extends LevelPathTool {
   constructor(context: ToolContext) {
     super(context, {
       onComplete: (plane, polyline) => this.commitWalls([this.createPath(plane, polyline)]),
+      includeUnfinishedPath: (project, plane, points) =>
+        this.includeWalls(project, [this.createPath(plane, { points, closed: false })]),
       getPreviewShapes: (plane, points) =>
         this.previewWalls(this.createPath(plane, { points, closed: false })),
       positionTypedPath: (plane, points) => this.positionMeasuredPath(plane, points),
@@ -92,12 +95,13 @@ export class WallTool extends LevelPathTool {
     return { thickness, alignment, height: height ?? this.context.getProject().defaultHeight };
   }
 
+  private includeWalls(project: Project, paths: readonly WallPath[]): Project {
+    return addWalls(project, paths, this.getStyle(), () => this.context.createIdentity());
+  }
+
   private commitWalls(paths: readonly WallPath[], sourceStrokes: readonly Stroke[] = []): void {
-    const { context } = this;
-    context.applyEdit("walls", (project) =>
-      addWalls(removeElements(project, sourceStrokes), paths, this.getStyle(), () =>
-        context.createIdentity(),
-      ),
+    this.context.applyEdit("walls", (project) =>
+      this.includeWalls(removeElements(project, sourceStrokes), paths),
     );
     this.settingsStore.setState({ isFlipped: false });
   }

@@ -14,6 +14,10 @@ import {
   getUnitVector,
   roundPoint,
 } from "@/geometry/vector2";
+import { EditError } from "@/model/edit-error";
+import { isCoordinate } from "@/model/schemas/primitives";
+import type { Project } from "@/model/schemas/project";
+import { createStroke } from "@/model/stroke";
 import { assertPositiveLength } from "@/model/validation";
 
 import {
@@ -38,6 +42,12 @@ interface PathState {
 interface PathToolOptions {
   /** Commits the finished path. It throws an `EditError` to refuse, and the points are kept. */
   readonly onComplete: (plane: Plane, polyline: Polyline) => void;
+  /** Adds the path so far to a project that is being saved. By default it is saved as a line. */
+  readonly includeUnfinishedPath?: (
+    project: Project,
+    plane: Plane,
+    points: readonly Point2[],
+  ) => Project;
   /** True when Done closes the path. */
   readonly isContour?: boolean;
   /** Returns further shapes that preview what the path will become. */
@@ -86,7 +96,7 @@ export class PathTool extends Tool<PathState> {
   /** Leaving the tool keeps what was drawn. */
   override deactivate(): void {
     if (this.canFinish()) this.finishPath();
-    this.store.setState({ points: [] });
+    this.discardPath();
   }
 
   override hasPendingInput(): boolean {
@@ -126,13 +136,51 @@ export class PathTool extends Tool<PathState> {
     this.completePath(this.state.plane, { points: this.state.points, closed });
   }
 
+  /** Keeps the segments of a path whose `finishPath` is refused. */
+  finishAsLine(): void {
+    this.context.applyEdit("draw", (project) => this.includeLine(project));
+    this.discardPath();
+  }
+
+  discardPath(): void {
+    this.store.setState({ points: [] });
+  }
+
+  /** Returns `project` with the segments placed so far. It is never refused, and the path stays. */
+  includePath(project: Project): Project {
+    const { plane, points } = this.state;
+    if (points.length < 2) return project;
+    const { includeUnfinishedPath } = this.options;
+    try {
+      if (includeUnfinishedPath) return includeUnfinishedPath(project, plane, points);
+    } catch (error) {
+      if (!(error instanceof EditError)) throw error;
+    }
+    return this.includeLine(project);
+  }
+
+  /** Unlike `addElements`, this accepts a layer that was locked or hidden after the path began. */
+  private includeLine(project: Project): Project {
+    const { context } = this;
+    const { plane, points } = this.state;
+    const { strokeStyle } = context.getOptions();
+    const line = createStroke(
+      context.createIdentity(),
+      plane,
+      { points, closed: false },
+      strokeStyle,
+    );
+    return { ...project, strokes: [...project.strokes, line] };
+  }
+
   private completePath(plane: Plane, polyline: Polyline): void {
     this.options.onComplete(plane, polyline);
-    this.store.setState({ points: [] });
+    this.discardPath();
   }
 
   private setPoints(plane: Plane, points: readonly Point2[]): void {
     this.context.assertActiveLayerEditable();
+    if (!points.flat().every(isCoordinate)) throw new EditError("value-out-of-range");
     const endsOnFirstPoint = arePointsEqual(points[0], points[points.length - 1]);
     if (points.length > MIN_CONTOUR_POINT_COUNT && endsOnFirstPoint) {
       this.completePath(plane, { points: points.slice(0, -1), closed: true });

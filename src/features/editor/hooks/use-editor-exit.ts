@@ -3,21 +3,30 @@ import { useState } from "react";
 
 import { useApp } from "@/features/app-shell/app-context";
 import { useThumbnailUpdate } from "@/features/canvas-3d/hooks/use-thumbnail-update";
+import { finishPaths, type RefusedPath } from "@/tools/unfinished-paths";
 
 import { useEditor } from "../editor-context";
 
-/** Back saves, then renders the thumbnail, then navigates. A failed save asks first. */
+/**
+ * Back finishes the paths in progress, saves, renders the thumbnail, then navigates. A refused path
+ * or a failed save asks first.
+ */
 export function useEditorExit() {
   const editor = useEditor();
+  const { toolController } = editor;
   const { projectFiles } = useApp();
   const updateThumbnail = useThumbnailUpdate();
   const [exitState, setExitState] = useState<"idle" | "saving" | "unsaved">("idle");
+  const [refusedPath, setRefusedPath] = useState<RefusedPath | null>(null);
   const exitEditor = () => router.dismissTo("/");
 
   async function saveAndExit() {
     if (exitState === "saving") return;
+    const nextRefusedPath = finishPaths(toolController.tools);
+    setRefusedPath(nextRefusedPath);
+    if (nextRefusedPath) return;
     setExitState("saving");
-    editor.toolController.activateTool("select");
+    toolController.activateTool("select");
     if (!(await editor.saveNow())) {
       setExitState("unsaved");
       return;
@@ -28,5 +37,21 @@ export function useEditorExit() {
     exitEditor();
   }
 
-  return { exitState, saveAndExit, exitEditor, cancelExit: () => setExitState("idle") };
+  const pathPrompt = refusedPath && {
+    refusal: refusedPath.refusal,
+    onContinue() {
+      setRefusedPath(null);
+      toolController.activateTool(refusedPath.toolId);
+    },
+    onKeep() {
+      refusedPath.tool.finishAsLine();
+      void saveAndExit();
+    },
+    onDiscard() {
+      refusedPath.tool.discardPath();
+      void saveAndExit();
+    },
+  };
+
+  return { exitState, pathPrompt, saveAndExit, exitEditor, cancelExit: () => setExitState("idle") };
 }

@@ -8,10 +8,11 @@ import { StatusIcon, StatusView } from "@/components/status-view";
 import { useBackButton } from "@/components/use-back-button";
 
 import { useEditorExit } from "../../hooks/use-editor-exit";
+import { UnfinishedPathSheet } from "./unfinished-path-sheet";
 
 export function ExitButton() {
   const { t } = useTranslation();
-  const { exitState, saveAndExit, exitEditor, cancelExit } = useEditorExit();
+  const { exitState, pathPrompt, saveAndExit, exitEditor, cancelExit } = useEditorExit();
   useBackButton(saveAndExit);
   return (
     <>
@@ -22,6 +23,7 @@ export function ExitButton() {
         onPress={saveAndExit}
       />
       {exitState === "saving" && <BusyOverlay label={t("editor.save.saving")} />}
+      {pathPrompt && <UnfinishedPathSheet {...pathPrompt} />}
       {exitState === "unsaved" && (
         <Sheet title="" onClose={cancelExit}>
           <StatusView
