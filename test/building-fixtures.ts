@@ -68,3 +68,9 @@ export function getRoomAreas(project: Project) {
     .rooms.map(getRoomArea)
     .map((area) => area && Number(area.toFixed(3)));
 }
+
+/** Rooms of 4 × 3 and 2 × 3 m. The front wall has a gap of 1.5 m, and the partition one of 0.8 m. */
+export const TWO_ROOM_OUTLINE = [
+  1, 0, 0, 0, 0, 3, 4, 3, 4, 1.8, 4.1, 1.8, 4.1, 3, 6.1, 3, 6.1, 0, 4.1, 0, 4.1, 1, 4, 1, 4, 0, 2.5,
+  0, 2.5, -0.3, 6.4, -0.3, 6.4, 3.3, -0.3, 3.3, -0.3, -0.3, 1, -0.3,
+];

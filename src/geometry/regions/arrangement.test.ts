@@ -1,6 +1,6 @@
 import { buildDenseDetail, buildRectangle, createSegmentSource } from "@test/segment-sources";
 
-import { findEnclosingRegion } from "./find-enclosing-region";
+import { findEnclosingRegion, searchRegion } from "./find-enclosing-region";
 
 const ROOM = buildRectangle([0, 0], [1, 1]);
 
@@ -13,5 +13,5 @@ test("dense detail behind a wall does not affect the search", () => {
 test("the search gives up on a border with too much detail", () => {
   const source = createSegmentSource(ROOM, buildDenseDetail(0.999, 0.5));
 
-  expect(findEnclosingRegion([0.5, 0.5], source)).toBeNull();
+  expect(searchRegion([0.5, 0.5], source)).toBe("too-complex");
 });

@@ -7,6 +7,9 @@ import type { GridEdge } from "./grid-edge";
 import type { SegmentSource } from "./segment-source";
 import { type Loop, traceLoop } from "./trace-loop";
 
+/** `too-complex` means that too many lines border the region, which may well be closed. */
+export type RegionFailure = "open" | "too-complex";
+
 const FIRST_JUNCTION_LIMIT = 256;
 
 /** Returns null as soon as the face proves open, since its loop may follow a whole plan. */
@@ -37,19 +40,21 @@ function traceRegion(point: Point2, source: SegmentSource): Polygon | null {
 }
 
 /**
- * Returns the smallest closed region around `point`, or null in open space. Dangling lines are
- * ignored, islands become holes, and gaps up to GAP_TOLERANCE are closed. The result is a valid
- * extrusion profile with a counter-clockwise boundary. Only the lines that border the region are
- * intersected, and the result is also null when there are too many of them.
+ * Returns the smallest closed region around `point`, or the reason that there is none. Dangling
+ * lines are ignored, islands become holes, and gaps up to GAP_TOLERANCE are closed. The region is a
+ * valid extrusion profile with a counter-clockwise boundary. Only the lines that border it are
+ * intersected.
  */
-export function findEnclosingRegion(point: Point2, source: SegmentSource): Polygon | null {
-  return runLimitedSearch(() => traceRegion(point, source), null);
+export function searchRegion(point: Point2, source: SegmentSource): Polygon | RegionFailure {
+  return runLimitedSearch(() => traceRegion(point, source) ?? "open", "too-complex");
 }
 
-/** True when `findEnclosingRegion` returns null because too many lines border the region. */
-export function exceedsSearchLimit(point: Point2, source: SegmentSource): boolean {
-  return runLimitedSearch(() => {
-    traceRegion(point, source);
-    return false;
-  }, true);
+export function isRegionFailure(result: object | RegionFailure): result is RegionFailure {
+  return typeof result === "string";
+}
+
+/** Like `searchRegion`, for a caller that needs no reason. */
+export function findEnclosingRegion(point: Point2, source: SegmentSource): Polygon | null {
+  const result = searchRegion(point, source);
+  return isRegionFailure(result) ? null : result;
 }

@@ -4,7 +4,7 @@ import { GROUND_PLANE, getProjectionMatrix } from "@/geometry/plane";
 import { getSegments } from "@/geometry/segment";
 import { type ConnectedStrip, connectStrips } from "@/geometry/strips/connect-strips";
 import { findStrips } from "@/geometry/strips/find-strips";
-import type { Point2 } from "@/geometry/types";
+import type { Point2, Segment } from "@/geometry/types";
 import { getDistance } from "@/geometry/vector2";
 
 import { getDrawingPathPoints, type ParsedDrawing } from "../parsed-drawing";
@@ -29,6 +29,29 @@ export const MAX_WALL_LAYER_SEGMENT_COUNT = 5000;
 
 const WALL_LAYER_PATTERN = /wall|wand|wände|mauer|\bmur|pared|墙|牆/i;
 
+/** These layers bound rooms as walls do. */
+const PARTITION_LAYER_PATTERN = /partition|cloison|glaz|column|\bcols\b|stütze|隔断|柱/i;
+
+/** These layers can be named for walls without holding the faces of a room. */
+const ANCILLARY_LAYER_PATTERN =
+  /\bstem|found|fundam|foot|demo|elec|hatch|patt|schraff|text|dim|anno|iden\b/i;
+
+export function isWallLayerName(name: string): boolean {
+  // A bound external reference prefixes its layers with its own name and `$0$`.
+  const ownName = name.slice(name.lastIndexOf("$") + 1);
+  return (
+    (WALL_LAYER_PATTERN.test(ownName) || PARTITION_LAYER_PATTERN.test(ownName)) &&
+    !ANCILLARY_LAYER_PATTERN.test(ownName)
+  );
+}
+
+/** Reads pairs of parallel lines as walls, and connects them across their gaps. */
+export function findWallStrips(segments: readonly Segment[]): ConnectedStrip[] {
+  return connectStrips(findStrips(segments, THICKNESS_RANGE)).filter(
+    ({ start, end, thickness }) => getDistance(start, end) >= MIN_SLENDERNESS * thickness,
+  );
+}
+
 /** Returns the indices of the layers that have lines. Those named for walls come first. */
 export function rankWallLayers({ layers, pathLayerIndices }: ParsedDrawing): number[] {
   const pathCounts = layers.map(() => 0);
@@ -42,7 +65,7 @@ export function rankWallLayers({ layers, pathLayerIndices }: ParsedDrawing): num
     .sort((a, b) => nameScores[b] - nameScores[a] || pathCounts[b] - pathCounts[a]);
 }
 
-/** Reads pairs of parallel lines on one layer as walls. Null when the layer has too many lines. */
+/** Reads the walls on one layer. Null when the layer has too many lines. */
 export function findDrawingWalls(
   asset: ImportedAsset,
   drawing: ParsedDrawing,
@@ -71,8 +94,6 @@ export function findDrawingWalls(
   const segments = lineIndices.flatMap((index) =>
     getSegments({ points: getPoints(index), closed: false }),
   );
-  const strips = connectStrips(findStrips(segments, THICKNESS_RANGE)).filter(
-    ({ start, end, thickness }) => getDistance(start, end) >= MIN_SLENDERNESS * thickness,
-  );
+  const strips = findWallStrips(segments);
   return { level: getFrameOrigin(frame)[2], strips, arcs: arcIndices.map(getPoints) };
 }

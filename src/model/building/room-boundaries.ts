@@ -1,4 +1,4 @@
-import { getBounds } from "@/geometry/bounds";
+import { getBounds, isBoundsEmpty } from "@/geometry/bounds";
 import { getFrameOrigin, isFrameParallel } from "@/geometry/frame";
 import type { Interval } from "@/geometry/interval";
 import { transformPoints2, transformPolygon } from "@/geometry/matrix2";
@@ -88,7 +88,7 @@ export function findBoundedRegion(
   const isInsideBody = findBoundaries(index, getBounds([point]), level).some(
     ({ body }) => body && isPointInPolygon(point, body.polygon),
   );
-  if (isInsideBody || index.values.length === 0) return null;
+  if (isInsideBody || isBoundsEmpty(index.getBounds())) return null;
   return findEnclosingRegion(point, {
     bounds: index.getBounds(),
     findSegments: (bounds) =>

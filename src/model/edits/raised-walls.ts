@@ -1,3 +1,4 @@
+import { SWING_TOLERANCE } from "@/geometry/strips/doorways";
 import { roundCoordinate } from "@/geometry/tolerances";
 import type { Point2, Segment } from "@/geometry/types";
 import { getDistance } from "@/geometry/vector2";
@@ -18,9 +19,6 @@ type DoorSwing = Pick<Opening, "hingeSide" | "swing">;
 
 /** In metres. A narrower gap is a break in the lines, and is walled up. */
 const MIN_GAP_WIDTH = 0.3;
-
-/** In metres. It allows for a door's frame, and for a leaf drawn from either face. */
-const SWING_TOLERANCE = 0.15;
 
 /** Looks for a quarter circle from one jamb to the tip of a leaf that stands open at the other. */
 function findDoorSwing(

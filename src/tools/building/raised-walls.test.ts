@@ -3,7 +3,7 @@ import { resolveBuilding } from "@/model/building/building-index";
 import { findDrawingWalls, rankWallLayers } from "@/model/building/drawing-walls";
 import { getOpeningSymbol } from "@/model/building/opening-symbol";
 import { buildImportedAsset } from "@test/builders";
-import { getRoomAreas } from "@test/building-fixtures";
+import { getRoomAreas, TWO_ROOM_OUTLINE } from "@test/building-fixtures";
 import {
   buildDxfLine,
   buildDxfPolyline,
@@ -12,12 +12,7 @@ import {
 } from "@test/dxf-builder";
 import { createTestEditor } from "@test/editor-driver";
 
-/** Rooms of 4 × 3 and 2 × 3 m. The front wall has a gap of 1.5 m, and the partition one of 0.8 m. */
-const PLAN_OUTLINE = [
-  1, 0, 0, 0, 0, 3, 4, 3, 4, 1.8, 4.1, 1.8, 4.1, 3, 6.1, 3, 6.1, 0, 4.1, 0, 4.1, 1, 4, 1, 4, 0, 2.5,
-  0, 2.5, -0.3, 6.4, -0.3, 6.4, 3.3, -0.3, 3.3, -0.3, -0.3, 1, -0.3,
-];
-const PLAN = buildDxfPolyline(PLAN_OUTLINE, { 70: 1 });
+const PLAN = buildDxfPolyline(TWO_ROOM_OUTLINE, { 70: 1 });
 
 function findWalls(...entities) {
   return findDrawingWalls(buildImportedAsset({ unitScale: 1 }), parseDxfEntities(...entities), 0);
@@ -49,8 +44,8 @@ test("rooms end at the doorways", () => {
 
 test.each([17, 90, 133, 180])("a plan turned by %d° has the same rooms", (angle) => {
   const turnPoint = (point) => transformPoint2(composeMatrix2([0, 0], angle), point);
-  const outline = PLAN_OUTLINE.flatMap((x, index) =>
-    index % 2 === 0 ? turnPoint([x, PLAN_OUTLINE[index + 1]]) : [],
+  const outline = TWO_ROOM_OUTLINE.flatMap((x, index) =>
+    index % 2 === 0 ? turnPoint([x, TWO_ROOM_OUTLINE[index + 1]]) : [],
   );
 
   const editor = raisePlan(buildDxfPolyline(outline, { 70: 1 }));

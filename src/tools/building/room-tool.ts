@@ -1,4 +1,3 @@
-import { createBoundarySource } from "@/display-list/line-work";
 import { transformPolygon } from "@/geometry/matrix2";
 import {
   createGroundPlane,
@@ -7,7 +6,7 @@ import {
   GROUND_PLANE,
 } from "@/geometry/plane";
 import { isPointInPolygon } from "@/geometry/polygon";
-import { findEnclosingRegion } from "@/geometry/regions/find-enclosing-region";
+import { isRegionFailure, type RegionFailure } from "@/geometry/regions/find-enclosing-region";
 import type { Point2, Polygon } from "@/geometry/types";
 import { findRoomRegion } from "@/model/building/building-index";
 import { createRoom, getRegionCenter } from "@/model/building/room";
@@ -17,9 +16,10 @@ import type { Room } from "@/model/schemas/building";
 
 import { createAreaShape, EMPTY_DRAFT } from "../draft";
 import { findAreaHits } from "../hit-testing";
+import { findDrawnRoom } from "../regions/drawn-regions";
+import { createOpenAreaError } from "../regions/open-area-error";
 import { Tool, type ToolContext, type TouchHandler } from "../tool";
 import { createRefusalStep, toWorldPlanPoint } from "./plan-input";
-import { createOpenAreaError } from "../open-area-error";
 
 export interface RoomTarget {
   readonly room: Room;
@@ -54,25 +54,26 @@ export class RoomTool extends Tool<RoomState> {
   trackRoom(onCommit: (target: RoomTarget) => void): TouchHandler {
     const { plane } = this.context.getViewport();
     if (plane.kind !== "ground") return () => createRefusalStep("needs-level-plane");
-    let lastTarget: RoomTarget | null = null;
+    let lastTarget: RoomTarget | RegionFailure = "open";
     return ({ point }) => {
       const isInLastTarget =
-        lastTarget && isPointInPolygon(toWorldPlanPoint(plane, point), lastTarget.region);
+        !isRegionFailure(lastTarget) &&
+        isPointInPolygon(toWorldPlanPoint(plane, point), lastTarget.region);
       const target = isInLastTarget ? lastTarget : this.findTarget(point);
       lastTarget = target;
       return {
-        draft: target
-          ? { shapes: [createAreaShape(createGroundPlane(target.room.level), target.region)] }
-          : EMPTY_DRAFT,
+        draft: isRegionFailure(target)
+          ? EMPTY_DRAFT
+          : { shapes: [createAreaShape(createGroundPlane(target.room.level), target.region)] },
         commit: () => {
-          if (!target) throw createOpenAreaError(this.context, point);
+          if (isRegionFailure(target)) throw createOpenAreaError(this.context, point, target);
           onCommit(target);
         },
       };
     };
   }
 
-  private findTarget(point: Point2): RoomTarget | null {
+  private findTarget(point: Point2): RoomTarget | RegionFailure {
     const { context } = this;
     const { plane } = context.getViewport();
     const areaHits = findAreaHits(context, point);
@@ -81,22 +82,23 @@ export class RoomTool extends Tool<RoomState> {
       "room",
     );
     for (const room of rooms) if (room.region) return { room, region: room.region, isNew: false };
-    if (areaHits.some(({ projection }) => projection)) return null;
+    if (areaHits.some(({ projection }) => projection)) return "open";
 
     const level = plane.origin[2];
     const wallRegion = findRoomRegion(context.getProject(), toWorldPlanPoint(plane, point), level);
     const region = wallRegion ?? this.findDrawnRegion(point);
-    if (!region) return null;
+    if (isRegionFailure(region)) return region;
     const fields = { level, name: this.createName(), position: getRegionCenter(region) };
     const room = createRoom(context.createIdentity(), fields);
     return { room: wallRegion ? room : { ...room, ...region }, region, isNew: true };
   }
 
   /** Closed strokes and imported drawings enclose regions too, which a room keeps as they are. */
-  private findDrawnRegion(point: Point2): Polygon | null {
+  private findDrawnRegion(point: Point2): Polygon | RegionFailure {
     const frame = getPlaneMatrix(this.context.getViewport().plane);
-    const region = findEnclosingRegion(point, createBoundarySource(this.context.getDrawingIndex()));
-    return region && transformPolygon(getProjectionMatrix(frame, GROUND_PLANE), region);
+    const region = findDrawnRoom(this.context.getDrawingIndex(), point);
+    if (isRegionFailure(region)) return region;
+    return transformPolygon(getProjectionMatrix(frame, GROUND_PLANE), region);
   }
 
   private createName(): string {

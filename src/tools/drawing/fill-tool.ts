@@ -1,7 +1,6 @@
-import { createBoundarySource } from "@/display-list/line-work";
 import { getSignedDistance, offsetPlane } from "@/geometry/plane";
 import { getPolygonArea, isPointInPolygon } from "@/geometry/polygon";
-import { findEnclosingRegion } from "@/geometry/regions/find-enclosing-region";
+import { isRegionFailure, type RegionFailure } from "@/geometry/regions/find-enclosing-region";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Plane, Point2, Polygon } from "@/geometry/types";
 import { getScreenDistance, interpolatePoints } from "@/geometry/vector2";
@@ -14,7 +13,8 @@ import { filterClosedStrokes } from "@/model/stroke";
 
 import { createAreaShape } from "../draft";
 import { findAreaHits, findSurfaceHits, isSelectable } from "../hit-testing";
-import { createOpenAreaError } from "../open-area-error";
+import { findDrawnRegion } from "../regions/drawn-regions";
+import { createOpenAreaError } from "../regions/open-area-error";
 import { type PointerInput, Tool, type ToolContext, type TouchHandler } from "../tool";
 import { projectPlanePoint } from "../viewport/viewport";
 
@@ -41,10 +41,12 @@ export class FillTool extends Tool<FillStyle> {
 
   beginTouch(start: PointerInput): TouchHandler {
     const targets: FillTarget[] = [];
+    let failure: RegionFailure = "open";
     const addTargetAt = (point: Point2) => {
       if (targets.some((target) => isPointInPolygon(point, target.region))) return;
       const target = this.findTarget(point);
-      if (target) targets.push(target);
+      if (isRegionFailure(target)) failure = target;
+      else targets.push(target);
     };
     let lastSample = start;
     addTargetAt(start.point);
@@ -59,7 +61,7 @@ export class FillTool extends Tool<FillStyle> {
       return {
         draft: { shapes: targets.map(({ plane, region }) => createAreaShape(plane, region)) },
         commit: () => {
-          if (targets.length === 0) throw createOpenAreaError(this.context, input.point);
+          if (targets.length === 0) throw createOpenAreaError(this.context, input.point, failure);
           this.fillTargets(targets);
         },
       };
@@ -91,22 +93,23 @@ export class FillTool extends Tool<FillStyle> {
     context.selectElements(getElementIds([...restyledFills, ...newFills]));
   }
 
-  private findTarget(point: Point2): FillTarget | null {
+  private findTarget(point: Point2): FillTarget | RegionFailure {
     const { context } = this;
     const areaHits = findAreaHits(context, point);
     const isInsideCut = areaHits.some((drawing) => drawing.projection);
-    if (isInsideCut) return null;
+    if (isInsideCut) return "open";
 
-    const region = findEnclosingRegion(point, createBoundarySource(context.getDrawingIndex()));
+    const region = findDrawnRegion(context.getDrawingIndex(), point);
     const elements = areaHits.map((drawing) => drawing.element);
     const fill = filterByType(elements, "fill").find((element) => isSelectable(context, element));
     if (
       fill &&
-      (!region || getPolygonArea(region) > SAME_REGION_AREA_RATIO * getPolygonArea(fill))
+      (isRegionFailure(region) ||
+        getPolygonArea(region) > SAME_REGION_AREA_RATIO * getPolygonArea(fill))
     ) {
       return { plane: fill.plane, region: fill, existingFill: fill };
     }
-    return region && { plane: this.findSupportingPlane(point), region };
+    return isRegionFailure(region) ? region : { plane: this.findSupportingPlane(point), region };
   }
 
   /** In plan, a fill over a slab lies on the slab's top and not on the ground beneath it. */

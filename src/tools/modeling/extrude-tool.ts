@@ -1,7 +1,11 @@
 import { createBoundarySource } from "@/display-list/line-work";
 import { arePlanesCoincident, getSignedDistance, toWorldPoint } from "@/geometry/plane";
 import { getSignedArea } from "@/geometry/polygon";
-import { findEnclosingRegion } from "@/geometry/regions/find-enclosing-region";
+import {
+  findEnclosingRegion,
+  isRegionFailure,
+  type RegionFailure,
+} from "@/geometry/regions/find-enclosing-region";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Plane, Polygon } from "@/geometry/types";
 import { addElements, removeElements } from "@/model/edits/element-edits";
@@ -16,9 +20,10 @@ import { assertValidHeight } from "@/model/validation";
 
 import { createAreaShape, type Draft, EMPTY_DRAFT } from "../draft";
 import { findAreaHits, findElementsAt, findSegmentHits, isSelectable } from "../hit-testing";
+import { findDrawnRegion } from "../regions/drawn-regions";
+import { createOpenAreaError } from "../regions/open-area-error";
 import { type PointerInput, Tool, type ToolContext, type TouchHandler } from "../tool";
 import { dragTopFace, findTopFace, trackHeight } from "./height-drag";
-import { createOpenAreaError } from "../open-area-error";
 
 interface Profile {
   readonly plane: Plane;
@@ -86,7 +91,7 @@ export class ExtrudeTool extends Tool<ExtrudeState> {
       return dragTopFace(context, start, topFace);
 
     const touchedProfile = drawnProfile ?? this.findRegionProfile(start);
-    const touchedProfiles = touchedProfile ? [touchedProfile] : [];
+    const touchedProfiles = isRegionFailure(touchedProfile) ? [] : [touchedProfile];
     const draggedProfiles = this.hasPendingInput() ? this.state.profiles : touchedProfiles;
     const direction = (draggedProfiles[0]?.plane ?? plane).normal;
     const axis = { origin: toWorldPoint(plane, start.point), direction };
@@ -97,7 +102,9 @@ export class ExtrudeTool extends Tool<ExtrudeState> {
       return {
         draft: this.createDraft(nextState),
         commit: () => {
-          if (profiles.length === 0) throw createOpenAreaError(context, start.point);
+          if (profiles.length === 0 && isRegionFailure(touchedProfile)) {
+            throw createOpenAreaError(context, start.point, touchedProfile);
+          }
           context.selectElements([]);
           this.store.setState(nextState);
         },
@@ -181,11 +188,9 @@ export class ExtrudeTool extends Tool<ExtrudeState> {
     return { plane, polygon, stroke };
   }
 
-  private findRegionProfile(input: PointerInput): Profile | null {
-    const polygon = findEnclosingRegion(
-      input.point,
-      createBoundarySource(this.context.getDrawingIndex()),
-    );
-    return polygon && { plane: this.context.getViewport().plane, polygon };
+  private findRegionProfile(input: PointerInput): Profile | RegionFailure {
+    const polygon = findDrawnRegion(this.context.getDrawingIndex(), input.point);
+    if (isRegionFailure(polygon)) return polygon;
+    return { plane: this.context.getViewport().plane, polygon };
   }
 }

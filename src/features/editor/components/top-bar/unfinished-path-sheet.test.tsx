@@ -29,5 +29,5 @@ test.each([
 test("“Keep drawing” returns to the path", async () => {
   await leaveWithCrossingLasso("Keep drawing");
 
-  expect(screen.getByLabelText("Close shape")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Length")).toBeOnTheScreen();
 });
