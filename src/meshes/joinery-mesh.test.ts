@@ -18,6 +18,7 @@ function createJoinery(shape: OpeningShape, width: number, height: number) {
     contour,
     wallThickness: 0.2,
     materialId: "oak",
+    doorStyle: "single",
     hingeSide: "left",
     swing: "front",
   } as const;
@@ -32,6 +33,8 @@ function filterByMaterial({ surfaces, edges }: ElementMesh, materialId: string) 
 
 test.each([
   ["door", buildDoorMesh],
+  ["double door", (door, matrix) => buildDoorMesh({ ...door, doorStyle: "double" }, matrix)],
+  ["sliding door", (door, matrix) => buildDoorMesh({ ...door, doorStyle: "sliding" }, matrix)],
   ["window", buildWindowMesh],
 ])("a %s of any shape and size is wound outward", (_, buildMesh) => {
   const length = fc.integer({ min: 5, max: 300 }).map((centimeters) => centimeters / 100);
@@ -79,6 +82,29 @@ describe("a door", () => {
     );
 
     expect(handles.bounds.min[2]).toBeCloseTo(-0.258, 6);
+  });
+});
+
+describe("a door of two leaves", () => {
+  function getHandleBounds(doorStyle) {
+    const door = { ...createJoinery("arched", 1.6, 2.1), doorStyle };
+    return filterByMaterial(buildDoorMesh(door, IDENTITY_MATRIX4), "brass").bounds;
+  }
+
+  test("that swing has its levers where they meet", () => {
+    const { min, max } = getHandleBounds("double");
+
+    expect([min[0], max[0]]).toEqual([expect.closeTo(0.623, 6), expect.closeTo(0.977, 6)]);
+  });
+
+  test("that slide has its pulls by the jambs", () => {
+    const { min, max } = getHandleBounds("sliding");
+
+    expect([min[0], max[0]]).toEqual([expect.closeTo(0.072, 6), expect.closeTo(1.528, 6)]);
+  });
+
+  test("that slide has pulls that project by only 2 mm", () => {
+    expect(getHandleBounds("sliding").max[2]).toBeCloseTo(0.002, 6);
   });
 });
 

@@ -1,4 +1,4 @@
-import { getBounds } from "@/geometry/bounds";
+import { getBounds, getBoundsSize } from "@/geometry/bounds";
 import {
   createCenteredInterval,
   getIntervalCenter,
@@ -6,26 +6,18 @@ import {
   insetInterval,
   type Interval,
 } from "@/geometry/interval";
-import { createBasisMatrix, createTranslation } from "@/geometry/matrix4";
-import { offsetPolyline } from "@/geometry/offset";
+import { createBasisMatrix } from "@/geometry/matrix4";
 import { subtractPolygons } from "@/geometry/polygon-boolean";
-import { getSegments, intersectSegments } from "@/geometry/segment";
-import { createRectangle } from "@/geometry/shapes";
 import { POINT_TOLERANCE } from "@/geometry/tolerances";
-import type { Contour, Matrix4, Point2, Polygon, Segment } from "@/geometry/types";
+import type { Contour, Matrix4, Point2, Polygon } from "@/geometry/types";
 import { X_AXIS, Y_AXIS } from "@/geometry/vector3";
-import {
-  ARCHITRAVE_MARGIN,
-  DOOR_LEAF_THICKNESS,
-  type DoorOperation,
-  getFrameWidth,
-  getWindowLayout,
-} from "@/model/building/opening-shapes";
-import { createCylinder } from "@/model/furniture/primitives";
+import { type DoorOperation, getDoorLeaves } from "@/model/building/door-shapes";
+import { ARCHITRAVE_MARGIN, getFrameWidth, getWindowLayout } from "@/model/building/opening-shapes";
 import { memoizeByValue } from "@/model/memoize-by-value";
 
+import { buildDoorLeaf } from "./door-leaf-mesh";
 import { buildExtrusion } from "./extrusion/extrusion";
-import { buildLoftMesh } from "./loft-mesh";
+import { createStrip, extrudePolygons, offsetPolygons } from "./joinery-parts";
 import { mergeShellMeshes, transformShellMesh } from "./mesh-assembly";
 import type { ElementMesh, Surface } from "./types";
 
@@ -38,38 +30,9 @@ export interface Joinery {
 }
 
 const ARCHITRAVE_THICKNESS = 0.022;
-const STILE_WIDTH = 0.11;
-const PANEL_RECESS = 0.011;
-const HANDLE_HEIGHT = 1;
-const LEVER_LENGTH = 0.12;
 const SASH_WIDTH = 0.035;
 const SILL_THICKNESS = 0.022;
 const GLASS_THICKNESS = 0.006;
-
-/** `depth` is measured into the wall from its front face. */
-function extrudePolygons(
-  polygons: readonly Polygon[],
-  depth: Interval,
-  materialId: string,
-): ElementMesh[] {
-  const frame = createTranslation([0, 0, -depth[1]]);
-  const height = getIntervalLength(depth);
-  return polygons.map((profile) =>
-    buildExtrusion({ profile, height, frame, finish: { kind: "material", materialId } }),
-  );
-}
-
-/** A positive `distance` is outward. A polygon that is too small for an inset is left out. */
-function offsetPolygons(polygons: readonly Polygon[], distance: number): Polygon[] {
-  return polygons.flatMap((polygon) => {
-    const boundary = offsetPolyline({ points: polygon.boundary, closed: true }, distance);
-    return boundary ? [{ boundary, holes: [] }] : [];
-  });
-}
-
-function createStrip(x: Interval, y: Interval): Polygon {
-  return { boundary: createRectangle([x[0], y[0]], [x[1], y[1]]), holes: [] };
-}
 
 /** Offsets the sides and head of a doorway, and leaves a level threshold where it is. */
 function offsetDoorway(contour: Contour, distance: number): Polygon[] {
@@ -84,19 +47,6 @@ function offsetDoorway(contour: Contour, distance: number): Polygon[] {
   return subtractPolygons(offsetPolygons([{ boundary, holes: [] }], distance), [belowThreshold]);
 }
 
-/** A lever on each face of the leaf. `leverLength` is negative for one that points toward −x. */
-function buildHandles([x, y]: Point2, leafDepth: Interval, leverLength: number): ElementMesh {
-  const parts = leafDepth.flatMap((depth, index) => {
-    const getZ = (distance: number) => -depth + (index === 0 ? distance : -distance);
-    return [
-      createCylinder("brass", [x, y, getZ(0)], [x, y, getZ(0.008)], 0.026),
-      createCylinder("brass", [x, y, getZ(0.008)], [x, y, getZ(0.058)], 0.01),
-      createCylinder("brass", [x, y, getZ(0.048)], [x + leverLength, y, getZ(0.048)], 0.009),
-    ];
-  });
-  return buildLoftMesh(parts.map((part) => ({ ...part, materialId: part.material })));
-}
-
 /** Wood grain follows `u`, which has to run up a door. */
 function swapTextureAxes(surface: Surface): Surface {
   const uvs = surface.uvs.map((_, index) => surface.uvs[index % 2 === 0 ? index + 1 : index - 1]);
@@ -104,31 +54,17 @@ function swapTextureAxes(surface: Surface): Surface {
 }
 
 const getLocalDoorMesh = memoizeByValue((door: Joinery & DoorOperation) => {
-  const { contour, wallThickness, materialId, hingeSide, swing } = door;
-  const { minX, maxX, minY, maxY } = getBounds(contour);
-  const frameWidth = getFrameWidth(maxX - minX);
-  const leaf = offsetDoorway(contour, -frameWidth);
-  const lining = subtractPolygons([{ boundary: contour, holes: [] }], leaf);
+  const { contour, wallThickness, materialId } = door;
+  const [width] = getBoundsSize(getBounds(contour));
+  const frameWidth = getFrameWidth(width);
+  const leaves = getDoorLeaves({ ...door, width });
+  const clearOpening = offsetDoorway(contour, -frameWidth);
+  const lining = subtractPolygons([{ boundary: contour, holes: [] }], clearOpening);
   const architrave = subtractPolygons(
     offsetDoorway(contour, ARCHITRAVE_MARGIN),
     offsetDoorway(contour, -frameWidth / 2),
   );
 
-  const handleY = minY + Math.min(HANDLE_HEIGHT, (maxY - minY) / 2);
-  const lockRail = createStrip([minX, maxX], createCenteredInterval(STILE_WIDTH, handleY));
-  const panels = subtractPolygons(offsetPolygons(leaf, -STILE_WIDTH), [lockRail]);
-  const leafStart = swing === "front" ? 0 : wallThickness - DOOR_LEAF_THICKNESS;
-  const leafDepth: Interval = [leafStart, leafStart + DOOR_LEAF_THICKNESS];
-
-  const handleLine: Segment = { start: [minX, handleY], end: [maxX, handleY] };
-  const leafEdges = leaf.flatMap(({ boundary }) => getSegments({ points: boundary, closed: true }));
-  const leafSpan = getBounds(
-    leafEdges.map((edge) => intersectSegments(edge, handleLine)).filter((point) => point !== null),
-  );
-  const stileCenters = insetInterval([leafSpan.minX, leafSpan.maxX], STILE_WIDTH / 2);
-  const handle: Point2 = [stileCenters[hingeSide === "left" ? 1 : 0], handleY];
-  const hasHandle = getIntervalLength(stileCenters) > LEVER_LENGTH;
-  const leverLength = hingeSide === "left" ? -LEVER_LENGTH : LEVER_LENGTH;
   const mesh = mergeShellMeshes([
     ...extrudePolygons(lining, [0, wallThickness], materialId),
     ...extrudePolygons(architrave, [-ARCHITRAVE_THICKNESS, 0], materialId),
@@ -137,9 +73,7 @@ const getLocalDoorMesh = memoizeByValue((door: Joinery & DoorOperation) => {
       [wallThickness, wallThickness + ARCHITRAVE_THICKNESS],
       materialId,
     ),
-    ...extrudePolygons(subtractPolygons(leaf, panels), leafDepth, materialId),
-    ...extrudePolygons(panels, insetInterval(leafDepth, PANEL_RECESS), materialId),
-    ...(hasHandle ? [buildHandles(handle, leafDepth, leverLength)] : []),
+    ...leaves.flatMap((leaf) => buildDoorLeaf(leaf, clearOpening, door)),
   ]);
   return { ...mesh, surfaces: mesh.surfaces.map(swapTextureAxes) };
 });
@@ -185,12 +119,12 @@ const getLocalWindowMesh = memoizeByValue(({ contour, wallThickness, materialId 
   return mergeShellMeshes(meshes);
 });
 
-/** Builds the lining, architraves, closed leaf and handles. `matrix` maps them to the world. */
+/** Builds the lining, architraves, closed leaves and handles. `matrix` maps them to the world. */
 export function buildDoorMesh(door: Joinery & DoorOperation, matrix: Matrix4): ElementMesh {
-  const { contour, wallThickness, materialId, hingeSide, swing } = door;
+  const { contour, wallThickness, materialId, doorStyle, hingeSide, swing } = door;
   return transformShellMesh(
     matrix,
-    getLocalDoorMesh({ contour, wallThickness, materialId, hingeSide, swing }),
+    getLocalDoorMesh({ contour, wallThickness, materialId, doorStyle, hingeSide, swing }),
   );
 }
 

@@ -62,7 +62,7 @@ export function buildOpeningPlan(
     bounds: getBounds(polylines.flatMap(({ points }) => points)),
     items,
     outlines: toClosedPolylines(footprint).concat(
-      opening.kind === "door" ? polylines.slice(-2) : [],
+      opening.kind === "door" ? polylines.slice(2) : [],
     ),
     areas: [footprint],
   };

@@ -7,18 +7,11 @@ import {
 } from "@/geometry/interval";
 import { removeRepeatedPoints } from "@/geometry/polygon";
 import { createRectangle, sampleEllipse } from "@/geometry/shapes";
-import type { Contour, Point2, Polyline } from "@/geometry/types";
+import type { Contour, Polyline } from "@/geometry/types";
 
 export const OPENING_SHAPES = ["rectangular", "arched", "round"] as const;
 
 export type OpeningShape = (typeof OPENING_SHAPES)[number];
-
-export interface DoorOperation {
-  /** As seen from in front of the wall. */
-  readonly hingeSide: "left" | "right";
-  /** The side of the wall that the leaf opens into. */
-  readonly swing: "front" | "back";
-}
 
 /** Plan symbols have x from 0 to `width`, and y from the front face at 0 to `wallThickness`. */
 export interface OpeningFootprint {
@@ -28,13 +21,11 @@ export interface OpeningFootprint {
 
 /** An architrave reaches this far beyond the opening, so skirting stops there. */
 export const ARCHITRAVE_MARGIN = 0.05;
-export const DOOR_LEAF_THICKNESS = 0.04;
 const FRAME_WIDTH = 0.035;
 const WINDOW_FRAME_DEPTH = 0.07;
 const SILL_PROJECTION = 0.03;
 const TARGET_SASH_WIDTH = 0.65;
 const ARCH_SEGMENT_COUNT = 24;
-const SWING_SEGMENT_COUNT = 18;
 
 /**
  * Returns a counter-clockwise contour from (0, 0) to (`width`, `height`). An arch is a semicircle,
@@ -91,7 +82,7 @@ export function getWindowLayout({ width, wallThickness }: OpeningFootprint) {
   return { frameWidth, frameY, sashes, mullions, sill };
 }
 
-function createOutline(x: Interval, y: Interval): Polyline {
+export function createOutline(x: Interval, y: Interval): Polyline {
   return { points: createRectangle([x[0], y[0]], [x[1], y[1]]), closed: true };
 }
 
@@ -99,31 +90,9 @@ function createLine(x: Interval, y: number): Polyline {
   return { points: x.map((end) => [end, y]), closed: false };
 }
 
-function createJambs(width: number, y: Interval): Polyline[] {
+export function createJambs(width: number, y: Interval): Polyline[] {
   const frameWidth = getFrameWidth(width);
   return [createOutline([0, frameWidth], y), createOutline([width - frameWidth, width], y)];
-}
-
-/** Returns the two jambs, the leaf open at a right angle, and the arc of its swing. */
-export function getDoorSymbol({
-  width,
-  wallThickness,
-  hingeSide,
-  swing,
-}: OpeningFootprint & DoorOperation): Polyline[] {
-  const hingeX = getFrameWidth(width);
-  const leafWidth = width - 2 * hingeX;
-  const leaf = createOutline([hingeX, hingeX + DOOR_LEAF_THICKNESS], [-leafWidth, 0]);
-  const arc = sampleArc([hingeX, 0], [leafWidth, leafWidth], [0, -90], SWING_SEGMENT_COUNT);
-  const mirrorPoint = ([x, y]: Point2): Point2 => [
-    hingeSide === "left" ? x : width - x,
-    swing === "front" ? y : wallThickness - y,
-  ];
-  return [
-    ...createJambs(width, [0, wallThickness]),
-    { points: leaf.points.map(mirrorPoint), closed: true },
-    { points: arc.map(mirrorPoint), closed: false },
-  ];
 }
 
 /** Returns the sill on the front face, the line of the back face, the frame and the glass. */

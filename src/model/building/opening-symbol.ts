@@ -1,7 +1,8 @@
 import type { Point2, Polyline } from "@/geometry/types";
 
+import { getDoorSymbol } from "./door-shapes";
 import { type ResolvedOpening, toPlanPoint } from "./opening-fit";
-import { getDoorSymbol, getWindowSymbol } from "./opening-shapes";
+import { getWindowSymbol } from "./opening-shapes";
 
 /** Returns the symbol with x along the opening and y behind its front face. */
 function getLocalSymbol(opening: ResolvedOpening): Polyline[] {
@@ -22,7 +23,7 @@ function getLocalSymbol(opening: ResolvedOpening): Polyline[] {
   }
 }
 
-/** Returns the plan symbol in world X and Y. A door's last two lines are its leaf and swing. */
+/** Returns the plan symbol in world X and Y. A door's first two lines are its jambs. */
 export function getOpeningSymbol(opening: ResolvedOpening): Polyline[] {
   return getLocalSymbol(opening).map(({ points, closed }) => ({
     points: points.map((point) => toPlanPoint(opening, point)),

@@ -20,13 +20,23 @@ import type { Opening } from "../schemas/building";
 
 export type OpeningStyle = Pick<
   Opening,
-  "kind" | "shape" | "width" | "height" | "sill" | "materialId"
+  "kind" | "doorStyle" | "shape" | "width" | "height" | "sill" | "materialId"
 >;
 
-const BASE_STYLE = { shape: "rectangular", materialId: "paint-white" } as const;
+export const DEFAULT_DOOR_WIDTHS: Record<Opening["doorStyle"], number> = {
+  single: 0.9,
+  double: 1.5,
+  sliding: 1.6,
+};
+
+const BASE_STYLE = {
+  doorStyle: "single",
+  shape: "rectangular",
+  materialId: "paint-white",
+} as const;
 
 export const DEFAULT_OPENING_STYLES: Record<Opening["kind"], OpeningStyle> = {
-  door: { ...BASE_STYLE, kind: "door", width: 0.9, height: 2.1, sill: 0 },
+  door: { ...BASE_STYLE, kind: "door", width: DEFAULT_DOOR_WIDTHS.single, height: 2.1, sill: 0 },
   window: { ...BASE_STYLE, kind: "window", width: 1.2, height: 1.2, sill: 0.9 },
   opening: { ...BASE_STYLE, kind: "opening", width: 1.2, height: 2.1, sill: 0 },
 };

@@ -15,12 +15,12 @@ import { WALL_FACE } from "../building/host-faces";
 import type { Opening, Wall } from "../schemas/building";
 import type { Project } from "../schemas/project";
 
-type DoorSwing = Pick<Opening, "hingeSide" | "swing">;
+type DoorSwing = Pick<Opening, "doorStyle" | "hingeSide" | "swing">;
 
 /** In metres. A narrower gap is a break in the lines, and is walled up. */
 const MIN_GAP_WIDTH = 0.3;
 
-/** Looks for a quarter circle from one jamb to the tip of a leaf that stands open at the other. */
+/** Looks for a quarter circle about a jamb, from the other jamb or, in a double door, the middle. */
 function findDoorSwing(
   wall: Wall,
   [offset, width]: Point2,
@@ -32,14 +32,15 @@ function findDoorSwing(
       .map((point) => toWallPoint(wall, point))
       .sort((a, b) => Math.abs(a[1]) - Math.abs(b[1]));
     const isLatchInWall = Math.abs(latch[1]) <= wall.thickness / 2 + SWING_TOLERANCE;
-    if (!isLatchInWall || !isNear(Math.abs(tip[1] - latch[1]), width)) continue;
+    const hingeSide = tip[0] < latch[0] ? "left" : "right";
+    const hingeOffset = hingeSide === "left" ? offset : offset + width;
+    if (!isLatchInWall || !isNear(tip[0], hingeOffset)) continue;
+    const hasLeafWidth = (leafWidth: number) =>
+      isNear(Math.abs(tip[1] - latch[1]), leafWidth) &&
+      isNear(Math.abs(latch[0] - hingeOffset), leafWidth);
     const swing = tip[1] > 0 ? "back" : "front";
-    if (isNear(tip[0], offset) && isNear(latch[0], offset + width)) {
-      return { hingeSide: "left", swing };
-    }
-    if (isNear(latch[0], offset) && isNear(tip[0], offset + width)) {
-      return { hingeSide: "right", swing };
-    }
+    if (hasLeafWidth(width)) return { doorStyle: "single", hingeSide, swing };
+    if (hasLeafWidth(width / 2)) return { doorStyle: "double", hingeSide, swing };
   }
   return null;
 }

@@ -12,6 +12,7 @@ import {
   idSchema,
   point2Schema,
 } from "./primitives";
+import { DOOR_STYLES } from "../building/door-shapes";
 import { MOLDING_PROFILE_IDS } from "../building/molding-profiles";
 import { OPENING_SHAPES } from "../building/opening-shapes";
 import { CATALOG_IDS } from "../furniture/catalog";
@@ -71,6 +72,7 @@ export const openingSchema = z.object({
   sill: coordinateSchema,
   width: openingSizeSchema,
   height: openingSizeSchema,
+  doorStyle: z.enum(DOOR_STYLES).default("single"),
   /** `left` is the side at `offset`. */
   hingeSide: z.enum(["left", "right"]),
   /** The face that a door opens toward, or that has a window's sill. */

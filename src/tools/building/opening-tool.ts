@@ -2,7 +2,12 @@ import { getFrameOrigin } from "@/geometry/frame";
 import { createGroundPlane, toWorldPoint } from "@/geometry/plane";
 import type { Point3 } from "@/geometry/types";
 import { findHostFace, isOpeningHost, type OpeningHost } from "@/model/building/host-faces";
-import { createOpening, DEFAULT_OPENING_STYLES, type OpeningStyle } from "@/model/building/opening";
+import {
+  createOpening,
+  DEFAULT_DOOR_WIDTHS,
+  DEFAULT_OPENING_STYLES,
+  type OpeningStyle,
+} from "@/model/building/opening";
 import { getOpeningFootprint, isResolvedOpening } from "@/model/building/opening-fit";
 import { addElements, replaceElements } from "@/model/edits/element-edits";
 import { assertLayerEditable, getLayer } from "@/model/layers";
@@ -82,6 +87,13 @@ export class OpeningTool extends Tool<OpeningStyle> {
     this.store.setState(changes);
   }
 
+  /** The width follows the style, unless the user has typed one. */
+  setDoorStyle(doorStyle: Opening["doorStyle"]): void {
+    const { width } = this.state;
+    const isDefaultWidth = width === DEFAULT_DOOR_WIDTHS[this.state.doorStyle];
+    this.setStyle({ doorStyle, width: isDefaultWidth ? DEFAULT_DOOR_WIDTHS[doorStyle] : width });
+  }
+
   /** A door or window fills a plain opening under the finger, and keeps its width and position. */
   private previewConversion(input: PointerInput): TouchStep | null {
     const { context } = this;
@@ -90,8 +102,13 @@ export class OpeningTool extends Tool<OpeningStyle> {
       .find(({ kind }) => kind === "opening");
     if (!target || this.state.kind === "opening") return null;
     const isDoorway = target.sill === 0 && target.shape === "rectangular";
-    const { kind, sill, height } = this.state;
-    const opening = { ...target, kind, ...(isDoorway && kind === "window" && { sill, height }) };
+    const { kind, doorStyle, sill, height } = this.state;
+    const opening = {
+      ...target,
+      kind,
+      doorStyle,
+      ...(isDoorway && kind === "window" && { sill, height }),
+    };
     const level = createGroundPlane(getFrameOrigin(target.frame)[2]);
     return {
       draft: {

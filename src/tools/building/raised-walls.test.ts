@@ -85,6 +85,19 @@ test.each([
   },
 );
 
+test("two swings that meet in the middle give a double door", () => {
+  const arcs = [
+    buildDxfRecord("ARC", { 8: "Doors", 10: [1, 0], 40: 0.75, 50: 0, 51: 90 }),
+    buildDxfRecord("ARC", { 8: "Doors", 10: [2.5, 0], 40: 0.75, 50: 90, 51: 180 }),
+  ];
+
+  const { openings } = raisePlan(PLAN, ...arcs).getProject();
+
+  expect(openings.filter(({ kind }) => kind === "door")).toMatchObject([
+    { doorStyle: "double", width: 1.5 },
+  ]);
+});
+
 test("a tap with Window fills an opening over its whole width", () => {
   const editor = raisePlan(PLAN);
   editor.activateTool("window");

@@ -40,6 +40,17 @@ test("a door takes a typed distance from its corner", async () => {
   expect((await app.loadSavedProject()).openings[0].offset).toBe(2.75);
 });
 
+test("the option bar changes the style of the door just placed", async () => {
+  const app = await renderRoomWalls();
+  chooseTool("Build", "Door");
+  canvas.tapPlane([1, 0]);
+
+  pressControl("Style");
+  pressControl("Sliding");
+
+  expect((await app.loadSavedProject()).openings[0].doorStyle).toBe("sliding");
+});
+
 test("a wall height below the head of a door is refused with the reason", async () => {
   await renderRoomWalls();
   chooseTool("Build", "Door");

@@ -14,6 +14,7 @@ import type { ResolvedOpening } from "@/model/building/opening-fit";
 import { OPENING_KINDS } from "@/model/schemas/building";
 import type { Viewport } from "@/tools/viewport/viewport";
 
+import { DoorStyleField } from "./door-style-field";
 import { OpeningStyleFields } from "./opening-style-fields";
 
 /** Names the two corners by where they lie on screen, the left or top one first. */
@@ -59,11 +60,14 @@ export function FlipChips({ openings, ...chipProps }: FlipChipsProps) {
   const runCommand = useRunCommand();
   const updateOpenings = useElementUpdate(openings);
   const kind = getSharedValue(openings.map((opening) => opening.kind));
+  const doorStyle = getSharedValue(openings.map((opening) => opening.doorStyle));
+  const isSliding = doorStyle === "sliding";
+  const swingLabel = t(isSliding ? "building.opening.flipTrack" : "building.opening.flipSwing");
   return (
     <>
-      {kind === "door" && (
+      {kind === "door" && doorStyle !== "double" && (
         <Chip
-          label={t("building.opening.flipHinge")}
+          label={t(isSliding ? "building.opening.flipSlide" : "building.opening.flipHinge")}
           icon="swap-horizontal"
           onPress={() => runCommand(() => updateOpenings(flipHinge))}
           {...chipProps}
@@ -71,7 +75,7 @@ export function FlipChips({ openings, ...chipProps }: FlipChipsProps) {
       )}
       {(kind === "door" || kind === "window") && (
         <Chip
-          label={t(kind === "door" ? "building.opening.flipSwing" : "building.opening.flipSill")}
+          label={kind === "door" ? swingLabel : t("building.opening.flipSill")}
           icon="swap-vertical"
           onPress={() => runCommand(() => updateOpenings(flipSwing))}
           {...chipProps}
@@ -97,6 +101,12 @@ export function OpeningFields({ openings }: { openings: readonly ResolvedOpening
         value={sharedKind}
         onChange={(kind) => updateOpenings((opening) => ({ ...opening, kind }))}
       />
+      {sharedKind === "door" && (
+        <DoorStyleField
+          value={getSharedValue(openings.map(({ doorStyle }) => doorStyle))}
+          onChange={(doorStyle) => updateOpenings((opening) => ({ ...opening, doorStyle }))}
+        />
+      )}
       {sharedKind !== null && sharedKind !== "opening" && (
         <Row style={styles.actions}>
           <FlipChips openings={openings} />

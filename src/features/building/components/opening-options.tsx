@@ -22,6 +22,7 @@ import { formatFieldLength } from "@/model/units";
 import { getSelectedElements } from "@/store/document-store";
 import type { OpeningTool } from "@/tools/building/opening-tool";
 
+import { DoorStyleChip } from "./door-style-field";
 import { FlipChips } from "./opening-fields";
 import { OpeningStyleFields } from "./opening-style-fields";
 
@@ -41,6 +42,12 @@ function PlacedOpeningOptions({ opening }: { opening: ResolvedOpening }) {
         }
       />
       <FlipChips openings={[opening]} isFloating />
+      {opening.kind === "door" && (
+        <DoorStyleChip
+          value={opening.doorStyle}
+          onChange={(doorStyle) => updateOpening((item) => ({ ...item, doorStyle }))}
+        />
+      )}
       <DeleteChip />
       <InspectorChip />
     </>
@@ -58,6 +65,12 @@ export function OpeningOptions({ tool }: { tool: OpeningTool }) {
   return (
     <>
       <ToolPrompt step="wallSide" />
+      {style.kind === "door" && (
+        <DoorStyleChip
+          value={style.doorStyle}
+          onChange={(doorStyle) => tool.setDoorStyle(doorStyle)}
+        />
+      )}
       <SettingsChip
         title={t(`tools.names.${style.kind}`)}
         label={t("tools.actions.size")}
