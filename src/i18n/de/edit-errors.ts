@@ -8,7 +8,7 @@ export const editErrors = {
   "contours-on-different-planes": "Diese Formen liegen auf verschiedenen Ebenen",
   "dimension-has-no-length": "In dieser Richtung haben die Punkte keinen Abstand",
   "furniture-size-out-of-range": "Dieses Maß muss zwischen {{minMillimeters}} mm und 20 m liegen",
-  "height-out-of-range": "Die Höhe muss zwischen 1 mm und 1.000 m liegen",
+  "height-out-of-range": "Die Höhe muss zwischen 1\u00A0mm und 1.000\u00A0m liegen",
   "hole-outside-profile": "Ein Loch muss ganz innerhalb seiner Form liegen",
   "hole-touches-hole": "Ein Loch darf kein anderes Loch berühren",
   "hole-without-solid": "Zeichnen Sie das Loch auf einen Körper",

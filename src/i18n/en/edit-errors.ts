@@ -8,7 +8,7 @@ export const editErrors = {
   "contours-on-different-planes": "These shapes lie on different planes",
   "dimension-has-no-length": "There is no distance between these points in this direction",
   "furniture-size-out-of-range": "This size must be between {{minMillimeters}} mm and 20 m",
-  "height-out-of-range": "The height must be between 1 mm and 1,000 m",
+  "height-out-of-range": "The height must be between 1\u00A0mm and 1,000\u00A0m",
   "hole-outside-profile": "A hole must lie fully inside its shape",
   "hole-touches-hole": "A hole cannot touch another hole",
   "hole-without-solid": "Draw the hole over a solid",

@@ -8,7 +8,7 @@ export const editErrors = {
   "contours-on-different-planes": "这些图形不在同一平面上",
   "dimension-has-no-length": "两点在此方向上没有距离",
   "furniture-size-out-of-range": "此尺寸必须在 {{minMillimeters}} mm 至 20 m 之间",
-  "height-out-of-range": "高度必须在 1 mm 至 1,000 m 之间",
+  "height-out-of-range": "高度必须在 1\u00A0mm 至 1,000\u00A0m 之间",
   "hole-outside-profile": "孔必须完全位于图形内部",
   "hole-touches-hole": "孔与孔不能相接",
   "hole-without-solid": "请在实体上绘制孔",
