@@ -4,7 +4,6 @@ import {
   getIntervalCenter,
   getIntervalLength,
   insetInterval,
-  type Interval,
 } from "@/geometry/interval";
 import { createBasisMatrix } from "@/geometry/matrix4";
 import { subtractPolygons } from "@/geometry/polygon-boolean";

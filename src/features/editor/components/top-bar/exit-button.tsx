@@ -7,8 +7,8 @@ import { Sheet } from "@/components/sheet";
 import { StatusIcon, StatusView } from "@/components/status-view";
 import { useBackButton } from "@/components/use-back-button";
 
-import { useEditorExit } from "../../hooks/use-editor-exit";
 import { UnfinishedPathSheet } from "./unfinished-path-sheet";
+import { useEditorExit } from "../../hooks/use-editor-exit";
 
 export function ExitButton() {
   const { t } = useTranslation();
