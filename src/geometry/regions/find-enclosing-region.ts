@@ -46,7 +46,10 @@ function traceRegion(point: Point2, source: SegmentSource): Polygon | null {
  * intersected.
  */
 export function searchRegion(point: Point2, source: SegmentSource): Polygon | RegionFailure {
-  return runLimitedSearch(() => traceRegion(point, source) ?? "open", "too-complex");
+  return runLimitedSearch<Polygon | RegionFailure>(
+    () => traceRegion(point, source) ?? "open",
+    "too-complex",
+  );
 }
 
 export function isRegionFailure(result: object | RegionFailure): result is RegionFailure {
