@@ -2,6 +2,8 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { create, type Font } from "fontkit";
+
 import type { LicenseFile } from "@/features/settings/read-licenses";
 
 interface LockEntry {
@@ -20,6 +22,15 @@ function readLicenseParagraphs(packageDirectory: string): string[] {
     .flatMap((entry) => readFileSync(join(packageDirectory, entry.name), "utf8").split(/\n\s*\n/))
     .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
     .filter((paragraph) => paragraph !== "");
+}
+
+/** A font package without licence files has its notices in the fonts themselves. */
+function readFontNotices(packageDirectory: string): string[] {
+  return readdirSync(packageDirectory)
+    .filter((name) => name.endsWith(".ttf"))
+    .map((name) => create(readFileSync(join(packageDirectory, name))) as Font)
+    .flatMap((font) => [font.getName("copyright"), font.getName("license")])
+    .filter((notice) => notice !== null);
 }
 
 /** Returns one entry per name, direct dependencies first. Optional packages are build tools. */
@@ -48,7 +59,7 @@ function internParagraph(paragraph: string): number {
 }
 
 const packages = listProductionPackages().map(([name, { directory, licenseName }]) => {
-  const paragraphs = readLicenseParagraphs(directory);
+  const paragraphs = [...readLicenseParagraphs(directory), ...readFontNotices(directory)];
   if (paragraphs.length === 0) paragraphs.push(`SPDX-License-Identifier: ${licenseName}`);
   return [name, licenseName, paragraphs.map(internParagraph)] as const;
 });
