@@ -1,11 +1,9 @@
 import { DrawingIndex } from "@/display-list/drawing-index";
 import { findBuildingBounds } from "@/display-list/envelope";
-import { getBounds, getBoundsCenter, getBoundsSize, isBoundsEmpty } from "@/geometry/bounds";
-import { getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
+import { isBoundsEmpty } from "@/geometry/bounds";
+import { isBounds3Empty } from "@/geometry/bounds3";
 import { createElevationPlane } from "@/geometry/plane";
-import { clampNumber } from "@/geometry/scalar";
 import type { Bounds3, Plane, Size } from "@/geometry/types";
-import { toPoint2 } from "@/geometry/vector2";
 import {
   addVectors3,
   getDistance3,
@@ -23,39 +21,26 @@ import {
   type OrbitCamera,
 } from "@/tools/viewport/orbit-camera";
 import { fitOrthographicCamera, navigateOrthographicCamera } from "@/tools/viewport/orthographic";
-import {
-  getClearArea,
-  type Insets,
-  type NavigationStep,
-  NO_INSETS,
-} from "@/tools/viewport/viewport";
+import { type Insets, type NavigationStep, NO_INSETS } from "@/tools/viewport/viewport";
 
 import { type DocumentStore, getVisibleElements } from "./document-store";
+import { getRevealStep, type RevealOptions } from "./reveal-step";
 import {
   getCanvasInsets,
-  getViewport,
   getWorkingPlane,
+  VIEW_MODES,
   type ViewMode,
   type ViewState,
   type ViewStore,
 } from "./view-store";
+
+type Camera = ViewState["cameras"][ViewMode];
 
 /** Fitting a small element stops at these limits, so that its surroundings stay in view. */
 const MAX_FIT_PIXELS_PER_METER = 600;
 const MIN_FIT_DISTANCE = 3;
 
 const SURROUNDINGS_RATIO = 0.04;
-
-/** Returns the shortest shift that brings one interval inside another, or centres a longer one. */
-function getRevealShift(
-  center: number,
-  length: number,
-  clearCenter: number,
-  clearLength: number,
-): number {
-  const slack = Math.abs(clearLength - length) / 2;
-  return clampNumber(center, clearCenter - slack, clearCenter + slack) - center;
-}
 
 /** Perspective is fitted with some of the working plane around the model, to draw on. */
 function addSurroundings(bounds: Bounds3): Bounds3 {
@@ -67,6 +52,9 @@ function addSurroundings(bounds: Bounds3): Bounds3 {
 export class ViewController {
   /** The views whose camera has been fitted or moved. Others are fitted when first shown. */
   private readonly positionedViews = new Set<ViewMode>();
+  private readonly fittedCameras = new WeakSet<Camera>();
+  /** For a camera that `revealBounds` set: its subject, and the scale back to the user's zoom. */
+  private readonly reveals = new WeakMap<Camera, { bounds: Bounds3; restoringScale: number }>();
   private readonly indexes = new Map<Plane["kind"], DrawingIndex>();
   private isElevationPlaneChosen = false;
 
@@ -90,8 +78,8 @@ export class ViewController {
     this.fitUnpositionedView();
   }
 
-  setControlInsets(controlInsets: Insets): void {
-    this.viewStore.setState({ controlInsets });
+  setControlInsets(controlInsets: Insets, keyPlanInsets = NO_INSETS): void {
+    this.viewStore.setState({ controlInsets, keyPlanInsets });
     this.fitUnpositionedView();
   }
 
@@ -160,6 +148,7 @@ export class ViewController {
             MIN_FIT_DISTANCE,
           );
       this.setCameras({ perspective });
+      if (!isBounds3Empty(bounds)) this.fittedCameras.add(perspective);
       return;
     }
     const bounds = this.getDrawingIndex().getBounds();
@@ -167,6 +156,7 @@ export class ViewController {
       ? initialCameras[viewMode]
       : fitOrthographicCamera(bounds, canvasSize, canvasInsets, MAX_FIT_PIXELS_PER_METER);
     this.setCameras({ [viewMode]: camera });
+    if (!isBoundsEmpty(bounds)) this.fittedCameras.add(camera);
   }
 
   /** Fits the current view now and the others when they are next shown, as after an import. */
@@ -182,32 +172,35 @@ export class ViewController {
     this.zoomToFit();
   }
 
+  /** After the window's size has changed, frames again each view that the user has not moved. */
+  refitUnmovedViews(): void {
+    const { cameras, sheetInsets } = this.viewStore.getState();
+    // An open sheet reveals its own subject.
+    if (sheetInsets !== NO_INSETS) return;
+    const reveal = this.reveals.get(this.getCamera());
+    if (reveal) this.revealBounds(reveal.bounds);
+    for (const viewMode of VIEW_MODES) {
+      if (this.fittedCameras.has(cameras[viewMode])) this.positionedViews.delete(viewMode);
+    }
+    this.fitUnpositionedView();
+  }
+
   /** Pans until `bounds` is clear of the controls. */
-  revealBounds(bounds: Bounds3, { canZoomOut = false, bottomMargin = 0 } = {}): void {
+  revealBounds(bounds: Bounds3, options: RevealOptions = {}): void {
     const state = this.viewStore.getState();
-    if (isBounds3Empty(bounds)) return;
-    const viewport = getViewport(state);
-    const corners = getBounds3Corners(bounds).map((corner) =>
-      toPoint2(viewport.toScreenPoint(corner)),
-    );
-    const screenBounds = getBounds(corners);
-    const [width, height] = getBoundsSize(screenBounds);
-    const isZoomedInside = width > state.canvasSize.width || height > state.canvasSize.height;
-    if (isZoomedInside && !canZoomOut) return;
-    const insets = getCanvasInsets(state);
-    const area = getClearArea(state.canvasSize, {
-      ...insets,
-      bottom: insets.bottom + bottomMargin,
+    const restoringScale = this.reveals.get(this.getCamera())?.restoringScale ?? 1;
+    const step = getRevealStep(state, bounds, restoringScale, options);
+    if (step) this.setCameras(moveCamera({ ...state, navigationMode: "pan" }, step));
+    this.reveals.set(this.getCamera(), {
+      bounds,
+      restoringScale: restoringScale / (step?.scale ?? 1),
     });
-    const scale = canZoomOut ? Math.min(1, area.width / width, area.height / height) : 1;
-    const [x, y] = getBoundsCenter(screenBounds);
-    const center = {
-      x: x + getRevealShift(x, width * scale, area.center.x, area.width),
-      y: y + getRevealShift(y, height * scale, area.center.y, area.height),
-    };
-    const step = { previousCenter: { x, y }, center, scale, rotation: 0 };
-    if (center.x === x && center.y === y && scale === 1) return;
-    this.viewStore.setState({ cameras: moveCamera({ ...state, navigationMode: "pan" }, step) });
+  }
+
+  /** Reverses the zoom of `revealBounds` as far as its bounds fit, unless the user has navigated. */
+  restoreZoom(): void {
+    const reveal = this.reveals.get(this.getCamera());
+    if (reveal && reveal.restoringScale > 1) this.revealBounds(reveal.bounds);
   }
 
   /** Returns the bounds of the 3D model, or of the line work when nothing has been raised. */
@@ -215,6 +208,11 @@ export class ViewController {
     const elements = getVisibleElements(this.documentStore.getState());
     const bodyBounds = findBuildingBounds(elements);
     return isBounds3Empty(bodyBounds) ? getWorldBounds(elements) : bodyBounds;
+  }
+
+  private getCamera(): Camera {
+    const { cameras, viewMode } = this.viewStore.getState();
+    return cameras[viewMode];
   }
 
   private fitUnpositionedView(): void {

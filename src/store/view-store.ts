@@ -31,6 +31,8 @@ export interface ViewState {
   readonly canvasSize: Size;
   /** The edges of the canvas that the floating controls cover. */
   readonly controlInsets: Insets;
+  /** The edges of the canvas that the key plan covers in Elevation. */
+  readonly keyPlanInsets: Insets;
   /** The height of the option bar's further rows, above `controlInsets`. */
   readonly optionBarOverflow: number;
   /** The edges of the canvas that an open sheet covers. */
@@ -54,6 +56,7 @@ export function createViewStore(): ViewStore {
     viewMode: "top",
     canvasSize: { width: 0, height: 0 },
     controlInsets: NO_INSETS,
+    keyPlanInsets: NO_INSETS,
     optionBarOverflow: 0,
     sheetInsets: NO_INSETS,
     planes: {
@@ -82,8 +85,9 @@ export function getCanvasInsets(state: ViewState): Insets {
     ...state.controlInsets,
     bottom: state.controlInsets.bottom + optionBarOverflow,
   };
+  const keyPlanInsets = state.viewMode === "elevation" ? state.keyPlanInsets : NO_INSETS;
   const getInset = (edge: keyof Insets) =>
-    Math.max(controlInsets[edge], sheetInsets[edge]) + CONTENT_MARGIN;
+    Math.max(controlInsets[edge], keyPlanInsets[edge], sheetInsets[edge]) + CONTENT_MARGIN;
   return {
     top: getInset("top"),
     right: getInset("right"),

@@ -11,7 +11,11 @@ import {
   INSPECTOR_COLLAPSED_HEIGHT,
   useIsInspectorVisible,
 } from "@/features/inspector/components/inspector";
-import { WorkingPlaneControl } from "@/features/working-plane/components/working-plane-control";
+import {
+  KEY_PLAN_CARD_SIZE,
+  WorkingPlaneControl,
+} from "@/features/working-plane/components/working-plane-control";
+import { NO_INSETS } from "@/tools/viewport/viewport";
 
 import { useEditor, useViewState } from "../editor-context";
 import { OPTION_BAR_HEIGHT, OptionBar } from "./option-bar/option-bar";
@@ -37,7 +41,9 @@ export function CanvasControls() {
   const isPerspective = useViewState((state) => state.viewMode === "perspective");
   const panelWidth = useViewState((state) => state.sheetInsets.right);
   const isBesidePanel = isLandscapePhone && panelWidth > 0;
+  const hasPlaneControl = !isAboveInspector && !isBesidePanel;
   const [top, setTop] = useState<number | null>(null);
+  const [width, setWidth] = useState(0);
 
   const bottomInset = isAboveInspector
     ? insets.bottom + INSPECTOR_COLLAPSED_HEIGHT + MARGIN
@@ -52,13 +58,31 @@ export function CanvasControls() {
       bottom: paddingBottom + OPTION_BAR_HEIGHT + (isLandscapePhone ? 0 : VIEW_BAR_HEIGHT),
       left: insets.left + TOOLBAR_MARGIN + getToolbarLength(isLandscapePhone ? 2 : 1),
     };
-    viewController.setControlInsets(controlInsets);
-  }, [viewController, top, paddingBottom, insets.left, insets.right, isLandscapePhone]);
+    const keyPlanInsets = isLandscapePhone
+      ? { ...NO_INSETS, right: controlInsets.right + MARGIN + KEY_PLAN_CARD_SIZE.width }
+      : { ...NO_INSETS, bottom: controlInsets.bottom + KEY_PLAN_CARD_SIZE.height };
+    viewController.setControlInsets(controlInsets, hasPlaneControl ? keyPlanInsets : NO_INSETS);
+  }, [
+    viewController,
+    top,
+    paddingBottom,
+    insets.left,
+    insets.right,
+    isLandscapePhone,
+    hasPlaneControl,
+  ]);
+  useEffect(
+    () => viewController.refitUnmovedViews(),
+    [viewController, width, insets.left, insets.top],
+  );
 
   return (
     <View
       testID="canvas-controls"
-      onLayout={(event) => setTop(event.nativeEvent.layout.y)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setTop(layout.y);
+        setWidth(layout.width);
+      }}
       style={[
         styles.container,
         {
@@ -83,10 +107,10 @@ export function CanvasControls() {
             <GuideOffer />
             {isPerspective && <PerspectiveControls />}
             <CanvasStatusControls />
-            <Row style={styles.planeSlot}>
-              {!isAboveInspector && !isBesidePanel && <WorkingPlaneControl />}
+            <View style={styles.planeSlot}>
               {isLandscapePhone && !isBesidePanel && <ZoomToFitButton />}
-            </Row>
+              {hasPlaneControl && <WorkingPlaneControl />}
+            </View>
           </View>
         </View>
         <Row style={styles.optionRow}>
@@ -117,7 +141,7 @@ const styles = StyleSheet.create({
   },
   rightColumn: { flex: 1, alignItems: "flex-end", gap: 8, pointerEvents: "box-none" },
   readoutSlot: { minHeight: READOUT_HEIGHT, maxWidth: "100%", pointerEvents: "none" },
-  planeSlot: { marginTop: "auto", alignItems: "flex-end", pointerEvents: "box-none" },
+  planeSlot: { marginTop: "auto", alignItems: "flex-end", gap: 8, pointerEvents: "box-none" },
   sideToolbar: {
     marginTop: MARGIN,
     marginBottom: MARGIN,

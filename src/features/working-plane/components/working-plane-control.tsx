@@ -16,6 +16,12 @@ import { WorkingPlaneForm } from "./working-plane-form";
 import { usePlaneName } from "../hooks/use-plane-name";
 
 const KEY_PLAN_SIZE = { width: 116, height: 96 };
+const CAPTION_HEIGHT = 36;
+
+export const KEY_PLAN_CARD_SIZE = {
+  ...KEY_PLAN_SIZE,
+  height: KEY_PLAN_SIZE.height + CAPTION_HEIGHT,
+};
 
 /** Names the working plane and opens the sheet that changes it. Elevation adds a key plan. */
 export function WorkingPlaneControl() {
@@ -61,7 +67,7 @@ export function WorkingPlaneControl() {
 const styles = StyleSheet.create({
   card: { borderRadius: 16, alignItems: "center" },
   caption: {
-    height: 36,
+    height: CAPTION_HEIGHT,
     paddingLeft: 12,
     paddingRight: 6,
     flexDirection: "row",

@@ -10,6 +10,7 @@ import { Sheet } from "@/components/sheet";
 import { getWorkingPlane } from "@/store/view-store";
 
 import { useProjectUnit, useViewState } from "../../editor-context";
+import { useSheetCoverage } from "../../hooks/use-sheet-coverage";
 
 interface SizeKeypadProps {
   /** It throws to refuse. */
@@ -57,7 +58,7 @@ function SizeKeypad({ onSubmit }: SizeKeypadProps) {
 /** A keypad for the two sides of a rectangle or an ellipse. */
 export function SizeKeypadSheet({ onSubmit, onClose }: SizeKeypadProps & { onClose: () => void }) {
   return (
-    <Sheet backdrop="clear" onClose={onClose}>
+    <Sheet backdrop="clear" onClose={onClose} onCoverageChange={useSheetCoverage()}>
       <SizeKeypad onSubmit={onSubmit} />
     </Sheet>
   );

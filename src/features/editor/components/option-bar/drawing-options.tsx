@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -6,6 +6,7 @@ import { Chip } from "@/components/chip";
 import { NumberChip } from "@/components/number-field";
 import { getBounds3 } from "@/geometry/bounds3";
 import { arePlanesCoincident, toWorldPoint } from "@/geometry/plane";
+import type { Plane, Point2 } from "@/geometry/types";
 import { getWorkingPlane } from "@/store/view-store";
 import type { PathTool } from "@/tools/drawing/path-tool";
 import type { ShapeTool } from "@/tools/drawing/shape-tool";
@@ -33,18 +34,22 @@ export function FreehandOptions() {
   );
 }
 
-/** Stays open while drawing, and keeps the placed points in view above it. */
-function PathKeypad({ tool, onClose }: { tool: PathTool; onClose: () => void }) {
-  const { t } = useTranslation();
+/** Keeps `points` in view beside the open keypad. */
+function useRevealedPoints(plane: Plane, points: readonly Point2[]) {
   const { viewController } = useEditor();
-  const runCommand = useRunCommand();
-  const { plane, points } = useStore(tool.store);
   const sheetInsets = useViewState((state) => state.sheetInsets);
-
   useEffect(() => {
     const bounds = getBounds3(points.map((point) => toWorldPoint(plane, point)));
     viewController.revealBounds(bounds, { canZoomOut: true });
   }, [viewController, plane, points, sheetInsets]);
+}
+
+/** Stays open while drawing, and keeps the placed points in view above it. */
+function PathKeypad({ tool, onClose }: { tool: PathTool; onClose: () => void }) {
+  const { t } = useTranslation();
+  const runCommand = useRunCommand();
+  const { plane, points } = useStore(tool.store);
+  useRevealedPoints(plane, points);
 
   return (
     <DirectionKeypadSheet
@@ -112,7 +117,26 @@ export function PathOptions({ tool, children }: { tool: PathTool; children?: Rea
   );
 }
 
-function SizeChip({ tool }: { tool: ShapeTool }) {
+interface ShapeKeypadProps {
+  tool: ShapeTool;
+  plane: Plane;
+  point: Point2;
+}
+
+function ShapeKeypad({ tool, plane, point, onClose }: ShapeKeypadProps & { onClose: () => void }) {
+  useRevealedPoints(
+    plane,
+    useMemo(() => [point], [point]),
+  );
+  return (
+    <SizeKeypadSheet
+      onSubmit={(width, depth) => tool.completeWithSize(width, depth)}
+      onClose={onClose}
+    />
+  );
+}
+
+function SizeChip(keypadProps: ShapeKeypadProps) {
   const { t } = useTranslation();
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   return (
@@ -123,12 +147,7 @@ function SizeChip({ tool }: { tool: ShapeTool }) {
         isFloating
         onPress={() => setIsKeypadOpen(true)}
       />
-      {isKeypadOpen && (
-        <SizeKeypadSheet
-          onSubmit={(width, depth) => tool.completeWithSize(width, depth)}
-          onClose={() => setIsKeypadOpen(false)}
-        />
-      )}
+      {isKeypadOpen && <ShapeKeypad {...keypadProps} onClose={() => setIsKeypadOpen(false)} />}
     </>
   );
 }
@@ -136,9 +155,9 @@ function SizeChip({ tool }: { tool: ShapeTool }) {
 export function ShapeOptions({ tool }: { tool: ShapeTool }) {
   const { t } = useTranslation();
   const unit = useProjectUnit();
-  const hasOrigin = useStore(tool.store, () => tool.hasPendingInput());
+  const { origin } = useStore(tool.store);
   const isCircle = tool.kind === "circle";
-  if (!hasOrigin) return <IdleOptions step={isCircle ? "center" : "firstCorner"} />;
+  if (!origin) return <IdleOptions step={isCircle ? "center" : "firstCorner"} />;
   return (
     <>
       <ToolPrompt step={isCircle ? "radius" : "oppositeCorner"} />
@@ -152,7 +171,7 @@ export function ShapeOptions({ tool }: { tool: ShapeTool }) {
           onCommit={(diameter) => tool.completeWithSize(diameter, diameter)}
         />
       ) : (
-        <SizeChip tool={tool} />
+        <SizeChip tool={tool} {...origin} />
       )}
     </>
   );
