@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 import { useStore } from "zustand";
 
 import { ActionButton } from "@/components/action-button";
@@ -9,7 +8,6 @@ import { CenteredScrollView } from "@/components/centered-scroll-view";
 import { ErrorBoundary } from "@/components/error-boundary";
 import { Screen } from "@/components/screen";
 import { StatusIcon, StatusView } from "@/components/status-view";
-import { COLORS } from "@/constants/colors";
 import { ThemedScreen } from "@/features/app-shell/components/themed-screen";
 import { type SceneCapture, SceneCaptureContext } from "@/features/canvas-3d/scene-capture";
 import { EditorImportProvider } from "@/features/import/components/editor-import-provider";
@@ -19,6 +17,7 @@ import type { EditorSession } from "@/store/editor-session";
 import { EditorContext } from "../editor-context";
 import { EditorFailureView } from "./editor-failure-view";
 import { EditorLayout } from "./editor-layout";
+import { EditorLoadingView } from "./editor-loading-view";
 import { useEditorSession } from "../hooks/use-editor-session";
 
 function OpenEditor({ session }: { session: EditorSession }) {
@@ -60,14 +59,10 @@ export function EditorScreen({ projectId }: { projectId: string }) {
   if (state.status === "open") return <OpenEditor session={state.session} />;
   return (
     <ThemedScreen>
-      <CenteredScrollView>
-        {state.status === "loading" ? (
-          <ActivityIndicator
-            aria-label={t("editor.opening")}
-            size="large"
-            color={COLORS.dark.mutedForeground}
-          />
-        ) : (
+      {state.status === "loading" ? (
+        <EditorLoadingView />
+      ) : (
+        <CenteredScrollView>
           <StatusView
             picture={<StatusIcon name="file-alert-outline" isNegative />}
             title={t("editor.openFailed")}
@@ -78,8 +73,8 @@ export function EditorScreen({ projectId }: { projectId: string }) {
               onPress={() => router.dismissTo("/")}
             />
           </StatusView>
-        )}
-      </CenteredScrollView>
+        </CenteredScrollView>
+      )}
     </ThemedScreen>
   );
 }
