@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
-import { SHEET_PADDING } from "./sheet";
+import { SHEET_PADDING } from "@/constants/layout";
 
 /** One row of chips that scrolls from edge to edge of a sheet. It follows a chip that is added. */
 export function ChipScroller({ children }: { children: ReactNode }) {

@@ -1,12 +1,6 @@
-import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from "react";
+import { Children, type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  type LayoutRectangle,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MIN_TOUCH_SIZE, TILE_RADIUS } from "@/constants/layout";
@@ -24,6 +18,14 @@ import { useFloatingStyle } from "./use-floating-style";
 import { useModalEffect } from "./use-modal-effect";
 
 const MARGIN = 12;
+const PADDING = 6;
+
+/** Returns one column, or two of equal length for more than `maxRowCount` items. */
+function splitIntoColumns(items: ReactNode[], maxRowCount: number): ReactNode[][] {
+  if (items.length <= maxRowCount) return [items];
+  const rowCount = Math.ceil(items.length / 2);
+  return [items.slice(0, rowCount), items.slice(rowCount)];
+}
 
 interface FlyoutPanelProps {
   side: "right" | "below";
@@ -70,7 +72,11 @@ function FlyoutPanel({
     };
   }
 
-  const maxHeight = windowSize.height - insets.top - insets.bottom - 2 * MARGIN;
+  const availableHeight = windowSize.height - insets.top - insets.bottom - 2 * (MARGIN + PADDING);
+  const columns = splitIntoColumns(
+    Children.toArray(children),
+    Math.floor(availableHeight / MIN_TOUCH_SIZE),
+  );
   return (
     <View style={StyleSheet.absoluteFill} accessibilityViewIsModal onAccessibilityEscape={onClose}>
       <Backdrop
@@ -83,11 +89,11 @@ function FlyoutPanel({
       <View
         role="menu"
         onLayout={(event) => setPanel(event.nativeEvent.layout)}
-        style={[styles.panel, floatingStyle, { maxHeight }, getPosition()]}
+        style={[styles.panel, floatingStyle, getPosition()]}
       >
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        {columns.map((items, index) => (
+          <View key={index}>{items}</View>
+        ))}
       </View>
     </View>
   );
@@ -149,9 +155,9 @@ export function FlyoutItem({ label, icon, onPress, isActive, isChecked }: Flyout
 }
 
 const styles = StyleSheet.create({
-  panel: { position: "absolute", minWidth: 180, borderRadius: 18 },
-  content: { padding: 6 },
+  panel: { position: "absolute", padding: PADDING, borderRadius: 18, flexDirection: "row" },
   item: {
+    minWidth: 168,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 10,
     flexDirection: "row",

@@ -3,6 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { useColors } from "./color-scheme";
 
+/** Excludes the title bar. */
+export const SHEET_HANDLE_HEIGHT = 16;
+
 /** Holds the title bar, because the library passes its handle component no props of ours. */
 export const SheetHandleContext = createContext<ReactNode>(null);
 
@@ -12,19 +15,15 @@ export function SheetHandle() {
   const titleBar = use(SheetHandleContext);
   return (
     <View>
-      <View style={[styles.indicator, { backgroundColor }]} />
+      <View style={styles.indicatorSlot}>
+        <View style={[styles.indicator, { backgroundColor }]} />
+      </View>
       {titleBar}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: {
-    alignSelf: "center",
-    width: 44,
-    height: 4,
-    marginTop: 8,
-    marginBottom: 4,
-    borderRadius: 2,
-  },
+  indicatorSlot: { height: SHEET_HANDLE_HEIGHT, paddingTop: 8, alignItems: "center" },
+  indicator: { width: 44, height: 4, borderRadius: 2 },
 });

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 
+export const SHEET_TITLE_BAR_HEIGHT = 52;
+
 interface SheetTitleBarProps {
   title: string;
   onClose?: () => void;
@@ -48,7 +50,7 @@ export function SheetTitleBar({ title, onClose, onConfirm, expansion }: SheetTit
 
 const styles = StyleSheet.create({
   bar: {
-    height: 52,
+    height: SHEET_TITLE_BAR_HEIGHT,
     paddingHorizontal: 20,
     paddingBottom: 2,
     flexDirection: "row",

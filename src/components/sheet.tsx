@@ -1,7 +1,6 @@
-import BottomSheet, { type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -10,23 +9,23 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { BACKDROP_OPACITY, SHADOWS, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { BACKDROP_OPACITY } from "@/constants/layout";
 
 import { Backdrop } from "./backdrop";
-import { useColors } from "./color-scheme";
 import { ScreenPortal } from "./screen-portal";
-import { SheetHandle, SheetHandleContext } from "./sheet-handle";
+import { SheetBackground } from "./sheet-background";
+import { SHEET_HANDLE_HEIGHT, SheetHandle, SheetHandleContext } from "./sheet-handle";
 import { SheetScrollView } from "./sheet-scroll-view";
-import { SheetTitleBar } from "./sheet-title-bar";
+import { SHEET_TITLE_BAR_HEIGHT, SheetTitleBar } from "./sheet-title-bar";
 import { useBackButton } from "./use-back-button";
 import { useIsTopSheet } from "./use-is-top-sheet";
-import { useIsWideLayout } from "./use-is-wide-layout";
 import { useModalEffect } from "./use-modal-effect";
+import { useSheetFrame } from "./use-sheet-frame";
 import { useSheetGestureHandlers } from "./use-sheet-gesture-handlers";
 
-const SPRING_CONFIG = { damping: 40, stiffness: 380, mass: 0.6, overshootClamping: true };
+/** Slightly underdamped, so that it ends on first reaching its target, after about 250 ms. */
+const SPRING_CONFIG = { damping: 27, stiffness: 380, mass: 0.6, overshootClamping: true };
 const CLOSE_DURATION_MS = 150;
-const SIDE_PANEL_MARGIN = 12;
 
 /** An expanded collapsible sheet leaves the rest of the height to its subject. */
 const COLLAPSIBLE_HEIGHT_FRACTION = 0.59;
@@ -36,8 +35,6 @@ const COLLAPSIBLE_HEIGHT_FRACTION = 0.59;
  * animation. A fraction gives a full sheet a different, non-zero position at each available height.
  */
 const MAX_HEIGHT_FRACTION = 0.98;
-
-export const SHEET_PADDING = 20;
 
 /** The part of the window that a sheet covers, in points from each edge. */
 export interface SheetCoverage {
@@ -90,8 +87,8 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const isModal = useIsTopSheet() && backdrop === "dimmed";
-  const isSidePanel = useIsWideLayout();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const frame = useSheetFrame();
+  const isSidePanel = frame.placement !== "bottom";
   const sheetRef = useRef<BottomSheet>(null);
   const [isClosing, setIsClosing] = useState(false);
 
@@ -124,10 +121,12 @@ function SheetPanel({
   });
   useEffect(() => snapToContent(), [isCollapsible]);
 
-  const panelOffset = SIDE_PANEL_WIDTH + Math.max(SIDE_PANEL_MARGIN, insets.right);
-  const availableHeight = windowSize.height - insets.top - keyboardHeight;
+  const width = frame.width ?? windowSize.width;
+  const panelOffset = width + frame.right;
   const maxHeightFraction =
-    isCollapsible && keyboardHeight === 0 ? COLLAPSIBLE_HEIGHT_FRACTION : MAX_HEIGHT_FRACTION;
+    isCollapsible && !frame.isKeyboardVisible ? COLLAPSIBLE_HEIGHT_FRACTION : MAX_HEIGHT_FRACTION;
+  const maxHeight = Math.floor((windowSize.height - frame.top - frame.bottom) * maxHeightFraction);
+  const handleHeight = SHEET_HANDLE_HEIGHT + (title === undefined ? 0 : SHEET_TITLE_BAR_HEIGHT);
 
   const reportCoverage = useEffectEvent((top: number) => {
     const bottom = windowSize.height - top;
@@ -138,7 +137,7 @@ function SheetPanel({
     if (snappedTop !== null) reportCoverage(snappedTop);
   }, [snappedTop]);
 
-  const snappedHeight = snappedTop === null ? 0 : windowSize.height - keyboardHeight - snappedTop;
+  const snappedHeight = snappedTop === null ? 0 : windowSize.height - frame.bottom - snappedTop;
   const isExpanded = snapPoints !== undefined && snappedHeight > Math.ceil(snapPoints[0]);
   const toggleExpansion = () =>
     isExpanded ? sheetRef.current?.collapse() : sheetRef.current?.expand();
@@ -175,9 +174,10 @@ function SheetPanel({
           animatedPosition={animatedPosition}
           animationConfigs={SPRING_CONFIG}
           snapPoints={snapPoints}
-          topInset={insets.top}
-          bottomInset={keyboardHeight}
-          maxDynamicContentSize={availableHeight * maxHeightFraction}
+          topInset={frame.top}
+          bottomInset={frame.bottom}
+          detached={frame.placement === "floating"}
+          maxDynamicContentSize={maxHeight}
           enablePanDownToClose={isDismissible}
           enableContentPanningGesture={isContentDraggable}
           enableOverDrag={false}
@@ -187,12 +187,16 @@ function SheetPanel({
           gestureEventsHandlersHook={useSheetGestureHandlers}
           onClose={isClosing ? undefined : onClose}
           style={
-            isSidePanel && { width: SIDE_PANEL_WIDTH, marginLeft: windowSize.width - panelOffset }
+            isSidePanel && {
+              width,
+              paddingRight: frame.paddingRight,
+              marginLeft: windowSize.width - panelOffset,
+            }
           }
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
         >
-          <SheetScrollView isKeyboardVisible={keyboardHeight > 0} contentStyle={styles.content}>
+          <SheetScrollView minHeight={frame.placement === "docked" ? maxHeight - handleHeight : 0}>
             {children}
           </SheetScrollView>
         </BottomSheet>
@@ -218,19 +222,7 @@ function useSheetPosition() {
   return { animatedIndex, animatedPosition, snappedTop };
 }
 
-/** Replaces the library's background, which screen readers announce as a slider. */
-function SheetBackground({ style }: BottomSheetBackgroundProps) {
-  const { surfaceBackground: backgroundColor, surfaceBorder } = useColors();
-  const boxShadow = `0px 0px 0px 1px ${surfaceBorder}, ${SHADOWS.sheet}`;
-  return <View style={[style, styles.background, { backgroundColor, boxShadow }]} />;
-}
-
 const styles = StyleSheet.create({
   overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   backdrop: { flex: 1, backgroundColor: "black" },
-  background: {
-    borderTopLeftRadius: 26,
-    borderTopRightRadius: 26,
-  },
-  content: { paddingHorizontal: SHEET_PADDING, paddingTop: 6, gap: 12 },
 });

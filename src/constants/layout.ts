@@ -3,6 +3,8 @@ export const MIN_TOUCH_SIZE = 44;
 export const FIELD_HEIGHT = 46;
 export const TILE_RADIUS = 12;
 export const CARD_RADIUS = 24;
+export const SHEET_RADIUS = 26;
+export const SHEET_PADDING = 20;
 
 /** Both exclude the status bar. */
 export const HEADER_HEIGHT = 56;
@@ -14,7 +16,6 @@ export const BACKDROP_OPACITY = 0.36;
 
 /** From this window width, sheets are side panels. */
 export const WIDE_LAYOUT_MIN_WIDTH = 700;
-export const SIDE_PANEL_WIDTH = 380;
 
 export const SHADOWS = {
   card: "0px 2px 12px rgba(0, 0, 0, 0.06)",

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/action-button";
 import { Notice } from "@/components/notice";
 import { Sheet } from "@/components/sheet";
+import { SheetFooter } from "@/components/sheet-footer";
 import { SwitchRow } from "@/components/switch-row";
 import { RenderImageSheet } from "@/features/render/components/render-image-sheet";
 
@@ -66,23 +67,25 @@ export function ExportSheet({ settings, onChange, onClose }: ExportSheetProps) {
             onChange={(includesOutlines) => changeSettings({ includesOutlines })}
           />
         )}
-        {emptyCode && <Notice tone="information" message={t(`errors.${emptyCode}`)} />}
-        {format !== "rjproject" && <Notice tone="warning" message={missingFilesWarning} />}
-        {format === "pdf" || format === "png" ? (
-          <ActionButton
-            label={t(`exporting.openPreview.${format}`)}
-            icon="eye-outline"
-            isDisabled={emptyCode !== null}
-            onPress={() => setIsPreviewOpen(true)}
-          />
-        ) : (
-          <ShareControls
-            format={format}
-            sharing={sharing}
-            isDisabled={emptyCode !== null}
-            isLoading={isLoadingAssets && format !== "rjproject"}
-          />
-        )}
+        <SheetFooter>
+          {emptyCode && <Notice tone="information" message={t(`errors.${emptyCode}`)} />}
+          {format !== "rjproject" && <Notice tone="warning" message={missingFilesWarning} />}
+          {format === "pdf" || format === "png" ? (
+            <ActionButton
+              label={t(`exporting.openPreview.${format}`)}
+              icon="eye-outline"
+              isDisabled={emptyCode !== null}
+              onPress={() => setIsPreviewOpen(true)}
+            />
+          ) : (
+            <ShareControls
+              format={format}
+              sharing={sharing}
+              isDisabled={emptyCode !== null}
+              isLoading={isLoadingAssets && format !== "rjproject"}
+            />
+          )}
+        </SheetFooter>
       </Sheet>
       {isPreviewOpen && format === "pdf" && (
         <Sheet title={t("exporting.formats.pdf")} onClose={closePreview}>
@@ -97,13 +100,15 @@ export function ExportSheet({ settings, onChange, onClose }: ExportSheetProps) {
             layout={layout}
             onChange={changeSettings}
           />
-          <Notice tone="warning" message={describeCropping(layout, t)} />
-          <ShareControls
-            format="pdf"
-            sharing={sharing}
-            isDisabled={!layout?.contents.length}
-            isLoading={isLoadingAssets}
-          />
+          <SheetFooter>
+            <Notice tone="warning" message={describeCropping(layout, t)} />
+            <ShareControls
+              format="pdf"
+              sharing={sharing}
+              isDisabled={!layout?.contents.length}
+              isLoading={isLoadingAssets}
+            />
+          </SheetFooter>
         </Sheet>
       )}
       {isPreviewOpen && format === "png" && <RenderImageSheet onClose={onClose} />}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/action-button";
 import { AppText } from "@/components/app-text";
 import { ListItem } from "@/components/list-item";
+import { SheetFooter } from "@/components/sheet-footer";
 
 const FORMATS = [
   { kind: "drawing", icon: "floor-plan" },
@@ -35,7 +36,13 @@ export function ImportStart({ layerName, onPickFiles }: ImportStartProps) {
       <AppText variant="caption" isMuted style={styles.note}>
         {t("importing.activeLayer", { name: layerName })}
       </AppText>
-      <ActionButton label={t("importing.chooseFile")} icon="folder-outline" onPress={onPickFiles} />
+      <SheetFooter>
+        <ActionButton
+          label={t("importing.chooseFile")}
+          icon="folder-outline"
+          onPress={onPickFiles}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/action-button";
 import { useColors } from "@/components/color-scheme";
+import { SheetFooter } from "@/components/sheet-footer";
 import { StatusIcon, StatusView } from "@/components/status-view";
 import { TILE_RADIUS } from "@/constants/layout";
 import type { ParsedDrawing } from "@/model/parsed-drawing";
@@ -35,11 +36,13 @@ export function SkippedReport({ skippedCounts, onDone }: SkippedReportProps) {
           />
         ))}
       </View>
-      <ActionButton label={t("common.done")} onPress={onDone} />
+      <SheetFooter>
+        <ActionButton label={t("common.done")} onPress={onDone} />
+      </SheetFooter>
     </StatusView>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { marginBottom: 4, padding: 14, borderRadius: TILE_RADIUS, borderWidth: 1, gap: 10 },
+  table: { padding: 14, borderRadius: TILE_RADIUS, borderWidth: 1, gap: 10 },
 });

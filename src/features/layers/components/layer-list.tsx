@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 
 import { ActionButton } from "@/components/action-button";
+import { SheetFooter } from "@/components/sheet-footer";
 import { SheetScrollContext } from "@/components/sheet-scroll-view";
 import { useDocumentState, useEditor } from "@/features/editor/editor-context";
 import { addLayer, moveLayer } from "@/model/edits/layer-edits";
@@ -28,6 +29,7 @@ export function LayerList() {
       addLayer(project, { id, name: t("common.layerName", { number }) }),
     );
     documentStore.getState().setActiveLayer(id);
+    scrollRef?.current?.scrollTo({ y: 0 });
   }
 
   return (
@@ -52,12 +54,14 @@ export function LayerList() {
           itemExiting={null}
         />
       </View>
-      <ActionButton
-        label={t("layers.add")}
-        icon="plus"
-        variant="secondary"
-        onPress={addActiveLayer}
-      />
+      <SheetFooter>
+        <ActionButton
+          label={t("layers.add")}
+          icon="plus"
+          variant="secondary"
+          onPress={addActiveLayer}
+        />
+      </SheetFooter>
       {menuLayer && <LayerMenuSheet layer={menuLayer} onClose={() => setMenuLayerId(null)} />}
     </>
   );

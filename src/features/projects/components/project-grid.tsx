@@ -3,12 +3,14 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useGutterStyle } from "@/components/use-gutter-style";
 import { useTabBarLayout } from "@/features/app-shell/hooks/use-tab-bar-layout";
+import { clampNumber } from "@/geometry/scalar";
 import type { ProjectSummary } from "@/persistence/project-store";
 
 import { ProjectCard, ProjectCardPlaceholder } from "./project-card";
 
 const CARD_GAP = 12;
 const TARGET_CARD_WIDTH = 190;
+const MAX_COLUMN_COUNT = 4;
 const MIN_COLUMN_COUNT = 2;
 const PLACEHOLDER_ROW_COUNT = 2;
 
@@ -16,9 +18,10 @@ function useGridLayout() {
   const { paddingHorizontal } = useGutterStyle();
   const { contentPadding } = useTabBarLayout();
   const rowWidth = useWindowDimensions().width - 2 * paddingHorizontal + CARD_GAP;
-  const columnCount = Math.max(
-    MIN_COLUMN_COUNT,
+  const columnCount = clampNumber(
     Math.round(rowWidth / (TARGET_CARD_WIDTH + CARD_GAP)),
+    MIN_COLUMN_COUNT,
+    MAX_COLUMN_COUNT,
   );
   return {
     columnCount,

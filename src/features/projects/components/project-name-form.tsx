@@ -1,9 +1,10 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput } from "react-native";
+import type { TextInput } from "react-native";
 
 import { ActionButton } from "@/components/action-button";
 import { FieldGroup } from "@/components/field";
+import { SheetFooter } from "@/components/sheet-footer";
 import { TextField } from "@/components/text-field";
 import { describeError } from "@/i18n/describe-error";
 import { MAX_NAME_LENGTH } from "@/model/limits";
@@ -72,13 +73,11 @@ export function ProjectNameForm({
         onSubmitEditing={children ? undefined : submitForm}
       />
       {children}
-      <FieldGroup error={submitError} style={styles.submitGroup}>
-        <ActionButton label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
-      </FieldGroup>
+      <SheetFooter>
+        <FieldGroup error={submitError}>
+          <ActionButton label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
+        </FieldGroup>
+      </SheetFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  submitGroup: { marginTop: 10 },
-});

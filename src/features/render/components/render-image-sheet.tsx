@@ -10,6 +10,7 @@ import { useColors } from "@/components/color-scheme";
 import { Notice } from "@/components/notice";
 import { Row } from "@/components/row";
 import { Sheet } from "@/components/sheet";
+import { SheetFooter } from "@/components/sheet-footer";
 import { showToast } from "@/components/toast";
 import { useIsLandscapePhone } from "@/components/use-is-landscape-phone";
 import { useApp } from "@/features/app-shell/app-context";
@@ -117,22 +118,24 @@ function RenderedImage({ isLarge, onRetry, onDone }: RenderedImageProps) {
   return (
     <>
       <ImagePreview image={image} onRetry={onRetry} />
-      {failure && <Notice tone="error" message={t(`render.image.${failure}`)} />}
-      <ActionButton
-        label={t("render.image.saveToPhotos")}
-        icon="tray-arrow-down"
-        variant={failure === "denied" ? "secondary" : "primary"}
-        isDisabled={image.status !== "ready"}
-        isBusy={isSaving}
-        onPress={saveImage}
-      />
-      <ActionButton
-        label={t("common.share")}
-        icon="export-variant"
-        variant={failure === "denied" ? "primary" : "secondary"}
-        isDisabled={image.status !== "ready"}
-        onPress={shareImage}
-      />
+      <SheetFooter>
+        {failure && <Notice tone="error" message={t(`render.image.${failure}`)} />}
+        <ActionButton
+          label={t("render.image.saveToPhotos")}
+          icon="tray-arrow-down"
+          variant={failure === "denied" ? "secondary" : "primary"}
+          isDisabled={image.status !== "ready"}
+          isBusy={isSaving}
+          onPress={saveImage}
+        />
+        <ActionButton
+          label={t("common.share")}
+          icon="export-variant"
+          variant={failure === "denied" ? "primary" : "secondary"}
+          isDisabled={image.status !== "ready"}
+          onPress={shareImage}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -1,17 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector, ScrollView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
 import { ChipScroller } from "@/components/chip-scroller";
-import { SHEET_PADDING } from "@/components/sheet";
 import { SheetHandle } from "@/components/sheet-handle";
 import { useFloatingStyle } from "@/components/use-floating-style";
-import { useIsWideLayout } from "@/components/use-is-wide-layout";
-import { SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { useSheetFrame } from "@/components/use-sheet-frame";
+import { SHEET_PADDING, SHEET_RADIUS } from "@/constants/layout";
 import { useEditor, useRenderState } from "@/features/editor/editor-context";
 import { RENDER_PANELS } from "@/store/render-store";
 
@@ -27,22 +26,23 @@ const PANEL_COMPONENTS = {
   views: ViewsPanel,
   section: SectionPanel,
 };
-const SIDE_MARGIN = 12;
 
 /** The tabs and their panel. Unlike a `Sheet` it never closes: it folds down to its tabs. */
 export function RenderSheet() {
   const { t } = useTranslation();
   const { renderStore } = useEditor();
   const insets = useSafeAreaInsets();
-  const isSidePanel = useIsWideLayout();
+  const { placement, right, width, paddingRight, paddingBottom } = useSheetFrame();
+  const windowSize = useWindowDimensions();
   const floatingStyle = useFloatingStyle();
   const panel = useRenderState((state) => state.panel);
   const isFolded = useRenderState((state) => state.isFolded);
   const Panel = PANEL_COMPONENTS[panel];
-  const right = insets.right + SIDE_MARGIN;
   const [height, setHeight] = useState(0);
+  const bottom = placement === "floating" ? insets.bottom + right : 0;
+  const isBesideModel = width !== undefined && windowSize.width > windowSize.height;
   useRenderInsets(
-    isSidePanel ? { bottom: 0, right: right + SIDE_PANEL_WIDTH } : { bottom: height, right: 0 },
+    isBesideModel ? { bottom: 0, right: right + width } : { bottom: bottom + height, right: 0 },
   );
   const foldGesture = Gesture.Pan()
     .runOnJS(true)
@@ -55,7 +55,8 @@ export function RenderSheet() {
       style={[
         styles.sheet,
         floatingStyle,
-        isSidePanel ? [styles.sidePanel, { right }] : styles.bottomPanel,
+        styles[placement],
+        { right, bottom, width, paddingRight },
       ]}
     >
       <GestureDetector gesture={foldGesture}>
@@ -78,7 +79,7 @@ export function RenderSheet() {
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, 16) }]}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {isFolded ? (
           <AppText variant="caption" isMuted>
@@ -93,9 +94,10 @@ export function RenderSheet() {
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: "absolute", bottom: 0, borderTopLeftRadius: 26, borderTopRightRadius: 26 },
-  bottomPanel: { left: 0, right: 0, maxHeight: "47%" },
-  sidePanel: { width: SIDE_PANEL_WIDTH, maxHeight: "78%" },
+  sheet: { position: "absolute", borderTopLeftRadius: SHEET_RADIUS },
+  bottom: { left: 0, maxHeight: "55%", borderTopRightRadius: SHEET_RADIUS },
+  docked: { maxHeight: "86%" },
+  floating: { borderRadius: SHEET_RADIUS },
   header: { paddingHorizontal: SHEET_PADDING, paddingBottom: 6, gap: 6 },
   content: { paddingHorizontal: SHEET_PADDING, paddingTop: 8, gap: 12 },
 });

@@ -5,6 +5,8 @@ import Svg from "react-native-svg";
 
 import { ActionButton } from "@/components/action-button";
 import { useColors } from "@/components/color-scheme";
+import { SheetFooter } from "@/components/sheet-footer";
+import { useIsLandscapePhone } from "@/components/use-is-landscape-phone";
 import type { Picture } from "@/display-list/picture/types";
 import { PictureContent } from "@/features/canvas-2d/components/picture-content";
 import type { Size } from "@/geometry/types";
@@ -23,12 +25,17 @@ export interface PreviewFormProps<Source> {
 export function PreviewFrame({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { canvasBackground: backgroundColor, separator: borderColor } = useColors();
+  const isCompact = useIsLandscapePhone();
   return (
     <View
       accessible
       role="img"
       aria-label={t("importing.preview")}
-      style={[styles.frame, { backgroundColor, borderColor }]}
+      style={[
+        styles.frame,
+        isCompact ? styles.compactFrame : styles.fullFrame,
+        { backgroundColor, borderColor },
+      ]}
     >
       {children}
     </View>
@@ -45,13 +52,17 @@ export function PreviewPicture({ picture, size }: { picture: Picture; size: Size
 }
 
 export function ConfirmButton({ label, onPress }: { label: string; onPress: () => void }) {
-  return <ActionButton label={label} onPress={onPress} style={styles.confirmButton} />;
+  return (
+    <SheetFooter>
+      <ActionButton label={label} onPress={onPress} />
+    </SheetFooter>
+  );
 }
 
 const styles = StyleSheet.create({
-  confirmButton: { marginTop: 8 },
+  fullFrame: { aspectRatio: PREVIEW_SIZE.width / PREVIEW_SIZE.height },
+  compactFrame: { height: 112 },
   frame: {
-    aspectRatio: PREVIEW_SIZE.width / PREVIEW_SIZE.height,
     borderRadius: 18,
     borderWidth: 1,
     overflow: "hidden",
