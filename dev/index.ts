@@ -9,6 +9,7 @@ import { AppRoot } from "@/app-root";
 import { suppressCanvasClicks } from "./phone-emulation/canvas-clicks";
 import { addDeviceFaults } from "./phone-emulation/device-faults";
 import { installGlLimits } from "./phone-emulation/gl-limits";
+import { installIncomingFiles } from "./phone-emulation/incoming-files";
 import { installMouseGestures } from "./phone-emulation/mouse-gestures";
 import { installSafeAreaInsets } from "./phone-emulation/safe-area-insets";
 import { installTextInputState } from "./phone-emulation/text-input-state";
@@ -23,5 +24,6 @@ suppressCanvasClicks();
 void createBrowserServices()
   .then(addDeviceFaults)
   .then((services) => {
+    installIncomingFiles(services.fileSystem);
     registerRootComponent(() => createElement(AppRoot, { services }));
   });

@@ -13,6 +13,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 /** Scenarios are driven at this size, and resized only for their pictures. */
 const DRIVING_SIZE = "390x844";
 const SIZES = process.env.SIZES?.split(",") ?? [DRIVING_SIZE, "360x640", "844x390", "1024x1366"];
+const TEXT_SIZE = process.env.TEXT_SIZE ?? "100%";
 const SETTLE_DURATION_MS = 350;
 
 /** The simulated phone: its storage, its settings, its faults and its screen. */
@@ -36,6 +37,7 @@ export class Device {
       files: projects.map((project) => [project.id, stringifyProject({ ...project, background })]),
     });
     await page.goto(url);
+    await page.addStyleTag({ content: `html { text-size-adjust: ${TEXT_SIZE} !important; }` });
   }
 
   async openProject(project: Project, settings: Partial<Settings> = {}) {
@@ -49,6 +51,19 @@ export class Device {
       ([key, value]) => localStorage.setItem(key, value),
       [DEVICE_FAULT_KEY, fault ?? ""],
     );
+  }
+
+  /** Opens `file` as another app would. */
+  async openFile({ name, bytes }: { name: string; bytes: Uint8Array }) {
+    const dataTransfer = await this.page.evaluateHandle(
+      ([fileName, content]) => {
+        const transfer = new DataTransfer();
+        transfer.items.add(new File([new Uint8Array(content)], fileName));
+        return transfer;
+      },
+      [name, Array.from(bytes)] as const,
+    );
+    await this.page.dispatchEvent("body", "drop", { dataTransfer });
   }
 
   /** Waits for sheets to open and for the frames that follow a layout. */

@@ -20,6 +20,43 @@ scenario("drawing", async ({ device, editor, page }) => {
   await device.captureState("drawing-number-refused");
 });
 
+scenario("precision", async ({ device, editor }) => {
+  await device.openProject(buildProject());
+  await editor.chooseTool("Lasso", "Rectangle");
+  await editor.tapPlane([0, 0]);
+  await editor.tapControls("Size");
+  await editor.pressKeys("4");
+  await device.captureState("drawing-size-keypad");
+});
+
+scenario("refused contour", async ({ device, editor }) => {
+  await device.openProject(buildProject());
+  await editor.chooseTool("Lasso", "Straight lines");
+  await editor.tapPlane([0, 0], [4, 3], [4, 0], [0, 3], [0, 0]);
+  await device.captureState("drawing-contour-refused");
+});
+
+scenario("transforms", async ({ device, editor }) => {
+  await device.openProject(buildTerrace());
+  await editor.dragScreen([66, 215], [380, 420]);
+  await device.captureState("inspector-several");
+  await editor.closeSheet();
+  for (const tool of ["Move", "Rotate", "Scale"]) {
+    await editor.chooseTool(tool);
+    await device.captureState(`transform-${tool.toLowerCase()}`);
+  }
+});
+
+scenario("editor error", async ({ device, editor, page }) => {
+  await device.openProject(buildProject());
+  await editor.chooseTool("Lasso", "Rectangle");
+  await editor.dragPlane([0, 0], [4, 3]);
+  await page.evaluate("void (String.prototype.padEnd = () => { throw new Error('injected') })");
+  await editor.tapControls("Project settings");
+  await editor.getControl("Retry").waitFor();
+  await device.captureState("editor-error");
+});
+
 scenario("annotations", async ({ device, editor, page }) => {
   await device.openProject(buildProject());
   await editor.chooseTool("Fill");

@@ -5,7 +5,7 @@ import { buildDxfFile, buildDxfLine, buildDxfRecord } from "@test/dxf-builder";
 import { CABINET_FILE, PLAN_FILE } from "@test/import-files";
 
 import { scenario } from "./device";
-import { buildSampleFlat, buildTerrace, LONG_NAME } from "./inputs";
+import { buildPortfolio, buildSampleFlat, buildTerrace, LONG_NAME } from "./inputs";
 
 const PARTLY_READABLE_FILE = {
   name: `${LONG_NAME}.dxf`,
@@ -31,12 +31,22 @@ scenario("import a drawing", async ({ device, editor, page }) => {
   await device.captureState("import-report");
 });
 
+scenario("incoming file", async ({ device, editor }) => {
+  await device.launchApp("/", buildPortfolio());
+  await editor.getControl("Search").waitFor();
+  await device.openFile(PLAN_FILE);
+  await editor.tapControls("Choose a project");
+  await device.captureState("import-destination");
+});
+
 scenario("inspect a drawing", async ({ device, editor }) => {
   await device.openProject(buildProject());
   await editor.tapControls("Import");
   await editor.chooseFiles("Choose a file", PLAN_FILE);
   await editor.tapControls("Place drawing");
-  await editor.getControl("Walls from the plan").waitFor();
+  await editor.tapControls("Walls from the plan");
+  await device.captureState("build-raise-walls");
+  await editor.tapControls("Close");
   await device.waitUntilSettled();
   await editor.tapScreen([200, 330]);
   await editor.tapControls("Expand");

@@ -1,7 +1,7 @@
 import { buildProject } from "@test/builders";
 
 import { scenario } from "./device";
-import { buildMassingStudy } from "./inputs";
+import { buildMassingStudy, buildSampleFlat } from "./inputs";
 
 scenario("render panels", async ({ device, editor }) => {
   await device.openProject(buildMassingStudy());
@@ -37,6 +37,14 @@ scenario("render materials and picture", async ({ device, editor, page }) => {
   await editor.tapControls("Save to Photos");
   await page.getByText("Lintel is not allowed").waitFor();
   await device.captureState("render-photos-denied");
+});
+
+scenario("render the sample flat", async ({ device, editor }) => {
+  await device.openProject(buildSampleFlat());
+  await editor.tapControls("Render", "Views");
+  await device.captureState("render-flat");
+  await editor.tapControls("Eye level");
+  await device.captureState("render-flat-eye-level");
 });
 
 scenario("nothing to render or export", async ({ device, editor }) => {

@@ -69,9 +69,18 @@ scenario("settings", async ({ device, editor, page }) => {
   await device.captureState("settings-about");
   await editor.tapControls("Open-source licences");
   await device.captureState("settings-licenses");
+  await editor.tapControls("@expo-google-fonts/mona-sans");
+  await device.captureState("settings-license-text");
   await page.goto("/unknown/route");
   await page.getByText("Nothing to open here").waitFor();
   await device.captureState("unknown-route");
+});
+
+scenario("route error", async ({ device, editor, page }) => {
+  await page.addInitScript("Date.prototype.toDateString = () => { throw new Error('injected') }");
+  await device.launchApp("/", [buildStair()]);
+  await editor.getControl("Retry").waitFor();
+  await device.captureState("route-error");
 });
 
 scenario("gesture guide", async ({ device, editor }) => {
