@@ -13,8 +13,13 @@ import { Magnifier } from "./magnifier";
 import { PathNode } from "./picture-content";
 import { SnapMarker } from "./snap-marker";
 
-function getErrorShapes({ contour, markers }: ErrorLocation): DraftShape[] {
+/** The error covers the draft's lines, but not its lengths. */
+function addErrorShapes(
+  shapes: readonly DraftShape[],
+  { contour, markers }: ErrorLocation,
+): DraftShape[] {
   return [
+    ...shapes.filter((shape) => shape.kind !== "length"),
     { kind: "path", rings: [contour], closed: true, tone: "error", isFilled: true },
     ...markers.map((point): DraftShape => ({
       kind: "handle",
@@ -22,6 +27,7 @@ function getErrorShapes({ contour, markers }: ErrorLocation): DraftShape[] {
       style: "pivot",
       tone: "error",
     })),
+    ...shapes.filter((shape) => shape.kind === "length"),
   ];
 }
 
@@ -54,7 +60,7 @@ function DraftLayer({ draft, shapes }: { draft: Draft; shapes: readonly DraftSha
 export function DraftOverlay() {
   const draft = useFeedbackState((state) => state.draft);
   const refusal = useFeedbackState((state) => state.refusal);
-  const shapes = refusal ? [...draft.shapes, ...getErrorShapes(refusal.location)] : draft.shapes;
+  const shapes = refusal ? addErrorShapes(draft.shapes, refusal.location) : draft.shapes;
   if (shapes.length === 0 && !draft.previewElements && !draft.cursor) return null;
   return <DraftLayer draft={draft} shapes={shapes} />;
 }
