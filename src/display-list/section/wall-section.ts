@@ -1,8 +1,9 @@
-import { getBounds, getBoundsArea } from "@/geometry/bounds";
+import { getBounds } from "@/geometry/bounds";
 import { removeCollinearPoints } from "@/geometry/collinear-points";
 import { clipToHalfPlane } from "@/geometry/contour-clipping";
 import { subtractInnerContours } from "@/geometry/inner-subtraction";
-import { getSignedArea, orientContour } from "@/geometry/polygon";
+import { orientContour } from "@/geometry/polygon";
+import { isUprightRectangle } from "@/geometry/shapes";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Contour } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";
@@ -14,15 +15,6 @@ import type { DrawingView } from "../types";
 import type { ProjectedEdge } from "./coincident-edges";
 import { type MeshProjection, projectMesh } from "./project-mesh";
 import { getMaxKeptZ } from "./view-space";
-
-/** A contour that covers more than this fraction of its bounds is a rectangle. */
-const MIN_RECTANGLE_COVERAGE = 1 - 1e-6;
-
-function isUprightRectangle(contour: Contour): boolean {
-  return (
-    Math.abs(getSignedArea(contour)) > getBoundsArea(getBounds(contour)) * MIN_RECTANGLE_COVERAGE
-  );
-}
 
 /** Returns null when the part of an opening below `cutHeight` is no rectangle. */
 function cutFootprint(
