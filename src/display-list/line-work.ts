@@ -32,8 +32,24 @@ const getPolylineSegments = memoizeByIdentity((polyline: Polyline): (OutlineSegm
   });
 });
 
-/** Returns the indices of the paths on visible layers whose bounds meet `fileBounds`. */
+/** Returns the indices of the item's paths on visible layers. */
+export function listVisiblePaths({
+  drawing,
+  layerVisibility,
+  pathRange,
+}: ImportedDrawingItem): number[] {
+  const { pathLayerIndices } = drawing;
+  const { start = 0, end = pathLayerIndices.length } = pathRange ?? {};
+  const indices: number[] = [];
+  for (let index = start; index < end; index++) {
+    if (layerVisibility[pathLayerIndices[index]]) indices.push(index);
+  }
+  return indices;
+}
+
+/** Like `listVisiblePaths`, but of a whole drawing only those whose bounds meet `fileBounds`. */
 export function findVisiblePaths(item: ImportedDrawingItem, fileBounds: Bounds): number[] {
+  if (item.pathRange) return listVisiblePaths(item);
   const { pathIndex, pathLayerIndices } = item.drawing;
   const { minX, minY, maxX, maxY } = fileBounds;
   const isVisible = (index: number) => item.layerVisibility[pathLayerIndices[index]];

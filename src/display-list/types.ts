@@ -62,6 +62,8 @@ export interface ImportedDrawingItem {
   readonly matrix: Matrix2;
   /** True for a drawing behind the plane, such as the floor below. */
   readonly isFaint: boolean;
+  /** Limits the item to the paths from `start` up to, but excluding, `end`. */
+  readonly pathRange?: { readonly start: number; readonly end: number };
 }
 
 export interface ImageItem {
@@ -93,8 +95,8 @@ export interface RoomTagItem {
   /** In square metres. Null for a room that is not enclosed. */
   readonly area: number | null;
   readonly center: Point2;
-  /** Of the room's bounds, in metres. */
-  readonly roomSize: Point2;
+  /** The room's bounds, narrowed to the walls on the left and right of `center`. */
+  readonly clearBounds: Bounds;
 }
 
 export type DisplayItem =

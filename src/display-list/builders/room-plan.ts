@@ -1,11 +1,12 @@
-import { expandBounds, getBounds, getBoundsCorners, getBoundsSize } from "@/geometry/bounds";
+import { expandBounds, getBounds, getBoundsCorners } from "@/geometry/bounds";
 import { removeCollinearPoints } from "@/geometry/collinear-points";
 import { transformPoint2, transformPolygon } from "@/geometry/matrix2";
 import { orientContour } from "@/geometry/polygon";
+import { indexPolygon } from "@/geometry/scanline-index";
 import { getSegments } from "@/geometry/segment";
 import { getCornerFlags } from "@/geometry/shapes";
 import { GAP_TOLERANCE, PLANE_TOLERANCE } from "@/geometry/tolerances";
-import type { Contour, Segment } from "@/geometry/types";
+import type { Bounds, Contour, Point2, Segment } from "@/geometry/types";
 import { arePointsEqual, getDistance, subtractVectors } from "@/geometry/vector2";
 import { getRoomArea, type ResolvedRoom } from "@/model/building/room";
 import { getFloorFills } from "@/model/building/room-floor";
@@ -56,6 +57,16 @@ function getDimensionItems(boundary: Contour): DimensionItem[] {
     }));
 }
 
+function getClearBounds(boundary: Contour, center: Point2): Bounds {
+  const bounds = getBounds(boundary);
+  const crossings = indexPolygon({ boundary, holes: [] }).findIntervals(center[1]);
+  const rightIndex = crossings.findIndex((x) => x > center[0]);
+  const isInside = rightIndex % 2 === 1;
+  return isInside
+    ? { ...bounds, minX: crossings[rightIndex - 1], maxX: crossings[rightIndex] }
+    : bounds;
+}
+
 /** A room that its walls no longer enclose keeps its name, so that it can be moved or deleted. */
 export function buildRoomPlan(room: ResolvedRoom, view: DrawingView): ElementDrawing | null {
   const matrix = getLevelMatrix(room.level, view);
@@ -70,7 +81,13 @@ export function buildRoomPlan(room: ResolvedRoom, view: DrawingView): ElementDra
   const items: DisplayItem[] = [
     ...getFloorFills(room).map((fill) => ({ kind: "fill" as const, fill, matrix, isTint: true })),
     ...(room.region && room.hasDimensions ? getDimensionItems(region.boundary) : []),
-    { kind: "room-tag", name: room.name, area, center, roomSize: getBoundsSize(bounds) },
+    {
+      kind: "room-tag",
+      name: room.name,
+      area,
+      center,
+      clearBounds: getClearBounds(region.boundary, center),
+    },
   ];
   return { element: room, bounds, items, areas: [region], stackingOrder: -Number.MAX_VALUE };
 }

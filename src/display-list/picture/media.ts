@@ -14,6 +14,8 @@ export interface MediumLimits {
   readonly maxTextCount: number;
   /** Multiplies every line weight. */
   readonly lineWidthScale: number;
+  /** When true, a text that does not fit can be left out, because zooming in shows it. */
+  readonly isZoomable: boolean;
 }
 
 const SCREEN_LIMITS: MediumLimits = {
@@ -24,6 +26,18 @@ const SCREEN_LIMITS: MediumLimits = {
   annotationFontSize: 12,
   maxTextCount: 300,
   lineWidthScale: 1,
+  isZoomable: true,
+};
+
+const PAPER_LIMITS: MediumLimits = {
+  stepsPerPoint: 100,
+  minFeatureSize: 0.05,
+  minHatchSpacing: 1.2,
+  minFontSize: 1,
+  annotationFontSize: 8,
+  maxTextCount: Infinity,
+  lineWidthScale: 0.5,
+  isZoomable: false,
 };
 
 export const MEDIUM_LIMITS: Record<PictureOptions["medium"], MediumLimits> = {
@@ -31,13 +45,7 @@ export const MEDIUM_LIMITS: Record<PictureOptions["medium"], MediumLimits> = {
   /** It is painted at every pointer move, so it leaves out what cannot be snapped to. */
   magnifier: { ...SCREEN_LIMITS, minHatchSpacing: Infinity, maxTextCount: 0 },
   miniature: { ...SCREEN_LIMITS, maxTextCount: 0, lineWidthScale: 0.6 },
-  paper: {
-    stepsPerPoint: 100,
-    minFeatureSize: 0.05,
-    minHatchSpacing: 1.2,
-    minFontSize: 1,
-    annotationFontSize: 8,
-    maxTextCount: Infinity,
-    lineWidthScale: 0.5,
-  },
+  paper: PAPER_LIMITS,
+  /** A sheet on screen, where it has a fraction of its size. */
+  preview: { ...PAPER_LIMITS, stepsPerPoint: 10, minFeatureSize: 1, maxTextCount: 300 },
 };

@@ -10,6 +10,7 @@ import {
   getPerpendicular,
   getUnitVector,
   scaleVector,
+  subtractVectors,
 } from "@/geometry/vector2";
 import { CAP_HEIGHT_RATIO, estimateTextWidth } from "@/model/label";
 import { formatDimensionLength, type LengthFormat } from "@/model/units";
@@ -22,6 +23,9 @@ import type { PaintedItem, PictureOptions, PicturePath, PictureText } from "./ty
 
 const LINE_WIDTH = 0.75;
 const TICK_WIDTH = 1.6;
+
+/** In points. A dimension line with a smaller offset lies on its measured points. */
+const MIN_OFFSET = 0.1;
 
 // As fractions of the font size.
 export const TICK_HALF_LENGTH = 0.42;
@@ -86,7 +90,10 @@ export function layOutDimensionLines(
   return { lines: [dimensionLine, ...extensionLines], ticks };
 }
 
-/** Handles a text that is too long for its line: paper must show it, and a screen can be zoomed. */
+/**
+ * Moves a text that would lie across what it measures to the far side of its line. A text that is
+ * too long for its line must show on paper, whereas a screen can be zoomed.
+ */
 function fitText(
   centeredText: PictureText,
   origins: readonly Point2[],
@@ -97,14 +104,24 @@ function fitText(
   const lineLength = getDistance(ends[0], ends[1]);
   if (medium === "screen" && lineLength < estimateTextWidth(text.slice(0, 4), fontSize) / 3)
     return [];
-  if (medium !== "paper" || lineLength > estimateTextWidth(text, fontSize)) return [centeredText];
+
+  const downward = getPerpendicular(getUnitVector(rotation));
+  const midpoint = getMidpoint(ends[0], ends[1]);
+  const offsetBelow = getDotProduct(
+    subtractVectors(midpoint, getMidpoint(origins[0], origins[1])),
+    downward,
+  );
+  const isBelow = offsetBelow > MIN_OFFSET;
+  if (MEDIUM_LIMITS[medium].isZoomable || lineLength > estimateTextWidth(text, fontSize)) {
+    const textHeight = (TEXT_GAP + CAP_HEIGHT_RATIO) * fontSize;
+    if (!isBelow || offsetBelow > textHeight) return [centeredText];
+    return [{ ...centeredText, position: addScaledVector(midpoint, downward, textHeight) }];
+  }
 
   // The text moves past the ends of the extension lines.
-  const downward = getPerpendicular(getUnitVector(rotation));
-  const isBelow = getDotProduct(getDirection(origins[0], ends[0]), downward) > 0;
   const clearance = OVERSHOOT + EXTENSION_GAP;
   const baseline = isBelow ? clearance + CAP_HEIGHT_RATIO : -clearance;
-  const position = addScaledVector(getMidpoint(ends[0], ends[1]), downward, baseline * fontSize);
+  const position = addScaledVector(midpoint, downward, baseline * fontSize);
   return [
     { ...centeredText, position, step: scaleVector(downward, isBelow ? fontSize : -fontSize) },
   ];

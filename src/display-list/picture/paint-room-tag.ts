@@ -1,5 +1,6 @@
-import { getMeanScale2, transformPoint2 } from "@/geometry/matrix2";
-import { scaleVector } from "@/geometry/vector2";
+import { getBoundsCenter, getBoundsSize, transformBounds } from "@/geometry/bounds";
+import { transformPoint2 } from "@/geometry/matrix2";
+import { clampNumber } from "@/geometry/scalar";
 import { mixColors } from "@/model/color";
 import { CAP_HEIGHT_RATIO, estimateTextWidth, LINE_HEIGHT_RATIO } from "@/model/label";
 import { formatArea } from "@/model/units";
@@ -15,13 +16,14 @@ const AREA_FONT_SCALE = 0.9;
 const MAX_OVERFLOW_RATIO = 1.15;
 
 /**
- * The tag has a fixed size in the picture, so it is legible at every zoom. In a room that is too
- * small for that it shrinks a little, then loses its area, and then its name.
+ * The tag has a fixed size in the picture, so it is legible at every zoom, and it moves sideways to
+ * clear a wall. In a room that is too small it shrinks a little, then loses its area, then its name.
  */
 export function paintRoomTag(item: RoomTagItem, options: PictureOptions): PictureText[] {
   const { palette, matrix, lengthFormat } = options;
-  const { annotationFontSize } = MEDIUM_LIMITS[options.medium];
-  const [roomWidth, roomHeight] = scaleVector(item.roomSize, getMeanScale2(matrix));
+  const { annotationFontSize, isZoomable } = MEDIUM_LIMITS[options.medium];
+  const roomBounds = transformBounds(matrix, item.clearBounds);
+  const [roomWidth, roomHeight] = getBoundsSize(roomBounds);
   const lines = [{ text: item.name, scale: 1, color: palette.ink, isBold: true }];
   if (item.area !== null) {
     lines.push({
@@ -35,7 +37,7 @@ export function paintRoomTag(item: RoomTagItem, options: PictureOptions): Pictur
   const minFontSize = annotationFontSize * MIN_FONT_SCALE;
   const fittingLineCount = Math.floor(Math.min(roomWidth / 2, roomHeight / 1.5) / minFontSize);
   // On screen a line much wider than its room would cover its neighbours, and zooming in shows it.
-  const maxWidth = options.medium === "paper" ? Infinity : roomWidth * MAX_OVERFLOW_RATIO;
+  const maxWidth = isZoomable ? roomWidth * MAX_OVERFLOW_RATIO : Infinity;
   const shownLines = lines
     .slice(0, fittingLineCount)
     .filter(({ text, scale }) => estimateTextWidth(text, minFontSize * scale) <= maxWidth);
@@ -44,7 +46,11 @@ export function paintRoomTag(item: RoomTagItem, options: PictureOptions): Pictur
   );
   const fontSize = Math.max(Math.min(annotationFontSize, ...fittingSizes), minFontSize);
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;
-  const [x, y] = transformPoint2(matrix, item.center);
+  const [centerX, y] = transformPoint2(matrix, item.center);
+  const lineWidths = shownLines.map(({ text, scale }) => estimateTextWidth(text, fontSize * scale));
+  const maxShift = Math.max(0, roomWidth - Math.max(...lineWidths)) / 2;
+  const [middleX] = getBoundsCenter(roomBounds);
+  const x = clampNumber(centerX, middleX - maxShift, middleX + maxShift);
   const firstBaseline =
     y + (fontSize * CAP_HEIGHT_RATIO - (shownLines.length - 1) * lineHeight) / 2;
   return shownLines.map(({ scale, ...line }, index) => ({

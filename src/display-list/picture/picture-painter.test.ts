@@ -1,6 +1,16 @@
 import { GROUND_PLANE } from "@/geometry/plane";
 import { createRectangle } from "@/geometry/shapes";
-import { buildDimension, buildFill, buildLabel, buildLayer, buildStroke } from "@test/builders";
+import { resolveBuilding } from "@/model/building/building-index";
+import { estimateTextWidth } from "@/model/label";
+import {
+  buildDimension,
+  buildFill,
+  buildLabel,
+  buildLayer,
+  buildProject,
+  buildStroke,
+} from "@test/builders";
+import { buildRoom, buildRoomWalls } from "@test/building-fixtures";
 import { toPoints } from "@test/points";
 
 import { DrawingIndex } from "../drawing-index";
@@ -70,6 +80,24 @@ test("the text of a dimension drawn from right to left is upright", () => {
   const { texts } = paintElements([buildDimension({ start: [4, 0], end: [0, 0] })]);
 
   expect(texts).toMatchObject([{ text: "4.00", rotation: 0 }]);
+});
+
+test.each([
+  ["above its line when it has room", -0.5, 445.2],
+  ["below its line when it would cover what it measures", -0.05, 418.2],
+])("a dimension's text stands %s", (_, offset, expectedY) => {
+  const { texts } = paintElements([buildDimension({ start: [0, 0], end: [4, 0], offset })]);
+
+  expect(texts[0].position[1]).toBeCloseTo(expectedY, 0);
+});
+
+test("a room's tag moves away from a wall that it would cover", () => {
+  const room = buildRoom({ name: "Bedroom", position: [3.95, 1] });
+  const { rooms } = resolveBuilding(buildProject({ walls: buildRoomWalls(), rooms: [room] }));
+
+  const [{ position, fontSize }] = paintElements(rooms).texts;
+
+  expect(position[0] + estimateTextWidth("Bedroom", fontSize) / 2).toBeLessThanOrEqual(400);
 });
 
 test("at most 300 texts are drawn", () => {

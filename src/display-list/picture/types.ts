@@ -69,7 +69,7 @@ export interface PictureOptions {
   readonly size: Size;
   readonly palette: Palette;
   readonly lengthFormat: LengthFormat;
-  readonly medium: "screen" | "magnifier" | "miniature" | "paper";
+  readonly medium: "screen" | "magnifier" | "miniature" | "paper" | "preview";
 }
 
 /** One display item after painting. */

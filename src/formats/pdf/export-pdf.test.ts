@@ -7,8 +7,9 @@
 import { decodePDFRawStream, PDFDocument, PDFRawStream } from "@cantoo/pdf-lib";
 
 import { getBounds, getBoundsSize } from "@/geometry/bounds";
-import { buildFill, buildLabel, buildStroke } from "@test/builders";
+import { buildFill, buildImportedAsset, buildLabel, buildStroke } from "@test/builders";
 import { buildSampleFlat } from "@test/building-fixtures";
+import { buildDxfLine, buildDxfRecord, parseDxfContent } from "@test/dxf-builder";
 import { buildExportSource } from "@test/export-sources";
 
 import { nodeBundledAssets } from "../../../dev/services/node-bundled-assets";
@@ -49,6 +50,29 @@ test("prints 4 m at 1:50 as 80 mm", async () => {
     Number(y),
   ]);
   expect(getBoundsSize(getBounds(points)).map(toMillimeters)).toEqual([80, 60]);
+});
+
+test("prints each line and text of a drawing that takes many time slices once", async () => {
+  const lines = Array.from({ length: 12_000 }, (_, index) =>
+    buildDxfLine([0, index / 1000], [5, index / 1000]),
+  );
+  const texts = Array.from({ length: 600 }, () =>
+    buildDxfRecord("TEXT", { 1: "A", 10: [1, 1], 40: 1 }),
+  );
+  const drawing = parseDxfContent({ entities: [...lines, ...texts] });
+  const asset = buildImportedAsset({ unitScale: 1 });
+  const source = buildExportSource(
+    { importedAssets: [asset] },
+    new Map([[asset.storedPath, { kind: "drawing", drawing }]]),
+  );
+
+  const file = await exportPdf(source, DEFAULT_PAGE_SETUP, nodeBundledAssets);
+
+  // The drawing ends with its last text, and the frame follows it.
+  const [operators] = (await readStreams(file)).split("ET\nQ");
+  expect([/ m\n\S+ \S+ l\n/g, /\nBT\n/g].map((pattern) => operators.match(pattern).length)).toEqual(
+    [12_000, 600],
+  );
 });
 
 test.each([

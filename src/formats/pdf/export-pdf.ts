@@ -3,6 +3,7 @@ import type { BundledAssets } from "@/services/services";
 import { ExportError } from "../export-error";
 import type { ExportSource } from "../export-source";
 import {
+  mapTasks,
   type PausableTask,
   runInTimeSlices,
   scaleProgress,
@@ -24,11 +25,8 @@ function* paintPages(
   setup: PageSetup,
 ): PausableTask<{ layout: PageLayout; pages: Page[] }> {
   const layout = yield* scaleProgress(layOutPages(source, setup), 0, 0.5);
-  const pages: Page[] = [];
-  while (pages.length < layout.contents.length) {
-    pages.push(paintPage(source, layout, pages.length));
-    yield (1 + pages.length / layout.contents.length) / 2;
-  }
+  const painting = mapTasks(layout.contents, (_, index) => paintPage(source, layout, index));
+  const pages = yield* scaleProgress(painting, 0.5, 1);
   return { layout, pages };
 }
 

@@ -12,7 +12,8 @@ import { METERS_PER_UNIT } from "@/model/units";
 import { buildPlaneDrawings } from "../drawing-planes";
 import { findLargestScale } from "../drawing-scales";
 import type { ExportSource } from "../export-source";
-import { mapTasks, type PausableTask } from "../time-slices";
+import { mapTasks, type PausableTask, scaleProgress } from "../time-slices";
+import { splitDrawing } from "./drawing-parts";
 import { layOutFrame } from "./page-frame";
 import { listPageViews, type PageView } from "./page-views";
 import { getPaperSize, type Orientation, type PaperName } from "./paper";
@@ -58,8 +59,13 @@ const contentsByView = new WeakMap<PageView, PageContent>();
 function* getPageContent(view: PageView, { elements }: ExportSource): PausableTask<PageContent> {
   const cachedContent = contentsByView.get(view);
   if (cachedContent) return cachedContent;
-  const drawings = yield* buildPlaneDrawings(view.plane, elements);
-  const bounds = drawings.map(getPrintedBounds).reduce(mergeBounds, EMPTY_BOUNDS);
+  const wholeDrawings = yield* scaleProgress(buildPlaneDrawings(view.plane, elements), 0, 0.8);
+  const drawings = wholeDrawings.filter((drawing) => !drawing.isHidden).flatMap(splitDrawing);
+  let bounds = EMPTY_BOUNDS;
+  for (let index = 0; index < drawings.length; index++) {
+    bounds = mergeBounds(bounds, getPrintedBounds(drawings[index]));
+    yield 0.8 + (0.2 * index) / drawings.length;
+  }
   const content = { ...view, drawings, bounds };
   contentsByView.set(view, content);
   return content;

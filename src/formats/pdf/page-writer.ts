@@ -1,5 +1,4 @@
 import * as pdfLib from "@cantoo/pdf-lib";
-import { strToU8, zlibSync } from "three/examples/jsm/libs/fflate.module.js";
 
 import type {
   Picture,
@@ -11,19 +10,15 @@ import { getBoundsSize } from "@/geometry/bounds";
 import type { Bounds } from "@/geometry/types";
 import { addScaledVector, getUnitVector } from "@/geometry/vector2";
 
-import type { PausableTask } from "../time-slices";
+import { type PausableTask, scaleProgress } from "../time-slices";
+import { ContentStream } from "./content-stream";
 import type { FontSet } from "./font-set";
 
 /** The fraction of a text's width that lies before its position. */
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
-/** Rewrites a picture's path as text, since an operator object per vertex is slow on a phone. */
-function toPathOperators(pathData: string): string {
-  return pathData
-    .replace(/M(\S+ [-\d.]+)/g, "\n$1 m")
-    .replace(/L(\S+ [-\d.]+)/g, "\n$1 l")
-    .replace(/Z/g, "\nh");
-}
+/** Writing a text takes about as long as writing this many characters of path data. */
+const TEXT_COST = 300;
 
 function toColor(hexColor: string): pdfLib.Color {
   return pdfLib.colorString(hexColor).rgb;
@@ -31,15 +26,15 @@ function toColor(hexColor: string): pdfLib.Color {
 
 /** Writes pictures into the content stream of one page. */
 export class PageWriter {
-  private readonly operators: (pdfLib.PDFOperator | string)[] = [];
+  private readonly stream = new ContentStream();
   private readonly fontKeys = new Map<pdfLib.PDFRef, pdfLib.PDFName>();
-  private readonly shadings: Record<string, pdfLib.PDFDict> = {};
+  private readonly shadings = new Map<string, pdfLib.PDFDict>();
 
   constructor(
     private readonly page: pdfLib.PDFPage,
     private readonly fonts: FontSet,
   ) {
-    this.operators.push(
+    this.stream.addOperators(
       // A picture's Y points down, and a PDF's up.
       pdfLib.concatTransformationMatrix(1, 0, 0, -1, 0, page.getHeight()),
       pdfLib.setLineCap(pdfLib.LineCapStyle.Round),
@@ -48,71 +43,91 @@ export class PageWriter {
   }
 
   *addPicture({ shapes, texts }: Picture, clipBounds?: Bounds): PausableTask<void> {
-    const { operators } = this;
-    operators.push(pdfLib.pushGraphicsState());
+    const { stream } = this;
+    stream.addOperators(pdfLib.pushGraphicsState());
     if (clipBounds) {
       const rectangle = pdfLib.rectangle(
         clipBounds.minX,
         clipBounds.minY,
         ...getBoundsSize(clipBounds),
       );
-      operators.push(rectangle, pdfLib.clip(), pdfLib.endPath());
+      stream.addOperators(rectangle, pdfLib.clip(), pdfLib.endPath());
     }
-    for (const shape of shapes) {
-      operators.push(pdfLib.pushGraphicsState());
-      if (shape.kind === "path") this.addPath(shape);
-      if (shape.kind === "gradient") this.addGradient(shape);
-      operators.push(pdfLib.popGraphicsState());
+    const paths = shapes.filter((shape) => shape.kind !== "image");
+    const totalLength = paths.reduce(
+      (sum, path) => sum + path.pathData.length,
+      texts.length * TEXT_COST,
+    );
+    let writtenLength = 0;
+    for (const shape of paths) {
+      const startFraction = writtenLength / totalLength;
+      writtenLength += shape.pathData.length;
+      stream.addOperators(pdfLib.pushGraphicsState());
+      const task = shape.kind === "path" ? this.addPath(shape) : this.addGradient(shape);
+      yield* scaleProgress(task, startFraction, writtenLength / totalLength);
+      stream.addOperators(pdfLib.popGraphicsState());
     }
     for (let index = 0; index < texts.length; index++) {
       this.addText(texts[index]);
-      yield index / texts.length;
+      yield (writtenLength + index * TEXT_COST) / totalLength;
     }
-    operators.push(pdfLib.popGraphicsState());
+    stream.addOperators(pdfLib.popGraphicsState());
   }
 
   finishPage(): void {
     const { doc, node } = this.page;
     node
       .normalizedEntries()
-      .Resources.set(pdfLib.PDFName.of("Shading"), doc.context.obj(this.shadings));
-    // The library's own `flateStream` takes several times as long to save a tenth of the size.
-    const content = zlibSync(strToU8(this.operators.join("\n")), { level: 1 });
-    const stream = doc.context.stream(content, { Filter: "FlateDecode" });
+      .Resources.set(
+        pdfLib.PDFName.of("Shading"),
+        doc.context.obj(Object.fromEntries(this.shadings)),
+      );
+    const stream = doc.context.stream(this.stream.finishStream(), { Filter: "FlateDecode" });
     node.addContentStream(doc.context.register(stream));
   }
 
-  private addPath({ pathData, style }: PicturePath): void {
+  private *addPath({ pathData, style }: PicturePath): PausableTask<void> {
     const { fill, stroke, fillOpacity = 1, strokeOpacity = 1, strokeWidth = 1, dashArray } = style;
     if (!fill && !stroke) return;
-    const { operators, page } = this;
+    const { stream, page } = this;
     if (fillOpacity < 1 || strokeOpacity < 1) {
       const state = page.doc.context.obj({ Type: "ExtGState", ca: fillOpacity, CA: strokeOpacity });
-      operators.push(pdfLib.setGraphicsState(page.node.newExtGState("Opacity", state)));
+      stream.addOperators(pdfLib.setGraphicsState(page.node.newExtGState("Opacity", state)));
     }
-    if (fill) operators.push(pdfLib.setFillingColor(toColor(fill)));
+    if (fill) stream.addOperators(pdfLib.setFillingColor(toColor(fill)));
     if (stroke)
-      operators.push(pdfLib.setStrokingColor(toColor(stroke)), pdfLib.setLineWidth(strokeWidth));
-    if (dashArray) operators.push(pdfLib.setDashPattern([...dashArray], 0));
-    operators.push(toPathOperators(pathData));
-    if (fill && stroke) operators.push(pdfLib.fillAndStroke());
-    else operators.push(fill ? pdfLib.fill() : pdfLib.stroke());
+      stream.addOperators(
+        pdfLib.setStrokingColor(toColor(stroke)),
+        pdfLib.setLineWidth(strokeWidth),
+      );
+    if (dashArray) stream.addOperators(pdfLib.setDashPattern([...dashArray], 0));
+    yield* stream.addPathData(pathData);
+    if (fill && stroke) stream.addOperators(pdfLib.fillAndStroke());
+    else stream.addOperators(fill ? pdfLib.fill() : pdfLib.stroke());
   }
 
-  private addGradient({ pathData, start, end, startColor, endColor }: PictureGradient): void {
-    const name = `Gradient${this.operators.length}`;
+  private *addGradient({
+    pathData,
+    start,
+    end,
+    startColor,
+    endColor,
+  }: PictureGradient): PausableTask<void> {
+    const name = `Gradient${this.shadings.size}`;
     const [C0, C1] = [startColor, endColor].map((color) =>
       pdfLib.colorToComponents(toColor(color)),
     );
     // An axial shading with a linear function.
-    this.shadings[name] = this.page.doc.context.obj({
+    const shading = this.page.doc.context.obj({
       ShadingType: 2,
       ColorSpace: "DeviceRGB",
       Coords: [...start, ...end],
       Extend: [true, true],
       Function: { FunctionType: 2, Domain: [0, 1], C0, C1, N: 1 },
     });
-    this.operators.push(toPathOperators(pathData), pdfLib.clip(), pdfLib.endPath(), `/${name} sh`);
+    this.shadings.set(name, shading);
+    yield* this.stream.addPathData(pathData);
+    this.stream.addOperators(pdfLib.clip(), pdfLib.endPath(), `/${name} sh`);
   }
 
   private addText(line: PictureText): void {
@@ -125,7 +140,7 @@ export class PageWriter {
       [cosine, sine],
       -width * ANCHOR_FRACTIONS[line.anchor],
     );
-    this.operators.push(
+    this.stream.addOperators(
       pdfLib.beginText(),
       pdfLib.setFillingColor(toColor(line.color)),
       pdfLib.setTextMatrix(cosine, sine, sine, -cosine, ...start),
@@ -134,11 +149,11 @@ export class PageWriter {
       const { ref } = font.pdfFont;
       const fontKey = this.fontKeys.get(ref) ?? this.page.node.newFontDictionary("Font", ref);
       this.fontKeys.set(ref, fontKey);
-      this.operators.push(
+      this.stream.addOperators(
         pdfLib.setFontAndSize(fontKey, fontSize),
         pdfLib.showText(font.encodeText(text)),
       );
     }
-    this.operators.push(pdfLib.endText());
+    this.stream.addOperators(pdfLib.endText());
   }
 }

@@ -7,11 +7,8 @@ import { paintPage } from "./paint-page";
 
 function paintPlan(project) {
   const source = buildExportSource(project);
-  return paintPage(
-    source,
-    runToCompletion(layOutPages(source, { ...DEFAULT_PAGE_SETUP, scale: 50 })),
-    0,
-  );
+  const layout = runToCompletion(layOutPages(source, { ...DEFAULT_PAGE_SETUP, scale: 50 }));
+  return runToCompletion(paintPage(source, layout, 0));
 }
 
 const findText = (picture, text) => picture.texts.find((line) => line.text === text);

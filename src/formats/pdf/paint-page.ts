@@ -9,6 +9,7 @@ import { METERS_PER_UNIT } from "@/model/units";
 
 import { isFlatElement } from "../drawing-planes";
 import type { ExportSource } from "../export-source";
+import type { PausableTask } from "../time-slices";
 import { MILLIMETERS_TO_POINTS } from "./frame-painter";
 import { layOutFrame, paintFrame } from "./page-frame";
 import type { PageContent, PageLayout } from "./page-layout";
@@ -52,11 +53,12 @@ function paintGroundLine(
   return [{ kind: "path", pathData: writer.getPathData(), style }];
 }
 
-export function paintPage(
+export function* paintPage(
   { project, lengthFormat, labels }: ExportSource,
   { paperName, orientation, scale, contents }: PageLayout,
   pageIndex: number,
-): Page {
+  medium: "paper" | "preview" = "paper",
+): PausableTask<Page> {
   const content = contents[pageIndex];
   const paperSize = getPaperSize(paperName, orientation);
   const drawingArea = transformBounds(MILLIMETERS_TO_POINTS, layOutFrame(paperSize).drawingArea);
@@ -65,12 +67,11 @@ export function paintPage(
     size: toPointSize(paperSize),
     palette: PAPER_PALETTE,
     lengthFormat,
-    medium: "paper",
+    medium,
   };
-  const { shapes, texts } = new PicturePainter(options).paintDrawings(
-    content.drawings,
-    project.layers,
-  );
+  const painter = new PicturePainter(options);
+  yield* painter.prepareDrawings(content.drawings, project.layers);
+  const { shapes, texts } = painter.paintDrawings(content.drawings, project.layers);
   return {
     title: content.title,
     size: options.size,

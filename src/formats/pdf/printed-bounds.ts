@@ -1,3 +1,4 @@
+import { listVisiblePaths } from "@/display-list/line-work";
 import type { ElementDrawing, ImportedDrawingItem } from "@/display-list/types";
 import { EMPTY_BOUNDS, mergeBounds, transformBounds } from "@/geometry/bounds";
 import { composeMatrix2, multiplyMatrices2 } from "@/geometry/matrix2";
@@ -18,11 +19,11 @@ function getTextBounds(text: DrawingText, matrix: Matrix2): Bounds {
   return transformBounds(textMatrix, { minX, minY, maxX: minX + width, maxY: minY + height });
 }
 
-function getPathBounds({ drawing, layerVisibility, matrix }: ImportedDrawingItem): Bounds {
-  const { coordinates, pathOffsets, pathLayerIndices } = drawing;
+function getPathBounds(item: ImportedDrawingItem): Bounds {
+  const { matrix } = item;
+  const { coordinates, pathOffsets } = item.drawing;
   let { minX, minY, maxX, maxY } = EMPTY_BOUNDS;
-  for (let pathIndex = 0; pathIndex < pathLayerIndices.length; pathIndex++) {
-    if (!layerVisibility[pathLayerIndices[pathIndex]]) continue;
+  for (const pathIndex of listVisiblePaths(item)) {
     for (let index = pathOffsets[pathIndex]; index < pathOffsets[pathIndex + 1]; index++) {
       const fileX = coordinates[index * 2];
       const fileY = coordinates[index * 2 + 1];

@@ -2,6 +2,7 @@ import type { editor as english } from "../en/editor";
 
 export const editor = {
   canvas: "Zeichenfläche",
+  preparingView: "Ansicht wird aufgebaut …",
   readout: "Abstand und Koordinaten",
   opening: "Projekt wird geöffnet",
   openFailed: "Dieses Projekt konnte nicht geöffnet werden",

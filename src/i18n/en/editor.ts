@@ -1,5 +1,6 @@
 export const editor = {
   canvas: "Drawing canvas",
+  preparingView: "Preparing the view…",
   readout: "Distance and coordinates",
   opening: "Opening the project",
   openFailed: "This project could not be opened",

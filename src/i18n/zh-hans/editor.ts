@@ -2,6 +2,7 @@ import type { editor as english } from "../en/editor";
 
 export const editor = {
   canvas: "绘图区",
+  preparingView: "正在生成视图…",
   readout: "距离和坐标",
   opening: "正在打开项目",
   openFailed: "无法打开此项目",

@@ -1,15 +1,16 @@
-import { useId, useMemo, useState } from "react";
+import { memo, useCallback, useId, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { ClipPath, Defs, G, Rect } from "react-native-svg";
 
 import { AppText } from "@/components/app-text";
 import { useColors } from "@/components/color-scheme";
 import { IconButton } from "@/components/icon-button";
+import { ProgressBar } from "@/components/progress-bar";
 import { Row } from "@/components/row";
 import { SHADOWS } from "@/constants/layout";
-import { MEDIUM_LIMITS } from "@/display-list/picture/media";
 import { PictureContent } from "@/features/canvas-2d/components/picture-content";
+import { usePausableTask } from "@/features/editor/hooks/use-pausable-task";
 import type { ExportSource } from "@/formats/export-source";
 import type { PageLayout } from "@/formats/pdf/page-layout";
 import { paintPage } from "@/formats/pdf/paint-page";
@@ -26,11 +27,10 @@ const MAX_HEIGHT = 290;
 /** The status bar, the title, the page setup and the Share button. */
 const SURROUNDING_HEIGHT = 460;
 
-function PageImage({ page, maxSize }: { page: Page; maxSize: Size }) {
+const PageImage = memo(function PageImage({ page, maxSize }: { page: Page; maxSize: Size }) {
   const { t } = useTranslation();
   const clipId = useId();
   const { size, drawingArea } = page;
-  const { shapes, texts } = page.drawing;
   const zoom = Math.min(maxSize.width / size.width, maxSize.height / size.height);
   const [clipWidth, clipHeight] = getBoundsSize(drawingArea);
   return (
@@ -51,27 +51,49 @@ function PageImage({ page, maxSize }: { page: Page; maxSize: Size }) {
           </ClipPath>
         </Defs>
         <G clipPath={`url(#${clipId})`}>
-          <PictureContent
-            picture={{ shapes, texts: texts.slice(0, MEDIUM_LIMITS.screen.maxTextCount) }}
-          />
+          <PictureContent picture={page.drawing} />
         </G>
         <PictureContent picture={page.frame} />
       </Svg>
     </View>
   );
+});
+
+function PreviewProgress({ fraction = 0 }: { fraction?: number }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.progress}>
+      <ProgressBar label={t("editor.preparingView")} fraction={fraction} />
+    </View>
+  );
 }
 
-function Pager({ source, layout }: { source: ExportSource; layout: PageLayout }) {
+function PreviewMessage({ text }: { text: string }) {
+  return (
+    <AppText variant="description" style={styles.message}>
+      {text}
+    </AppText>
+  );
+}
+
+interface PagerProps {
+  source: ExportSource;
+  layout: PageLayout;
+  /** The progress of the layout that will replace `layout`. */
+  layoutFraction?: number;
+}
+
+function Pager({ source, layout, layoutFraction }: PagerProps) {
   const { t } = useTranslation();
   const [requestedIndex, setRequestedIndex] = useState(0);
   const [maxSize, setMaxSize] = useState<Size | null>(null);
   const total = layout.contents.length;
   const pageIndex = Math.min(requestedIndex, total - 1);
   const { title } = layout.contents[pageIndex];
-  const pageImage = useMemo(
-    () => maxSize && <PageImage page={paintPage(source, layout, pageIndex)} maxSize={maxSize} />,
-    [source, layout, pageIndex, maxSize],
+  const painting = usePausableTask(
+    useCallback(() => paintPage(source, layout, pageIndex, "preview"), [source, layout, pageIndex]),
   );
+  const { result: page, error, fraction = layoutFraction } = painting;
   const renderStepButton = (direction: "previous" | "next", targetIndex: number) =>
     total > 1 && (
       <IconButton
@@ -85,7 +107,13 @@ function Pager({ source, layout }: { source: ExportSource; layout: PageLayout })
   return (
     <>
       <View style={styles.pageArea} onLayout={(event) => setMaxSize(event.nativeEvent.layout)}>
-        {pageImage}
+        {page && maxSize && (
+          <View style={fraction !== undefined && styles.outdatedPage}>
+            <PageImage page={page} maxSize={maxSize} />
+          </View>
+        )}
+        {fraction !== undefined && <PreviewProgress fraction={fraction} />}
+        {error !== undefined && <PreviewMessage text={describeError(error, t)} />}
       </View>
       <Row style={styles.captionRow}>
         {renderStepButton("previous", pageIndex - 1)}
@@ -99,7 +127,12 @@ function Pager({ source, layout }: { source: ExportSource; layout: PageLayout })
 }
 
 /** Shows the pages as the PDF will have them, one at a time. */
-export function PagePreview({ source, layout, error }: PageLayoutState & { source: ExportSource }) {
+export function PagePreview({
+  source,
+  layout,
+  error,
+  fraction,
+}: PageLayoutState & { source: ExportSource }) {
   const { t } = useTranslation();
   const colors = useColors();
   const height = clampNumber(
@@ -109,13 +142,10 @@ export function PagePreview({ source, layout, error }: PageLayoutState & { sourc
   );
 
   function renderContent() {
-    if (layout?.contents.length) return <Pager source={source} layout={layout} />;
-    if (!layout && !error) return <ActivityIndicator color={colors.foreground} />;
-    return (
-      <AppText variant="description" style={styles.message}>
-        {error ? describeError(error, t) : t("exporting.noPages")}
-      </AppText>
-    );
+    if (layout?.contents.length)
+      return <Pager source={source} layout={layout} layoutFraction={fraction} />;
+    if (!layout && !error) return <PreviewProgress fraction={fraction} />;
+    return <PreviewMessage text={error ? describeError(error, t) : t("exporting.noPages")} />;
   }
 
   return (
@@ -135,6 +165,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   paper: { backgroundColor: PAPER_PALETTE.paper, boxShadow: SHADOWS.floating },
+  outdatedPage: { opacity: 0.35 },
+  progress: { position: "absolute", alignSelf: "center", width: 160 },
   captionRow: { height: 40, paddingHorizontal: 4 },
   caption: { flex: 1, textAlign: "center" },
   message: { paddingHorizontal: 32, textAlign: "center" },

@@ -1,27 +1,14 @@
-import { useEffect, useState } from "react";
+import { useCallback } from "react";
 
+import { usePausableTask } from "@/features/editor/hooks/use-pausable-task";
 import type { ExportSource } from "@/formats/export-source";
-import { layOutPages, type PageLayout, type PageSetup } from "@/formats/pdf/page-layout";
-import { runInTimeSlices, TaskCancelledError } from "@/formats/time-slices";
-
-/** Has neither field until the first layout is ready. */
-export interface PageLayoutState {
-  readonly layout?: PageLayout;
-  readonly error?: unknown;
-}
+import { layOutPages, type PageSetup } from "@/formats/pdf/page-layout";
 
 /** Lays the pages out in time slices, and keeps the previous layout until the next is ready. */
-export function usePageLayout(source: ExportSource, setup: PageSetup): PageLayoutState {
-  const [state, setState] = useState<PageLayoutState>({});
-  useEffect(() => {
-    const abortController = new AbortController();
-    runInTimeSlices(layOutPages(source, setup), { signal: abortController.signal }).then(
-      (layout) => setState({ layout }),
-      (error) => {
-        if (!(error instanceof TaskCancelledError)) setState({ error });
-      },
-    );
-    return () => abortController.abort();
-  }, [source, setup]);
-  return state;
+export function usePageLayout(source: ExportSource, setup: PageSetup) {
+  const createTask = useCallback(() => layOutPages(source, setup), [source, setup]);
+  const { result: layout, ...state } = usePausableTask(createTask);
+  return { layout, ...state };
 }
+
+export type PageLayoutState = ReturnType<typeof usePageLayout>;
