@@ -59,6 +59,8 @@ export class DrawingIndex {
   /** An imported drawing's dimensions and texts can lie outside its `bounds`, but not these. */
   private readonly contentBoundsByEntry = new Map<IndexEntry, Bounds>();
   private bounds: Bounds | null = null;
+  /** While it is false, an added body has no neighbour to invalidate. */
+  private hasCompletedDrawings = false;
 
   constructor(plane: Plane, elements: readonly ResolvedElement[] = []) {
     this.view = createDrawingView(plane);
@@ -105,6 +107,15 @@ export class DrawingIndex {
     return drawings;
   }
 
+  countUndrawnBodies(bounds: Bounds): number {
+    return this.tree.search(bounds).filter(isUnresolved).length;
+  }
+
+  /** Like `findDrawings`, but it leaves out what it would have to build. */
+  findPreparedDrawings(bounds: Bounds): ElementDrawing[] {
+    return this.tree.search(bounds).flatMap((entry) => entry.completedDrawing ?? []);
+  }
+
   /** Does the work of `findDrawings` one element at a time, and yields its progress from 0 to 1. */
   *prepareDrawings(bounds = WHOLE_PLANE): Generator<number, void, void> {
     const entries = this.tree.search(bounds).filter((entry) => !entry.completedDrawing);
@@ -142,7 +153,7 @@ export class DrawingIndex {
         transformBounds(item.matrix, item.drawing.contentBounds),
       );
     }
-    if (entry.box || isOpeningHost(element)) {
+    if (this.hasCompletedDrawings && (entry.box || isOpeningHost(element))) {
       for (const neighbor of this.tree.search(entry)) neighbor.completedDrawing = null;
     }
     return entry;
@@ -226,6 +237,7 @@ export class DrawingIndex {
     if (isUnresolved(entry)) {
       for (const other of this.listUnresolved([entry])) this.resolveVisibility(other);
     }
+    this.hasCompletedDrawings = true;
     const { element, box, drawing = null } = entry;
     if (box && entry.visibility === "hidden") {
       entry.completedDrawing = { element, bounds: box, items: [], isHidden: true };

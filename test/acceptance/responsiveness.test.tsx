@@ -1,8 +1,9 @@
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitForElementToBeRemoved } from "expo-router/testing-library";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { PicturePainter } from "@/display-list/picture/picture-painter";
-import { buildImportedAsset } from "@test/builders";
+import { createTranslation } from "@/geometry/matrix4";
+import { buildImportedAsset, buildSolid } from "@test/builders";
 import { renderApp } from "@test/render-app";
 import { canvas, chooseTool, renderEditor } from "@test/render-editor";
 
@@ -47,6 +48,20 @@ test("the Editor opens before its drawing has loaded", async () => {
   await renderEditor({ importedAssets: [buildImportedAsset()] });
 
   expect(screen.getByTestId("toolbar")).toBeOnTheScreen();
+});
+
+test("a view of 500 solids shows its progress until they are drawn", async () => {
+  const solids = Array.from({ length: 500 }, (_, index) =>
+    buildSolid({ transform: createTranslation([index * 5, 0, 0]) }),
+  );
+  await renderEditor({ solids });
+
+  fireEvent.press(screen.getByText("Elevation"));
+
+  expect(screen.getByText("Preparing the view…")).toBeOnTheScreen();
+  await waitForElementToBeRemoved(() => screen.getAllByLabelText("Preparing the view…"), {
+    timeout: 20_000,
+  });
 });
 
 test("a pointer move renders only the draft with its magnifier, and the readout", async () => {

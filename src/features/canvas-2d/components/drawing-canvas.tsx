@@ -7,38 +7,27 @@ import { useColors } from "@/components/color-scheme";
 import { paintGrid, paintGroundLine } from "@/display-list/picture/grid";
 import { paintSelection } from "@/display-list/picture/paint-selection";
 import { PicturePainter } from "@/display-list/picture/picture-painter";
-import {
-  useDocumentState,
-  useEditor,
-  useLengthFormat,
-  useViewState,
-} from "@/features/editor/editor-context";
+import { useDocumentState, useLengthFormat, useViewState } from "@/features/editor/editor-context";
 import type { Size } from "@/geometry/types";
-import { getSelectedElements, getVisibleElements } from "@/store/document-store";
+import { getSelectedElements } from "@/store/document-store";
 import { getWorkingPlane } from "@/store/view-store";
 import { getScreenMatrix, type OrthographicCamera } from "@/tools/viewport/orthographic";
 
+import { DrawingProgress } from "./drawing-progress";
+import { useDrawingIndex, useDrawings } from "../hooks/use-drawings";
 import { PICTURE_OVERSCAN, usePaintedCamera } from "../hooks/use-painted-camera";
 import { useCanvasPalette } from "../palettes";
 import { PictureContent } from "./picture-content";
 import { ProjectPicture } from "./project-picture";
 
-/** Returns the display list of the working plane, and renders again whenever it changes. */
-function useDrawingIndex() {
-  useDocumentState(getVisibleElements);
-  return useEditor().viewController.getDrawingIndex(useViewState(getWorkingPlane));
-}
-
 function ContentLayer({ painter }: { painter: PicturePainter }) {
   const colors = useColors();
-  const index = useDrawingIndex();
+  const index = useDrawingIndex(useViewState(getWorkingPlane));
   const { layers, gridSpacing } = useDocumentState((state) => state.project);
   const { options } = painter;
   const { plane } = index.view;
-  const { shapes, texts } = painter.paintDrawings(
-    index.findDrawings(painter.visibleBounds),
-    layers,
-  );
+  const { drawings, buildRemainder } = useDrawings(index, painter.visibleBounds);
+  const { shapes, texts } = painter.paintDrawings(drawings, layers);
   const groundLines =
     plane.kind === "elevation" ? [paintGroundLine(-plane.origin[2], options)] : [];
   const picture = {
@@ -46,16 +35,19 @@ function ContentLayer({ painter }: { painter: PicturePainter }) {
     texts,
   };
   return (
-    <Svg testID="drawing" {...options.size} style={StyleSheet.absoluteFill}>
-      <ProjectPicture picture={picture} />
-    </Svg>
+    <>
+      <Svg testID="drawing" {...options.size} style={StyleSheet.absoluteFill}>
+        <ProjectPicture picture={picture} />
+      </Svg>
+      {buildRemainder && <DrawingProgress createTask={buildRemainder} />}
+    </>
   );
 }
 
 /** A separate `<Svg>`, so that a change of selection does not redraw the content. */
 function SelectionLayer({ painter }: { painter: PicturePainter }) {
   const colors = useColors();
-  const index = useDrawingIndex();
+  const index = useDrawingIndex(useViewState(getWorkingPlane));
   const drawings = useDocumentState(getSelectedElements).flatMap(
     ({ id }) => index.getDrawing(id) ?? [],
   );

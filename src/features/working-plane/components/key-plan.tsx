@@ -1,12 +1,14 @@
-import { useMemo, useState } from "react";
-import { View } from "react-native";
+import { memo, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
 import { useShallow } from "zustand/shallow";
 
 import { useColors } from "@/components/color-scheme";
 import { PicturePainter } from "@/display-list/picture/picture-painter";
+import { DrawingProgress } from "@/features/canvas-2d/components/drawing-progress";
 import { PathNode, PictureContent } from "@/features/canvas-2d/components/picture-content";
+import { useDrawingIndex, useDrawings } from "@/features/canvas-2d/hooks/use-drawings";
 import { useCanvasPalette } from "@/features/canvas-2d/palettes";
 import { getRingPathData } from "@/features/canvas-2d/screen-paths";
 import {
@@ -16,6 +18,7 @@ import {
   useViewState,
 } from "@/features/editor/editor-context";
 import { isBoundsEmpty } from "@/geometry/bounds";
+import { getMeanScale2 } from "@/geometry/matrix2";
 import {
   getPlaneAxes,
   getPlaneOffset,
@@ -25,7 +28,6 @@ import {
 } from "@/geometry/plane";
 import type { Bounds, Plane, ScreenPoint, Size } from "@/geometry/types";
 import { addScaledVector3 } from "@/geometry/vector3";
-import { getVisibleElements } from "@/store/document-store";
 import { snapLength } from "@/tools/point-input";
 import {
   createOrthographicViewport,
@@ -39,17 +41,20 @@ const MARGIN = 13;
 const ARROW_SIZE = 6;
 const OMITTED_TYPES = ["dimension", "label", "fill"];
 
-function usePlanPicture(size: Size) {
+/** Below this many points per metre, furniture and moldings would only blur the walls. */
+const MIN_FITTINGS_SCALE = 3;
+const FITTING_TYPES = ["furniture", "molding"];
+
+function usePlanPainter(size: Size) {
   const { viewController } = useEditor();
   const palette = useCanvasPalette();
   const lengthFormat = useLengthFormat();
   const groundPlane = useViewState((state) => state.planes.ground);
-  const layers = useDocumentState((state) => state.project.layers);
-  useDocumentState(getVisibleElements);
-  const getIndex = () => viewController.getDrawingIndex(groundPlane);
-  const bounds = useDocumentState(useShallow(() => getIndex().getBounds()));
+  const bounds = useDocumentState(
+    useShallow(() => viewController.getDrawingIndex(groundPlane).getBounds()),
+  );
 
-  const { painter, viewport } = useMemo(() => {
+  return useMemo(() => {
     const insets = { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN };
     const camera = fitOrthographicCamera(
       isBoundsEmpty(bounds) ? EMPTY_PLAN_BOUNDS : bounds,
@@ -62,12 +67,28 @@ function usePlanPicture(size: Size) {
       viewport: createOrthographicViewport(camera, groundPlane, size),
     };
   }, [bounds, size, palette, lengthFormat, groundPlane]);
-
-  const drawings = getIndex()
-    .findDrawings(painter.visibleBounds)
-    .filter(({ element }) => !OMITTED_TYPES.includes(element.elementType));
-  return { picture: painter.paintDrawings(drawings, layers), viewport };
 }
+
+/** It is memoised and has its own `<Svg>`, so that dragging the plane does not redraw it. */
+const PlanPicture = memo(function PlanPicture({ painter }: { painter: PicturePainter }) {
+  const { matrix, size } = painter.options;
+  const layers = useDocumentState((state) => state.project.layers);
+  const index = useDrawingIndex(useViewState((state) => state.planes.ground));
+  const { drawings, buildRemainder } = useDrawings(index, painter.visibleBounds);
+  if (buildRemainder) return <DrawingProgress createTask={buildRemainder} isCompact />;
+
+  const omittedTypes = OMITTED_TYPES.concat(
+    getMeanScale2(matrix) < MIN_FITTINGS_SCALE ? FITTING_TYPES : [],
+  );
+  const shownDrawings = drawings.filter(
+    ({ element }) => !omittedTypes.includes(element.elementType),
+  );
+  return (
+    <Svg {...size}>
+      <PictureContent picture={painter.paintDrawings(shownDrawings, layers)} />
+    </Svg>
+  );
+});
 
 /** The plane's line across the plan, and an arrow in the direction of view. */
 function getSectionMarkPathData(plane: Plane, viewport: Viewport): string {
@@ -97,7 +118,7 @@ export function KeyPlan({ size }: { size: Size }) {
   const { context, viewController } = useEditor();
   const plane = useViewState((state) => state.planes.elevation);
   const [draggedPlane, setDraggedPlane] = useState<Plane | null>(null);
-  const { picture, viewport } = usePlanPicture(size);
+  const { painter, viewport } = usePlanPainter(size);
 
   function getPlaneAt(screenPoint: ScreenPoint): Plane {
     const point = toWorldPoint(viewport.plane, viewport.toPlanePoint(screenPoint));
@@ -122,8 +143,8 @@ export function KeyPlan({ size }: { size: Size }) {
   return (
     <GestureDetector gesture={drag}>
       <View testID="key-plan" collapsable={false} style={size}>
-        <Svg {...size}>
-          <PictureContent picture={picture} />
+        <PlanPicture painter={painter} />
+        <Svg {...size} style={StyleSheet.absoluteFill}>
           <PathNode
             pathData={getSectionMarkPathData(draggedPlane ?? plane, viewport)}
             style={markStyle}
