@@ -48,8 +48,8 @@ export class MeshIndex {
     return this.sortElements(this.lineWork.findItems(cone));
   }
 
-  /** Returns the elements whose wireframe `cone` may meet. */
-  findWireframes(cone: Cone): ResolvedElement[] {
+  /** Returns the elements whose mesh or wireframe `cone` may meet. */
+  findElements(cone: Cone): ResolvedElement[] {
     return this.findBodies(cone)
       .concat(this.findLineWork(cone))
       .filter((element) => !this.assets.has(element))

@@ -1,6 +1,7 @@
 import type { PerspectiveCamera } from "three";
 
 import { getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
+import { getFocalLength, getViewAngle, type Lens } from "@/geometry/lens";
 import type { Bounds3, Point3, ScreenPoint, Size } from "@/geometry/types";
 import {
   getDistance3,
@@ -9,11 +10,9 @@ import {
   subtractVectors3,
 } from "@/geometry/vector3";
 
-export interface CameraPose {
+export interface CameraPose extends Lens {
   readonly position: Point3;
   readonly target: Point3;
-  /** The vertical field of view. */
-  readonly fovDeg: number;
   /** Moves the picture on the canvas, in points, without turning the camera. */
   readonly lensShift?: ScreenPoint;
 }
@@ -42,7 +41,7 @@ export function applyCameraPose(
     distance * MIN_NEAR_RATIO,
   );
   camera.far = 1.1 * Math.max(distance * MIN_FAR_RATIO, ...depths);
-  camera.fov = fovDeg;
+  camera.fov = getViewAngle(size.height, getFocalLength({ fovDeg }, size));
   camera.up.set(0, 0, 1);
   camera.position.fromArray(subtractVectors3(position, origin));
   camera.lookAt(...subtractVectors3(target, origin));

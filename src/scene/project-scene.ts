@@ -1,7 +1,8 @@
 import { Color, Group, PerspectiveCamera, Scene } from "three";
 
 import type { Palette } from "@/display-list/picture/types";
-import { roundToStep, toRadians } from "@/geometry/scalar";
+import { getFocalLength } from "@/geometry/lens";
+import { roundToStep } from "@/geometry/scalar";
 import type { Bounds3, Matrix4, Plane, Point3, Size } from "@/geometry/types";
 import { getDistance3, scaleVector3 } from "@/geometry/vector3";
 import { getLampLights } from "@/model/furniture/lamp-lights";
@@ -161,13 +162,12 @@ export class ProjectScene {
 
   private updateAids({ project, camera, size, palette }: SceneState, aids: EditingAids): void {
     const cameraDistance = getDistance3(camera.position, camera.target);
-    const visibleHeight = 2 * cameraDistance * Math.tan(toRadians(camera.fovDeg / 2));
     this.grid.update({
       plane: aids.workingPlane,
       gridSpacing: project.gridSpacing,
       cameraTarget: camera.target,
       cameraDistance,
-      pixelsPerMeter: size.height / visibleHeight,
+      pixelsPerMeter: getFocalLength(camera, size) / cameraDistance,
       groundColor: palette.muted,
       raisedColor: aids.selectionColor,
     });

@@ -1,4 +1,5 @@
 import { isBounds3Empty } from "@/geometry/bounds3";
+import { getFocalLength } from "@/geometry/lens";
 import { clampNumber } from "@/geometry/scalar";
 import { roundCoordinate } from "@/geometry/tolerances";
 import type { Bounds3, Point3, Ray, Size } from "@/geometry/types";
@@ -18,7 +19,7 @@ import {
 } from "@/tools/render/render-camera";
 import { pickSurface } from "@/tools/render/surface-picking";
 import type { ToolContext } from "@/tools/tool";
-import { getCameraBasis, getFocalLength } from "@/tools/viewport/orbit-camera";
+import { getCameraBasis } from "@/tools/viewport/orbit-camera";
 import { getClearArea } from "@/tools/viewport/viewport";
 
 import type { RenderStore } from "./render-store";
@@ -85,9 +86,8 @@ export class RenderController {
   }
 
   enterEyeLevel(): void {
-    const elements = this.context.getVisibleElements();
     this.renderStore.setState({ sectionHeight: null });
-    this.animateCamera(createEyeLevelCamera(elements, this.getCanvasSize()));
+    this.animateCamera(createEyeLevelCamera(this.context.getMeshIndex(), this.getCanvasSize()));
   }
 
   /** A negative `stepCount` walks backwards. */

@@ -1,6 +1,6 @@
 import { findOutlineSegments } from "@/display-list/line-work";
 import type { ElementDrawing } from "@/display-list/types";
-import { containsBounds, getBounds, isPointInBounds } from "@/geometry/bounds";
+import { containsBounds, getBounds, getBoundsCenter, isPointInBounds } from "@/geometry/bounds";
 import { getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
 import { getPolygonArea, isPointInPolygon } from "@/geometry/polygon";
 import { getDistanceToSegment, getNearestPointOnSegment } from "@/geometry/segment";
@@ -200,6 +200,8 @@ export function findEnclosedElements(
   const viewport = context.getViewport();
   const screenBounds = getBounds([toPoint2(start.screenPoint), toPoint2(end.screenPoint)]);
   const planeBounds = getBounds([start.point, end.point]);
+  const [x, y] = getBoundsCenter(screenBounds);
+  const radius = getScreenDistance(start.screenPoint, end.screenPoint) / 2;
   const isEnclosedOnScreen = (element: ResolvedElement) => {
     const { bounds } = getElementMesh(element);
     return (
@@ -210,7 +212,10 @@ export function findEnclosedElements(
     );
   };
   const elements = viewport.isPerspective
-    ? context.getVisibleElements().filter(isEnclosedOnScreen)
+    ? context
+        .getMeshIndex()
+        .findElements(getPickingCone(viewport, { x, y }, radius))
+        .filter(isEnclosedOnScreen)
     : context
         .getDrawingIndex()
         .findDrawings(planeBounds)

@@ -1,6 +1,7 @@
 import { COLORS } from "@/constants/colors";
 import { CANVAS_PALETTES, RENDER_PALETTES } from "@/features/canvas-2d/palettes";
 import { getBounds3Size, isBounds3Empty } from "@/geometry/bounds3";
+import { getFieldOfView, getFocalLength } from "@/geometry/lens";
 import { PLANE_TOLERANCE, roundCoordinate } from "@/geometry/tolerances";
 import type { Size } from "@/geometry/types";
 import { getRenderBackdrop } from "@/model/presentation";
@@ -11,9 +12,8 @@ import {
   createRenderViewport,
   DEFAULT_RENDER_CAMERA,
   fitRenderCamera,
-  getFieldOfView,
 } from "@/tools/render/render-camera";
-import { getCameraBasis, getFocalLength, STANDARD_VIEWS } from "@/tools/viewport/orbit-camera";
+import { getCameraBasis, STANDARD_VIEWS } from "@/tools/viewport/orbit-camera";
 import { NO_INSETS } from "@/tools/viewport/viewport";
 
 function getBaseState({ context, viewStore }: Editor) {
@@ -94,7 +94,7 @@ export function getRenderImageState(editor: Editor, aspectRatio?: number): Scene
   const camera =
     editor.renderStore.getState().camera ??
     fitRenderCamera(DEFAULT_RENDER_CAMERA, state.bodyBounds, state.size, size);
-  const fovDeg = getFieldOfView(size.height, getFocalLength(camera, state.size));
+  const fovDeg = getFieldOfView(size, getFocalLength(camera, state.size));
   return {
     ...state,
     size,

@@ -37,7 +37,7 @@ export const cameraViewSchema = z.object({
   name: z.string(),
   position: point3Schema,
   target: point3Schema,
-  /** The vertical field of view. */
+  /** The field of view along the canvas's longer side. */
   fovDeg: z.number().gt(0).lt(180),
   /** True keeps vertical lines vertical. */
   isEyeLevel: z.boolean().default(false),

@@ -1,4 +1,5 @@
 import { getBounds3Center, getBounds3Size } from "@/geometry/bounds3";
+import { getFieldOfView, getFocalLength } from "@/geometry/lens";
 import { clampNumber, toDegrees } from "@/geometry/scalar";
 import type { Point3, ScreenPoint, Size } from "@/geometry/types";
 import {
@@ -11,17 +12,14 @@ import {
   subtractVectors3,
   Z_AXIS,
 } from "@/geometry/vector3";
-import { getBodyBounds, getElementMesh } from "@/meshes/element-mesh";
+import { getElementMesh } from "@/meshes/element-mesh";
+import type { MeshIndex } from "@/meshes/mesh-index";
 import type { Surface } from "@/meshes/types";
+import { memoizeByIdentity } from "@/model/identity-cache";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
-import {
-  DEFAULT_RENDER_CAMERA,
-  getFieldOfView,
-  type RenderCamera,
-  toRenderCamera,
-} from "./render-camera";
-import { getCameraBasis, getFocalLength } from "../viewport/orbit-camera";
+import { DEFAULT_RENDER_CAMERA, type RenderCamera, toRenderCamera } from "./render-camera";
+import { getCameraBasis } from "../viewport/orbit-camera";
 
 type Triangle = readonly [Point3, Point3, Point3];
 
@@ -36,6 +34,9 @@ const MAX_ALTITUDE = 40;
 /** How far from a corner of the floor towards the opposite side the walk starts. */
 const CORNER_CLEARANCE_FRACTION = 0.3;
 
+/** In square metres. */
+const MIN_FLOOR_AREA = 1;
+
 /** Negative for a triangle that faces down. */
 function getPlanArea([a, b, c]: Triangle): number {
   return getCrossProduct3(subtractVectors3(b, a), subtractVectors3(c, a))[2] / 2;
@@ -49,19 +50,33 @@ function getTriangles({ positions, indices }: Surface): Triangle[] {
   ]);
 }
 
-/** A triangle lies wholly inside its floor, whatever the floor's shape. Null when none reaches 1 m². */
-function findLargestFloorTriangle(elements: readonly ResolvedElement[]): Triangle | null {
-  const triangles = elements
-    .flatMap((element) => getElementMesh(element).surfaces)
-    .filter((surface) => surface.isDecal || surface.isOneSided)
-    .flatMap(getTriangles)
-    .filter((triangle) => getPlanArea(triangle) >= 1);
-  return triangles.sort((a, b) => getPlanArea(b) - getPlanArea(a))[0] ?? null;
+/** Returns null when none reaches `MIN_FLOOR_AREA`. */
+function findLargestTriangle(triangles: readonly Triangle[]): Triangle | null {
+  let largestTriangle: Triangle | null = null;
+  let maxArea = 0;
+  for (const triangle of triangles) {
+    const area = getPlanArea(triangle);
+    if (area <= maxArea) continue;
+    largestTriangle = triangle;
+    maxArea = area;
+  }
+  return maxArea >= MIN_FLOOR_AREA ? largestTriangle : null;
 }
 
+/** A triangle lies wholly inside its floor, whatever the floor's shape. */
+const findLargestFloorTriangle = memoizeByIdentity((elements: readonly ResolvedElement[]) =>
+  findLargestTriangle(
+    elements
+      .filter(({ elementType }) => elementType === "room" || elementType === "fill")
+      .flatMap((element) => getElementMesh(element).surfaces)
+      .flatMap(getTriangles),
+  ),
+);
+
 /** Returns the floor point to stand on and the one to face. */
-function findStandpoint(elements: readonly ResolvedElement[]): readonly [Point3, Point3] {
-  const triangle = findLargestFloorTriangle(elements);
+function findStandpoint({ collections, bodyBounds }: MeshIndex): readonly [Point3, Point3] {
+  const triangles = collections.map((elements) => findLargestFloorTriangle(elements));
+  const triangle = findLargestTriangle(triangles.filter((candidate) => candidate !== null));
   if (triangle) {
     const medians = triangle.map((corner, index) => ({
       corner,
@@ -72,10 +87,9 @@ function findStandpoint(elements: readonly ResolvedElement[]): readonly [Point3,
     );
     return [interpolatePoints3(corner, end, CORNER_CLEARANCE_FRACTION), end];
   }
-  const bounds = getBodyBounds(elements);
-  const [x, y] = getBounds3Center(bounds);
+  const [x, y] = getBounds3Center(bodyBounds);
   const { backward } = getCameraBasis({ ...DEFAULT_RENDER_CAMERA, altitude: 0 });
-  const distance = getLength3(getBounds3Size(bounds)) + EYE_HEIGHT;
+  const distance = getLength3(getBounds3Size(bodyBounds)) + EYE_HEIGHT;
   return [addScaledVector3([x, y, 0], backward, distance), [x, y, 0]];
 }
 
@@ -85,15 +99,9 @@ function moveCameraTo(camera: RenderCamera, position: Point3): RenderCamera {
 }
 
 /** Stands on the largest floor or, where there is none, in front of the model. */
-export function createEyeLevelCamera(
-  elements: readonly ResolvedElement[],
-  size: Size,
-): RenderCamera {
-  const [position, target] = findStandpoint(elements);
-  const fovDeg = getFieldOfView(
-    size.height,
-    FOCAL_LENGTH_RATIO * Math.min(size.width, size.height),
-  );
+export function createEyeLevelCamera(meshIndex: MeshIndex, size: Size): RenderCamera {
+  const [position, target] = findStandpoint(meshIndex);
+  const fovDeg = getFieldOfView(size, FOCAL_LENGTH_RATIO * Math.min(size.width, size.height));
   const camera = toRenderCamera({ position, target, fovDeg, isEyeLevel: true });
   return moveCameraTo(
     { ...camera, distance: TARGET_DISTANCE, altitude: INITIAL_ALTITUDE },

@@ -1,3 +1,4 @@
+import { getFocalLength } from "@/geometry/lens";
 import { GROUND_PLANE } from "@/geometry/plane";
 import { normalizeDegrees, toDegrees, toRadians } from "@/geometry/scalar";
 import type { Bounds3, Point3, ScreenPoint, Size } from "@/geometry/types";
@@ -15,7 +16,6 @@ import {
   DEFAULT_ORBIT_CAMERA,
   fitOrbitCamera,
   getCameraBasis,
-  getFocalLength,
   type OrbitCamera,
 } from "../viewport/orbit-camera";
 import { createPerspectiveViewport } from "../viewport/perspective";
@@ -37,11 +37,6 @@ export const DEFAULT_RENDER_CAMERA: RenderCamera = {
 /** The fraction of the frame's width and height that a fitted model fills. */
 const FIT_FRACTION = 0.94;
 const MIN_FIT_DISTANCE = 1;
-
-/** Returns the field of view in which `height` points lie at `focalLength` points from the eye. */
-export function getFieldOfView(height: number, focalLength: number): number {
-  return 2 * toDegrees(Math.atan(height / 2 / focalLength));
-}
 
 /** Aims at the centre of `bounds`, which then fits a `frameSize` at the centre of the canvas. */
 export function fitRenderCamera(

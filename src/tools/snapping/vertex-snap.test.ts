@@ -13,7 +13,7 @@ const VIEWPORT = createPerspectiveViewport(CAMERA, GROUND_PLANE, CANVAS_SIZE);
 function findVertexBeside(elements, point, screenOffset) {
   const { x, y } = VIEWPORT.toScreenPoint(point);
   const meshIndex = new MeshIndex([elements]);
-  const searchElements = (cone) => meshIndex.findWireframes(cone);
+  const searchElements = (cone) => meshIndex.findElements(cone);
   return findNearestVertex(searchElements, VIEWPORT, { x: x + screenOffset, y }, 12);
 }
 

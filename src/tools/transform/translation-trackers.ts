@@ -64,7 +64,7 @@ function createTargetFinder(context: ToolContext, movedElements: readonly Resolv
   const excludedElements = new Set(movedElements);
   const meshIndex = context.getMeshIndex();
   return createEndpointFinder(context, (cone) =>
-    meshIndex.findWireframes(cone).filter((element) => !excludedElements.has(element)),
+    meshIndex.findElements(cone).filter((element) => !excludedElements.has(element)),
   );
 }
 

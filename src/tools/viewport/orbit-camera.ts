@@ -1,5 +1,6 @@
 import { getBounds3Center, getBounds3Corners } from "@/geometry/bounds3";
-import { clampNumber, toRadians } from "@/geometry/scalar";
+import { getFocalLength, type Lens } from "@/geometry/lens";
+import { clampNumber } from "@/geometry/scalar";
 import type { Bounds3, Point3, ScreenPoint, Size } from "@/geometry/types";
 import { getUnitVector } from "@/geometry/vector2";
 import {
@@ -11,15 +12,13 @@ import {
 
 import { getClearArea, type Insets, type NavigationStep } from "./viewport";
 
-export interface OrbitCamera {
+export interface OrbitCamera extends Lens {
   readonly target: Point3;
   readonly distance: number;
   /** The direction from `target` to the camera, in degrees counter-clockwise from +X. */
   readonly azimuth: number;
   /** In degrees above the horizon. */
   readonly altitude: number;
-  /** The vertical field of view. */
-  readonly fovDeg: number;
 }
 
 /** What a two-finger drag does in Perspective. */
@@ -55,11 +54,6 @@ export function getCameraBasis({ target, distance, azimuth, altitude }: OrbitCam
   const right: Point3 = [-headingY, headingX, 0];
   const up = getCrossProduct3(backward, right);
   return { position: addScaledVector3(target, backward, distance), right, up, backward };
-}
-
-/** Returns the distance from the eye to the screen, in points. */
-export function getFocalLength(camera: OrbitCamera, size: Size): number {
-  return size.height / 2 / Math.tan(toRadians(camera.fovDeg / 2));
 }
 
 /** Moves the camera so that what lay at `from`, at the target's depth, lies at `to`. */

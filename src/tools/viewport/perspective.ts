@@ -1,3 +1,4 @@
+import { getFocalLength } from "@/geometry/lens";
 import { intersectRayWithPlane, toPlanePoint } from "@/geometry/plane";
 import type { Plane, Point3, Ray, ScreenPoint, Size } from "@/geometry/types";
 import {
@@ -8,7 +9,7 @@ import {
   scaleVector3,
 } from "@/geometry/vector3";
 
-import { getCameraBasis, getFocalLength, type OrbitCamera } from "./orbit-camera";
+import { getCameraBasis, type OrbitCamera } from "./orbit-camera";
 import type { Viewport } from "./viewport";
 
 // Both are multiples of the camera's distance from its target.
