@@ -13,30 +13,41 @@ import type { ElementMesh, Finish } from "./types";
 /** The top of a wall that is high enough to carry a ceiling is drawn as a section. */
 const SECTION_FINISH: Finish = { kind: "color", color: "#2E2E31" };
 
+/** Returns the parts of an edge that no joined wall covers. `edge` is in plan, and starts at `z`. */
+function getExposedParts(edge: Segment, z: number, wall: ResolvedWall): Segment[] {
+  const { footprint, level, height, seams } = wall;
+  if (arePointsEqual(edge.start, edge.end)) {
+    return footprint.some((vertex) => arePointsEqual(vertex, edge.start)) ? [] : [edge];
+  }
+  if (!areLevelsEqual(z, level) && !areLevelsEqual(z, level + height)) return [edge];
+  const coveredIntervals = findOverlapIntervals(edge, seams, PLANE_TOLERANCE);
+  if (coveredIntervals.length === 0) return [edge];
+  return subtractIntervals(getFullInterval(edge), coveredIntervals).map((interval) =>
+    getSubsegment(edge, interval),
+  );
+}
+
 /** Leaves out the edges between joined walls, so that they read as one body. */
 function removeSeams(edges: Float64Array, wall: ResolvedWall): Float64Array {
-  const bottom = wall.level;
-  const top = wall.level + wall.height;
-  const keptEdges = wall.corners.flatMap(([x, y]) => [x, y, bottom, x, y, top]);
-  for (let offset = 0; offset < edges.length; offset += 6) {
+  const keptEdges: number[] = [];
+  for (const corner of wall.corners) {
+    keptEdges.push(
+      corner[0],
+      corner[1],
+      wall.level,
+      corner[0],
+      corner[1],
+      wall.level + wall.height,
+    );
+  }
+  for (let offset = 0, length = edges.length; offset < length; offset += 6) {
     const startZ = edges[offset + 2];
-    const endZ = edges[offset + 5];
     const edge: Segment = {
       start: [edges[offset], edges[offset + 1]],
       end: [edges[offset + 3], edges[offset + 4]],
     };
-    let parts = [edge];
-    if (arePointsEqual(edge.start, edge.end)) {
-      if (wall.footprint.some((vertex) => arePointsEqual(vertex, edge.start))) continue;
-    } else if (areLevelsEqual(startZ, bottom) || areLevelsEqual(startZ, top)) {
-      const seams = findOverlapIntervals(edge, wall.seams, PLANE_TOLERANCE);
-      if (seams.length > 0) {
-        const intervals = subtractIntervals(getFullInterval(edge), seams);
-        parts = intervals.map((interval) => getSubsegment(edge, interval));
-      }
-    }
-    for (const { start, end } of parts) {
-      keptEdges.push(start[0], start[1], startZ, end[0], end[1], endZ);
+    for (const { start, end } of getExposedParts(edge, startZ, wall)) {
+      keptEdges.push(start[0], start[1], startZ, end[0], end[1], edges[offset + 5]);
     }
   }
   return new Float64Array(keptEdges);

@@ -134,11 +134,15 @@ function measureWireframeDistance(
 
 /** From far away a finger covers whole rooms, so where lines are dense only close ones count. */
 function findElementsByPlaneLines(context: ToolContext, input: PointerInput): ResolvedElement[] {
-  const findWithin = (tolerance: number) =>
-    new Set(findSegmentHits(context, input, tolerance).map((hit) => hit.element));
-  const closeElements = findWithin(HIT_TOLERANCE / 4);
-  const isDense = closeElements.size >= MIN_DENSE_HIT_COUNT;
-  return Array.from(isDense ? closeElements : findWithin(HIT_TOLERANCE));
+  let elements = new Set<ResolvedElement>();
+  for (const fraction of [1 / 4, 1 / 2, 1]) {
+    const hits = findSegmentHits(context, input, HIT_TOLERANCE * fraction);
+    elements = new Set(
+      hits.map((hit) => hit.element).filter((element) => isSelectable(context, element)),
+    );
+    if (elements.size >= MIN_DENSE_HIT_COUNT) break;
+  }
+  return Array.from(elements);
 }
 
 function findPerspectiveHits(context: ToolContext, input: PointerInput): ResolvedElement[] {

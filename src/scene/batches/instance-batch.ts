@@ -1,4 +1,10 @@
-import { BufferAttribute, BufferGeometry, InstancedMesh, Matrix4 } from "three";
+import {
+  BufferAttribute,
+  BufferGeometry,
+  InstancedBufferAttribute,
+  InstancedMesh,
+  Matrix4,
+} from "three";
 
 import type { Bounds3 } from "@/geometry/types";
 import { getPositionSource } from "@/meshes/mesh-translation";
@@ -18,7 +24,11 @@ export class InstanceBatch {
       .setAttribute("normal", new BufferAttribute(firstMesh.normals, 3))
       .setAttribute("uv", new BufferAttribute(firstMesh.uvs, 2))
       .setIndex(new BufferAttribute(firstMesh.indices, 1));
-    this.object = new InstancedMesh(geometry, undefined, MAX_PART_COUNT);
+    this.object = new InstancedMesh(geometry, undefined, 0);
+    this.object.instanceMatrix = new InstancedBufferAttribute(
+      new Float32Array(MAX_PART_COUNT * 16),
+      16,
+    );
     this.object.position.fromArray(getBatchOrigin(source));
   }
 
