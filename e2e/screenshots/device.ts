@@ -13,7 +13,11 @@ const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 /** Scenarios are driven at this size, and resized only for their pictures. */
 const DRIVING_SIZE = "390x844";
 const SIZES = process.env.SIZES?.split(",") ?? [DRIVING_SIZE, "360x640", "844x390", "1024x1366"];
-const TEXT_SIZE = process.env.TEXT_SIZE ?? "100%";
+/** As on a phone, the icon font keeps its size. */
+const TEXT_SIZE_RULES = `
+  html { text-size-adjust: ${process.env.TEXT_SIZE ?? "100%"} !important; }
+  [style*="material-community"] { text-size-adjust: 100%; }
+`;
 const SETTLE_DURATION_MS = 350;
 
 /** The simulated phone: its storage, its settings, its faults and its screen. */
@@ -37,7 +41,7 @@ export class Device {
       files: projects.map((project) => [project.id, stringifyProject({ ...project, background })]),
     });
     await page.goto(url);
-    await page.addStyleTag({ content: `html { text-size-adjust: ${TEXT_SIZE} !important; }` });
+    await page.addStyleTag({ content: TEXT_SIZE_RULES });
   }
 
   async openProject(project: Project, settings: Partial<Settings> = {}) {

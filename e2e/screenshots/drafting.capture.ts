@@ -38,7 +38,7 @@ scenario("refused contour", async ({ device, editor }) => {
 
 scenario("transforms", async ({ device, editor }) => {
   await device.openProject(buildTerrace());
-  await editor.dragScreen([66, 215], [380, 420]);
+  await editor.dragScreen([66, 203], [380, 408]);
   await device.captureState("inspector-several");
   await editor.closeSheet();
   for (const tool of ["Move", "Rotate", "Scale"]) {

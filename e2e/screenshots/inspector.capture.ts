@@ -3,14 +3,14 @@ import { buildSampleFlat, buildTerrace } from "./inputs";
 
 /** `screenPoint` lies on the element when its project opens. */
 const SUBJECTS = [
-  { name: "solid", buildProject: buildTerrace, screenPoint: [200, 255] },
-  { name: "stroke", buildProject: buildTerrace, screenPoint: [77, 520] },
-  { name: "dimension", buildProject: buildTerrace, screenPoint: [160, 631] },
-  { name: "label", buildProject: buildTerrace, screenPoint: [143, 338] },
-  { name: "wall", buildProject: buildSampleFlat, screenPoint: [100, 350] },
-  { name: "window", buildProject: buildSampleFlat, screenPoint: [190, 252] },
-  { name: "room", buildProject: buildSampleFlat, screenPoint: [229, 448] },
-  { name: "furniture", buildProject: buildSampleFlat, screenPoint: [145, 305] },
+  { name: "solid", buildProject: buildTerrace, screenPoint: [200, 243] },
+  { name: "stroke", buildProject: buildTerrace, screenPoint: [77, 508] },
+  { name: "dimension", buildProject: buildTerrace, screenPoint: [160, 619] },
+  { name: "label", buildProject: buildTerrace, screenPoint: [143, 326] },
+  { name: "wall", buildProject: buildSampleFlat, screenPoint: [100, 338] },
+  { name: "window", buildProject: buildSampleFlat, screenPoint: [190, 240] },
+  { name: "room", buildProject: buildSampleFlat, screenPoint: [229, 436] },
+  { name: "furniture", buildProject: buildSampleFlat, screenPoint: [145, 293] },
 ] as const;
 
 for (const { name, buildProject, screenPoint } of SUBJECTS) {

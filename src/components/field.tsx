@@ -27,7 +27,7 @@ export function FieldGroup({ label, error, style, children }: FieldGroupProps) {
   return (
     <View style={[styles.group, style]}>
       {label !== undefined && (
-        <AppText variant="label" isMuted numberOfLines={1}>
+        <AppText variant="label" isMuted numberOfLines={2}>
           {label}
         </AppText>
       )}

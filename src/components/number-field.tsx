@@ -112,5 +112,5 @@ export function NumberChip({ icon, isFloating, ...controlProps }: NumberChipProp
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
+  field: { flex: 1, alignSelf: "stretch", justifyContent: "flex-end" },
 });

@@ -9,11 +9,16 @@ import { useColors } from "./color-scheme";
 import { Touchable } from "./touchable";
 import { useFloatingStyle } from "./use-floating-style";
 
+/** The segments share one row, in which larger labels would be cut off. */
+const MAX_SEGMENT_FONT_SCALE = 1.15;
+
 interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   isCompact?: boolean;
+  /** For a control that does not stretch, so that its labels need padding of their own. */
+  isContentSized?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +27,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   isCompact,
+  isContentSized,
   style,
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
@@ -37,13 +43,18 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             hitSlop={{ top: 6, bottom: 6 }}
-            style={[styles.segment, isCompact && styles.compactSegment]}
+            style={[
+              styles.segment,
+              isCompact && styles.compactSegment,
+              isContentSized && styles.paddedSegment,
+            ]}
           >
             {isSelected && <ActiveGradient borderRadius={20} />}
             <AppText
               variant={isCompact ? "chip" : "chipStrong"}
               color={isSelected ? colors.activeForeground : colors.foreground}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_SEGMENT_FONT_SCALE}
             >
               {option.label}
             </AppText>
@@ -65,5 +76,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  compactSegment: { height: 32, paddingHorizontal: 12 },
+  compactSegment: { height: 32 },
+  paddedSegment: { paddingHorizontal: 12 },
 });

@@ -2,7 +2,7 @@ import type { guide as english } from "../en/guide";
 
 export const guide = {
   title: "Gestenübersicht",
-  offer: "Neu hier? Gesten ansehen",
+  offer: "Gesten kennenlernen",
   next: "Weiter",
   progress: "Schritt {{number}} von {{total}}",
   pages: {

@@ -1,6 +1,6 @@
 export const guide = {
   title: "Gesture guide",
-  offer: "New here? See the gestures",
+  offer: "Learn the gestures",
   next: "Next",
   progress: "Step {{number}} of {{total}}",
   pages: {

@@ -2,7 +2,7 @@ import type { guide as english } from "../en/guide";
 
 export const guide = {
   title: "手势指南",
-  offer: "初次使用？查看手势",
+  offer: "了解手势操作",
   next: "下一步",
   progress: "第 {{number}} 步，共 {{total}} 步",
   pages: {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Polygon } from "react-native-svg";
 
 import { Chip } from "@/components/chip";
+import { ChipScroller } from "@/components/chip-scroller";
 import { useColors } from "@/components/color-scheme";
 import { NumberField } from "@/components/number-field";
 import { Row } from "@/components/row";
@@ -72,7 +73,7 @@ export function MoldingStyleFields({
           />
         </View>
       </Row>
-      <Row style={styles.profiles}>
+      <ChipScroller>
         {MOLDING_PROFILE_IDS.map((profile) => (
           <PictureTile
             key={profile}
@@ -84,7 +85,7 @@ export function MoldingStyleFields({
             <ProfilePicture profile={profile} size={36} />
           </PictureTile>
         ))}
-      </Row>
+      </ChipScroller>
     </>
   );
 }
@@ -92,6 +93,5 @@ export function MoldingStyleFields({
 const styles = StyleSheet.create({
   heightRow: { alignItems: "flex-end" },
   ceilingChip: { paddingBottom: 5 },
-  profiles: { alignItems: "flex-start" },
-  profile: { flex: 1 },
+  profile: { minWidth: 68 },
 });

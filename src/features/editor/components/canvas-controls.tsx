@@ -25,6 +25,8 @@ import { getToolbarLength, Toolbar } from "./toolbar";
 import { VIEW_BAR_HEIGHT, ViewBar, ViewSwitcher, ZoomToFitButton } from "./view-bar";
 
 const READOUT_HEIGHT = 32;
+/** The part of the plane chip that a fitted drawing's own margin does not clear. */
+const PLANE_CHIP_INSET = 24;
 const MARGIN = 12;
 const TOOLBAR_MARGIN = 8;
 
@@ -52,15 +54,19 @@ export function CanvasControls() {
   const paddingBottom = isLandscapePhone ? bottomInset - MARGIN : bottomInset;
   useEffect(() => {
     if (top === null) return;
+    const stackedHeight = VIEW_BAR_HEIGHT + (hasPlaneControl ? PLANE_CHIP_INSET : 0);
     const controlInsets = {
       top: top + (isLandscapePhone ? 0 : READOUT_HEIGHT),
       right: insets.right,
-      bottom: paddingBottom + OPTION_BAR_HEIGHT + (isLandscapePhone ? 0 : VIEW_BAR_HEIGHT),
+      bottom: paddingBottom + OPTION_BAR_HEIGHT + (isLandscapePhone ? 0 : stackedHeight),
       left: insets.left + TOOLBAR_MARGIN + getToolbarLength(isLandscapePhone ? 2 : 1),
     };
     const keyPlanInsets = isLandscapePhone
       ? { ...NO_INSETS, right: controlInsets.right + MARGIN + KEY_PLAN_CARD_SIZE.width }
-      : { ...NO_INSETS, bottom: controlInsets.bottom + KEY_PLAN_CARD_SIZE.height };
+      : {
+          ...NO_INSETS,
+          bottom: controlInsets.bottom - PLANE_CHIP_INSET + KEY_PLAN_CARD_SIZE.height,
+        };
     viewController.setControlInsets(controlInsets, hasPlaneControl ? keyPlanInsets : NO_INSETS);
   }, [
     viewController,

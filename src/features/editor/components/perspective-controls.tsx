@@ -51,6 +51,7 @@ export function PerspectiveControls() {
       </Flyout>
       <SegmentedControl
         isCompact
+        isContentSized
         options={NAVIGATION_MODES.map((value) => ({
           value,
           label: t(`editor.navigationModes.${value}`),

@@ -19,6 +19,7 @@ export function ViewSwitcher(props: { isCompact?: boolean; style: StyleProp<View
       options={VIEW_MODES.map((value) => ({ value, label: t(`editor.views.${value}`) }))}
       value={viewMode}
       onChange={(value) => viewController.setViewMode(value)}
+      isContentSized={props.isCompact}
       {...props}
     />
   );

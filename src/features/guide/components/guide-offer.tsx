@@ -31,7 +31,8 @@ export function GuideOffer() {
     router.navigate("/guide");
   }
 
-  if (!isOffered || hasReadout) return null;
+  if (isOffered && hasReadout) setIsOffered(false);
+  if (!isOffered) return null;
   return (
     <View style={styles.offer}>
       <Chip label={t("guide.offer")} icon="gesture-tap" isFloating onPress={openGuide} />

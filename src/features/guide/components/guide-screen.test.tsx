@@ -5,7 +5,7 @@ import { PROJECT_ID } from "@test/builders";
 import { renderApp } from "@test/render-app";
 import { canvas, chooseTool, pressControl, renderEditor } from "@test/render-editor";
 
-const OFFER_LABEL = "New here? See the gestures";
+const OFFER_LABEL = "Learn the gestures";
 
 test("the first project's offer opens the guide", async () => {
   await renderEditor();

@@ -9,7 +9,7 @@ import { Icon } from "@/components/icon";
 import { EntryDisplay } from "@/components/keypad/entry-display";
 import { Keypad } from "@/components/keypad/keypad";
 import { useNumberEntry } from "@/components/keypad/use-number-entry";
-import { Row, Spacer } from "@/components/row";
+import { Row } from "@/components/row";
 import { Sheet } from "@/components/sheet";
 import { Touchable } from "@/components/touchable";
 import { FIELD_HEIGHT, TILE_RADIUS } from "@/constants/layout";
@@ -55,8 +55,7 @@ function DirectionKeypad({ label, onSubmit, onDone, children }: DirectionKeypadP
   return (
     <View testID="keypad" style={styles.content}>
       <Row>
-        {children}
-        <Spacer />
+        <Row style={styles.actions}>{children}</Row>
         <ActionButton label={t("common.done")} isCompact onPress={finishEntry} />
       </Row>
       <EntryDisplay
@@ -110,6 +109,7 @@ export function DirectionKeypadSheet({
 
 const styles = StyleSheet.create({
   content: { paddingTop: 2, gap: 8 },
+  actions: { flex: 1, flexWrap: "wrap" },
   arrowKey: { flex: 1, height: FIELD_HEIGHT, alignItems: "center", justifyContent: "center" },
   angle: { width: 98 },
 });
