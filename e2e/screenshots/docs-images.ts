@@ -76,8 +76,8 @@ picture("overview", async ({ device, editor, strip }) => {
   await editor.chooseTool("Build", "Wall");
   await editor.pinchScreen(
     [
-      [130, 430],
-      [330, 430],
+      [130, 418],
+      [330, 418],
     ],
     [
       [145, 370],
@@ -124,7 +124,7 @@ picture("modelling", async ({ device, editor, page, strip }) => {
   await device.openProject(buildMassingStudy());
   await editor.tapControls("Perspective");
   await editor.chooseTool("Move");
-  await editor.tapScreen([165, 405]);
+  await editor.tapScreen([165, 393]);
   await strip.addScreen();
   await device.openProject(buildStair());
   await editor.tapControls("Elevation");

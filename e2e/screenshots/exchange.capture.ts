@@ -48,7 +48,7 @@ scenario("inspect a drawing", async ({ device, editor }) => {
   await device.captureState("build-raise-walls");
   await editor.tapControls("Close");
   await device.waitUntilSettled();
-  await editor.tapScreen([200, 330]);
+  await editor.tapScreen([200, 318]);
   await editor.tapControls("Expand");
   await device.captureState("inspector-drawing");
   await editor.tapControls("Layers of the drawing");
@@ -57,7 +57,7 @@ scenario("inspect a drawing", async ({ device, editor }) => {
 
 scenario("import a model and a picture", async ({ device, editor, page }) => {
   await device.openProject(buildTerrace());
-  const pictureBytes = await page.screenshot({ clip: { x: 64, y: 230, width: 326, height: 420 } });
+  const pictureBytes = await page.screenshot({ clip: { x: 64, y: 218, width: 326, height: 420 } });
   await device.openProject(buildProject());
   await editor.tapControls("Import");
   await device.setFault("storage-stalled");

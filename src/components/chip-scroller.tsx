@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { Children, type ReactNode, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
@@ -7,11 +7,12 @@ import { SHEET_PADDING } from "@/constants/layout";
 /** One row of chips that scrolls from edge to edge of a sheet. It follows a chip that is added. */
 export function ChipScroller({ children }: { children: ReactNode }) {
   const scrollViewRef = useRef<ScrollView>(null);
-  const contentWidth = useRef(Infinity);
+  const chipCount = Children.toArray(children).length;
+  const laidOutChipCount = useRef(chipCount);
 
-  function revealAddedChip(width: number) {
-    if (width > contentWidth.current) scrollViewRef.current?.scrollToEnd();
-    contentWidth.current = width;
+  function revealAddedChip() {
+    if (chipCount > laidOutChipCount.current) scrollViewRef.current?.scrollToEnd();
+    laidOutChipCount.current = chipCount;
   }
 
   return (

@@ -89,10 +89,17 @@ function FlyoutPanel({
       <View
         role="menu"
         onLayout={(event) => setPanel(event.nativeEvent.layout)}
-        style={[styles.panel, floatingStyle, getPosition()]}
+        style={[
+          styles.panel,
+          floatingStyle,
+          { maxWidth: windowSize.width - 2 * MARGIN },
+          getPosition(),
+        ]}
       >
         {columns.map((items, index) => (
-          <View key={index}>{items}</View>
+          <View key={index} style={styles.column}>
+            {items}
+          </View>
         ))}
       </View>
     </View>
@@ -156,6 +163,7 @@ export function FlyoutItem({ label, icon, onPress, isActive, isChecked }: Flyout
 
 const styles = StyleSheet.create({
   panel: { position: "absolute", padding: PADDING, borderRadius: 18, flexDirection: "row" },
+  column: { flexShrink: 1 },
   item: {
     minWidth: 168,
     minHeight: MIN_TOUCH_SIZE,
@@ -164,5 +172,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
   },
-  label: { flexGrow: 1, marginRight: 4 },
+  label: { flexGrow: 1, flexShrink: 1, marginRight: 4 },
 });

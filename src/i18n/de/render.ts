@@ -20,8 +20,8 @@ export const render = {
     study: "Sonnenstudie",
     date: "Datum",
     solarTime: "Sonnenzeit",
-    latitude: "Breitengrad",
-    northAngle: "Nordwinkel",
+    latitude: "Geogr. Breite",
+    northAngle: "Norden",
   },
   lights: {
     add: "Neues Licht",

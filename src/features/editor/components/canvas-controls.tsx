@@ -52,6 +52,10 @@ export function CanvasControls() {
     : Math.max(insets.bottom, MARGIN);
   // The option bar has a bottom margin of its own.
   const paddingBottom = isLandscapePhone ? bottomInset - MARGIN : bottomInset;
+  // The upper rows of the option bar would otherwise show above a sheet that covers its first row.
+  const isOptionBarCovered = useViewState(
+    (state) => state.sheetInsets.bottom > paddingBottom + VIEW_BAR_HEIGHT + OPTION_BAR_HEIGHT,
+  );
   useEffect(() => {
     if (top === null) return;
     const stackedHeight = VIEW_BAR_HEIGHT + (hasPlaneControl ? PLANE_CHIP_INSET : 0);
@@ -119,7 +123,7 @@ export function CanvasControls() {
             </View>
           </View>
         </View>
-        <Row style={styles.optionRow}>
+        <Row style={[styles.optionRow, isOptionBarCovered && styles.covered]}>
           <View style={styles.column}>
             <OptionBar />
           </View>
@@ -156,5 +160,6 @@ const styles = StyleSheet.create({
   },
   column: { flex: 1, pointerEvents: "box-none" },
   optionRow: { alignItems: "flex-end", gap: 0, pointerEvents: "box-none" },
+  covered: { opacity: 0, pointerEvents: "none" },
   viewSwitcher: { marginRight: MARGIN, marginBottom: MARGIN },
 });

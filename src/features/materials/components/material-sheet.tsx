@@ -103,6 +103,7 @@ export function MaterialSheet({
           <Chip
             label={t("common.duplicate")}
             icon="content-copy"
+            isLabelHidden
             onPress={() => assignDuplicate(material)}
           />
         </Row>

@@ -58,7 +58,7 @@ export function SunPanel() {
           <SunDial angles={angles} northAngleDeg={northAngleDeg} onChange={moveSun} />
           <Chip
             label={t("render.sun.study")}
-            icon="calendar-clock-outline"
+
             isSelected={isStudyOpen}
             onPress={toggleStudy}
           />

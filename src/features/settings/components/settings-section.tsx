@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   label: { flex: 1 },
-  value: { maxWidth: "55%" },
+  value: { maxWidth: "45%" },
 });

@@ -6,7 +6,9 @@ import { ActionButton } from "@/components/action-button";
 import { EntryDisplay } from "@/components/keypad/entry-display";
 import { Keypad } from "@/components/keypad/keypad";
 import { useNumberEntry } from "@/components/keypad/use-number-entry";
+import { Row } from "@/components/row";
 import { Sheet } from "@/components/sheet";
+import { FIELD_HEIGHT } from "@/constants/layout";
 import { getWorkingPlane } from "@/store/view-store";
 
 import { useProjectUnit, useViewState } from "../../editor-context";
@@ -39,18 +41,23 @@ function SizeKeypad({ onSubmit }: SizeKeypadProps) {
         onActivate={() => setIsDepthActive(false)}
         onSubmit={confirmWidth}
       />
-      <EntryDisplay
-        label={t(isVertical ? "inspector.height" : "inspector.depth")}
-        entry={depthEntry}
-        isActive={isDepthActive}
-        onActivate={confirmWidth}
-        onSubmit={confirmDepth}
-      />
+      <Row style={styles.depthRow}>
+        <EntryDisplay
+          label={t(isVertical ? "inspector.height" : "inspector.depth")}
+          entry={depthEntry}
+          isActive={isDepthActive}
+          onActivate={confirmWidth}
+          onSubmit={confirmDepth}
+          style={styles.depth}
+        />
+        <ActionButton
+          label={t(isDepthActive ? "common.done" : "tools.actions.next")}
+          isCompact
+          onPress={isDepthActive ? confirmDepth : confirmWidth}
+          style={styles.button}
+        />
+      </Row>
       <Keypad hasUnitKeys onKeyPress={(isDepthActive ? depthEntry : widthEntry).pressKey} />
-      <ActionButton
-        label={t(isDepthActive ? "common.done" : "tools.actions.next")}
-        onPress={isDepthActive ? confirmDepth : confirmWidth}
-      />
     </View>
   );
 }
@@ -66,4 +73,7 @@ export function SizeKeypadSheet({ onSubmit, onClose }: SizeKeypadProps & { onClo
 
 const styles = StyleSheet.create({
   content: { paddingTop: 6, gap: 8 },
+  depthRow: { alignItems: "flex-start" },
+  depth: { flex: 1 },
+  button: { height: FIELD_HEIGHT },
 });

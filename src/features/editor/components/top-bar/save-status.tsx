@@ -58,6 +58,15 @@ export function SaveFailureBanner() {
 
 const styles = StyleSheet.create({
   label: { flexShrink: 0 },
-  banner: { marginTop: 4, padding: 8, paddingLeft: 12, borderRadius: 16, borderWidth: 1, gap: 10 },
-  message: { flex: 1 },
+  banner: {
+    marginTop: 4,
+    padding: 8,
+    paddingLeft: 12,
+    borderRadius: 16,
+    borderWidth: 1,
+    gap: 10,
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+  },
+  message: { flexGrow: 1, flexBasis: 160 },
 });
