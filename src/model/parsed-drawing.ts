@@ -1,5 +1,4 @@
-import type Flatbush from "flatbush";
-
+import type { SequenceIndex } from "@/geometry/sequence-index";
 import type { Bounds, Point2 } from "@/geometry/types";
 
 import { mixColors } from "./color";
@@ -50,7 +49,7 @@ export interface ParsedDrawing {
   readonly pathColorIndices: Uint8Array;
   readonly pathEntityTypeIndices: Uint8Array;
   /** The bounds of each path. Null when the drawing has only text. */
-  readonly pathIndex: Flatbush | null;
+  readonly pathIndex: SequenceIndex | null;
   readonly texts: readonly DrawingText[];
   /** The layers that have content, in the order of the file's layer table. */
   readonly layers: readonly DrawingLayer[];

@@ -12,7 +12,7 @@ export function isDwgFile(bytes: Uint8Array): boolean {
 export function isDxfFile(bytes: Uint8Array): boolean {
   const groups = createGroupReader(bytes);
   try {
-    return groups.readToNextString(null) === 0 && groups.getName() === "SECTION";
+    return groups.readToNextString(null) === 0 && groups.readName() === "SECTION";
   } catch (error) {
     if (error instanceof DxfError) return false;
     throw error;

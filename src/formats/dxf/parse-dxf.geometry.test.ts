@@ -1,5 +1,7 @@
 import { VERTEX_IS_CORNER, VERTEX_STARTS_STRAIGHT_SEGMENT } from "@/model/parsed-drawing";
 import {
+  buildDxfBlock,
+  buildDxfInsert,
   buildDxfLayer,
   buildDxfLine,
   buildDxfPolyline,
@@ -222,6 +224,15 @@ describe("bounds", () => {
 
   test("includes texts and hidden layers in the content bounds", () => {
     expect(parseDxfContent(content).contentBounds).toEqual({ minX: 0, minY: 0, maxX: 9, maxY: 7 });
+  });
+
+  test.each([0, 45])("measures a circle in a block that is rotated by %d°", (rotation) => {
+    const { bounds } = parseDxfContent({
+      blocks: [buildDxfBlock("Column", [buildDxfRecord("CIRCLE", { 10: [0, 0], 40: 2 })])],
+      entities: [buildDxfInsert("Column", { 50: rotation })],
+    });
+
+    expect(bounds.maxX - bounds.minX).toBeCloseTo(4);
   });
 
   test("indexes each path by its bounds", () => {

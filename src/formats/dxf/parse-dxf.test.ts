@@ -50,6 +50,7 @@ describe("file forms", () => {
     ["blank lines at both ends", `\n\n${sampleSource}\n\n`],
     ["no EOF marker", sampleSource.replace("\n0\nEOF\n", "")],
     ["decimal commas", sampleSource.replace(/^(-?\d+)\.(\d+)$/gm, "$1,$2")],
+    ["400 decimals", sampleSource.replaceAll("4000.5", `4000.5${"0".repeat(399)}`)],
     ["exponents", sampleSource.replaceAll("4000.5", "+4.0005E+03")],
   ])("gives the same drawing with %s", (_, source) => {
     expect(parseDxfBytes(Buffer.from(source))).toEqual(parseDxfContent(SAMPLE_DXF_CONTENT));
@@ -59,6 +60,12 @@ describe("file forms", () => {
     const bytes = buildBinaryDxfFile(SAMPLE_DXF_CONTENT, codeSize);
 
     expect(parseDxfBytes(bytes)).toEqual(parseDxfContent(SAMPLE_DXF_CONTENT));
+  });
+
+  test("reads a number that has no digit before its period", () => {
+    const entity = buildDxfRecord("LINE", { 11: ".5", 21: "-.25" });
+
+    expect(formatDrawingPaths(parseDxfEntities(entity))).toEqual(["0,0 0.5,-0.25"]);
   });
 
   test("reads a file that has only an ENTITIES section", () => {

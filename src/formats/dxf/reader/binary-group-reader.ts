@@ -2,10 +2,13 @@ import {
   END_OF_INPUT,
   GROUP_KINDS,
   type GroupReader,
+  MAX_CODE,
   NUMERIC_GROUP,
+  type NumericGroups,
+  RECORD_GROUP_KINDS,
   STRING_GROUP,
 } from "./group-reader";
-import type { NumericGroups } from "./numeric-groups";
+import { NameReader } from "./name-reader";
 import { StringDecoder } from "./string-decoder";
 
 export const BINARY_SENTINEL = "AutoCAD Binary DXF\r\n\x1a\0";
@@ -34,7 +37,6 @@ const VALUE_TYPE_RANGES: readonly [firstCode: number, lastCode: number, type: Va
   [1060, 1070, "int16"],
   [1071, 1071, "int32"],
 ];
-const MAX_CODE = 1071;
 const VALUE_TYPES_BY_CODE = new Array<ValueType>(MAX_CODE + 1).fill("string");
 for (const [firstCode, lastCode, type] of VALUE_TYPE_RANGES) {
   VALUE_TYPES_BY_CODE.fill(type, firstCode, lastCode + 1);
@@ -47,8 +49,10 @@ const EXTENDED_CODE_MARKER = 255;
 
 export class BinaryGroupReader implements GroupReader {
   readonly decoder: StringDecoder;
+  readonly byteLength: number;
   private readonly bytes: Uint8Array;
   private readonly view: DataView;
+  private readonly nameReader: NameReader;
   private readonly hasTwoByteCodes: boolean;
   private valueType: ValueType = "string";
   private valueStart = 0;
@@ -56,30 +60,33 @@ export class BinaryGroupReader implements GroupReader {
 
   constructor(bytes: Uint8Array) {
     this.bytes = bytes;
+    this.byteLength = bytes.length;
     this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
     this.decoder = new StringDecoder(bytes);
+    this.nameReader = new NameReader(bytes, 0, this.decoder);
     // The first code is 0. R12 writes it as one byte, and later versions as two.
     this.hasTwoByteCodes = bytes[BINARY_SENTINEL.length + 1] === 0;
   }
 
   readToNextString(numbers: NumericGroups | null): number {
+    const kinds = numbers ? GROUP_KINDS : RECORD_GROUP_KINDS;
     for (;;) {
       const code = this.readGroup();
-      if (code === END_OF_INPUT || GROUP_KINDS[code] === STRING_GROUP) return code;
-      if (GROUP_KINDS[code] === NUMERIC_GROUP) numbers?.addNumber(code, this.getNumber());
+      if (code === END_OF_INPUT || kinds[code] === STRING_GROUP) return code;
+      if (kinds[code] === NUMERIC_GROUP) numbers?.addNumber(code, this.getNumber());
     }
   }
 
-  getString(): string {
+  readString(): string {
     return this.decoder.decodeString(this.valueStart, this.valueEnd - 1);
   }
 
-  getName(): string {
-    return this.decoder.decodeName(this.valueStart, this.valueEnd - 1);
+  readName(): string {
+    return this.nameReader.readName(this.valueStart);
   }
 
-  getProgress(): number {
-    return this.valueStart / this.bytes.length;
+  getByteOffset(): number {
+    return this.valueStart;
   }
 
   /** Moves past one group and returns its code. */
@@ -110,7 +117,6 @@ export class BinaryGroupReader implements GroupReader {
     const start = this.valueStart;
     if (this.valueType === "chunk") return start + 1 + this.bytes[start];
     if (this.valueType !== "string") return start + VALUE_SIZES[this.valueType];
-    const terminatorOffset = this.bytes.indexOf(0, start);
-    return terminatorOffset < 0 ? Infinity : terminatorOffset + 1;
+    return this.decoder.findTerminator(0, start) + 1;
   }
 }

@@ -1,8 +1,7 @@
-import Flatbush from "flatbush";
-
 import type { PausableTask } from "@/formats/time-slices";
-import { EMPTY_BOUNDS, isBoundsEmpty, mergeBounds } from "@/geometry/bounds";
+import { getBounds, isBoundsEmpty, mergeBounds } from "@/geometry/bounds";
 import { normalizeDegrees, toDegrees } from "@/geometry/scalar";
+import { SequenceIndex } from "@/geometry/sequence-index";
 import type { Bounds } from "@/geometry/types";
 import { getLength3 } from "@/geometry/vector3";
 import type { DrawingText, ParsedDrawing } from "@/model/parsed-drawing";
@@ -10,14 +9,13 @@ import type { DrawingText, ParsedDrawing } from "@/model/parsed-drawing";
 import { DxfError } from "../dxf-error";
 import { MAX_DRAWING_COORDINATE } from "../limits";
 import type { Block, DxfDocument, TextEntity } from "./document";
-import { PATH_TYPES, type PathBuffer } from "./path-buffer";
+import { PathAttributes } from "./path-attributes";
+import { PATH_TYPES } from "./path-buffer";
 import { type ResolvedStyle, resolveStyles } from "./resolve-styles";
 
 const ITEMS_PER_STEP = 256;
 const MAX_REPORTED_TYPE_COUNT = 3;
 const MIRRORED_ALIGNMENTS = { left: "right", center: "center", right: "left" } as const;
-
-type MutableBounds = { -readonly [Key in keyof Bounds]: number };
 
 function assertHasContent({ paths, texts, skippedCounts }: Block): void {
   if (paths.pathCount > 0 || texts.length > 0) return;
@@ -26,62 +24,26 @@ function assertHasContent({ paths, texts, skippedCounts }: Block): void {
   throw new DxfError("dxf-entities-unsupported", { types });
 }
 
-/** Throws when a coordinate is out of range or NaN. */
-function extendBounds(
-  bounds: MutableBounds,
-  minX: number,
-  minY: number,
-  maxX: number,
-  maxY: number,
-): void {
-  const limit = MAX_DRAWING_COORDINATE;
-  if (!(minX >= -limit && minY >= -limit && maxX <= limit && maxY <= limit)) {
+function assertBoundsInRange({ minX, minY, maxX, maxY }: Bounds): void {
+  if (Math.max(-minX, -minY, maxX, maxY) > MAX_DRAWING_COORDINATE) {
     throw new DxfError("dxf-coordinate-invalid", { minX, minY, maxX, maxY });
   }
-  if (minX < bounds.minX) bounds.minX = minX;
-  if (minY < bounds.minY) bounds.minY = minY;
-  if (maxX > bounds.maxX) bounds.maxX = maxX;
-  if (maxY > bounds.maxY) bounds.maxY = maxY;
-}
-
-/** Adds the bounds of the path at `index` to `pathIndex` and `bounds`. */
-function addPathBounds(
-  paths: PathBuffer,
-  index: number,
-  pathIndex: Flatbush,
-  bounds: MutableBounds,
-): void {
-  const coordinates = paths.coordinates;
-  const endOffset = 2 * paths.pathOffsets[index + 1];
-  let { minX, minY, maxX, maxY } = EMPTY_BOUNDS;
-  let sum = 0;
-  for (let offset = 2 * paths.pathOffsets[index]; offset < endOffset; offset += 2) {
-    const x = coordinates[offset];
-    const y = coordinates[offset + 1];
-    if (x < minX) minX = x;
-    if (x > maxX) maxX = x;
-    if (y < minY) minY = y;
-    if (y > maxY) maxY = y;
-    sum += x + y;
-  }
-  // The comparisons ignore a NaN, and the sum keeps it.
-  if (Number.isNaN(sum)) throw new DxfError("dxf-coordinate-invalid", { pathIndex: index });
-  extendBounds(bounds, minX, minY, maxX, maxY);
-  pathIndex.add(minX, minY, maxX, maxY);
 }
 
 /** A mirrored text covers the same rectangle and reads forwards. */
 function projectText(entity: TextEntity, style: ResolvedStyle): DrawingText {
   const { position, direction, heightVector, horizontalAlign } = entity;
+  const x = position[0];
+  const y = position[1];
   const isMirrored = direction[0] * heightVector[1] < direction[1] * heightVector[0];
   const angle = toDegrees(Math.atan2(direction[1], direction[0]));
   const height = getLength3(heightVector);
-  if (!(height <= MAX_DRAWING_COORDINATE) || Number.isNaN(angle)) {
-    throw new DxfError("dxf-coordinate-invalid", { height, angle });
+  if (!(height <= MAX_DRAWING_COORDINATE) || Number.isNaN(angle + x + y)) {
+    throw new DxfError("dxf-coordinate-invalid", { x, y, height, angle });
   }
   return {
     text: entity.text,
-    position: [position[0], position[1]],
+    position: [x, y],
     height,
     rotation: normalizeDegrees(isMirrored ? angle + 180 : angle),
     horizontalAlign: isMirrored ? MIRRORED_ALIGNMENTS[horizontalAlign] : horizontalAlign,
@@ -99,48 +61,41 @@ export function* buildDrawing(document: DxfDocument): PausableTask<ParsedDrawing
   const { pathCount, vertexCount } = paths;
   const itemCount = pathCount + modelSpace.texts.length;
   const { layers, colors, styles } = resolveStyles(document);
-  const geometryBounds = { ...EMPTY_BOUNDS };
-  const otherBounds = { ...EMPTY_BOUNDS };
 
-  const pathIndex = pathCount > 0 ? new Flatbush(pathCount) : null;
-  const pathLayerIndices = new Uint32Array(pathCount);
-  const pathColorIndices = new Uint8Array(pathCount);
-  for (let index = 0; pathIndex && index < pathCount; index++) {
-    if (index % ITEMS_PER_STEP === 0) yield index / itemCount;
-    const style = styles[paths.pathStyleIndices[index]];
-    pathLayerIndices[index] = style.layerIndex;
-    pathColorIndices[index] = style.colorIndex;
-    const isVisibleGeometry = style.isVisible && paths.pathTypes[index] !== PATH_TYPES.DIMENSION;
-    addPathBounds(paths, index, pathIndex, isVisibleGeometry ? geometryBounds : otherBounds);
+  const attributes = new PathAttributes(paths, styles);
+  for (let index = 0; index < pathCount; index += ITEMS_PER_STEP) {
+    yield index / itemCount;
+    attributes.computeRange(index, Math.min(index + ITEMS_PER_STEP, pathCount));
   }
+  const { geometryBounds, pathBounds } = attributes;
+  let contentBounds = mergeBounds(geometryBounds, attributes.otherBounds);
 
   const texts: DrawingText[] = [];
-  for (let index = 0; index < modelSpace.texts.length; index++) {
-    if (index % ITEMS_PER_STEP === 0) yield (pathCount + index) / itemCount;
-    const entity = modelSpace.texts[index];
-    const style = styles[entity.style.index];
-    const x = entity.position[0];
-    const y = entity.position[1];
-    extendBounds(otherBounds, x, y, x, y);
-    texts.push(projectText(entity, style));
+  for (let index = 0; index < modelSpace.texts.length; index += ITEMS_PER_STEP) {
+    yield (pathCount + index) / itemCount;
+    const batch = modelSpace.texts
+      .slice(index, index + ITEMS_PER_STEP)
+      .map((entity) => projectText(entity, styles[entity.style.index]));
+    contentBounds = mergeBounds(contentBounds, getBounds(batch.map((text) => text.position)));
+    texts.push(...batch);
   }
+  assertBoundsInRange(contentBounds);
 
   yield 1;
-  pathIndex?.finish();
   return {
     coordinates: paths.coordinates.subarray(0, 2 * vertexCount),
     vertexFlags: paths.vertexFlags.subarray(0, vertexCount),
     pathOffsets: paths.pathOffsets.subarray(0, pathCount + 1),
-    pathLayerIndices,
-    pathColorIndices,
+    pathLayerIndices: attributes.layerIndices,
+    pathColorIndices: attributes.colorIndices,
     pathEntityTypeIndices: paths.pathTypes.subarray(0, pathCount),
-    pathIndex,
+    pathIndex: pathCount > 0 ? new SequenceIndex(pathBounds) : null,
     texts,
     layers,
     colors,
     entityTypes: Object.keys(PATH_TYPES),
-    bounds: isBoundsEmpty(geometryBounds) ? otherBounds : geometryBounds,
-    contentBounds: mergeBounds(geometryBounds, otherBounds),
+    bounds: isBoundsEmpty(geometryBounds) ? contentBounds : geometryBounds,
+    contentBounds,
     headerMetersPerUnit: document.headerMetersPerUnit,
     skippedCounts: Object.fromEntries(modelSpace.skippedCounts),
   };

@@ -2,7 +2,7 @@ import { MAX_DRAWING_COLOR_COUNT } from "@/model/parsed-drawing";
 
 import { findNearestColorIndex, FOREGROUND_COLOR, INDEXED_COLORS } from "../color-index";
 import { TRUE_COLOR_CODE } from "./group-reader";
-import type { RecordReader } from "./record-reader";
+import { ABSENT, type RecordReader } from "./record-reader";
 
 /** An entity's colour is `0xRRGGBB` or one of these two. */
 const BY_LAYER = -1;
@@ -14,6 +14,8 @@ const WHITE = 0xffffff;
 
 /** White becomes the foreground colour, since it was chosen to show on a dark background. */
 export function readColor(record: RecordReader): number {
+  const values = record.valuesByCode;
+  if (values[62] === ABSENT && values[TRUE_COLOR_CODE] === ABSENT) return BY_LAYER;
   // A layer that is off has a negative index.
   const colorIndex = Math.abs(record.getNumber(62, BY_LAYER_INDEX));
   let color = colorIndex === BY_BLOCK_INDEX ? BY_BLOCK : (INDEXED_COLORS[colorIndex] ?? BY_LAYER);

@@ -9,9 +9,9 @@ import { readDimension, readInsert } from "./entities/block-references";
 import { addLinearDimension, createDimensionTexts } from "./entities/linear-dimensions";
 import {
   addLightweightPolyline,
-  addPolyline,
   addPolylineVertex,
-  type PolylineEntity,
+  finishPolyline,
+  type PendingPolyline,
   readPolylineHeader,
 } from "./entities/polylines";
 import { addArc, addCircle, addEllipse, addLine, addSolidOutline } from "./entities/shapes";
@@ -48,7 +48,7 @@ export class EntityReader {
   private readonly dimensionLabels: DimensionLabel[] = [];
   /** Of the entity that owns the VERTEX or ATTRIB records that follow. Null if it is not shown. */
   private ownerStyle: Style | null = null;
-  private pendingPolyline: PolylineEntity | null = null;
+  private pendingPolyline: PendingPolyline | null = null;
 
   constructor(record: RecordReader, document: DxfDocument, block: Block) {
     this.record = record;
@@ -57,13 +57,26 @@ export class EntityReader {
     this.isModelSpace = block === document.modelSpace;
   }
 
-  readEntity(type: string): void {
+  /** Returns false, and reads nothing, unless `type` is in `PATH_PARSERS`, as most entities are. */
+  readPathEntity(type: string): boolean {
+    const parser = PATH_PARSERS.get(type);
+    if (!parser) return false;
+    this.record.readRecord();
+    const style = this.readStyleIfShown();
+    if (style) {
+      parser.addPath(this.block.paths, this.record);
+      this.endPath(style, parser.pathType);
+    }
+    return true;
+  }
+
+  readOtherEntity(type: string): void {
     const record = this.record;
     record.readRecord();
     if (type === "VERTEX") this.addVertex();
     else if (type === "ATTRIB") this.addInsertAttribute();
     else if (type !== "SEQEND" && type !== EMBEDDED_OBJECT) {
-      this.ownerStyle = this.isShown() ? this.layerTable.readStyle(record) : null;
+      this.ownerStyle = this.readStyleIfShown();
       if (this.ownerStyle) this.addEntity(type, this.ownerStyle);
     }
   }
@@ -74,19 +87,15 @@ export class EntityReader {
     for (const entity of createDimensionTexts(this.dimensionLabels)) this.addText(entity);
   }
 
-  private isShown(): boolean {
-    const isInPaperSpace = this.isModelSpace && this.record.getNumber(67, 0) === 1;
-    return !isInPaperSpace && this.record.getNumber(60, 0) !== 1;
+  private readStyleIfShown(): Style | null {
+    const values = this.record.valuesByCode;
+    const isInPaperSpace = values[67] === 1 && this.isModelSpace;
+    const isInvisible = values[60] === 1;
+    return isInPaperSpace || isInvisible ? null : this.layerTable.readStyle(this.record);
   }
 
   private addEntity(type: string, style: Style): void {
     const { record, block } = this;
-    const parser = PATH_PARSERS.get(type);
-    if (parser) {
-      parser.addPath(block.paths, record);
-      this.endPath(style, parser.pathType);
-      return;
-    }
     switch (type) {
       case "TEXT":
         this.addText(readText(record, style));
@@ -138,17 +147,17 @@ export class EntityReader {
 
   private addVertex(): void {
     if (!this.pendingPolyline || !this.ownerStyle) return;
-    addPolylineVertex(this.pendingPolyline, this.record);
+    addPolylineVertex(this.block.paths, this.pendingPolyline, this.record);
     if (this.record.nextType === "VERTEX") return;
-    addPolyline(this.block.paths, this.pendingPolyline);
+    finishPolyline(this.block.paths, this.pendingPolyline);
     this.endPath(this.ownerStyle, PATH_TYPES.POLYLINE);
     this.pendingPolyline = null;
   }
 
   private addInsertAttribute(): void {
-    if (!this.ownerStyle || !this.isShown()) return;
-    const style = this.layerTable.readStyle(this.record);
-    this.addAttribute(this.layerTable.inheritStyle(style, this.ownerStyle));
+    if (!this.ownerStyle) return;
+    const style = this.readStyleIfShown();
+    if (style) this.addAttribute(this.layerTable.inheritStyle(style, this.ownerStyle));
   }
 
   private addAttribute(style: Style): void {

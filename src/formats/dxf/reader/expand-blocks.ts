@@ -1,6 +1,7 @@
 import type { PausableTask } from "@/formats/time-slices";
 import { multiplyMatrices4, transformPoint3, transformVector3 } from "@/geometry/matrix4";
 import type { Matrix4 } from "@/geometry/types";
+import { getLength3 } from "@/geometry/vector3";
 
 import {
   addSkippedCount,
@@ -25,6 +26,7 @@ interface BlockInstance {
 }
 
 function getCellMatrix(reference: BlockReference, block: Block, cellIndex: number): Matrix4 {
+  if (cellIndex === 0 && getLength3(block.basePoint) === 0) return reference.matrix;
   const column = cellIndex % reference.columnCount;
   const row = (cellIndex - column) / reference.columnCount;
   const baseOffset = transformVector3(reference.matrix, block.basePoint);

@@ -32,6 +32,7 @@ export class LayerTable {
   readonly styles: Style[] = [];
   /** Names ignore case. The keys are the upper-case name and each spelling that has occurred. */
   private readonly layersByName = new Map<string, Layer>();
+  private readonly lastStylesByLayerName = new Map<string, Style>();
 
   /** `record` is a LAYER table entry. */
   defineLayer(record: RecordReader): void {
@@ -43,7 +44,12 @@ export class LayerTable {
 
   /** `record` is an entity. */
   readStyle(record: RecordReader): Style {
-    return this.getStyle(this.getLayer(record.layerName), readColor(record));
+    const color = readColor(record);
+    const lastStyle = this.lastStylesByLayerName.get(record.layerName);
+    if (lastStyle?.color === color) return lastStyle;
+    const style = this.getStyle(this.getLayer(record.layerName), color);
+    this.lastStylesByLayerName.set(record.layerName, style);
+    return style;
   }
 
   /**

@@ -1,4 +1,5 @@
 import type { Matrix4 } from "@/geometry/types";
+import { VERTEX_IS_CORNER } from "@/model/parsed-drawing";
 
 import { DxfError } from "../dxf-error";
 import { MAX_VERTEX_COUNT } from "../limits";
@@ -22,7 +23,12 @@ const INITIAL_PATH_CAPACITY = 256;
 const GROWTH_FACTOR = 1.5;
 
 /** The same sampling as a circle that is drawn in the app. */
-const SEGMENTS_PER_RADIAN = 96 / (2 * Math.PI);
+const SEGMENTS_PER_TURN = 96;
+export const SEGMENTS_PER_QUADRANT = SEGMENTS_PER_TURN / 4;
+const SEGMENTS_PER_RADIAN = SEGMENTS_PER_TURN / (2 * Math.PI);
+const QUADRANT_SINES = Array.from({ length: SEGMENTS_PER_QUADRANT + 1 }, (_, step) =>
+  Math.sin(step / SEGMENTS_PER_RADIAN),
+);
 const SEGMENT_COUNT_TOLERANCE = 1e-6;
 
 function copyInto<Values extends Float64Array | Uint32Array | Uint8Array>(
@@ -68,8 +74,9 @@ export class PathBuffer {
   }
 
   addVertex(x: number, y: number, z: number, flags: number): void {
-    if (this.vertexCount === this.vertexCapacity) this.reserveVertices(1);
-    const index = this.vertexCount++;
+    const index = this.vertexCount;
+    if (index === this.vertexCapacity) this.reserveVertices(1);
+    this.vertexCount = index + 1;
     this.coordinates[2 * index] = x;
     this.coordinates[2 * index + 1] = y;
     this.vertexFlags[index] = flags;
@@ -104,6 +111,35 @@ export class PathBuffer {
     this.vertexCount = end;
   }
 
+  /** Adds a closed circle, counter-clockwise from its rightmost point. Its quadrants are corners. */
+  addCircle(centerX: number, centerY: number, radius: number): void {
+    this.reserveVertices(SEGMENTS_PER_TURN);
+    const { coordinates, vertexFlags, vertexCount: start } = this;
+    const quadrantOffset = 2 * SEGMENTS_PER_QUADRANT;
+    for (let step = 0; step < SEGMENTS_PER_QUADRANT; step++) {
+      const cosine = radius * QUADRANT_SINES[SEGMENTS_PER_QUADRANT - step];
+      const sine = radius * QUADRANT_SINES[step];
+      let offset = 2 * (start + step);
+      coordinates[offset] = centerX + cosine;
+      coordinates[offset + 1] = centerY + sine;
+      offset += quadrantOffset;
+      coordinates[offset] = centerX - sine;
+      coordinates[offset + 1] = centerY + cosine;
+      offset += quadrantOffset;
+      coordinates[offset] = centerX - cosine;
+      coordinates[offset + 1] = centerY - sine;
+      offset += quadrantOffset;
+      coordinates[offset] = centerX + sine;
+      coordinates[offset + 1] = centerY - cosine;
+    }
+    const end = start + SEGMENTS_PER_TURN;
+    for (let index = start; index < end; index += SEGMENTS_PER_QUADRANT) {
+      vertexFlags[index] = VERTEX_IS_CORNER;
+    }
+    this.vertexCount = end;
+    this.addVertex(centerX + radius, centerY, 0, VERTEX_IS_CORNER);
+  }
+
   /** Adds the vertices of a path of `source`, transformed by `matrix`. */
   addTransformedPath(source: PathBuffer, pathIndex: number, matrix: Matrix4): void {
     const offsets = source.pathOffsets;
@@ -118,19 +154,27 @@ export class PathBuffer {
     this.addTransformedVertices(this, start, end, matrix);
   }
 
+  hasPendingPath(): boolean {
+    return this.vertexCount > this.pathOffsets[this.pathCount];
+  }
+
   /** Does nothing when no vertex is pending. */
   endPath(style: Style, pathType: number): void {
-    if (this.vertexCount === this.pathOffsets[this.pathCount]) return;
-    if (this.pathCount === this.pathCapacity) {
-      this.pathCapacity = Math.ceil(this.pathCapacity * GROWTH_FACTOR);
-      this.pathOffsets = copyInto(new Uint32Array(this.pathCapacity + 1), this.pathOffsets);
-      this.pathStyleIndices = copyInto(new Uint32Array(this.pathCapacity), this.pathStyleIndices);
-      this.pathTypes = copyInto(new Uint8Array(this.pathCapacity), this.pathTypes);
-    }
-    const pathIndex = this.pathCount++;
-    this.pathOffsets[pathIndex + 1] = this.vertexCount;
+    const { pathCount: pathIndex, vertexCount } = this;
+    if (vertexCount === this.pathOffsets[pathIndex]) return;
+    if (pathIndex === this.pathCapacity) this.growPathArrays();
+    this.pathCount = pathIndex + 1;
+    this.pathOffsets[pathIndex + 1] = vertexCount;
     this.pathStyleIndices[pathIndex] = style.index;
     this.pathTypes[pathIndex] = pathType;
+  }
+
+  private growPathArrays(): void {
+    const capacity = Math.ceil(this.pathCapacity * GROWTH_FACTOR);
+    this.pathCapacity = capacity;
+    this.pathOffsets = copyInto(new Uint32Array(capacity + 1), this.pathOffsets);
+    this.pathStyleIndices = copyInto(new Uint32Array(capacity), this.pathStyleIndices);
+    this.pathTypes = copyInto(new Uint8Array(capacity), this.pathTypes);
   }
 
   private addTransformedVertices(
@@ -140,21 +184,30 @@ export class PathBuffer {
     matrix: Matrix4,
   ): void {
     this.reserveVertices(end - start);
-    const sourceCoordinates = source.coordinates;
-    const coordinates = this.coordinates;
-    let targetIndex = this.vertexCount;
-    for (let index = start; index < end; index++, targetIndex++) {
+    const { coordinates, zCoordinates } = this;
+    const { coordinates: sourceCoordinates, zCoordinates: sourceZCoordinates } = source;
+    const indexOffset = this.vertexCount - start;
+    // The first letter is the source's axis, and the second is the target's.
+    const xx = matrix[0];
+    const xy = matrix[1];
+    const yx = matrix[4];
+    const yy = matrix[5];
+    const zx = matrix[8];
+    const zy = matrix[9];
+    const originX = matrix[12];
+    const originY = matrix[13];
+    for (let index = start; index < end; index++) {
       const x = sourceCoordinates[2 * index];
       const y = sourceCoordinates[2 * index + 1];
-      const z = source.zCoordinates ? source.zCoordinates[index] : 0;
-      coordinates[2 * targetIndex] = matrix[0] * x + matrix[4] * y + matrix[8] * z + matrix[12];
-      coordinates[2 * targetIndex + 1] = matrix[1] * x + matrix[5] * y + matrix[9] * z + matrix[13];
-      if (this.zCoordinates) {
-        this.zCoordinates[targetIndex] =
-          matrix[2] * x + matrix[6] * y + matrix[10] * z + matrix[14];
+      const z = sourceZCoordinates ? sourceZCoordinates[index] : 0;
+      const targetIndex = index + indexOffset;
+      coordinates[2 * targetIndex] = xx * x + yx * y + zx * z + originX;
+      coordinates[2 * targetIndex + 1] = xy * x + yy * y + zy * z + originY;
+      if (zCoordinates) {
+        zCoordinates[targetIndex] = matrix[2] * x + matrix[6] * y + matrix[10] * z + matrix[14];
       }
       this.vertexFlags[targetIndex] = source.vertexFlags[index];
     }
-    this.vertexCount = targetIndex;
+    this.vertexCount = end + indexOffset;
   }
 }

@@ -2,6 +2,7 @@ import type { PausableTask } from "@/formats/time-slices";
 import { WORLD_ORIGIN } from "@/geometry/vector3";
 
 import { DxfError } from "../dxf-error";
+import { MAX_VERTEX_COUNT } from "../limits";
 import { METERS_PER_UNIT_BY_CODE } from "../unit-codes";
 import { createBlock, type DxfDocument } from "./document";
 import { EntityReader } from "./entity-reader";
@@ -14,6 +15,9 @@ const RECORDS_PER_STEP = 32;
 const MODEL_SPACE_BLOCK_NAME = /^[*$]MODEL_SPACE$/i;
 const PAPER_SPACE_BLOCK_NAME = /^[*$]PAPER_SPACE/i;
 const BLOCK_IS_EXTERNAL = 4;
+
+/** Low enough that the vertex buffer of a large file does not grow: copying it cannot pause. */
+const EXPECTED_BYTES_PER_VERTEX = 12;
 
 class DocumentReader {
   readonly document: DxfDocument = {
@@ -34,18 +38,21 @@ class DocumentReader {
   constructor(groups: GroupReader) {
     this.groups = groups;
     this.record = new RecordReader(groups);
+    const expectedVertexCount = Math.ceil(groups.byteLength / EXPECTED_BYTES_PER_VERTEX);
+    this.document.modelSpace.paths.reserveVertices(Math.min(expectedVertexCount, MAX_VERTEX_COUNT));
   }
 
   readRecords(maxCount: number): void {
     for (let count = 0; count < maxCount && !this.isFinished; count++) {
       const type = this.record.nextType;
       if (type === null) this.endInput();
+      else if (this.entityReader?.readPathEntity(type)) continue;
       else if (type === "EOF") this.endFile();
       else if (type === "SECTION") this.startSection();
       else if (type === "ENDSEC") this.endSection();
       else if (type === "BLOCK") this.startBlock();
       else if (type === "ENDBLK") this.endBlock();
-      else if (this.entityReader) this.entityReader.readEntity(type);
+      else if (this.entityReader) this.entityReader.readOtherEntity(type);
       else this.readDefinition(type);
     }
   }
@@ -139,7 +146,7 @@ export function* readDocument(groups: GroupReader): PausableTask<DxfDocument> {
   const reader = new DocumentReader(groups);
   while (!reader.isFinished) {
     reader.readRecords(RECORDS_PER_STEP);
-    yield groups.getProgress();
+    yield Math.min(groups.getByteOffset() / groups.byteLength, 1);
   }
   return reader.document;
 }

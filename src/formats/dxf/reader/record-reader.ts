@@ -1,11 +1,22 @@
-import { END_OF_INPUT, type GroupReader } from "./group-reader";
-import { NumericGroups } from "./numeric-groups";
+import type { Point3 } from "@/geometry/types";
+
+import { DxfError } from "../dxf-error";
+import {
+  END_OF_INPUT,
+  type GroupReader,
+  type NumericGroups,
+  TRUE_COLOR_CODE,
+} from "./group-reader";
+
+/** Marks a code that the record lacks. A value that is not finite is stored as NaN. */
+export const ABSENT = -Infinity;
 
 /**
  * A cursor over the records of a file: entities and table entries (group 0), header variables
- * (group 9) and embedded objects (group 101). It holds the groups of one record.
+ * (group 9) and embedded objects (group 101). It holds the groups of one record, in storage that
+ * it reuses. It has no base class, because Hermes does not cache the lookup of inherited methods.
  */
-export class RecordReader extends NumericGroups {
+export class RecordReader implements NumericGroups {
   /** The type of the record that `readRecord` reads. Null at the end of the file. */
   nextType: string | null = null;
   /** Group 2. */
@@ -16,10 +27,14 @@ export class RecordReader extends NumericGroups {
   text = "";
   /** All groups 3, joined. */
   additionalText = "";
+  readonly valuesByCode = new Float64Array(TRUE_COLOR_CODE + 1);
+  storesSequence = false;
+  /** The first `sequenceLength` entries are code, value, code, value and so on, in file order. */
+  readonly sequence: number[] = [];
+  sequenceLength = 0;
   private readonly groups: GroupReader;
 
   constructor(groups: GroupReader) {
-    super();
     this.groups = groups;
     this.skipRecord();
   }
@@ -28,27 +43,67 @@ export class RecordReader extends NumericGroups {
     const groups = this.groups;
     this.name = this.text = this.additionalText = "";
     this.layerName = "0";
-    this.clearNumbers(this.nextType === "LWPOLYLINE" || this.nextType === "SPLINE");
+    this.valuesByCode.fill(ABSENT);
+    this.sequenceLength = 0;
+    this.storesSequence = this.nextType === "LWPOLYLINE" || this.nextType === "SPLINE";
     for (;;) {
       const code = groups.readToNextString(this);
-      if (code === 8) this.layerName = groups.getName() || "0";
-      else if (this.readBoundary(code)) return;
-      else if (code === 2) this.name = groups.getName();
-      else if (code === 1) this.text = groups.getString();
-      else this.additionalText += groups.getString();
+      if (code === 8) this.layerName = groups.readName() || "0";
+      else if (code === 2) this.name = groups.readName();
+      else if (code === 1) this.text = groups.readString();
+      else if (code === 3) this.additionalText += groups.readString();
+      else {
+        this.nextType = code === END_OF_INPUT ? null : groups.readName();
+        return;
+      }
     }
   }
 
   /** Moves to the next record without decoding any value. */
   skipRecord(): void {
-    while (!this.readBoundary(this.groups.readToNextString(null)));
+    const code = this.groups.readToNextString(null);
+    this.nextType = code === END_OF_INPUT ? null : this.groups.readName();
   }
 
-  /** Returns true, and sets `nextType`, when `code` ends the current record. */
-  private readBoundary(code: number): boolean {
-    if (code === 0 || code === 9 || code === 101) this.nextType = this.groups.getName();
-    else if (code === END_OF_INPUT) this.nextType = null;
-    else return false;
-    return true;
+  addNumber(code: number, value: number): void {
+    this.valuesByCode[code] = value > ABSENT && value < Infinity ? value : NaN;
+    if (!this.storesSequence) return;
+    const offset = this.sequenceLength;
+    this.sequence[offset] = code;
+    this.sequence[offset + 1] = value;
+    this.sequenceLength = offset + 2;
+  }
+
+  hasNumber(code: number): boolean {
+    return this.valuesByCode[code] !== ABSENT;
+  }
+
+  /** Returns the last value of group `code`. Throws when it is not finite. */
+  getNumber(code: number, defaultValue: number): number {
+    const value = this.valuesByCode[code];
+    if (value > ABSENT) return value;
+    if (value === ABSENT) return defaultValue;
+    throw new DxfError("dxf-coordinate-invalid", { groupCode: code });
+  }
+
+  /** Returns every value of group `code` in `sequence`. */
+  getNumbers(code: number): number[] {
+    const sequence = this.sequence;
+    const numbers: number[] = [];
+    for (let offset = 0; offset < this.sequenceLength; offset += 2) {
+      if (sequence[offset] === code) numbers.push(sequence[offset + 1]);
+    }
+    return numbers;
+  }
+
+  /** The codes of y and z are 10 and 20 above `xCode`. */
+  getPoint(xCode: number): Point3 {
+    return [this.getNumber(xCode, 0), this.getNumber(xCode + 10, 0), this.getNumber(xCode + 20, 0)];
+  }
+
+  getPoints(xCode: number): Point3[] {
+    const yValues = this.getNumbers(xCode + 10);
+    const zValues = this.getNumbers(xCode + 20);
+    return this.getNumbers(xCode).map((x, index) => [x, yValues[index] ?? 0, zValues[index] ?? 0]);
   }
 }

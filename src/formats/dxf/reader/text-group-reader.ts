@@ -4,114 +4,167 @@ import {
   GROUP_KINDS,
   type GroupReader,
   NUMERIC_GROUP,
-  STRING_GROUP,
+  type NumericGroups,
+  RECORD_GROUP_KINDS,
 } from "./group-reader";
-import type { NumericGroups } from "./numeric-groups";
+import { NameReader } from "./name-reader";
 import { StringDecoder } from "./string-decoder";
 
 const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
-const SPACE = 32;
-const MINUS = 45;
-const PERIOD = 46;
-const DIGIT_0 = 48;
 const BYTE_ORDER_MARK_LENGTH = 3;
 const LINE_ENDING_SAMPLE_LENGTH = 4096;
+
+const MAX_FINITE_VALUE = Number.MAX_VALUE;
+const POWERS_OF_TEN = Array.from({ length: 23 }, (_, exponent) => 10 ** exponent);
 
 /** Reads text DXF, where a group is a line with its code and a line with its value. */
 export class TextGroupReader implements GroupReader {
   readonly decoder: StringDecoder;
+  readonly byteLength: number;
   private readonly bytes: Uint8Array;
   private readonly lineTerminator: number;
+  private readonly nameReader: NameReader;
   /** The offset of the byte before the next unread line. */
   private lineEnd: number;
-  private valueStart = 0;
-  private valueEnd = 0;
 
   constructor(bytes: Uint8Array) {
     this.bytes = bytes;
+    this.byteLength = bytes.length;
     this.decoder = new StringDecoder(bytes);
     this.lineEnd = (this.decoder.hasByteOrderMark ? BYTE_ORDER_MARK_LENGTH : 0) - 1;
     const hasLineFeed = bytes.subarray(0, LINE_ENDING_SAMPLE_LENGTH).includes(LINE_FEED);
     this.lineTerminator = hasLineFeed ? LINE_FEED : CARRIAGE_RETURN;
+    this.nameReader = new NameReader(bytes, this.lineTerminator, this.decoder);
   }
 
   /**
-   * One loop over local variables, which converts plain decimals while it scans them: on Hermes,
-   * a method call or a string per line costs more than the scan. An index past the end reads
-   * `undefined`, which fails every range comparison.
+   * Converts plain decimals while it scans them: on Hermes, a call or a string per line costs more
+   * than the scan. Hermes also needs far fewer instructions per byte for local constants and for
+   * `do` loops. An index past the end of the file reads `undefined`, which ends every loop.
    */
   readToNextString(numbers: NumericGroups | null): number {
+    const SPACE = 32;
+    const MINUS = 45;
+    const PERIOD = 46;
+    // `byte ^ DIGIT_0` is the value of a digit, and above 9 for any other byte.
+    const DIGIT_0 = 48;
     const { bytes, lineTerminator } = this;
+    const kinds = numbers ? GROUP_KINDS : RECORD_GROUP_KINDS;
     let position = this.lineEnd;
     for (;;) {
       // The code line, after any blank lines and padding.
-      let digit: number;
-      let code = 0;
-      while ((digit = bytes[++position] - DIGIT_0) <= SPACE - DIGIT_0);
-      for (; digit >= 0 && digit <= 9; digit = bytes[++position] - DIGIT_0) {
-        code = code * 10 + digit;
-      }
-      if (digit + DIGIT_0 !== lineTerminator) {
-        while (bytes[position] <= SPACE && bytes[++position] !== lineTerminator);
-        if (position >= bytes.length) return END_OF_INPUT;
-        if (bytes[position] !== lineTerminator) {
-          throw new DxfError("dxf-malformed", { byteOffset: position });
-        }
-      }
-
-      // The value line, where it is a plain decimal.
-      const kind = GROUP_KINDS[code];
-      const valueStart = position + 1;
-      if (numbers && kind === NUMERIC_GROUP) {
-        let mantissa = 0;
-        let divisor = 1;
-        let byte: number;
-        while ((byte = bytes[++position]) === SPACE);
-        if (byte === MINUS) divisor = -1;
-        else position--;
-        while ((digit = bytes[++position] - DIGIT_0) >= 0 && digit <= 9) {
-          mantissa = mantissa * 10 + digit;
-        }
-        if (digit + DIGIT_0 === PERIOD) {
-          while ((digit = bytes[++position] - DIGIT_0) >= 0 && digit <= 9) {
-            mantissa = mantissa * 10 + digit;
-            divisor *= 10;
-          }
-        }
-        byte = digit + DIGIT_0;
-        while (byte !== lineTerminator && byte <= SPACE) byte = bytes[++position];
-        if (byte === lineTerminator) {
-          numbers.addNumber(code, mantissa / divisor);
-          continue;
-        }
-      }
-
-      // Any other value line. The loop stops at the terminator or at the end of the file.
+      let byte: number;
       do {
-        while (bytes[++position] > lineTerminator);
-      } while (bytes[position] < lineTerminator);
-      if (!kind || (!numbers && kind === NUMERIC_GROUP)) continue;
-      this.valueStart = valueStart;
-      this.valueEnd = this.lineEnd = position;
-      while (this.valueEnd > valueStart && bytes[this.valueEnd - 1] === CARRIAGE_RETURN) {
-        this.valueEnd--;
+        byte = bytes[++position];
+      } while (byte <= SPACE);
+      let digit = byte ^ DIGIT_0;
+      if (digit > 9) return this.endInput(position);
+      let code = 0;
+      do {
+        code = code * 10 + digit;
+        byte = bytes[++position];
+        digit = byte ^ DIGIT_0;
+      } while (digit <= 9);
+      while (byte !== lineTerminator) {
+        if (!(byte <= SPACE)) return this.endInput(position);
+        byte = bytes[++position];
       }
-      if (kind === STRING_GROUP) return code;
-      // The value has an exponent, a plus sign or a locale's decimal comma, or is not a number.
-      numbers?.addNumber(code, Number(this.getString().replace(",", ".")));
+
+      const codeLineEnd = position;
+      const kind = kinds[code];
+      // Hermes would copy a variable that only one branch assigns at every pass of the loops.
+      let sign = 1;
+      let value = 0;
+      let fraction = 0;
+      let periodOffset = 0;
+      let divisor = 1;
+      if (!kind) {
+        do {
+          byte = bytes[++position];
+        } while (byte > lineTerminator || byte < lineTerminator);
+        continue;
+      }
+      if (kind !== NUMERIC_GROUP || !numbers) {
+        this.lineEnd = codeLineEnd;
+        return code;
+      }
+
+      // The value line of a numeric group.
+      do {
+        byte = bytes[++position];
+      } while (byte === SPACE);
+      if (byte === MINUS) {
+        sign = -1;
+        byte = bytes[++position];
+      }
+      digit = byte ^ DIGIT_0;
+      if (digit > 9) {
+        // As in ".5".
+        digit = 0;
+        position--;
+      }
+      do {
+        value = value * 10 + digit;
+        byte = bytes[++position];
+        digit = byte ^ DIGIT_0;
+      } while (digit <= 9);
+      if (byte === PERIOD) {
+        periodOffset = position;
+        digit = 0;
+        do {
+          fraction = fraction * 10 + digit;
+          byte = bytes[++position];
+          digit = byte ^ DIGIT_0;
+        } while (digit <= 9);
+        divisor = POWERS_OF_TEN[position - periodOffset - 1];
+        value = (value * divisor + fraction) / divisor;
+      }
+      while (byte !== lineTerminator && byte <= SPACE) byte = bytes[++position];
+
+      // With more decimals than `POWERS_OF_TEN` covers, `value` is NaN.
+      if (byte !== lineTerminator || !(value <= MAX_FINITE_VALUE)) {
+        position = this.readOtherNumber(codeLineEnd, code, numbers);
+      } else if (numbers.storesSequence) {
+        numbers.addNumber(code, sign * value);
+      } else {
+        numbers.valuesByCode[code] = sign * value;
+      }
     }
   }
 
-  getString(): string {
-    return this.decoder.decodeString(this.valueStart, this.valueEnd);
+  readString(): string {
+    const start = this.lineEnd + 1;
+    this.lineEnd = this.decoder.findTerminator(this.lineTerminator, start);
+    let end = this.lineEnd;
+    while (end > start && this.bytes[end - 1] === CARRIAGE_RETURN) end--;
+    return this.decoder.decodeString(start, end);
   }
 
-  getName(): string {
-    return this.decoder.decodeName(this.valueStart, this.valueEnd);
+  readName(): string {
+    const name = this.nameReader.readName(this.lineEnd + 1);
+    this.lineEnd = this.nameReader.nameEnd;
+    return name;
   }
 
-  getProgress(): number {
-    return Math.min(this.lineEnd / this.bytes.length, 1);
+  getByteOffset(): number {
+    return this.lineEnd;
+  }
+
+  /** `position` is that of an invalid byte in a code line, or past the end of the file. */
+  private endInput(position: number): number {
+    if (position >= this.bytes.length) return END_OF_INPUT;
+    throw new DxfError("dxf-malformed", { byteOffset: position });
+  }
+
+  /**
+   * Reads a value that has an exponent, a plus sign or a locale's decimal comma, or is not a
+   * number. Returns the end of its line.
+   */
+  private readOtherNumber(codeLineEnd: number, code: number, numbers: NumericGroups): number {
+    const lineEnd = this.decoder.findTerminator(this.lineTerminator, codeLineEnd + 1);
+    const text = this.decoder.decodeString(codeLineEnd + 1, lineEnd);
+    numbers.addNumber(code, Number(text.replace(",", ".")));
+    return lineEnd;
   }
 }

@@ -15,14 +15,16 @@ export function readInsert(record: RecordReader, style: Style): BlockReference {
     scaleVector3(frame.zAxis, record.getNumber(43, 1) || 1),
     frame.origin,
   );
+  const columnCount = Math.max(1, Math.floor(record.getNumber(70, 1)));
+  const rowCount = Math.max(1, Math.floor(record.getNumber(71, 1)));
   return {
     entityType: "INSERT",
     blockKey: record.name.toUpperCase(),
     matrix,
-    columnCount: Math.max(1, Math.floor(record.getNumber(70, 1))),
-    rowCount: Math.max(1, Math.floor(record.getNumber(71, 1))),
-    columnStep: scaleVector3(frame.xAxis, record.getNumber(44, 0)),
-    rowStep: scaleVector3(frame.yAxis, record.getNumber(45, 0)),
+    columnCount,
+    rowCount,
+    columnStep: columnCount > 1 ? scaleVector3(frame.xAxis, record.getNumber(44, 0)) : WORLD_ORIGIN,
+    rowStep: rowCount > 1 ? scaleVector3(frame.yAxis, record.getNumber(45, 0)) : WORLD_ORIGIN,
     style,
   };
 }

@@ -5,6 +5,7 @@ import {
   getCrossProduct3,
   normalizeVector3,
   scaleVector3,
+  X_AXIS,
   Y_AXIS,
   Z_AXIS,
 } from "@/geometry/vector3";
@@ -49,9 +50,13 @@ export function readObjectFrame(
   origin: Point3,
   rotationDegrees: number,
 ): Frame {
-  const direction = getUnitVector(rotationDegrees);
-  const xAxis: Point3 = [direction[0], direction[1], 0];
-  const yAxis: Point3 = [-direction[1], direction[0], 0];
+  let xAxis = X_AXIS;
+  let yAxis = Y_AXIS;
+  if (rotationDegrees !== 0) {
+    const direction = getUnitVector(rotationDegrees);
+    xAxis = [direction[0], direction[1], 0];
+    yAxis = [-direction[1], direction[0], 0];
+  }
   const matrix = readObjectMatrix(record, 0);
   if (!matrix) return { origin, xAxis, yAxis, zAxis: Z_AXIS };
   return {

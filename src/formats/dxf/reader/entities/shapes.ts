@@ -10,7 +10,6 @@ import { readNormal, readObjectMatrix } from "./object-coordinates";
 export const STRAIGHT_SEGMENT_FLAGS = VERTEX_IS_CORNER | VERTEX_STARTS_STRAIGHT_SEGMENT;
 
 const FULL_TURN = 2 * Math.PI;
-const QUARTER_TURN = Math.PI / 2;
 
 /** In radians. Files round 2π to as few as four decimals. */
 const FULL_TURN_TOLERANCE = 1e-4;
@@ -87,7 +86,7 @@ function addArcVertices(
 ): void {
   const difference = endAngle - startAngle;
   if (Math.abs(Math.abs(difference) - FULL_TURN) < FULL_TURN_TOLERANCE) {
-    addCircleVertices(paths, x, y, radius);
+    paths.addCircle(x, y, radius);
     return;
   }
   const sweep = difference - FULL_TURN * Math.floor(difference / FULL_TURN);
@@ -97,16 +96,4 @@ function addArcVertices(
   paths.addArcSamples(x, y, sweep);
   const endX = x + radius * Math.cos(endAngle);
   paths.addVertex(endX, y + radius * Math.sin(endAngle), 0, VERTEX_IS_CORNER);
-}
-
-function addCircleVertices(paths: PathBuffer, x: number, y: number, radius: number): void {
-  paths.addVertex(x + radius, y, 0, VERTEX_IS_CORNER);
-  paths.addArcSamples(x, y, QUARTER_TURN);
-  paths.addVertex(x, y + radius, 0, VERTEX_IS_CORNER);
-  paths.addArcSamples(x, y, QUARTER_TURN);
-  paths.addVertex(x - radius, y, 0, VERTEX_IS_CORNER);
-  paths.addArcSamples(x, y, QUARTER_TURN);
-  paths.addVertex(x, y - radius, 0, VERTEX_IS_CORNER);
-  paths.addArcSamples(x, y, QUARTER_TURN);
-  paths.addVertex(x + radius, y, 0, VERTEX_IS_CORNER);
 }
