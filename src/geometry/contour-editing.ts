@@ -1,3 +1,4 @@
+import { getArcInteriorFlags, refitArcs } from "./arcs";
 import { detectEllipse, isRectangle, sampleEllipse } from "./shapes";
 import { POINT_TOLERANCE } from "./tolerances";
 import type { Point2, Polyline } from "./types";
@@ -21,14 +22,15 @@ export type SegmentEnd = (typeof SEGMENT_ENDS)[number];
 
 /**
  * Moves one end of a segment along it. The segments that meet that end at a right angle move with
- * it, so a rectangular room stays rectangular.
+ * it, so a rectangular room stays rectangular. So does an arc, unless only it can take up the change.
  */
 export function setSegmentLength(
-  { points, closed }: Polyline,
+  polyline: Polyline,
   segmentIndex: number,
   length: number,
   movingEnd: SegmentEnd,
 ): Point2[] {
+  const { points, closed } = polyline;
   const count = points.length;
   const step = movingEnd === "end" ? 1 : -1;
   const fixedIndex = movingEnd === "end" ? segmentIndex : (segmentIndex + 1) % count;
@@ -37,13 +39,19 @@ export function setSegmentLength(
   let index = getNextIndex(fixedIndex);
   const direction = getDirection(points[fixedIndex], points[index]);
   const displacement = length - getDistance(points[fixedIndex], points[index]);
+  const isInArc = getArcInteriorFlags(polyline);
   const movedPoints = points.slice();
+  let pointsBeforeLastArc: Point2[] | null = null;
   for (;;) {
     movedPoints[index] = addScaledVector(points[index], direction, displacement);
     const nextIndex = getNextIndex(index);
+    if (nextIndex === fixedIndex && pointsBeforeLastArc)
+      return refitArcs(polyline, pointsBeforeLastArc);
     if (nextIndex < 0 || nextIndex >= count || nextIndex === fixedIndex) return movedPoints;
+    if (!isInArc[index] && isInArc[nextIndex]) pointsBeforeLastArc = movedPoints.slice();
+    const isChord = isInArc[index] || isInArc[nextIndex];
     const cosine = getDotProduct(direction, getDirection(points[index], points[nextIndex]));
-    if (Math.abs(cosine) > RIGHT_ANGLE_TOLERANCE) return movedPoints;
+    if (!isChord && Math.abs(cosine) > RIGHT_ANGLE_TOLERANCE) return movedPoints;
     index = nextIndex;
   }
 }

@@ -40,7 +40,7 @@ function getChord(samples: readonly Point2[]): Segment {
   return { start: samples[0], end: samples[samples.length - 1] };
 }
 
-function getLine({ center, angle }: StraightSide): Segment {
+export function getSideLine({ center, angle }: StraightSide): Segment {
   return { start: center, end: addVectors(center, getUnitVector(angle)) };
 }
 
@@ -84,9 +84,9 @@ function mergeStraightestPair(
 
 /** Returns the square root of the area that `side` cuts off the corner of its neighbours. */
 function getRoundingSize(previous: StraightSide, side: StraightSide, next: StraightSide): number {
-  const start = intersectLines(getLine(previous), getLine(side));
-  const end = intersectLines(getLine(side), getLine(next));
-  const corner = intersectLines(getLine(previous), getLine(next));
+  const start = intersectLines(getSideLine(previous), getSideLine(side));
+  const end = intersectLines(getSideLine(side), getSideLine(next));
+  const corner = intersectLines(getSideLine(previous), getSideLine(next));
   return start && end && corner
     ? Math.sqrt(Math.abs(getSignedArea([start, end, corner])))
     : Infinity;
@@ -152,7 +152,7 @@ export function findGridAngle(sides: readonly StraightSide[]): number {
   return candidates.reduce((a, b) => (b.score > a.score ? b : a)).gridAngle;
 }
 
-function snapSide(side: StraightSide, gridAngle: number): StraightSide {
+export function snapSide(side: StraightSide, gridAngle: number): StraightSide {
   const deviation = getGridDeviation(side.angle, gridAngle);
   const isOnGrid = Math.abs(deviation) <= MAX_RIGHT_ANGLE_SNAP_DEGREES;
   return { ...side, angle: isOnGrid ? side.angle - deviation : snapAngleToAxis(side.angle) };
@@ -161,24 +161,32 @@ function snapSide(side: StraightSide, gridAngle: number): StraightSide {
 /** Returns the corner of two sides, or an end of each where they are too near parallel to meet. */
 function joinPair(first: StraightSide, second: StraightSide): Point2[] {
   const drawnCorner = second.samples[0];
-  const corner = intersectLines(getLine(first), getLine(second));
+  const corner = intersectLines(getSideLine(first), getSideLine(second));
   if (corner && getDistance(corner, drawnCorner) < Math.min(first.length, second.length))
     return [corner];
   return [
-    projectOntoLine(drawnCorner, getLine(first)),
-    projectOntoLine(drawnCorner, getLine(second)),
+    projectOntoLine(drawnCorner, getSideLine(first)),
+    projectOntoLine(drawnCorner, getSideLine(second)),
   ];
+}
+
+export function joinSides(sides: readonly StraightSide[], closed: boolean): Point2[] {
+  const lastSide = sides[sides.length - 1];
+  const points = sides.flatMap((side, index) => {
+    if (index > 0) return joinPair(sides[index - 1], side);
+    return closed
+      ? joinPair(lastSide, side)
+      : [projectOntoLine(side.samples[0], getSideLine(side))];
+  });
+  if (!closed) points.push(projectOntoLine(getChord(lastSide.samples).end, getSideLine(lastSide)));
+  return points;
 }
 
 /** Squares `sides` to one another, except those that are clearly diagonal, and joins them. */
 export function joinStraightSides(sides: readonly StraightSide[], closed: boolean): Point2[] {
   const gridAngle = findGridAngle(sides);
-  const snappedSides = sides.map((side) => snapSide(side, gridAngle));
-  const lastSide = snappedSides[sides.length - 1];
-  const points = snappedSides.flatMap((side, index) => {
-    if (index > 0) return joinPair(snappedSides[index - 1], side);
-    return closed ? joinPair(lastSide, side) : [projectOntoLine(side.samples[0], getLine(side))];
-  });
-  if (!closed) points.push(projectOntoLine(getChord(lastSide.samples).end, getLine(lastSide)));
-  return points;
+  return joinSides(
+    sides.map((side) => snapSide(side, gridAngle)),
+    closed,
+  );
 }

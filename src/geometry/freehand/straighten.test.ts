@@ -3,6 +3,10 @@ import fc from "fast-check";
 import { createFingerStrokeArbitrary } from "@test/finger-strokes";
 import { parsePoints } from "@test/points";
 
+import { sampleArc } from "../arc-sampling";
+import { getArcInteriorFlags } from "../arcs";
+import { getBounds } from "../bounds";
+import { findCircumcircle } from "../circle";
 import { composeMatrix2, transformPoints2 } from "../matrix2";
 import { getSegments } from "../segment";
 import {
@@ -69,6 +73,67 @@ test.each([
     );
 
     expect(diagonals).toHaveLength(diagonalCount);
+  });
+});
+
+describe("arcs", () => {
+  const buildArc = (center, radius, angles) => sampleArc(center, [radius, radius], angles, 24);
+  const ROUND_BAY = [...parsePoints("0,3 0,0 6,0 6,3"), ...buildArc([3, 3], 1.5, [0, 180])];
+  const ROUNDED_END = [...parsePoints("0,3 0,0"), ...buildArc([4, 1.5], 1.5, [-90, 90])];
+
+  function splitPoints(polyline) {
+    const isInArc = getArcInteriorFlags(polyline);
+    return {
+      corners: polyline.points.filter((_, index) => !isInArc[index]),
+      arcPoints: polyline.points.filter((_, index) => isInArc[index]),
+    };
+  }
+
+  test.each([
+    ["a round bay", 6, ROUND_BAY, true],
+    ["a rounded end", 4, ROUNDED_END, true],
+    ["an open arc", 2, buildArc([0, 0], 3, [20, 140]), false],
+  ])("%s has %d corners", (_, cornerCount, points, closed) => {
+    checkFingerStrokes(points, closed, ({ shape, polyline }) => {
+      expect([shape, splitPoints(polyline).corners.length]).toEqual(["curved", cornerCount]);
+    });
+  });
+
+  test("the points of a bay lie on one circle", () => {
+    checkFingerStrokes(ROUND_BAY, true, ({ polyline }) => {
+      const { arcPoints } = splitPoints(polyline);
+      const { center, radius } = findCircumcircle(arcPoints[0], arcPoints[15], arcPoints[30]);
+
+      for (const point of arcPoints) expect(getDistance(center, point)).toBeCloseTo(radius, 6);
+    });
+  });
+
+  test("the sides beside a bay are in line", () => {
+    checkFingerStrokes(ROUND_BAY, true, ({ polyline }) => {
+      expect(new Set(splitPoints(polyline).corners.map(([, y]) => y)).size).toBe(2);
+    });
+  });
+
+  test("a rounded end is a semicircle between its sides", () => {
+    checkFingerStrokes(ROUNDED_END, true, ({ polyline }) => {
+      const { maxX, minY, maxY } = getBounds(splitPoints(polyline).corners);
+
+      expect((getBounds(polyline.points).maxX - maxX) / (maxY - minY)).toBeCloseTo(0.5, 3);
+    });
+  });
+
+  test("a bay of three straight sides keeps its corners", () => {
+    const points = parsePoints("0,0 6,0 6,3 4.8,3 3.8,4 2.2,4 1.2,3 0,3");
+
+    expect(straightenPolyline({ points, closed: true }).polyline.points).toHaveLength(8);
+  });
+
+  test("a side that bows by a twentieth of its length is straight", () => {
+    const points = [...parsePoints("0,0 4,0"), ...buildArc([2, -6.9], 10.1, [78.6, 101.4])];
+
+    checkFingerStrokes(points, true, ({ shape }) => {
+      expect(shape).toBe("rectangle");
+    });
   });
 });
 

@@ -1,4 +1,5 @@
 import { getBounds, getBoundsSize } from "../bounds";
+import { fitCurvedOutline } from "./curved-outline";
 import { closeFreehandLoop } from "./freehand";
 import { composeMatrix2, invertMatrix2, transformPoints2 } from "../matrix2";
 import { getSignedArea, removeRepeatedPoints } from "../polygon";
@@ -28,7 +29,8 @@ import {
 } from "../vector2";
 
 export interface StraightenedStroke {
-  readonly shape: "line" | "polyline" | "rectangle" | "circle" | "ellipse";
+  /** `curved` has circular arcs, and any number of straight sides. */
+  readonly shape: "line" | "polyline" | "curved" | "rectangle" | "circle" | "ellipse";
   readonly polyline: Polyline;
 }
 
@@ -42,6 +44,12 @@ const MAX_LINE_DEVIATION = 0.055;
 
 /** Any stroke fits a polygon of enough vertices, so each one multiplies its error by this much more. */
 const ERROR_WEIGHT_PER_VERTEX = 0.33;
+
+/** The same for each side and arc of a curved outline. */
+const ERROR_WEIGHT_PER_PART = 0.24;
+
+/** A few arcs follow any wobbly ellipse, so they replace one only with this many times less error. */
+const ERROR_WEIGHT_AGAINST_ELLIPSE = 2;
 
 /** A loop narrower than this is more often a wall than an ellipse. */
 const THIN_ASPECT_RATIO = 5;
@@ -175,7 +183,13 @@ function straightenContour(contour: Contour, size: number): StraightenedStroke {
       bestCandidate = candidate;
     }
   }
-  return bestCandidate;
+  const outline = fitCurvedOutline({ points: samples, closed: true }, size);
+  if (!outline) return bestCandidate;
+  const curved = createResult("curved", outline.points, true);
+  const weight = detectEllipse(bestCandidate.polyline.points)
+    ? ERROR_WEIGHT_AGAINST_ELLIPSE
+    : outline.partCount * ERROR_WEIGHT_PER_PART;
+  return getFitError(errorSamples, curved.polyline) * weight < minError ? curved : bestCandidate;
 }
 
 function straightenOpenStroke(points: readonly Point2[], size: number): StraightenedStroke {
@@ -183,10 +197,10 @@ function straightenOpenStroke(points: readonly Point2[], size: number): Straight
   if (points.every((point) => getDistanceToSegment(point, chord) <= MAX_LINE_DEVIATION * size)) {
     return fitLine(chord);
   }
-  const sides = findStraightSides(
-    { points: resamplePoints(points, SAMPLE_COUNT), closed: false },
-    size,
-  );
+  const stroke = { points: resamplePoints(points, SAMPLE_COUNT), closed: false };
+  const outline = fitCurvedOutline(stroke, size);
+  if (outline) return createResult("curved", outline.points, false);
+  const sides = findStraightSides(stroke, size);
   return sides.length === 1
     ? fitLine(chord)
     : createResult("polyline", joinStraightSides(sides, false), false);

@@ -1,3 +1,4 @@
+import { getArcInteriorFlags, refitArcs } from "@/geometry/arcs";
 import { detectRegularShape } from "@/geometry/contour-editing";
 import { getFrameOrigin } from "@/geometry/frame";
 import { transformPoint2 } from "@/geometry/matrix2";
@@ -30,12 +31,15 @@ export function commitContour(
   );
 }
 
-/** Dragging an ellipse's handle resizes that axis, and a circle stays a circle. */
+/** Dragging an ellipse's handle resizes that axis, and a circle or an arc stays one. */
 function moveVertex(contour: Polyline, vertexIndex: number, target: Point2): readonly Point2[] {
   const ellipse = detectEllipse(contour.points);
   const regularShape = ellipse && detectRegularShape(contour);
   if (!ellipse || !regularShape) {
-    return contour.points.map((point, index) => (index === vertexIndex ? target : point));
+    return refitArcs(
+      contour,
+      contour.points.map((point, index) => (index === vertexIndex ? target : point)),
+    );
   }
   const diameter = 2 * getDistance(ellipse.center, target);
   if (regularShape.kind === "circle") return regularShape.resize([diameter, diameter]);
@@ -44,9 +48,13 @@ function moveVertex(contour: Polyline, vertexIndex: number, target: Point2): rea
   return regularShape.resize(isOnFirstAxis ? [diameter, depth] : [width, diameter]);
 }
 
-function getNeighbors({ points, closed }: Polyline, vertexIndex: number): Point2[] {
-  return [vertexIndex - 1, vertexIndex + 1]
-    .filter((index) => closed || (index >= 0 && index < points.length))
+/** Along an arc, the neighbour is its other end. */
+function getNeighbors(contour: Polyline, vertexIndex: number): Point2[] {
+  const isInArc = getArcInteriorFlags(contour);
+  const points = contour.points.filter((_, index) => !isInArc[index] || index === vertexIndex);
+  const pointIndex = points.indexOf(contour.points[vertexIndex]);
+  return [pointIndex - 1, pointIndex + 1]
+    .filter((index) => contour.closed || (index >= 0 && index < points.length))
     .map((index) => points[(index + points.length) % points.length]);
 }
 

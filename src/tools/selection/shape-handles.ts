@@ -1,3 +1,4 @@
+import { getArcInteriorFlags } from "@/geometry/arcs";
 import { getBounds, getBoundsSize } from "@/geometry/bounds";
 import { getFrameOrigin, isFrameParallel } from "@/geometry/frame";
 import { invertMatrix2, transformPoints2 } from "@/geometry/matrix2";
@@ -44,7 +45,10 @@ const MIN_VERTEX_SPACING = 16;
 const MIN_SEGMENT_LENGTH = 64;
 const HANDLE_TOUCH_RADIUS = 22;
 
-/** An ellipse has a handle on each axis. Vertices too close to grab appear after zooming in. */
+/**
+ * An ellipse has a handle on each axis, and an arc at each end. Vertices too close to grab appear
+ * after zooming in.
+ */
 function getVertexHandles(
   contour: Polyline,
   contourIndex: number,
@@ -58,8 +62,10 @@ function getVertexHandles(
   if (detectEllipse(contour.points)) {
     return handles.filter(({ vertexIndex }) => vertexIndex % (handles.length / 4) === 0);
   }
-  const spacedHandles = handles.slice(0, 1);
-  for (const handle of handles) {
+  const isInArc = getArcInteriorFlags(contour);
+  const cornerHandles = handles.filter(({ vertexIndex }) => !isInArc[vertexIndex]);
+  const spacedHandles = cornerHandles.slice(0, 1);
+  for (const handle of cornerHandles) {
     const distance = getDistance(spacedHandles[spacedHandles.length - 1].point, handle.point);
     if (distance >= MIN_VERTEX_SPACING * pixelSize) spacedHandles.push(handle);
   }
@@ -72,11 +78,13 @@ function getSegmentHandles(
   viewport: Viewport,
 ): SegmentHandle[] {
   const cornerFlags = getCornerFlags(contour);
+  const isInArc = getArcInteriorFlags(contour);
   const isCounterClockwise = getSignedArea(contour.points) >= 0;
   return getSegments(contour).flatMap(({ start, end }, segmentIndex) => {
     const point = getMidpoint(start, end);
     const isLong = getDistance(start, end) >= toPlaneDistance(viewport, point, MIN_SEGMENT_LENGTH);
-    if (!isLong || !cornerFlags[segmentIndex]) return [];
+    const followsArc = isInArc.at(segmentIndex - 1) && !isInArc[segmentIndex];
+    if (!isLong || !(cornerFlags[segmentIndex] || followsArc)) return [];
     const lengthShape = isCounterClockwise
       ? createLengthShape(viewport.plane, start, end)
       : createLengthShape(viewport.plane, end, start);
