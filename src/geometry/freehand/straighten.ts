@@ -45,8 +45,9 @@ const MAX_LINE_DEVIATION = 0.055;
 /** Any stroke fits a polygon of enough vertices, so each one multiplies its error by this much more. */
 const ERROR_WEIGHT_PER_VERTEX = 0.33;
 
-/** The same for each side and arc of a curved outline. */
-const ERROR_WEIGHT_PER_PART = 0.24;
+/** The same for each side and arc of a curved outline, up to the weight of about four vertices. */
+const ERROR_WEIGHT_PER_PART = 0.45;
+const MAX_CURVED_ERROR_WEIGHT = 1.45;
 
 /** A few arcs follow any wobbly ellipse, so they replace one only with this many times less error. */
 const ERROR_WEIGHT_AGAINST_ELLIPSE = 2;
@@ -188,7 +189,7 @@ function straightenContour(contour: Contour, size: number): StraightenedStroke {
   const curved = createResult("curved", outline.points, true);
   const weight = detectEllipse(bestCandidate.polyline.points)
     ? ERROR_WEIGHT_AGAINST_ELLIPSE
-    : outline.partCount * ERROR_WEIGHT_PER_PART;
+    : Math.min(outline.partCount * ERROR_WEIGHT_PER_PART, MAX_CURVED_ERROR_WEIGHT);
   return getFitError(errorSamples, curved.polyline) * weight < minError ? curved : bestCandidate;
 }
 

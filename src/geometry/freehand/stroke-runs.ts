@@ -1,8 +1,8 @@
 import type { Circle } from "../circle";
 import { resamplePoints } from "../polyline-sampling";
-import { getDistanceToSegment, getPolylineLength, getSegments } from "../segment";
+import { getDistanceToSegment, getSegments } from "../segment";
 import type { Point2, Polyline } from "../types";
-import { getAngleBetween, subtractVectors } from "../vector2";
+import { getAngleBetween, getMeanPoint, subtractVectors } from "../vector2";
 import { createRunFitter } from "./run-fitter";
 
 /** A part of a stroke. It shares its end samples with its neighbours. */
@@ -26,17 +26,17 @@ const ARC_COST = 2.8e-5;
 const MAX_ARC_TAIL = 0.45;
 
 /** The root mean square error of a merged arc, as a fraction of its radius. */
-const MAX_ARC_WOBBLE = 0.03;
+const MAX_ARC_WOBBLE = 0.02;
 
 /** The standard deviation of the turns between an arc's steps, as a fraction of their mean. */
-const MAX_TURN_VARIATION = 0.65;
-const TURN_STEP_COUNT = 9;
+const MAX_TURN_VARIATION = 0.6;
+
+/** The turns are measured at means of several samples, which smooths the finger's tremor. */
+const TURN_POINT_COUNT = 11;
+const SAMPLES_PER_TURN_POINT = 4;
 
 /** This fraction of an arc at each end bends into a corner, and its turns are not measured. */
-const CORNER_FRACTION = 0.08;
-
-/** As a fraction of the stroke's size. In a longer arc, tremor outweighs the turn of each step. */
-const MAX_MEASURED_ARC_LENGTH = 1;
+const CORNER_FRACTION = 0.04;
 
 /** Divides `samples` into the lines and arcs with the least sum of errors and costs. */
 function findCheapestRuns(samples: readonly Point2[], size: number): StrokeRun[] {
@@ -92,7 +92,13 @@ function mergeIntoArc(first: StrokeRun, second: StrokeRun): StrokeRun | null {
 /** An arc turns evenly, where a bay of straight sides turns only at its corners. */
 function hasEvenTurns({ samples }: StrokeRun): boolean {
   const margin = Math.floor(samples.length * CORNER_FRACTION);
-  const points = resamplePoints(samples.slice(margin, samples.length - margin), TURN_STEP_COUNT);
+  const middle = samples.slice(margin, samples.length - margin);
+  const finePoints = resamplePoints(middle, TURN_POINT_COUNT * SAMPLES_PER_TURN_POINT - 1);
+  const points = Array.from({ length: TURN_POINT_COUNT }, (_, index) =>
+    getMeanPoint(
+      finePoints.slice(index * SAMPLES_PER_TURN_POINT, (index + 1) * SAMPLES_PER_TURN_POINT),
+    ),
+  );
   const steps = getSegments({ points, closed: false }).map(({ start, end }) =>
     subtractVectors(end, start),
   );
@@ -139,11 +145,11 @@ function findLoopRuns(samples: readonly Point2[], size: number): StrokeRun[] {
  * between them. Its points divide it into an even number of equal steps.
  */
 export function findStrokeRuns({ points, closed }: Polyline, size: number): readonly StrokeRun[] {
-  const runs = closed ? findLoopRuns(points, size) : findCheapestRuns(points, size);
-  const checkedRuns = mergeRuns(runs, closed, mergeIntoArc).map((run) => {
-    const length = getPolylineLength({ points: run.samples, closed: false });
-    const isMeasured = run.circle && length < MAX_MEASURED_ARC_LENGTH * size;
-    return isMeasured && !hasEvenTurns(run) ? { ...run, circle: null } : run;
-  });
+  const cheapestRuns = closed ? findLoopRuns(points, size) : findCheapestRuns(points, size);
+  const runs = mergeRuns(cheapestRuns, closed, mergeIntoArc);
+  if (runs.length === 1) return runs;
+  const checkedRuns = runs.map((run) =>
+    run.circle && !hasEvenTurns(run) ? { ...run, circle: null } : run,
+  );
   return mergeRuns(checkedRuns, closed, mergeStraightRuns);
 }
