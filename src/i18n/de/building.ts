@@ -38,7 +38,7 @@ export const building = {
       top: "Eckabstand oben",
       bottom: "Eckabstand unten",
     },
-    doorStyle: "Art",
+    doorStyle: "Türart",
     doorStyles: { single: "Einflügelig", double: "Zweiflügelig", sliding: "Schiebetür" },
     flipSlide: "Laufrichtung",
     flipTrack: "Andere Seite",

@@ -38,7 +38,7 @@ export const building = {
       top: "From top corner",
       bottom: "From bottom corner",
     },
-    doorStyle: "Style",
+    doorStyle: "Door style",
     doorStyles: { single: "Single", double: "Double", sliding: "Sliding" },
     flipSlide: "Flip direction",
     flipTrack: "Flip side",

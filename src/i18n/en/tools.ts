@@ -101,7 +101,7 @@ export const tools = {
     unite: "Unite",
   },
   unfinished: {
-    title: "What you were drawing is not finished",
+    title: "Your line is not finished",
     continue: "Keep drawing",
     keep: "Save it as a line and leave",
     discard: "Discard it and leave",

@@ -36,7 +36,7 @@ export const building = {
       top: "距上方墙角",
       bottom: "距下方墙角",
     },
-    doorStyle: "样式",
+    doorStyle: "门的样式",
     doorStyles: { single: "单开门", double: "双开门", sliding: "推拉门" },
     flipSlide: "左右翻转",
     flipTrack: "内外翻转",

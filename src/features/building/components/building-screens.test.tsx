@@ -45,7 +45,7 @@ test("the option bar changes the style of the door just placed", async () => {
   chooseTool("Build", "Door");
   canvas.tapPlane([1, 0]);
 
-  pressControl("Style");
+  pressControl("Door style");
   pressControl("Sliding");
 
   expect((await app.loadSavedProject()).openings[0].doorStyle).toBe("sliding");

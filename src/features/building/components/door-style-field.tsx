@@ -4,7 +4,6 @@ import Svg, { Path, Rect } from "react-native-svg";
 
 import { useColors } from "@/components/color-scheme";
 import { Row } from "@/components/row";
-import { SettingsChip } from "@/features/editor/components/option-bar/settings-chip";
 import { useRunCommand } from "@/features/editor/editor-context";
 import { DOOR_STYLES, type DoorStyle, getDoorSymbol } from "@/model/building/door-shapes";
 import { DEFAULT_DOOR_WIDTHS } from "@/model/building/opening";
@@ -70,19 +69,6 @@ export function DoorStyleField({ value, onChange }: DoorStyleFieldProps) {
         </PictureTile>
       ))}
     </Row>
-  );
-}
-
-export function DoorStyleChip({ value, onChange }: DoorStyleFieldProps & { value: DoorStyle }) {
-  const { t } = useTranslation();
-  return (
-    <SettingsChip
-      title={t("tools.names.door")}
-      label={t("building.opening.doorStyle")}
-      value={t(`building.opening.doorStyles.${value}`)}
-    >
-      <DoorStyleField value={value} onChange={onChange} />
-    </SettingsChip>
   );
 }
 

@@ -22,7 +22,7 @@ import { formatFieldLength } from "@/model/units";
 import { getSelectedElements } from "@/store/document-store";
 import type { OpeningTool } from "@/tools/building/opening-tool";
 
-import { DoorStyleChip } from "./door-style-field";
+import { DoorStyleField } from "./door-style-field";
 import { FlipChips } from "./opening-fields";
 import { OpeningStyleFields } from "./opening-style-fields";
 
@@ -43,10 +43,17 @@ function PlacedOpeningOptions({ opening }: { opening: ResolvedOpening }) {
       />
       <FlipChips openings={[opening]} isFloating />
       {opening.kind === "door" && (
-        <DoorStyleChip
-          value={opening.doorStyle}
-          onChange={(doorStyle) => updateOpening((item) => ({ ...item, doorStyle }))}
-        />
+        <SettingsChip
+          title={t("tools.names.door")}
+          label={t("building.opening.doorStyle")}
+          icon="door-sliding"
+          isLabelHidden
+        >
+          <DoorStyleField
+            value={opening.doorStyle}
+            onChange={(doorStyle) => updateOpening((item) => ({ ...item, doorStyle }))}
+          />
+        </SettingsChip>
       )}
       <DeleteChip />
       <InspectorChip />
@@ -61,21 +68,22 @@ export function OpeningOptions({ tool }: { tool: OpeningTool }) {
   const format = useLengthFormat();
   const [opening] = filterByType(useDocumentState(getSelectedElements), "opening");
   if (opening) return <PlacedOpeningOptions key={opening.id} opening={opening} />;
+  const isDoor = style.kind === "door";
   const sizeText = [style.width, style.height].map((size) => formatFieldLength(size, format));
   return (
     <>
       <ToolPrompt step="wallSide" />
-      {style.kind === "door" && (
-        <DoorStyleChip
-          value={style.doorStyle}
-          onChange={(doorStyle) => tool.setDoorStyle(doorStyle)}
-        />
-      )}
       <SettingsChip
         title={t(`tools.names.${style.kind}`)}
-        label={t("tools.actions.size")}
+        label={t(isDoor ? `building.opening.doorStyles.${style.doorStyle}` : "tools.actions.size")}
         value={sizeText.join(" × ")}
       >
+        {isDoor && (
+          <DoorStyleField
+            value={style.doorStyle}
+            onChange={(doorStyle) => tool.setDoorStyle(doorStyle)}
+          />
+        )}
         <OpeningStyleFields
           openingStyles={[style]}
           onChange={(changes) => tool.setStyle(changes)}
