@@ -1,8 +1,8 @@
+import { sampleArc } from "./arc-sampling";
 import { toRadians } from "./scalar";
 import { getCornerFlags } from "./shapes";
 import { POINT_TOLERANCE } from "./tolerances";
 import type { Point2, Polyline, Segment } from "./types";
-import { sampleArc } from "./arc-sampling";
 import {
   addScaledVector,
   getAngle,

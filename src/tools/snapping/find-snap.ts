@@ -9,9 +9,15 @@ import { POINT_TOLERANCE } from "@/geometry/tolerances";
 import type { Point2, Segment } from "@/geometry/types";
 import { arePointsEqual, getScreenDistance, roundPoint } from "@/geometry/vector2";
 
+import { findCornerGuide, type GuideAxis } from "./corner-guides";
 import { type CandidateQuery, collectSnapCandidates } from "./snap-candidates";
 import { type LineCandidate, POINT_SNAP_KINDS, type PointCandidate, type Snap } from "./types";
-import { getPlaneBounds, projectPlanePoint, type Viewport } from "../viewport/viewport";
+import {
+  getPlaneBounds,
+  projectPlanePoint,
+  toPlaneDistance,
+  type Viewport,
+} from "../viewport/viewport";
 
 export interface SnapQuery extends CandidateQuery {
   readonly viewport: Viewport;
@@ -24,6 +30,8 @@ export interface SnapQuery extends CandidateQuery {
 
 /** Only this many of the nearest lines are intersected, because the cost is quadratic. */
 const MAX_INTERSECTED_LINE_COUNT = 24;
+
+const AXES = [0, 1] as const;
 
 const CLOSE_TOLERANCE_RATIO = 1 / 8;
 
@@ -55,7 +63,15 @@ function createNeighborhood(center: Point2, query: SnapQuery) {
     query,
     getPlaneBounds(viewport, screenCenter, tolerance),
   );
-  return { ...candidates, sortByDistance, findNearest, findRankedPoint };
+
+  /** Where the finger covers many lines, a corner's guide would not be legible. */
+  function findCornerGuides(axes: readonly GuideAxis[]): LineCandidate[] {
+    if (!query.settings.guides || candidates.lines.length > MAX_INTERSECTED_LINE_COUNT) return [];
+    const guideQuery = { ...query, pixelSize: toPlaneDistance(viewport, center, 1) };
+    return axes.flatMap((axis) => findCornerGuide(center, axis, guideQuery) ?? []);
+  }
+
+  return { ...candidates, findCornerGuides, sortByDistance, findNearest, findRankedPoint };
 }
 
 function getGuides(point: Point2, lines: readonly LineCandidate[]): Segment[] {
@@ -83,8 +99,12 @@ function getIntersections(lines: readonly LineCandidate[]): Snap[] {
   );
 }
 
-function isAxisAligned({ start, end }: Segment): boolean {
-  return Math.min(Math.abs(end[0] - start[0]), Math.abs(end[1] - start[1])) <= POINT_TOLERANCE;
+function runsAlongAxis({ start, end }: Segment, axis: GuideAxis): boolean {
+  return Math.abs(end[1 - axis] - start[1 - axis]) <= POINT_TOLERANCE;
+}
+
+function isAxisAligned(line: Segment): boolean {
+  return AXES.some((axis) => runsAlongAxis(line, axis));
 }
 
 /**
@@ -101,10 +121,8 @@ function findCloseEndpoint(cursor: Point2, query: SnapQuery): Snap | undefined {
 }
 
 function findFreeSnap(cursor: Point2, query: SnapQuery): Snap | undefined {
-  const { points, lines, sortByDistance, findNearest, findRankedPoint } = createNeighborhood(
-    cursor,
-    query,
-  );
+  const { points, lines, sortByDistance, findNearest, findRankedPoint, findCornerGuides } =
+    createNeighborhood(cursor, query);
   const pointSnap = findRankedPoint(points);
   if (pointSnap) return pointSnap;
 
@@ -116,11 +134,20 @@ function findFreeSnap(cursor: Point2, query: SnapQuery): Snap | undefined {
   );
   if (intersection) return intersection;
 
+  const nearLine = nearLines.find(({ kind }) => kind !== "edge") ?? nearLines.at(0);
+  const cornerGuides = findCornerGuides(
+    AXES.filter((axis) => !nearLine || !runsAlongAxis(nearLine, axis)),
+  );
+  const [line, ...crossingGuides] = nearLine ? [nearLine, ...cornerGuides] : cornerGuides;
+  const guideCrossing = findNearest(
+    crossingGuides.flatMap((guide) => getIntersections([line, guide])),
+  );
+  if (guideCrossing) return { ...guideCrossing, kind: "alignment" };
+
   const gridPoint = getGridPoint(cursor, query.gridSpacing);
   const gridSnap = query.settings.grid
     ? findNearest([{ kind: "grid", point: gridPoint }])
     : undefined;
-  const line = nearLines.find(({ kind }) => kind !== "edge") ?? nearLines[0];
   if (!line) return gridSnap;
   // Along a horizontal or vertical line, the grid still rounds the free coordinate.
   const point = getNearestPointOnSegment(
@@ -139,14 +166,18 @@ function findOrthogonalSnap(cursor: Point2, origin: Point2, query: SnapQuery): S
     Math.abs(point[lockedAxis] - origin[lockedAxis]) <= POINT_TOLERANCE;
 
   const lockedCursor = lockPoint(cursor);
-  const { points, lines, findNearest, findRankedPoint } = createNeighborhood(lockedCursor, query);
+  const { points, lines, findNearest, findRankedPoint, findCornerGuides } = createNeighborhood(
+    lockedCursor,
+    query,
+  );
   const axis = { start: origin, end: lockPoint([origin[0] + 1, origin[1] + 1]) };
-  const crossings = lines.flatMap((line): Snap | [] => {
+  const findCrossing = (line: LineCandidate): Snap | [] => {
     const point = intersectLines(axis, line);
     if (!point || getDistanceToSegment(point, line) > POINT_TOLERANCE) return [];
     const kind = line.kind === "edge" ? "intersection" : line.kind;
     return { kind, point, guides: getGuides(point, [line]) };
-  });
+  };
+  const crossings = lines.flatMap(findCrossing);
 
   function alignWithPointUnderCursor(): Snap | undefined {
     const neighborhood = createNeighborhood(cursor, query);
@@ -165,6 +196,7 @@ function findOrthogonalSnap(cursor: Point2, origin: Point2, query: SnapQuery): S
     alignWithPointUnderCursor() ??
     findNearest(crossings.filter(({ kind }) => kind === "intersection")) ??
     findNearest(crossings) ??
+    findNearest(findCornerGuides([lockedAxis]).flatMap(findCrossing)) ??
     findNearest(query.settings.grid ? [gridSnap] : []) ?? { kind: null, point: lockedCursor }
   );
 }

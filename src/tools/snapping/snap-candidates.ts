@@ -55,6 +55,16 @@ function getAlignmentLines(point: Point2, { minX, minY, maxX, maxY }: Bounds): L
   return lines;
 }
 
+/** Returns the drawings in `bounds` that can be snapped to. */
+export function findSnapDrawings(
+  { index, excludedIds }: CandidateQuery,
+  bounds: Bounds,
+): ElementDrawing[] {
+  return index
+    .findDrawings(bounds)
+    .filter(({ element }) => element.elementType !== "dimension" && !excludedIds?.has(element.id));
+}
+
 /** Collects the enabled snap points and lines that meet `bounds`. */
 export function collectSnapCandidates(query: CandidateQuery, bounds: Bounds): SnapCandidates {
   const { index, settings, excludedIds, draftPoints = [], alignmentPoints = [] } = query;
@@ -67,9 +77,8 @@ export function collectSnapCandidates(query: CandidateQuery, bounds: Bounds): Sn
       candidates.points.push({ kind, point, elementId });
   }
 
-  for (const drawing of index.findDrawings(bounds).filter(isIncluded)) {
-    const { id, elementType } = drawing.element;
-    if (elementType === "dimension") continue;
+  for (const drawing of findSnapDrawings(query, bounds)) {
+    const { id } = drawing.element;
     for (const segment of findOutlineSegments(drawing, bounds)) {
       const { start, end } = segment;
       if (segment.isStartCorner) addPoint("endpoint", start, id);
