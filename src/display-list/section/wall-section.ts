@@ -3,7 +3,8 @@ import { removeCollinearPoints } from "@/geometry/collinear-points";
 import { clipToHalfPlane } from "@/geometry/contour-clipping";
 import { subtractInnerContours } from "@/geometry/inner-subtraction";
 import { orientContour } from "@/geometry/polygon";
-import { isUprightRectangle } from "@/geometry/shapes";
+import { indexPolygon } from "@/geometry/scanline-index";
+import { detectEllipse, isUprightRectangle } from "@/geometry/shapes";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Contour } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";
@@ -16,7 +17,10 @@ import type { ProjectedEdge } from "./coincident-edges";
 import { type MeshProjection, projectMesh } from "./project-mesh";
 import { getMaxKeptZ } from "./view-space";
 
-/** Returns null when the part of an opening below `cutHeight` is no rectangle. */
+/**
+ * Returns null when an opening has a sill with edges of its own, or only touches the cut. The sill
+ * of a round window counts as level. `cutHeight` includes the tolerance of `getMaxKeptZ`.
+ */
 function cutFootprint(
   wall: ResolvedWall,
   cutHeight: number,
@@ -29,8 +33,13 @@ function cutFootprint(
     const { minY: sill, maxY: head } = getBounds(contour);
     if (sill > cutHeight || head <= cutHeight) continue;
     const lowerPart = clipToHalfPlane(contour, (point) => cutHeight - point[1]);
-    if (!isUprightRectangle(lowerPart)) return null;
-    const { minX, maxX } = getBounds(lowerPart);
+    const isRoundWindow = sill >= PLANE_TOLERANCE && detectEllipse(contour) !== null;
+    if (!isRoundWindow && !isUprightRectangle(lowerPart)) return null;
+    const gapHeight = Math.max(sill, cutHeight - PLANE_TOLERANCE);
+    const [minX = 0, maxX = 0] = indexPolygon({ boundary: contour, holes: [] }).findIntervals(
+      gapHeight,
+    );
+    if (maxX - minX < PLANE_TOLERANCE) return null;
     const faceStart = wall.faceIntervals.outer[0];
     const outer = getFaceSegment(wall, "outer", [faceStart + minX, faceStart + maxX]);
     const inner = getFaceSegment(wall, "inner", [faceStart + minX, faceStart + maxX]);
