@@ -15,11 +15,9 @@ import { isOpeningHost } from "@/model/building/host-faces";
 import { diffCollections } from "@/model/identity-cache";
 import type { ElementCollections, ResolvedElement } from "@/model/resolved-elements";
 
-import { addVisibleEdges } from "./builders/section-drawing";
 import { createDrawingView } from "./drawing-view";
-import { createIndexEntry, getEntryDrawing, type IndexEntry } from "./index-entry";
+import { addVisibleEdges, createIndexEntry, getEntryDrawing, type IndexEntry } from "./index-entry";
 import { OcclusionCuller } from "./section/occlusion-culler";
-import type { MeshProjection } from "./section/project-mesh";
 import type { DrawingView, ElementDrawing } from "./types";
 
 /** The snap lines of a wireframe rectangle extend this many metres beyond it. */
@@ -220,16 +218,14 @@ export class DrawingIndex {
     if (box && projection && canCull(entry)) this.culler.addOccluder(box, projection);
   }
 
-  /** Returns the projections that may hide edges of `entry`. */
-  private findOccluders(entry: IndexEntry): MeshProjection[] {
+  /** Returns the bodies that may hide edges of `entry`. */
+  private findOccluders(entry: IndexEntry): IndexEntry[] {
     const farthestZ = entry.box?.farthestZ ?? -Infinity;
     const neighbors = this.tree
       .search(entry)
       .filter(({ box, element }) => (box ? box.nearestZ >= farthestZ : isOpeningHost(element)));
     for (const neighbor of this.listUnresolved(neighbors)) this.resolveVisibility(neighbor);
-    return neighbors
-      .filter((neighbor) => neighbor.visibility === "shown")
-      .flatMap((neighbor) => neighbor.drawing?.projection ?? []);
+    return neighbors.filter((neighbor) => neighbor.visibility === "shown");
   }
 
   private completeDrawing(entry: IndexEntry): ElementDrawing | null {
@@ -242,7 +238,7 @@ export class DrawingIndex {
     if (box && entry.visibility === "hidden") {
       entry.completedDrawing = { element, bounds: box, items: [], isHidden: true };
     } else if (drawing?.projection?.edges.length) {
-      entry.completedDrawing = addVisibleEdges(drawing, this.findOccluders(entry));
+      entry.completedDrawing = addVisibleEdges(entry, this.findOccluders(entry));
     } else {
       entry.completedDrawing = drawing;
     }

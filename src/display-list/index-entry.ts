@@ -7,8 +7,13 @@ import type { ResolvedElement } from "@/model/resolved-elements";
 import { buildElementDrawing } from "./element-drawing";
 import { getEnvelope } from "./envelope";
 import { getViewBox, type ViewBox } from "./section/hidden-boxes";
+import { findIntersectionEdges } from "./section/intersection-edges";
+import type { MeshProjection } from "./section/project-mesh";
 import { getMaxKeptZ } from "./section/view-space";
-import type { DrawingView, ElementDrawing } from "./types";
+import { findVisibleEdges } from "./section/visible-edges";
+import type { DrawingView, ElementDrawing, ShapeItem } from "./types";
+
+const EDGE_WIDTH = 1;
 
 /** One element of a `DrawingIndex`. Its bounds contain those of its drawing. */
 export interface IndexEntry extends Bounds {
@@ -66,4 +71,42 @@ export function getEntryDrawing(entry: IndexEntry, view: DrawingView): ElementDr
     entry.drawing = drawing && !isBoundsEmpty(drawing.bounds) ? drawing : null;
   }
   return entry.drawing;
+}
+
+function getProjections(entries: readonly IndexEntry[]): MeshProjection[] {
+  return entries.flatMap((entry) => entry.drawing?.projection ?? []);
+}
+
+/** A solid draws the line where it enters a wall, and of two solids that with the lower id does. */
+function ownsIntersection({ element, box }: IndexEntry, other: IndexEntry): boolean {
+  if (element.elementType !== "solid" || !isOpeningHost(other.element)) return false;
+  if (box && other.box && other.box.farthestZ > box.nearestZ) return false;
+  return other.element.elementType === "wall" || element.id < other.element.id;
+}
+
+/** Returns the entry's drawing with the edges that `neighbors` leave visible. */
+export function addVisibleEdges(
+  entry: IndexEntry,
+  neighbors: readonly IndexEntry[],
+): ElementDrawing | null {
+  const { drawing = null } = entry;
+  if (!drawing?.projection) return drawing;
+  const { projection } = drawing;
+  const intersectionEdges = getProjections(
+    neighbors.filter((other) => ownsIntersection(entry, other)),
+  ).flatMap((other) => findIntersectionEdges(projection, other));
+  const polylines = findVisibleEdges(projection, getProjections(neighbors), intersectionEdges);
+  const stroke = drawing.isRegionBoundary ? "layer" : "muted";
+  const item: ShapeItem = {
+    kind: "shape",
+    pass: "line",
+    polylines,
+    stroke,
+    strokeWidth: EDGE_WIDTH,
+  };
+  return {
+    ...drawing,
+    items: drawing.items.concat(item),
+    outlines: polylines.concat(drawing.outlines ?? []),
+  };
 }

@@ -9,12 +9,10 @@ import { getElementMesh } from "@/meshes/element-mesh";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
 import { type MeshProjection, projectMesh } from "../section/project-mesh";
-import { findVisibleEdges } from "../section/visible-edges";
 import type { DrawingView, ElementDrawing, ShapeItem } from "../types";
 
 /** A cut thicker than this many metres is a mass: a tone, so that the plan under it stays legible. */
 const MAX_OPAQUE_CUT_THICKNESS = 0.7;
-const EDGE_WIDTH = 1;
 const MASS_OPACITY = 0.3;
 const FURNITURE_CUT_OPACITY = 0.15;
 
@@ -69,25 +67,4 @@ export function buildFurnitureSection(element: ResolvedElement, view: DrawingVie
     stroke: "muted",
   };
   return { ...drawing, items: [cutItem], isRegionBoundary: false };
-}
-
-/** Returns `drawing` with the edges of its projection that `occluders` leave visible. */
-export function addVisibleEdges(
-  drawing: ElementDrawing,
-  occluders: readonly MeshProjection[],
-): ElementDrawing {
-  if (!drawing.projection) return drawing;
-  const polylines = findVisibleEdges(drawing.projection, occluders);
-  const stroke = drawing.isRegionBoundary ? "layer" : "muted";
-  return {
-    ...drawing,
-    items: drawing.items.concat({
-      kind: "shape",
-      pass: "line",
-      polylines,
-      stroke,
-      strokeWidth: EDGE_WIDTH,
-    }),
-    outlines: polylines.concat(drawing.outlines ?? []),
-  };
 }

@@ -5,10 +5,10 @@ import type { Bounds, Plane, Point2 } from "@/geometry/types";
 
 import type { Envelope } from "../envelope";
 import {
-  evaluateField,
   findOccludingFaces,
   type LinearField,
   type OccludingFace,
+  subtractFields,
 } from "./occluding-faces";
 import type { MeshProjection } from "./project-mesh";
 import { OUTLINE_TOLERANCE } from "./view-space";
@@ -88,13 +88,7 @@ function splitPiece(
 /** Returns what `face` leaves visible of `pieces`, whose z is `depth`. */
 function subtractFace(pieces: readonly Piece[], depth: LinearField, face: OccludingFace): Piece[] {
   const { originX, originY, value, slopeX, slopeY } = face.z;
-  const gap = {
-    originX,
-    originY,
-    value: value - evaluateField(depth, originX, originY),
-    slopeX: slopeX - depth.slopeX,
-    slopeY: slopeY - depth.slopeY,
-  };
+  const gap = subtractFields(face.z, depth);
   const negatedZ = { originX, originY, value: -value, slopeX: -slopeX, slopeY: -slopeY };
   const remainders: Piece[] = [];
   for (let index = 0; index < pieces.length; index++) {

@@ -40,6 +40,12 @@ export function evaluateField(field: LinearField, x: number, y: number): number 
   return field.value + field.slopeX * (x - field.originX) + field.slopeY * (y - field.originY);
 }
 
+export function subtractFields(a: LinearField, b: LinearField): LinearField {
+  const { originX, originY } = a;
+  const value = a.value - evaluateField(b, originX, originY);
+  return { originX, originY, value, slopeX: a.slopeX - b.slopeX, slopeY: a.slopeY - b.slopeY };
+}
+
 function createSideField(start: Point3, end: Point3): LinearField {
   const deltaX = end[0] - start[0];
   const deltaY = end[1] - start[1];

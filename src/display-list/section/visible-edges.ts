@@ -132,10 +132,12 @@ function findVisibleIntervals(
 /**
  * Returns the edges of `projection` that no nearer face hides, without those on its own cut
  * outline. `occluders` are the projections whose bounds overlap it, for the same plane and cut.
+ * `extraEdges` are further lines on its surface.
  */
 export function findVisibleEdges(
   projection: MeshProjection,
   occluders: readonly MeshProjection[],
+  extraEdges: readonly ProjectedEdge[] = [],
 ): Polyline[] {
   // A hidden edge needs no further test, so the cheapest occluders come first: a wall before the
   // sofa behind it, and of equal ones the mesh itself, which hides most of its own back edges.
@@ -144,7 +146,7 @@ export function findVisibleEdges(
     .sort((a, b) => a.frontTriangles.length - b.frontTriangles.length);
 
   const visibleParts: Segment[] = [];
-  for (const edge of projection.edges) {
+  for (const edge of projection.edges.concat(extraEdges)) {
     const { start, end } = edge;
     for (const interval of findVisibleIntervals(edge, projection, orderedOccluders)) {
       visibleParts.push({
