@@ -62,10 +62,6 @@ export class DrawingIndex {
 
   constructor(plane: Plane, elements: readonly ResolvedElement[] = []) {
     this.view = createDrawingView(plane);
-    this.setElements(elements);
-  }
-
-  setElements(elements: readonly ResolvedElement[]): void {
     this.setCollections([elements]);
   }
 

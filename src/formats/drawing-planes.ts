@@ -8,9 +8,10 @@ import { findContentPlanes } from "@/model/elevation-planes";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { ElementType } from "@/model/schemas/project";
 
-import type { PausableTask } from "./time-slices";
+import { type PausableTask, scaleProgress } from "./time-slices";
 
-const ELEMENTS_PER_STEP = 32;
+const ELEMENTS_PER_STEP = 128;
+const INDEXING_SHARE = 0.2;
 
 const FLAT_ELEMENT_TYPES: readonly ElementType[] = ["stroke", "dimension", "label", "fill"];
 
@@ -54,15 +55,12 @@ export function* buildPlaneDrawings(
   elements: readonly ResolvedElement[],
 ): PausableTask<ElementDrawing[]> {
   const drawingIndex = new DrawingIndex(plane);
+  const batches: ResolvedElement[][] = [];
   for (let count = 0; count < elements.length; count += ELEMENTS_PER_STEP) {
-    drawingIndex.setElements(elements.slice(0, count + ELEMENTS_PER_STEP));
-    yield count / elements.length / 2;
+    batches.push(elements.slice(count, count + ELEMENTS_PER_STEP));
+    drawingIndex.setCollections(batches.slice());
+    yield (INDEXING_SHARE * count) / elements.length;
   }
-  const drawings: ElementDrawing[] = [];
-  for (let index = 0; index < elements.length; index++) {
-    const drawing = drawingIndex.getDrawing(elements[index].id);
-    if (drawing) drawings.push(drawing);
-    yield (1 + index / elements.length) / 2;
-  }
-  return drawings;
+  yield* scaleProgress(drawingIndex.prepareDrawings(), INDEXING_SHARE, 1);
+  return elements.flatMap((element) => drawingIndex.getDrawing(element.id) ?? []);
 }
