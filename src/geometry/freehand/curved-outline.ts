@@ -17,6 +17,13 @@ import {
 } from "./straight-sides";
 import { findStrokeRuns } from "./stroke-runs";
 
+export interface CurvedOutline {
+  readonly points: readonly Point2[];
+  /** Of sides and arcs. */
+  readonly partCount: number;
+  readonly areArcsTangent: boolean;
+}
+
 /** As a fraction of the stroke's size. Sides that are offset by less across a bay are one wall. */
 const MAX_BAY_OFFSET = 0.05;
 
@@ -33,10 +40,7 @@ function alignSide(side: StraightSide, reference: StraightSide, size: number): S
  * Returns the straight sides and circular arcs that the evenly spaced points of `stroke` stand for.
  * Null when it has no arc, or when the result would cross itself.
  */
-export function fitCurvedOutline(
-  stroke: Polyline,
-  size: number,
-): { points: Point2[]; partCount: number } | null {
+export function fitCurvedOutline(stroke: Polyline, size: number): CurvedOutline | null {
   const { closed } = stroke;
   const runs = findStrokeRuns(stroke, size);
   const arcCount = runs.filter(({ circle }) => circle).length;
@@ -69,7 +73,7 @@ export function fitCurvedOutline(
   });
   if (!outline.flat().every(Number.isFinite)) return null;
   const points = removeRepeatedPoints({ points: outline.map(roundPoint), closed });
-  return closed && findSelfIntersection({ points, closed })
-    ? null
-    : { points, partCount: arcCount + sideCount };
+  if (closed && findSelfIntersection({ points, closed })) return null;
+  const areArcsTangent = arcs.every((arc) => !arc || arc.isTangent);
+  return { points, partCount: arcCount + sideCount, areArcsTangent };
 }

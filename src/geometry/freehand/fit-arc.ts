@@ -14,9 +14,14 @@ import {
 } from "../vector2";
 import { getSideLine, type StraightSide } from "./straight-sides";
 
-export interface DrawnArc {
+interface DrawnArc {
   readonly samples: readonly Point2[];
   readonly circle: Circle;
+}
+
+interface FittedArc extends Arc {
+  /** True when it continues the sides at both ends without a corner. */
+  readonly isTangent: boolean;
 }
 
 /** An arc that leaves a side at less than this angle is tangent to it. */
@@ -98,12 +103,12 @@ function getSweep(arc: DrawnArc, chord: Segment): number {
 }
 
 /** Puts the ends of `arc` on the straight sides before and after it, where it has any. */
-export function fitArc(arc: DrawnArc, before?: StraightSide, after?: StraightSide): Arc {
+export function fitArc(arc: DrawnArc, before?: StraightSide, after?: StraightSide): FittedArc {
   if (before && after && isTangent(arc, before) && isTangent(arc, after)) {
     const tangentArc = fitTangentArc(arc, before, after);
-    if (tangentArc) return tangentArc;
+    if (tangentArc) return { ...tangentArc, isTangent: true };
   }
   const start = findArcEnd(arc, arc.samples[0], before);
   const end = findArcEnd(arc, arc.samples[arc.samples.length - 1], after);
-  return { start, end, sweep: getSweep(arc, { start, end }) };
+  return { start, end, sweep: getSweep(arc, { start, end }), isTangent: false };
 }

@@ -1,5 +1,5 @@
 import { getBounds, getBoundsSize } from "../bounds";
-import { fitCurvedOutline } from "./curved-outline";
+import { type CurvedOutline, fitCurvedOutline } from "./curved-outline";
 import { closeFreehandLoop } from "./freehand";
 import { composeMatrix2, invertMatrix2, transformPoints2 } from "../matrix2";
 import { getSignedArea, removeRepeatedPoints } from "../polygon";
@@ -45,12 +45,11 @@ const MAX_LINE_DEVIATION = 0.055;
 /** Any stroke fits a polygon of enough vertices, so each one multiplies its error by this much more. */
 const ERROR_WEIGHT_PER_VERTEX = 0.33;
 
-/** The same for each side and arc of a curved outline, up to the weight of about four vertices. */
-const ERROR_WEIGHT_PER_PART = 0.45;
-const MAX_CURVED_ERROR_WEIGHT = 1.45;
-
-/** A few arcs follow any wobbly ellipse, so they replace one only with this many times less error. */
-const ERROR_WEIGHT_AGAINST_ELLIPSE = 2;
+/**
+ * A curved outline replaces the best other shape when the ratio of their errors is below this. Arcs
+ * that neither save a side nor round off a corner or an end are seldom meant.
+ */
+const MAX_CURVED_ERROR_RATIOS = { fewerParts: 1.7, tangentArcs: 0.95, other: 0.5 };
 
 /** A loop narrower than this is more often a wall than an ellipse. */
 const THIN_ASPECT_RATIO = 5;
@@ -164,6 +163,13 @@ function getFitError(samples: Contour, polyline: Polyline): number {
   return Math.sqrt(squaredError);
 }
 
+function getMaxErrorRatio(outline: CurvedOutline, { points }: Polyline): number {
+  const { fewerParts, tangentArcs, other } = MAX_CURVED_ERROR_RATIOS;
+  if (detectEllipse(points)) return other;
+  if (outline.partCount < points.length) return fewerParts;
+  return outline.areArcsTangent ? tangentArcs : other;
+}
+
 function straightenContour(contour: Contour, size: number): StraightenedStroke {
   const ring = contour.concat([contour[0]]);
   const samples = resamplePoints(ring, SAMPLE_COUNT).slice(0, -1);
@@ -187,10 +193,9 @@ function straightenContour(contour: Contour, size: number): StraightenedStroke {
   const outline = fitCurvedOutline({ points: samples, closed: true }, size);
   if (!outline) return bestCandidate;
   const curved = createResult("curved", outline.points, true);
-  const weight = detectEllipse(bestCandidate.polyline.points)
-    ? ERROR_WEIGHT_AGAINST_ELLIPSE
-    : Math.min(outline.partCount * ERROR_WEIGHT_PER_PART, MAX_CURVED_ERROR_WEIGHT);
-  return getFitError(errorSamples, curved.polyline) * weight < minError ? curved : bestCandidate;
+  const ratio =
+    getFitError(errorSamples, curved.polyline) / getFitError(errorSamples, bestCandidate.polyline);
+  return ratio < getMaxErrorRatio(outline, bestCandidate.polyline) ? curved : bestCandidate;
 }
 
 function straightenOpenStroke(points: readonly Point2[], size: number): StraightenedStroke {
