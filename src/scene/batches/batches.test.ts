@@ -78,8 +78,11 @@ test("a line batch draws exactly the last of any sequence of edges", () => {
   );
 });
 
-test("an instance batch draws each copy at its own position", () => {
-  const copies = [MESHES[0], MESHES[4]].flatMap((mesh) => mesh.surfaces);
+test.each([
+  ["far from the origin", BOX, SURVEY_NORTHING],
+  ["of a model that was built far from the origin", MESHES[0], -SURVEY_NORTHING],
+])("an instance batch draws an exact copy %s", (_, mesh, y) => {
+  const copies = [0, 12].flatMap((x) => translateShellMesh(mesh, [x, y, 0]).surfaces);
   const batch = new InstanceBatch(copies[0]);
 
   batch.setParts(copies, BOUNDS);

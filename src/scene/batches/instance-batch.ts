@@ -7,20 +7,23 @@ import {
 } from "three";
 
 import type { Bounds3 } from "@/geometry/types";
-import { getPositionSource } from "@/meshes/mesh-translation";
+import { subtractVectors3 } from "@/geometry/vector3";
+import { fromWorldPositions, getPositionSource } from "@/meshes/mesh-translation";
 import type { TriangleMesh } from "@/meshes/types";
 
 import { MAX_PART_COUNT } from "./batch-set";
-import { createBoundingSphere, getBatchOrigin } from "./position-array";
+import { createBoundingSphere, getBatchOrigin, PositionArray } from "./position-array";
 
 /** Draws meshes that differ only in their translation in one call, from one copy of their arrays. */
 export class InstanceBatch {
   readonly object: InstancedMesh;
+  private readonly positions = new PositionArray();
 
   constructor(firstMesh: TriangleMesh) {
     const source = getPositionSource(firstMesh);
+    this.positions.appendPositions(fromWorldPositions(source.positions));
     const geometry = new BufferGeometry()
-      .setAttribute("position", new BufferAttribute(new Float32Array(source.positions), 3))
+      .setAttribute("position", new BufferAttribute(this.positions.values, 3))
       .setAttribute("normal", new BufferAttribute(firstMesh.normals, 3))
       .setAttribute("uv", new BufferAttribute(firstMesh.uvs, 2))
       .setIndex(new BufferAttribute(firstMesh.indices, 1));
@@ -34,7 +37,7 @@ export class InstanceBatch {
 
   setParts(meshes: readonly TriangleMesh[], bounds: Bounds3): void {
     const { object } = this;
-    const { x, y, z } = object.position;
+    const [x, y, z] = subtractVectors3(object.position.toArray(), this.positions.origin);
     const matrix = new Matrix4();
     meshes.forEach((mesh, index) => {
       const { translation } = getPositionSource(mesh);

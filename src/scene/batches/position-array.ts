@@ -27,7 +27,7 @@ export function createBoundingSphere({ min, max }: Bounds3, origin: Vector3): Sp
 
 /** GL holds 32-bit floats, so positions are stored relative to an origin near the first one. */
 export class PositionArray extends GrowableArray<Float32Array> {
-  private origin = WORLD_ORIGIN;
+  origin = WORLD_ORIGIN;
 
   constructor() {
     super(Float32Array);
