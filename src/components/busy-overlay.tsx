@@ -1,11 +1,14 @@
+import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { BACKDROP_OPACITY, CARD_RADIUS } from "@/constants/layout";
 
+import { ActionButton } from "./action-button";
 import { AppText } from "./app-text";
 import { Backdrop } from "./backdrop";
 import { useColors } from "./color-scheme";
+import { LabeledProgress } from "./labeled-progress";
 import { ScreenPortal } from "./screen-portal";
 import { useBackButton } from "./use-back-button";
 import { useFloatingStyle } from "./use-floating-style";
@@ -13,23 +16,36 @@ import { useFloatingStyle } from "./use-floating-style";
 /** Work that finishes sooner shows nothing. */
 const REVEAL_DELAY_MS = 200;
 
-/** Blocks the screen and Android's back button while mounted, for work whose progress is unknown. */
-export function BusyOverlay({ label }: { label: string }) {
+export interface BusyOverlayProps {
+  label: string;
+  /** From 0 to 1. Without it, the overlay shows a spinner. */
+  fraction?: number;
+  /** Adds a Cancel button. Android's back button calls it too. */
+  onCancel?: () => void;
+}
+
+/** Blocks the screen and Android's back button while mounted. */
+export function BusyOverlay({ label, fraction, onCancel }: BusyOverlayProps) {
+  const { t } = useTranslation();
   const colors = useColors();
   const floatingStyle = useFloatingStyle();
-  useBackButton(() => {});
+  useBackButton(() => onCancel?.());
   return (
     <ScreenPortal>
       <Backdrop accessibilityViewIsModal>
         <Animated.View entering={FadeIn.delay(REVEAL_DELAY_MS)} style={styles.backdrop}>
-          <View
-            accessible
-            role="progressbar"
-            aria-label={label}
-            style={[styles.card, floatingStyle]}
-          >
-            <ActivityIndicator aria-hidden size="large" color={colors.foreground} />
-            <AppText variant="bodyStrong">{label}</AppText>
+          <View style={[styles.card, fraction !== undefined && styles.wideCard, floatingStyle]}>
+            {fraction === undefined ? (
+              <View accessible role="progressbar" aria-label={label} style={styles.spinner}>
+                <ActivityIndicator aria-hidden size="large" color={colors.foreground} />
+                <AppText variant="bodyStrong">{label}</AppText>
+              </View>
+            ) : (
+              <LabeledProgress label={label} fraction={fraction} />
+            )}
+            {onCancel && (
+              <ActionButton label={t("common.cancel")} variant="secondary" onPress={onCancel} />
+            )}
           </View>
         </Animated.View>
       </Backdrop>
@@ -44,5 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     backgroundColor: `rgba(0, 0, 0, ${BACKDROP_OPACITY})`,
   },
-  card: { minWidth: 160, padding: 24, borderRadius: CARD_RADIUS, alignItems: "center", gap: 14 },
+  card: { minWidth: 160, padding: 24, borderRadius: CARD_RADIUS, gap: 20 },
+  wideCard: { width: 320, maxWidth: "90%" },
+  spinner: { alignItems: "center", gap: 14 },
 });

@@ -10,10 +10,14 @@ export class TaskCancelledError extends Error {}
 
 const TIME_SLICE_MS = 30;
 
+export function throwIfCancelled(signal?: AbortSignal): void {
+  if (signal?.aborted) throw new TaskCancelledError("The task's signal was aborted");
+}
+
 /** Lets pending events run, and throws a `TaskCancelledError` if `signal` is then aborted. */
 export async function yieldToEventLoop(signal?: AbortSignal): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve, 0));
-  if (signal?.aborted) throw new TaskCancelledError("The task's signal was aborted");
+  throwIfCancelled(signal);
 }
 
 /** Runs `task` on the JavaScript thread and lets other events run between slices. */

@@ -68,6 +68,18 @@ describe("recovery", () => {
     expect((await storage.projectStore.load(PROJECT_ID)).isRecovered).toBe(true);
   });
 
+  test("announces a recovery once", async () => {
+    const storage = await launchStorageWith(FIRST_VERSION, SECOND_VERSION);
+    await storage.writeStoredText("project.json", "{");
+    const names = [];
+    storage.recoveryStore.subscribe(({ projectName }) => names.push(projectName));
+
+    await storage.projectStore.load(PROJECT_ID);
+    await storage.projectStore.load(PROJECT_ID);
+
+    expect(names).toEqual([FIRST_VERSION.name]);
+  });
+
   test("prefers a complete temporary file to the backup", async () => {
     const { fileSystem, projectStore, getStoredUri } = await launchStorageWith(
       FIRST_VERSION,

@@ -24,7 +24,11 @@ export async function publishProject(
   await index.updateEntry(project);
 }
 
-export function createFileProjectStore(context: StorageContext): ProjectStore {
+/** `onRecovered` is called when a load has replaced a damaged file with its backup. */
+export function createFileProjectStore(
+  context: StorageContext,
+  onRecovered: (project: Project) => void,
+): ProjectStore {
   const { index, modelCache, enqueueTask, runStaged } = context;
   const { fileSystem } = context.services;
   const deletedUri = joinUri(fileSystem.documentDirectory, "deleted");
@@ -44,9 +48,15 @@ export function createFileProjectStore(context: StorageContext): ProjectStore {
       throw new StorageError("project-not-found", { projectId });
     }
     try {
-      const { project, isRecovered } = await readLatestVersion(fileSystem, projectUri);
+      const version = await readLatestVersion(fileSystem, projectUri);
       // The directory decides the id, so a copied directory is never saved over its original.
-      return { project: assignProjectId(project, projectId), isRecovered };
+      const project = assignProjectId(version.project, projectId);
+      if (version.isRecovered) {
+        // If this save fails, the next load recovers the project again.
+        await Promise.allSettled([saveProject(project)]);
+        onRecovered(project);
+      }
+      return { ...version, project };
     } catch (error) {
       index.invalidateEntry(projectId);
       throw error;

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
 import { createTaskQueue } from "@/services/task-queue";
 
 import { createFileProjectStore } from "./file-project-store";
@@ -10,11 +12,17 @@ import { deleteSharedFiles } from "./shared-files";
 import { createStaging } from "./staging";
 import type { StorageContext, StorageServices } from "./storage-context";
 
+interface RecoveryState {
+  /** Of a project that was loaded from its backup, until the user has been told. */
+  readonly projectName: string | null;
+}
+
 export interface Persistence {
   readonly projectStore: ProjectStore;
   readonly projectFiles: ProjectFiles;
   readonly projectPackages: ProjectPackages;
   readonly modelCache: ModelCache;
+  readonly recoveryStore: StoreApi<RecoveryState>;
 }
 
 /** Call once per launch: it deletes the temporary files of earlier launches. */
@@ -28,8 +36,11 @@ export function createPersistence(services: StorageServices): Persistence {
     enqueueTask: createTaskQueue(),
     runStaged: createStaging(services),
   };
-  const projectStore = createFileProjectStore(context);
+  const recoveryStore = createStore<RecoveryState>(() => ({ projectName: null }));
+  const projectStore = createFileProjectStore(context, ({ name }) =>
+    recoveryStore.setState({ projectName: name }),
+  );
   const projectFiles = createProjectFiles(context);
   const projectPackages = createProjectPackages(context, projectStore, projectFiles);
-  return { projectStore, projectFiles, projectPackages, modelCache };
+  return { projectStore, projectFiles, projectPackages, modelCache, recoveryStore };
 }

@@ -1,5 +1,6 @@
 import { strToU8 } from "fflate";
 
+import { TaskCancelledError } from "@/formats/time-slices";
 import { MATERIAL_LIBRARY } from "@/model/material-library";
 import { DEFAULT_MATERIAL } from "@/model/materials";
 import {
@@ -204,6 +205,45 @@ describe("import", () => {
   });
 });
 
+describe.each([
+  [
+    "export",
+    ({ projectPackages, project }, options) => projectPackages.exportPackage(project, options),
+  ],
+  [
+    "duplication",
+    ({ projectPackages, project }, options) =>
+      projectPackages.duplicateProject(project.id, "Copy", options),
+  ],
+  [
+    "import",
+    ({ projectPackages, addInputFile }, options) =>
+      projectPackages.importPackage(addInputFile(zipTextFiles(FILES)), options),
+  ],
+])("a running %s", (_name, startOperation) => {
+  test("reports progress that rises to 1", async () => {
+    const fractions = [];
+
+    await startOperation(await importFiles(), { onProgress: (value) => fractions.push(value) });
+
+    expect(fractions.length).toBeGreaterThan(3);
+    expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
+    expect(fractions.at(-1)).toBe(1);
+  });
+
+  test.each([0.1, 1])("leaves no files when it is cancelled at a progress of %d", async (limit) => {
+    const storage = await importFiles();
+    const expectedUris = storage.fileSystem.listFileUris();
+    const controller = new AbortController();
+    const onProgress = (fraction) => fraction >= limit && controller.abort();
+
+    const result = startOperation(storage, { onProgress, signal: controller.signal });
+
+    await expect(result).rejects.toThrow(TaskCancelledError);
+    expect(storage.fileSystem.listFileUris()).toEqual(expectedUris);
+  });
+});
+
 describe("limits", () => {
   function importWithHeaders(jsonSize: number, assetSizes: number[]) {
     const { services, importBytes } = launchStorage();
@@ -228,6 +268,34 @@ describe("limits", () => {
 
     await expect(result).rejects.toMatchObject({ code });
     expect(unzipArchive).not.toHaveBeenCalled();
+  });
+
+  test("refuses an archive that unpacks to more than its headers state", async () => {
+    await expect(importWithHeaders(1, []).result).rejects.toMatchObject({
+      code: "package-unreadable",
+    });
+  });
+
+  test("stops an extraction that has outgrown its headers", async () => {
+    const { services, fileSystem, importBytes } = launchStorage();
+    services.archiver.unzipArchive = async (_archiveUri, directoryUri, { signal }) => {
+      await fileSystem.createDirectory(directoryUri);
+      await fileSystem.writeBytes(`${directoryUri}/project.json`, new Uint8Array(MEGABYTE));
+      await new Promise((_resolve, reject) => signal.addEventListener("abort", reject));
+    };
+
+    await expect(importBytes(zipTextFiles(FILES))).rejects.toMatchObject({
+      code: "package-unreadable",
+    });
+  });
+
+  test("refuses to export an oversized project before zipping it", async () => {
+    const { services, fileSystem, exportBytes, project } = await importFiles();
+    const zipDirectory = jest.spyOn(services.archiver, "zipDirectory");
+    jest.spyOn(fileSystem, "getInfo").mockResolvedValue({ size: 400 * MEGABYTE });
+
+    await expect(exportBytes(project)).rejects.toMatchObject({ code: "package-too-large" });
+    expect(zipDirectory).not.toHaveBeenCalled();
   });
 
   test("accepts headers that are exactly at every limit", async () => {

@@ -1,49 +1,18 @@
+import type { TaskOptions } from "@/formats/time-slices";
 import { THUMBNAIL_PATH } from "@/model/project";
 import type { Project } from "@/model/schemas/project";
 import { joinUri } from "@/services/file-uri";
 
+import { extractArchive, throwUnreadable } from "./extract-archive";
 import { moveFileIfPresent } from "./file-operations";
-import {
-  getUnpackedSize,
-  normalizeEntryPath,
-  validateEntries,
-  validateProjectJsonSize,
-} from "./package-entries";
+import { validateProjectJsonSize } from "./package-entries";
 import { parseProjectJson } from "./project-json";
 import { ASSETS_PATH, getAssetPaths, PROJECT_JSON_PATH } from "./project-paths";
 import type { StorageServices } from "./storage-context";
-import { StorageError, toStorageError } from "./storage-error";
+import { StorageError } from "./storage-error";
 
 /** JSON can hold one, and a URI cannot. */
 const LONE_SURROGATE = /[\ud800-\udfff]/u;
-
-function throwUnreadable(cause: unknown): never {
-  throw new StorageError("package-unreadable", {}, { cause });
-}
-
-/** Resolves to the prefix of the package's paths within `outputUri`. */
-async function extractArchive(
-  { fileSystem, archiver }: StorageServices,
-  archiveUri: string,
-  outputUri: string,
-): Promise<string> {
-  const entries = await archiver.listEntries(archiveUri).catch(throwUnreadable);
-  const root = validateEntries(entries);
-  if (getUnpackedSize(entries) > (await fileSystem.getFreeSpace())) {
-    throw new StorageError("storage-full");
-  }
-  try {
-    await archiver.unzipArchive(archiveUri, outputUri);
-  } catch (cause) {
-    throw await toStorageError(fileSystem, cause, "package-unreadable");
-  }
-  // Android extracts a path with backslashes as one file name.
-  for (const { path } of entries.filter((entry) => /\\[^\\]+$/.test(entry.path))) {
-    const destinationUri = joinUri(outputUri, normalizeEntryPath(path));
-    await moveFileIfPresent(fileSystem, joinUri(outputUri, path), destinationUri);
-  }
-  return root;
-}
 
 /**
  * Validates a package inside `stagingUri`. Resolves to its project and to a directory that holds
@@ -53,11 +22,12 @@ export async function unpackPackage(
   services: StorageServices,
   archiveUri: string,
   stagingUri: string,
+  options: TaskOptions,
 ): Promise<{ project: Project; directoryUri: string }> {
   const { fileSystem } = services;
   const extractedUri = joinUri(stagingUri, "extracted");
   const directoryUri = joinUri(stagingUri, "project");
-  const root = await extractArchive(services, archiveUri, extractedUri);
+  const root = await extractArchive(services, archiveUri, extractedUri, options);
 
   const jsonUri = joinUri(extractedUri, root + PROJECT_JSON_PATH);
   // The size in the archive's header can be false.

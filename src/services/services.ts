@@ -11,11 +11,18 @@ export interface ArchiveEntry {
   readonly isDirectory: boolean;
 }
 
+export interface ArchiveOptions {
+  /** Called after each entry, with a fraction from 0 to 1. */
+  readonly onProgress?: (fraction: number) => void;
+  /** Asks the operation to stop. It settles once it no longer writes, and may still succeed. */
+  readonly signal?: AbortSignal;
+}
+
 export interface Archiver {
   /** Entry paths are relative to `directoryUri`. */
-  zipDirectory(directoryUri: string, archiveUri: string): Promise<void>;
+  zipDirectory(directoryUri: string, archiveUri: string, options?: ArchiveOptions): Promise<void>;
   listEntries(archiveUri: string): Promise<ArchiveEntry[]>;
-  unzipArchive(archiveUri: string, directoryUri: string): Promise<void>;
+  unzipArchive(archiveUri: string, directoryUri: string, options?: ArchiveOptions): Promise<void>;
 }
 
 export interface KeyValueStore {

@@ -6,7 +6,6 @@ export const editor = {
   readout: "Abstand und Koordinaten",
   opening: "Projekt wird geöffnet",
   openFailed: "Dieses Projekt konnte nicht geöffnet werden",
-  recovered: "Das letzte Speichern wurde unterbrochen. Der Stand davor wurde geöffnet.",
   projectSettings: "Projekteinstellungen",
   orthogonal: "Orthogonal",
   snapping: "Objektfang",

@@ -41,6 +41,11 @@ export const projects = {
     description:
       "Die Datei dieses Projekts ist beschädigt. Lintel hat sie nicht verändert. Sie können sie zur Reparatur teilen oder löschen.",
   },
+  recovered: {
+    title: "Projekt wiederhergestellt",
+    description:
+      "Das letzte Speichern wurde unterbrochen. Lintel hat den Stand davor wiederhergestellt. Ihre letzten Änderungen fehlen möglicherweise.",
+  },
   deleteConfirmation: {
     title: "Projekt löschen?",
     message: "„{{name}}“ wird von diesem Gerät entfernt. Das lässt sich nicht rückgängig machen.",

@@ -4,7 +4,6 @@ export const editor = {
   readout: "Distance and coordinates",
   opening: "Opening the project",
   openFailed: "This project could not be opened",
-  recovered: "The last save was interrupted, so the save before it was opened.",
   projectSettings: "Project settings",
   orthogonal: "Orthogonal",
   snapping: "Snapping",

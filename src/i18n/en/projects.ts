@@ -38,6 +38,11 @@ export const projects = {
     description:
       "This project’s file is damaged, and Lintel has left it untouched. Share it to keep a copy for repair, or delete it from this device.",
   },
+  recovered: {
+    title: "Project recovered",
+    description:
+      "The last save was interrupted, so Lintel went back to the save before it. Your latest changes may be missing.",
+  },
   deleteConfirmation: {
     title: "Delete project?",
     message: "“{{name}}” will be removed from this device. This cannot be undone.",

@@ -6,7 +6,6 @@ export const editor = {
   readout: "距离和坐标",
   opening: "正在打开项目",
   openFailed: "无法打开此项目",
-  recovered: "上次保存被中断，已打开此前保存的版本。",
   projectSettings: "项目设置",
   orthogonal: "正交",
   snapping: "捕捉",

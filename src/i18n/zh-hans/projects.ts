@@ -39,6 +39,10 @@ export const projects = {
     status: "无法打开",
     description: "此项目的文件已损坏。Lintel 未作任何改动，您可以分享它以便修复，或将其删除。",
   },
+  recovered: {
+    title: "项目已恢复",
+    description: "上次保存被中断，Lintel 已恢复到此前保存的版本。您最近的更改可能已丢失。",
+  },
   deleteConfirmation: {
     title: "删除项目？",
     message: "“{{name}}”将从此设备中移除。此操作无法撤销。",

@@ -1,6 +1,6 @@
-import { listContents, unzip, zip } from "react-native-zip-archive";
+import { cancel, listContents, subscribe, unzip, zip } from "react-native-zip-archive";
 
-import type { Archiver } from "../services";
+import type { ArchiveOptions, Archiver } from "../services";
 import { createTaskQueue } from "../task-queue";
 
 /** The library keeps its progress and cancellation state per module, not per operation. */
@@ -11,14 +11,31 @@ function toFilePath(uri: string): string {
   return decodeURIComponent(uri.replace(/^file:\/\//, ""));
 }
 
+/**
+ * The library's own `signal` option rejects at once, while native code can still be writing. The
+ * next operation would then clear the request to stop, and the output could not be deleted.
+ */
+function runOperation(start: () => Promise<unknown>, { onProgress, signal }: ArchiveOptions = {}) {
+  return enqueueTask(async () => {
+    if (signal?.aborted) throw new Error("The signal was aborted before the operation started");
+    const requestStop = () => void cancel();
+    const subscription = subscribe(({ progress }) => onProgress?.(progress));
+    signal?.addEventListener("abort", requestStop);
+    try {
+      await start();
+    } finally {
+      signal?.removeEventListener("abort", requestStop);
+      subscription.remove();
+    }
+  });
+}
+
 export const archiver: Archiver = {
-  async zipDirectory(directoryUri, archiveUri) {
-    await enqueueTask(() => zip(toFilePath(directoryUri), toFilePath(archiveUri)));
-  },
+  zipDirectory: (directoryUri, archiveUri, options) =>
+    runOperation(() => zip(toFilePath(directoryUri), toFilePath(archiveUri)), options),
 
   listEntries: (archiveUri) => enqueueTask(() => listContents(toFilePath(archiveUri))),
 
-  async unzipArchive(archiveUri, directoryUri) {
-    await enqueueTask(() => unzip(toFilePath(archiveUri), toFilePath(directoryUri)));
-  },
+  unzipArchive: (archiveUri, directoryUri, options) =>
+    runOperation(() => unzip(toFilePath(archiveUri), toFilePath(directoryUri)), options),
 };

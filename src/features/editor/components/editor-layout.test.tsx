@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState, BackHandler, Dimensions } from "react-native";
+import { AppState, Dimensions } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { mockBackButton } from "@test/back-button";
 import { fakeRenderer } from "@test/fakes/fake-fiber";
 import { canvas, chooseTool, pressControl, renderEditor } from "@test/render-editor";
 
@@ -12,18 +13,10 @@ const ANIMATION_DURATION_MS = 300;
 const finishAnimations = () => act(() => jest.advanceTimersByTime(ANIMATION_DURATION_MS));
 
 describe("Android's back button", () => {
-  const listeners = new Set();
+  const sendBackPress = mockBackButton();
 
-  beforeEach(() => {
-    jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
-  });
-
-  /** Calls the newest listener first, until one handles the press. */
   function pressBackButton() {
-    act(() => void [...listeners].findLast((listener) => listener()));
+    sendBackPress();
     finishAnimations();
   }
 

@@ -11,6 +11,7 @@ import { StatusIcon, StatusView } from "@/components/status-view";
 import { ThemedScreen } from "@/features/app-shell/components/themed-screen";
 import { type SceneCapture, SceneCaptureContext } from "@/features/canvas-3d/scene-capture";
 import { EditorImportProvider } from "@/features/import/components/editor-import-provider";
+import { RecoverySheet } from "@/features/projects/components/recovery-sheet";
 import { describeError } from "@/i18n/describe-error";
 import type { EditorSession } from "@/store/editor-session";
 
@@ -45,6 +46,7 @@ function OpenEditor({ session }: { session: EditorSession }) {
               <EditorImportProvider>
                 <EditorLayout />
               </EditorImportProvider>
+              <RecoverySheet />
             </Screen>
           </ErrorBoundary>
         )}

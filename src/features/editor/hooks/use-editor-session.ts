@@ -1,8 +1,6 @@
-import { useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-import { showToast } from "@/components/toast";
 import { useApp } from "@/features/app-shell/app-context";
 import { type EditorSession, openEditorSession } from "@/store/editor-session";
 
@@ -22,20 +20,17 @@ function saveBeforeUncaughtErrors(session: EditorSession): () => void {
 
 /** Opens a project, and saves it when the app leaves the foreground, crashes or closes the Editor. */
 export function useEditorSession(projectId: string): SessionState {
-  const { t } = useTranslation();
   const app = useApp();
   const [state, setState] = useState<SessionState>({ status: "loading" });
-  const announceRecovery = useEffectEvent(() => showToast(t("editor.recovered"), "info"));
 
   useEffect(() => {
     let session: EditorSession | null = null;
     let isMounted = true;
     app.projectStore.load(projectId).then(
-      ({ project, isRecovered }) => {
+      ({ project }) => {
         if (!isMounted) return;
         session = openEditorSession(project, app);
         setState({ status: "open", session });
-        if (isRecovered) announceRecovery();
       },
       (error) => setState({ status: "failed", error }),
     );

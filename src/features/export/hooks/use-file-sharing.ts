@@ -58,11 +58,13 @@ export function useFileSharing(source: ExportSource, options: ExportOptions, onS
     setState((current) => (current.kind === "preparing" ? { ...current, fraction } : current));
   }
 
-  async function writePackage(): Promise<WrittenFile> {
+  async function writePackage(signal: AbortSignal): Promise<WrittenFile> {
     await saveNow();
     await updateThumbnail();
-    showProgress(0.5);
-    const uri = await projectPackages.exportPackage(source.project);
+    const uri = await projectPackages.exportPackage(source.project, {
+      signal,
+      onProgress: showProgress,
+    });
     return { uri, format: "rjproject", warning: null };
   }
 
@@ -99,7 +101,7 @@ export function useFileSharing(source: ExportSource, options: ExportOptions, onS
     setState({ kind: "preparing", fraction: 0 });
     try {
       const file = await (format === "rjproject"
-        ? writePackage()
+        ? writePackage(signal)
         : writeExchangeFile(format, signal));
       if (signal.aborted) return;
       if (file.warning) setState({ kind: "confirming", file });

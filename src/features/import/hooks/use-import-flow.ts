@@ -66,9 +66,9 @@ export function useImportFlow(onPackageImported: (project: Project) => Promise<v
         const source = await readImportSource(services, files, { signal, onProgress });
         if (signal.aborted && source.kind === "image") temporaryUris.push(source.cacheUri);
         showState({ step: "preview", fileName: source.fileName, source, isIncoming });
-      } else if (!signal.aborted) {
-        showState({ step: "storing" });
-        await onPackageImported(await projectPackages.importPackage(files[0].uri));
+      } else {
+        const project = await projectPackages.importPackage(files[0].uri, { signal, onProgress });
+        await onPackageImported(project);
         showState(CLOSED_STATE);
       }
     } catch (error) {

@@ -3,6 +3,7 @@ import { strToU8, zipSync } from "fflate";
 
 import type { Project } from "@/model/schemas/project";
 import { createPersistence } from "@/persistence/persistence";
+import { mockBackButton } from "@test/back-button";
 import { buildProject } from "@test/builders";
 import { createFakeServices } from "@test/fakes/fake-services";
 import { renderApp } from "@test/render-app";
@@ -26,6 +27,13 @@ async function openNewProjectSheet() {
   const app = renderApp();
   await screen.findByText("No projects yet");
   await pressButton("New");
+  return app;
+}
+
+async function chooseCommand(command: string, services?) {
+  const app = renderApp({ services: services ?? (await createDevice(FLAT)) });
+  await pressButton("Actions for Flat A");
+  await pressButton(command);
   return app;
 }
 
@@ -108,13 +116,6 @@ describe("the New project sheet", () => {
 });
 
 describe("a card's menu", () => {
-  async function chooseCommand(command: string) {
-    const app = renderApp({ services: await createDevice(FLAT) });
-    await pressButton("Actions for Flat A");
-    await pressButton(command);
-    return app;
-  }
-
   test("renames the project", async () => {
     await chooseCommand("Rename");
     fireEvent.changeText(screen.getByLabelText("Name"), "Flat B");
@@ -158,6 +159,62 @@ describe("a card's menu", () => {
     await pressButton("Share package");
 
     await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
+  });
+});
+
+describe("a recovery from the backup", () => {
+  async function createDeviceWithInterruptedSave() {
+    const services = await createDevice(FLAT, FLAT);
+    const { fileSystem } = services;
+    const jsonUri = `${fileSystem.documentDirectory}/projects/${FLAT.id}/project.json`;
+    await fileSystem.writeBytes(jsonUri, strToU8("{"));
+    return services;
+  }
+
+  test.each(["Duplicate", "Share package"])("is announced on %s", async (command) => {
+    await chooseCommand(command, await createDeviceWithInterruptedSave());
+
+    expect(await screen.findByText("Project recovered")).toBeOnTheScreen();
+  });
+
+  test("is announced on a rename", async () => {
+    await chooseCommand("Rename", await createDeviceWithInterruptedSave());
+    fireEvent.changeText(screen.getByLabelText("Name"), "Flat B");
+
+    await pressButton("Save");
+
+    expect(await screen.findByText("Project recovered")).toBeOnTheScreen();
+  });
+});
+
+describe("the busy overlay", () => {
+  const pressBackButton = mockBackButton();
+
+  test.each([
+    ["Cancel", () => pressButton("Cancel")],
+    ["Android's back button", pressBackButton],
+  ])("stops a package on %s", async (_name, cancelPackage) => {
+    const services = await createDevice(FLAT);
+    const zipDirectory = jest.spyOn(services.archiver, "zipDirectory");
+    zipDirectory.mockReturnValue(new Promise(() => {}));
+    await chooseCommand("Share package", services);
+    const percentage = await screen.findByText("20%");
+
+    await cancelPackage();
+
+    expect(zipDirectory.mock.calls[0][2].signal.aborted).toBe(true);
+    expect(percentage).not.toBeOnTheScreen();
+  });
+
+  test("blocks Android's back button during a deletion", async () => {
+    const { services } = await chooseCommand("Delete");
+    jest.spyOn(services.fileSystem, "move").mockReturnValue(new Promise(() => {}));
+    await pressButton("Delete");
+
+    const isHandled = pressBackButton();
+
+    expect(isHandled).toBe(true);
+    expect(screen.getByText("Deleting…")).toBeOnTheScreen();
   });
 });
 

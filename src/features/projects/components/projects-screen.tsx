@@ -16,6 +16,7 @@ import { EmptyListView, LoadErrorView, NoMatchView } from "./list-status-views";
 import { NewProjectSheet } from "./new-project-sheet";
 import { ProjectGrid, ProjectGridPlaceholder } from "./project-grid";
 import { ProjectMenu } from "./project-menu";
+import { RecoverySheet } from "./recovery-sheet";
 import { SearchHeader } from "./search-header";
 
 export function ProjectsScreen() {
@@ -82,7 +83,7 @@ export function ProjectsScreen() {
         />
       )}
       <ImportSheet flow={importFlow} onImport={importRequest} />
-      {actions.busyLabel !== null && <BusyOverlay label={actions.busyLabel} />}
+      {actions.busyState ? <BusyOverlay {...actions.busyState} /> : <RecoverySheet />}
     </>
   );
 }

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Sheet } from "@/components/sheet";
-import { showToast } from "@/components/toast";
 import { useApp } from "@/features/app-shell/app-context";
 import type { ProjectSummary } from "@/persistence/project-store";
 
@@ -21,8 +20,7 @@ export function RenameProjectSheet({ summary, onRenamed, onClose }: RenameProjec
 
   async function renameProject(name: string) {
     if (name !== summary.name) {
-      const { project, isRecovered } = await projectStore.load(summary.id);
-      if (isRecovered) showToast(t("editor.recovered"), "info");
+      const { project } = await projectStore.load(summary.id);
       await projectStore.save({ ...project, name, modifiedAt: new Date().toISOString() });
       await onRenamed();
     }
