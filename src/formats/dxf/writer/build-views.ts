@@ -8,19 +8,23 @@ import {
 import { mapTasks, type PausableTask, scaleProgress } from "@/formats/time-slices";
 import { EMPTY_BOUNDS, mergeBounds } from "@/geometry/bounds";
 import { getFrameOrigin } from "@/geometry/frame";
-import { arePlanesCoincident, createGroundPlane } from "@/geometry/plane";
+import { arePlanesCoincident, createGroundPlane, getPlaneOffset } from "@/geometry/plane";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Bounds, Plane, Polygon } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";
 import { PLAN_CUT_HEIGHT } from "@/model/building/room-boundaries";
 import type { ResolvedElement } from "@/model/resolved-elements";
 import type { Dimension, Label, Stroke } from "@/model/schemas/elements";
+import type { Layer } from "@/model/schemas/project";
 
+import { removeCoveredLines } from "./covered-symbols";
 import { uniteCuts } from "./unite-cuts";
 
 export interface LayerItem {
   readonly layerId: string;
   readonly item: DisplayItem;
+  /** True for furniture and openings. */
+  readonly isSymbol?: boolean;
 }
 
 /** A plan or an elevation, in the coordinates of `plane`. */
@@ -60,7 +64,7 @@ function findStoreyIndex(levels: readonly number[], baseLevel: number): number {
   return isAboveCut ? Math.min(index + 1, levels.length - 1) : index;
 }
 
-/** Plans share their coordinates, so each element is drawn on that of its own storey alone. */
+/** Each element is drawn on the plan of its own storey alone. */
 function getPlanContents(elements: readonly ResolvedElement[]): ViewContent[] {
   const levels = findPlanLevels(elements);
   const storeys = levels.map((): ResolvedElement[] => []);
@@ -88,35 +92,65 @@ function* collectItems(drawings: readonly ElementDrawing[]): PausableTask<LayerI
   const items: LayerItem[] = [];
   const cutsByLayerId = new Map<string, Polygon[]>();
   for (const drawing of drawings) {
-    const { layerId } = drawing.element;
+    const { layerId, elementType } = drawing.element;
+    const isSymbol = elementType === "furniture" || elementType === "opening";
     for (const item of drawing.items) {
       if (item.kind === "shape" && item.pass === "cut" && item.polygons?.length) {
         const cuts = cutsByLayerId.get(layerId) ?? [];
         for (const polygon of item.polygons) cuts.push(polygon);
         cutsByLayerId.set(layerId, cuts);
       } else {
-        items.push({ layerId, item });
+        items.push({ layerId, item, isSymbol });
       }
     }
   }
   const unitedCuts = yield* mapTasks(Array.from(cutsByLayerId.values()), uniteCuts);
   const cutItems = Array.from(cutsByLayerId.keys(), (layerId, index): LayerItem => ({
     layerId,
-    item: { kind: "shape", pass: "cut", polygons: unitedCuts[index], stroke: "layer" },
+    item: { kind: "shape", pass: "cut", polylines: unitedCuts[index], stroke: "layer" },
   }));
   return items.concat(cutItems);
 }
 
-function* buildView({ plane, elements }: ViewContent): PausableTask<DxfView> {
-  const drawings = yield* scaleProgress(buildPlaneDrawings(plane, elements), 0, 0.8);
+function* buildView(
+  { plane, elements }: ViewContent,
+  layers: readonly Layer[],
+): PausableTask<DxfView> {
+  const wholeDrawings = yield* scaleProgress(buildPlaneDrawings(plane, elements), 0, 0.6);
+  const drawings = yield* scaleProgress(removeCoveredLines(wholeDrawings, layers), 0.6, 0.8);
   const items = yield* scaleProgress(collectItems(drawings), 0.8, 1);
   const bounds = drawings.map((drawing) => drawing.bounds).reduce(mergeBounds, EMPTY_BOUNDS);
   return { plane, bounds, items };
 }
 
-/** Returns the plans, then the elevations. None is empty. */
-export function* buildViews(elements: readonly ResolvedElement[]): PausableTask<DxfView[]> {
+/** Puts a plan a few steps below the next, such as that of a terrace, into that plan. */
+function mergeSplitLevels(views: readonly DxfView[]): DxfView[] {
+  const mergedViews: DxfView[] = [];
+  for (const view of views) {
+    const lowerView = mergedViews.at(-1);
+    const isSplitLevel =
+      lowerView &&
+      view.plane.kind === "ground" &&
+      getPlaneOffset(view.plane) - getPlaneOffset(lowerView.plane) <= PLAN_CUT_HEIGHT;
+    if (isSplitLevel) {
+      mergedViews[mergedViews.length - 1] = {
+        plane: view.plane,
+        bounds: mergeBounds(lowerView.bounds, view.bounds),
+        items: lowerView.items.concat(view.items),
+      };
+    } else {
+      mergedViews.push(view);
+    }
+  }
+  return mergedViews;
+}
+
+/** Returns the plans from the lowest, then the elevations. None is empty. */
+export function* buildViews(
+  elements: readonly ResolvedElement[],
+  layers: readonly Layer[],
+): PausableTask<DxfView[]> {
   const contents = [...getPlanContents(elements), ...getElevationContents(elements)];
-  const views = yield* mapTasks(contents, buildView);
-  return views.filter((view) => view.items.length > 0);
+  const views = yield* mapTasks(contents, (content) => buildView(content, layers));
+  return mergeSplitLevels(views.filter((view) => view.items.length > 0));
 }

@@ -1,30 +1,60 @@
 import type { Point2 } from "@/geometry/types";
 
-/** Numbers are rounded to six decimals, above which JavaScript writes no exponent. */
+/** Numbers have at most six decimals, and lengths are rounded to a micrometre. */
 const NUMBER_STEPS = 1e6;
 
-/** Writes DXF groups as text. Lengths are given in metres, and written in the file's unit. */
+/** In characters. Encoding the whole file at once could not pause. */
+const CHUNK_LENGTH = 16_384;
+
+/** The line of each code that has up to three digits. */
+const CODE_LINES = Array.from({ length: 1000 }, (_, code) => `${String(code).padStart(3)}\r\n`);
+
+/** Writes no exponent. Hermes formats two integers several times faster than one fraction. */
+function formatNumber(value: number): string {
+  const stepCount = Math.round(Math.abs(value) * NUMBER_STEPS);
+  const integer = Math.floor(stepCount / NUMBER_STEPS);
+  const integerText = (value < 0 && stepCount > 0 ? "-" : "") + integer;
+  const fraction = stepCount - integer * NUMBER_STEPS;
+  if (fraction <= 0) return integerText;
+  // The leading 1 keeps the zeros that follow the period.
+  let digits = NUMBER_STEPS + fraction;
+  while (digits % 10 === 0) digits /= 10;
+  return integerText + "." + String(digits).slice(1);
+}
+
+/** Writes DXF groups as ASCII. Lengths are given in metres, and written in the file's unit. */
 export class GroupWriter {
-  private readonly groups: string[] = [];
+  private readonly chunks: Uint8Array[] = [];
+  private pendingText = "";
 
   constructor(private readonly metersPerUnit: number) {}
 
-  getText(): string {
-    return this.groups.join("");
+  /** Returns the groups of all `writers`, in order. */
+  static joinGroups(writers: readonly GroupWriter[]): Uint8Array {
+    for (const writer of writers) writer.encodePendingText();
+    const chunks = writers.flatMap((writer) => writer.chunks);
+    const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+    let offset = 0;
+    for (const chunk of chunks) {
+      bytes.set(chunk, offset);
+      offset += chunk.length;
+    }
+    return bytes;
   }
 
   /** `value` is printable ASCII. */
   addString(code: number, value: string): this {
-    this.groups.push(`${String(code).padStart(3)}\r\n${value}\r\n`);
+    this.pendingText += CODE_LINES[code] + value + "\r\n";
     return this;
   }
 
   addNumber(code: number, value: number): this {
-    return this.addString(code, String(Math.round(value * NUMBER_STEPS) / NUMBER_STEPS));
+    return this.addString(code, formatNumber(value));
   }
 
   addLength(code: number, meters: number): this {
-    return this.addNumber(code, meters / this.metersPerUnit);
+    const roundedMeters = Math.round(meters * NUMBER_STEPS) / NUMBER_STEPS;
+    return this.addNumber(code, roundedMeters / this.metersPerUnit);
   }
 
   addPoint2(xCode: number, point: Point2): this {
@@ -37,6 +67,7 @@ export class GroupWriter {
   }
 
   beginRecord(type: string): this {
+    if (this.pendingText.length >= CHUNK_LENGTH) this.encodePendingText();
     return this.addString(0, type);
   }
 
@@ -46,5 +77,10 @@ export class GroupWriter {
 
   endSection(): this {
     return this.beginRecord("ENDSEC");
+  }
+
+  private encodePendingText(): void {
+    this.chunks.push(new TextEncoder().encode(this.pendingText));
+    this.pendingText = "";
   }
 }

@@ -1,43 +1,62 @@
-import Flatbush from "flatbush";
-
 import type { PausableTask } from "@/formats/time-slices";
-import { expandBounds, getBounds } from "@/geometry/bounds";
-import { tryUnitePolygons } from "@/geometry/polygon-boolean";
-import { PLANE_TOLERANCE } from "@/geometry/tolerances";
-import type { Polygon } from "@/geometry/types";
+import { getBounds } from "@/geometry/bounds";
+import {
+  getPolygonSegments,
+  isPointInPolygon,
+  orientContour,
+  toClosedPolylines,
+} from "@/geometry/polygon";
+import { chainSegments } from "@/geometry/segment-chaining";
+import type { Polygon, Polyline, Segment } from "@/geometry/types";
 
-/** Returns the connected components of `polygons`, in which two join when their bounds touch. */
-function groupTouchingPolygons(polygons: readonly Polygon[]): Polygon[][] {
-  const allBounds = polygons.map(({ boundary }) =>
-    expandBounds(getBounds(boundary), PLANE_TOLERANCE),
-  );
-  const tree = new Flatbush(polygons.length);
-  for (const { minX, minY, maxX, maxY } of allBounds) tree.add(minX, minY, maxX, maxY);
-  tree.finish();
+import { createPolygonSearch, type SegmentPart, splitSegments } from "./polygon-overlaps";
 
-  const remainingIndices = new Set(polygons.keys());
-  const groups: Polygon[][] = [];
-  for (const firstIndex of remainingIndices) {
-    remainingIndices.delete(firstIndex);
-    const queue = [firstIndex];
-    for (let position = 0; position < queue.length; position++) {
-      const { minX, minY, maxX, maxY } = allBounds[queue[position]];
-      for (const index of tree.search(minX, minY, maxX, maxY)) {
-        if (remainingIndices.delete(index)) queue.push(index);
-      }
-    }
-    groups.push(queue.map((index) => polygons[index]));
-  }
-  return groups;
+/** Returns the parts of the outline of the polygon at `index` that are on that of the union. */
+function findOuterParts(
+  polygons: readonly Polygon[],
+  index: number,
+  neighborIndices: readonly number[],
+): Segment[] {
+  // The interior is on the left of each segment.
+  const segments = getPolygonSegments({
+    boundary: orientContour(polygons[index].boundary, "counter-clockwise"),
+    holes: polygons[index].holes.map((hole) => orientContour(hole, "clockwise")),
+  });
+  // Of two outlines that coincide and face the same way, that of the earlier polygon is kept.
+  const isCovered = ({ leftPoint, rightPoint }: SegmentPart) =>
+    neighborIndices.some(
+      (otherIndex) =>
+        isPointInPolygon(rightPoint, polygons[otherIndex]) ||
+        (otherIndex < index && isPointInPolygon(leftPoint, polygons[otherIndex])),
+    );
+  const neighbors = neighborIndices.map((otherIndex) => polygons[otherIndex]);
+  return splitSegments(segments, neighbors).filter((part) => !isCovered(part));
 }
 
-/** Unites one or more cut faces where they touch, so that no line crosses a junction of walls. */
-export function* uniteCuts(polygons: readonly Polygon[]): PausableTask<Polygon[]> {
-  const groups = groupTouchingPolygons(polygons);
-  const unitedGroups: (readonly Polygon[])[] = [];
-  for (const group of groups) {
-    unitedGroups.push(group.length === 1 ? group : tryUnitePolygons(group));
-    yield unitedGroups.length / groups.length;
+/**
+ * Returns the outlines of the union of cut faces, so that no line crosses a junction of walls.
+ * Unlike a boolean operation on all the walls of a building, it can pause after each polygon.
+ */
+export function* uniteCuts(polygons: readonly Polygon[]): PausableTask<Polyline[]> {
+  const findPolygons = createPolygonSearch(polygons);
+  const outlines: Polyline[][] = [];
+  const remainingIndices = new Set(polygons.keys());
+  for (const firstIndex of remainingIndices) {
+    // A breadth-first search of the polygons whose bounds touch.
+    remainingIndices.delete(firstIndex);
+    const queue = [firstIndex];
+    const outerParts: Segment[][] = [];
+    for (const index of queue) {
+      const nearIndices = findPolygons(getBounds(polygons[index].boundary));
+      const neighborIndices = nearIndices.filter((otherIndex) => otherIndex !== index);
+      for (const otherIndex of neighborIndices) {
+        if (remainingIndices.delete(otherIndex)) queue.push(otherIndex);
+      }
+      if (neighborIndices.length === 0) outlines.push(toClosedPolylines(polygons[index]));
+      else outerParts.push(findOuterParts(polygons, index, neighborIndices));
+      yield 1 - remainingIndices.size / polygons.length;
+    }
+    outlines.push(chainSegments(outerParts.flat()));
   }
-  return unitedGroups.flat();
+  return outlines.flat();
 }

@@ -3,6 +3,7 @@ import type { Polyline } from "@/geometry/types";
 import { addScaledVector, getPerpendicular, getUnitVector } from "@/geometry/vector2";
 import { CAP_HEIGHT_RATIO, LINE_HEIGHT_RATIO } from "@/model/label";
 
+import { fitArcs } from "./arc-fitting";
 import { encodeTextLines } from "./encode-strings";
 import type { GroupWriter } from "./group-writer";
 import { DASHED_LINE_TYPE } from "./write-tables";
@@ -10,11 +11,17 @@ import { DASHED_LINE_TYPE } from "./write-tables";
 const HORIZONTAL_CENTER = 1;
 const VERTICAL_MIDDLE = 2;
 
+/** In degrees per segment. Of what the user has drawn, only a circle is sampled this finely. */
+const CIRCLE_SAMPLE_TURN = 360 / 96;
+const MAX_SYMBOL_SAMPLE_TURN = 360 / 16;
+
 export interface EntityStyle {
   readonly layerName: string;
   /** Without it, the entity has its layer's colour. */
   readonly colorIndex?: number;
   readonly isDashed?: boolean;
+  /** True for the lines of furniture and openings, whose curves have few samples. */
+  readonly isSymbol?: boolean;
 }
 
 export function beginEntity(writer: GroupWriter, type: string, style: EntityStyle): GroupWriter {
@@ -38,7 +45,11 @@ export function writePolyline(
     .addNumber(66, 1) // Vertices follow.
     .addPoint(10, [0, 0])
     .addNumber(70, closed ? 1 : 0);
-  for (const point of points) beginEntity(writer, "VERTEX", style).addPoint(10, point);
+  const maxTurn = style.isSymbol ? MAX_SYMBOL_SAMPLE_TURN : CIRCLE_SAMPLE_TURN;
+  for (const { point, bulge } of fitArcs({ points, closed }, maxTurn)) {
+    beginEntity(writer, "VERTEX", style).addPoint(10, point);
+    if (bulge !== 0) writer.addNumber(42, bulge);
+  }
   beginEntity(writer, "SEQEND", style);
 }
 

@@ -87,7 +87,7 @@ function writeLineTypeTable(writer: GroupWriter, { fontSize }: DocumentSettings)
   }
   beginTable(writer, "LTYPE", 2);
   writeLineType(CONTINUOUS_LINE_TYPE, []);
-  writeLineType(DASHED_LINE_TYPE, [fontSize, -fontSize / 2]);
+  writeLineType(DASHED_LINE_TYPE, [fontSize / 2, -fontSize / 4]);
   writer.beginRecord("ENDTAB");
 }
 

@@ -1,0 +1,71 @@
+import type { DisplayItem } from "@/display-list/types";
+import type { DrawingLabels } from "@/formats/export-source";
+import { getBoundsCenter, mergeBounds, transformBounds } from "@/geometry/bounds";
+import { composeMatrix2 } from "@/geometry/matrix2";
+import { getPlaneOffset } from "@/geometry/plane";
+import type { Bounds, Point2 } from "@/geometry/types";
+import { CAP_HEIGHT_RATIO, estimateTextWidth } from "@/model/label";
+
+import type { DxfView } from "./build-views";
+
+// As multiples of the font size of dimensions.
+const TITLE_FONT_SIZE = 1.6;
+const TITLE_DISTANCE = 4;
+const VIEW_GAP = 10;
+
+export interface PlacedView extends DxfView {
+  /** From the view's coordinates to the file's. */
+  readonly offset: Point2;
+}
+
+function isPlan(view: DxfView): boolean {
+  return view.plane.kind === "ground";
+}
+
+/** Adds `title` above the view, on the layer of its first item. */
+function addTitle({ plane, bounds, items }: DxfView, title: string, fontSize: number): DxfView {
+  const x = getBoundsCenter(bounds)[0];
+  const y = bounds.maxY + TITLE_DISTANCE * fontSize;
+  const height = TITLE_FONT_SIZE * fontSize * CAP_HEIGHT_RATIO;
+  const halfWidth = estimateTextWidth(title, TITLE_FONT_SIZE * fontSize) / 2;
+  const titleBounds = { minX: x - halfWidth, minY: y, maxX: x + halfWidth, maxY: y + height };
+  const item: DisplayItem = { kind: "text", text: title, center: [x, y], height, rotation: 0 };
+  return {
+    plane,
+    bounds: mergeBounds(bounds, titleBounds),
+    items: [...items, { layerId: items[0].layerId, item }],
+  };
+}
+
+/** Moves the plan that is nearest to the ground to the front. */
+function orderViews(views: readonly DxfView[]): DxfView[] {
+  const getGroundDistance = (view: DxfView) => Math.abs(getPlaneOffset(view.plane));
+  const plans = views.filter(isPlan).sort((a, b) => getGroundDistance(a) - getGroundDistance(b));
+  const firstView = plans[0] ?? views[0];
+  return [firstView, ...views.filter((view) => view !== firstView)];
+}
+
+/**
+ * The plan nearest to the ground keeps its coordinates. The other plans and then the elevations
+ * follow to the right, moved by whole metres. Every view but an only plan gets a title.
+ */
+export function arrangeViews(
+  views: readonly DxfView[],
+  fontSize: number,
+  labels: DrawingLabels,
+): { placedViews: PlacedView[]; bounds: Bounds } {
+  const hasOnePlan = views.filter(isPlan).length === 1;
+  const [firstView, ...otherViews] = orderViews(views).map((view) =>
+    hasOnePlan && isPlan(view) ? view : addTitle(view, labels.getPlaneTitle(view.plane), fontSize),
+  );
+  const elevationY = isPlan(firstView) ? Math.round(firstView.bounds.minY) : 0;
+  const placedViews: PlacedView[] = [{ ...firstView, offset: [0, 0] }];
+  let bounds = firstView.bounds;
+  for (const view of otherViews) {
+    const x = Math.ceil(bounds.maxX + VIEW_GAP * fontSize - view.bounds.minX);
+    const offset: Point2 = [x, isPlan(view) ? 0 : elevationY];
+    placedViews.push({ ...view, offset });
+    bounds = mergeBounds(bounds, transformBounds(composeMatrix2(offset), view.bounds));
+  }
+  return { placedViews, bounds };
+}
