@@ -27,6 +27,10 @@ const TICK_WIDTH = 1.6;
 /** In points. A dimension line with a smaller offset lies on its measured points. */
 const MIN_OFFSET = 0.1;
 
+// In points. A dimension below both has smaller ticks and no text on screen.
+const FULL_SIZE_LENGTH = 24;
+const FULL_SIZE_OFFSET = 5;
+
 // As fractions of the font size.
 export const TICK_HALF_LENGTH = 0.42;
 export const OVERSHOOT = 0.45;
@@ -127,24 +131,31 @@ function fitText(
   ];
 }
 
+/** Returns less than 1 for a dimension that is zoomed out until its marks would cover the plan. */
+function getMarkScale(origins: readonly Point2[], ends: readonly Point2[]): number {
+  const lengthRatio = getDistance(ends[0], ends[1]) / FULL_SIZE_LENGTH;
+  const offsetRatio = getDistance(origins[0], ends[0]) / FULL_SIZE_OFFSET;
+  return Math.min(1, Math.max(lengthRatio, offsetRatio));
+}
+
 /** Ticks and text have a fixed size in the picture, so they are legible at every zoom. */
 export function paintDimension(
   { measuredSegment, dimensionLine, textOverride }: DimensionItem,
   color: string,
   options: PictureOptions,
 ): PaintedItem {
-  const { annotationFontSize, lineWidthScale } = MEDIUM_LIMITS[options.medium];
+  const { annotationFontSize, lineWidthScale, isZoomable } = MEDIUM_LIMITS[options.medium];
   const origins = transformPoints2(options.matrix, [measuredSegment.start, measuredSegment.end]);
   const ends = transformPoints2(options.matrix, [dimensionLine.start, dimensionLine.end]);
-  const { lines, ticks } = layOutDimensionLines(origins, ends, annotationFontSize);
+  const markScale = isZoomable ? getMarkScale(origins, ends) : 1;
+  const { lines, ticks } = layOutDimensionLines(origins, ends, annotationFontSize * markScale);
 
-  const length = getDistance(dimensionLine.start, dimensionLine.end);
-  const text = getDimensionText(length, textOverride, options.lengthFormat);
-  const centeredText = layOutDimensionText(ends[0], ends[1], {
-    text,
-    fontSize: annotationFontSize,
-    color,
-  });
+  const createTexts = () => {
+    const length = getDistance(dimensionLine.start, dimensionLine.end);
+    const text = getDimensionText(length, textOverride, options.lengthFormat);
+    const style = { text, fontSize: annotationFontSize, color };
+    return fitText(layOutDimensionText(ends[0], ends[1], style), origins, ends, options.medium);
+  };
   const createPath = (segments: readonly Segment[], width: number): PicturePath => {
     const writer = new PathWriter({ ...options, matrix: IDENTITY_MATRIX2 });
     for (const { start, end } of segments)
@@ -155,6 +166,6 @@ export function paintDimension(
   return {
     pass: "annotation",
     shapes: [createPath(lines, LINE_WIDTH), createPath(ticks, TICK_WIDTH)],
-    texts: fitText(centeredText, origins, ends, options.medium),
+    texts: markScale < 1 ? [] : createTexts(),
   };
 }

@@ -91,6 +91,12 @@ test.each([
   expect(texts[0].position[1]).toBeCloseTo(expectedY, 0);
 });
 
+test("a dimension of 16 points with a small offset has no text", () => {
+  const dimension = buildDimension({ start: [0, 0], end: [4, 0], offset: 0.5 });
+
+  expect(paintElements([dimension], { scale: 4 }).texts).toEqual([]);
+});
+
 test("a room's tag moves away from a wall that it would cover", () => {
   const room = buildRoom({ name: "Bedroom", position: [3.95, 1] });
   const { rooms } = resolveBuilding(buildProject({ walls: buildRoomWalls(), rooms: [room] }));
