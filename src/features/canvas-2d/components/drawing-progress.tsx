@@ -8,18 +8,16 @@ import { CARD_RADIUS } from "@/constants/layout";
 import { usePausableTask } from "@/features/editor/hooks/use-pausable-task";
 import type { PausableTask } from "@/formats/time-slices";
 
-interface DrawingProgressProps {
-  createTask: () => PausableTask<void>;
+interface ProgressCardProps {
+  fraction?: number;
   /** Shows only the bar. */
   isCompact?: boolean;
 }
 
-/** Runs a task while it is mounted, and shows the progress in the middle of a picture. */
-export function DrawingProgress({ createTask, isCompact = false }: DrawingProgressProps) {
+/** Floats in the middle of a picture that is being prepared. */
+export function ProgressCard({ fraction = 0, isCompact = false }: ProgressCardProps) {
   const { t } = useTranslation();
   const floatingStyle = useFloatingStyle();
-  const { error, fraction = 0 } = usePausableTask(createTask);
-  if (error) throw error;
   const label = t("editor.preparingView");
   return (
     <View style={styles.container}>
@@ -33,6 +31,17 @@ export function DrawingProgress({ createTask, isCompact = false }: DrawingProgre
       </View>
     </View>
   );
+}
+
+interface DrawingProgressProps extends Pick<ProgressCardProps, "isCompact"> {
+  createTask: () => PausableTask<void>;
+}
+
+/** Runs a task while it is mounted, and shows its progress. */
+export function DrawingProgress({ createTask, isCompact }: DrawingProgressProps) {
+  const { error, fraction } = usePausableTask(createTask);
+  if (error) throw error;
+  return <ProgressCard fraction={fraction} isCompact={isCompact} />;
 }
 
 const styles = StyleSheet.create({

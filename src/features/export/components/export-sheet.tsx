@@ -31,7 +31,7 @@ export function ExportSheet({ settings, onChange, onClose }: ExportSheetProps) {
   const { t } = useTranslation();
   const { source, isLoadingAssets, missingFilesWarning } = useExportSource();
   const sharing = useFileSharing(source, settings, onClose);
-  const { layout, error: layoutError } = usePageLayout(source, settings);
+  const { layout, error: layoutError, fraction } = usePageLayout(source, settings);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
 
   const { format } = settings;
@@ -93,6 +93,7 @@ export function ExportSheet({ settings, onChange, onClose }: ExportSheetProps) {
             source={source}
             layout={isLoadingAssets ? undefined : layout}
             error={layoutError}
+            fraction={fraction}
           />
           <PageSetupFields
             source={source}

@@ -6,9 +6,9 @@ import Svg, { ClipPath, Defs, G, Rect } from "react-native-svg";
 import { AppText } from "@/components/app-text";
 import { useColors } from "@/components/color-scheme";
 import { IconButton } from "@/components/icon-button";
-import { ProgressBar } from "@/components/progress-bar";
 import { Row } from "@/components/row";
 import { SHADOWS } from "@/constants/layout";
+import { ProgressCard } from "@/features/canvas-2d/components/drawing-progress";
 import { PictureContent } from "@/features/canvas-2d/components/picture-content";
 import { usePausableTask } from "@/features/editor/hooks/use-pausable-task";
 import type { ExportSource } from "@/formats/export-source";
@@ -59,15 +59,6 @@ const PageImage = memo(function PageImage({ page, maxSize }: { page: Page; maxSi
   );
 });
 
-function PreviewProgress({ fraction = 0 }: { fraction?: number }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.progress}>
-      <ProgressBar label={t("editor.preparingView")} fraction={fraction} />
-    </View>
-  );
-}
-
 function PreviewMessage({ text }: { text: string }) {
   return (
     <AppText variant="description" style={styles.message}>
@@ -112,7 +103,7 @@ function Pager({ source, layout, layoutFraction }: PagerProps) {
             <PageImage page={page} maxSize={maxSize} />
           </View>
         )}
-        {fraction !== undefined && <PreviewProgress fraction={fraction} />}
+        {fraction !== undefined && <ProgressCard fraction={fraction} />}
         {error !== undefined && <PreviewMessage text={describeError(error, t)} />}
       </View>
       <Row style={styles.captionRow}>
@@ -144,7 +135,7 @@ export function PagePreview({
   function renderContent() {
     if (layout?.contents.length)
       return <Pager source={source} layout={layout} layoutFraction={fraction} />;
-    if (!layout && !error) return <PreviewProgress fraction={fraction} />;
+    if (!layout && !error) return <ProgressCard fraction={fraction} />;
     return <PreviewMessage text={error ? describeError(error, t) : t("exporting.noPages")} />;
   }
 
@@ -166,7 +157,6 @@ const styles = StyleSheet.create({
   },
   paper: { backgroundColor: PAPER_PALETTE.paper, boxShadow: SHADOWS.floating },
   outdatedPage: { opacity: 0.35 },
-  progress: { position: "absolute", alignSelf: "center", width: 160 },
   captionRow: { height: 40, paddingHorizontal: 4 },
   caption: { flex: 1, textAlign: "center" },
   message: { paddingHorizontal: 32, textAlign: "center" },
