@@ -175,6 +175,21 @@ describe("pausing", () => {
     expect(fractions.at(-1)).toBe(1);
   });
 
+  const embeddedPicture = buildDxfRecord(
+    "OLE2FRAME",
+    ...new Array(5000).fill({ 310: "0F".repeat(32) }),
+  );
+
+  test("pauses inside an entity that holds much binary data", () => {
+    const fractions = Array.from(parseDxf(buildDxfFile({ entities: [embeddedPicture, line] })));
+
+    expect(fractions.filter((fraction) => fraction > 0.1 && fraction < 0.7)).toHaveLength(4);
+  });
+
+  test("counts an entity once although it pauses inside it", () => {
+    expect(parseDxfEntities(embeddedPicture, line).skippedCounts).toEqual({ OLE2FRAME: 1 });
+  });
+
   test("pauses while it expands one insert", () => {
     const bytes = buildDxfFile({
       blocks: [buildDxfBlock("A", [])],

@@ -85,6 +85,10 @@ export class BinaryGroupReader implements GroupReader {
     return this.nameReader.readName(this.valueStart);
   }
 
+  skipValue(): void {
+    // `readGroup` has already found the end of the value.
+  }
+
   getByteOffset(): number {
     return this.valueStart;
   }

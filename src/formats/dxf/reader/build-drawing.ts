@@ -1,4 +1,4 @@
-import type { PausableTask } from "@/formats/time-slices";
+import { type PausableTask, scaleProgress } from "@/formats/time-slices";
 import { getBounds, isBoundsEmpty, mergeBounds } from "@/geometry/bounds";
 import { normalizeDegrees, toDegrees } from "@/geometry/scalar";
 import { SequenceIndex } from "@/geometry/sequence-index";
@@ -60,12 +60,11 @@ export function* buildDrawing(document: DxfDocument): PausableTask<ParsedDrawing
   const { paths } = modelSpace;
   const { pathCount, vertexCount } = paths;
   const itemCount = pathCount + modelSpace.texts.length;
-  const { layers, colors, styles } = resolveStyles(document);
+  const { layers, colors, styles } = yield* scaleProgress(resolveStyles(document), 0, 0);
 
   const attributes = new PathAttributes(paths, styles);
-  for (let index = 0; index < pathCount; index += ITEMS_PER_STEP) {
+  for (let index = 0; index < pathCount; index = attributes.computeBatch(index)) {
     yield index / itemCount;
-    attributes.computeRange(index, Math.min(index + ITEMS_PER_STEP, pathCount));
   }
   const { geometryBounds, pathBounds } = attributes;
   let contentBounds = mergeBounds(geometryBounds, attributes.otherBounds);
@@ -83,7 +82,7 @@ export function* buildDrawing(document: DxfDocument): PausableTask<ParsedDrawing
 
   yield 1;
   return {
-    coordinates: paths.coordinates.subarray(0, 2 * vertexCount),
+    coordinates: new Float64Array(paths.coordinates.buffer, 0, 2 * vertexCount),
     vertexFlags: paths.vertexFlags.subarray(0, vertexCount),
     pathOffsets: paths.pathOffsets.subarray(0, pathCount + 1),
     pathLayerIndices: attributes.layerIndices,

@@ -19,7 +19,7 @@ import { addSpline } from "./entities/splines";
 import { readAttribute, readMultilineText, readText } from "./entities/texts";
 import type { LayerTable, Style } from "./layer-table";
 import { PATH_TYPES, type PathBuffer } from "./path-buffer";
-import type { RecordReader } from "./record-reader";
+import { CONTINUED_RECORD, type RecordReader } from "./record-reader";
 
 const EMBEDDED_OBJECT = "Embedded Object";
 const ATTRIBUTE_IS_INVISIBLE = 1;
@@ -75,7 +75,7 @@ export class EntityReader {
     record.readRecord();
     if (type === "VERTEX") this.addVertex();
     else if (type === "ATTRIB") this.addInsertAttribute();
-    else if (type !== "SEQEND" && type !== EMBEDDED_OBJECT) {
+    else if (type !== "SEQEND" && type !== EMBEDDED_OBJECT && type !== CONTINUED_RECORD) {
       this.ownerStyle = this.readStyleIfShown();
       if (this.ownerStyle) this.addEntity(type, this.ownerStyle);
     }

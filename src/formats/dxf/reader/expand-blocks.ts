@@ -1,4 +1,4 @@
-import type { PausableTask } from "@/formats/time-slices";
+import { type PausableTask, scaleProgress } from "@/formats/time-slices";
 import { multiplyMatrices4, transformPoint3, transformVector3 } from "@/geometry/matrix4";
 import type { Matrix4 } from "@/geometry/types";
 import { getLength3 } from "@/geometry/vector3";
@@ -14,7 +14,10 @@ import type { Style } from "./layer-table";
 import { measureExpansion } from "./measure-expansion";
 import { PATH_TYPES } from "./path-buffer";
 
+// A step ends after this many items, or after one path with this many vertices.
 const ITEMS_PER_STEP = 128;
+const LONG_PATH_VERTEX_COUNT = 500;
+
 const TRANSLATION_OFFSET = 12;
 
 /** One placed copy of a block, in model space. */
@@ -64,7 +67,7 @@ function copyText(document: DxfDocument, instance: BlockInstance, entity: TextEn
 /** Adds the paths, texts and skipped counts of every block instance to `document.modelSpace`. */
 export function* expandBlocks(document: DxfDocument): PausableTask<void> {
   const { blocks, layerTable, modelSpace } = document;
-  const size = measureExpansion(document);
+  const size = yield* scaleProgress(measureExpansion(document), 0, 0);
   modelSpace.paths.reserveVertices(size.vertexCount - modelSpace.paths.vertexCount);
   /** Outside dimensions, whose definition points are not worth reporting as skipped. */
   const instanceCounts = new Map<Block, number>();
@@ -79,6 +82,7 @@ export function* expandBlocks(document: DxfDocument): PausableTask<void> {
       addSkippedCount(modelSpace, reference.entityType, 1);
       return;
     }
+    const { pathOffsets } = block.paths;
     const cellCount = reference.columnCount * reference.rowCount;
     const style = parent ? layerTable.inheritStyle(reference.style, parent.style) : reference.style;
     const isInDimension = parent?.isInDimension || reference.entityType === "DIMENSION";
@@ -91,7 +95,8 @@ export function* expandBlocks(document: DxfDocument): PausableTask<void> {
       if (++itemCount % ITEMS_PER_STEP === 0) yield itemCount / size.itemCount;
       for (let index = block.startPathIndex; index < block.endPathIndex; index++) {
         copyPath(document, instance, index);
-        if (++itemCount % ITEMS_PER_STEP === 0) yield itemCount / size.itemCount;
+        const isLong = pathOffsets[index + 1] - pathOffsets[index] >= LONG_PATH_VERTEX_COUNT;
+        if (++itemCount % ITEMS_PER_STEP === 0 || isLong) yield itemCount / size.itemCount;
       }
       for (let index = 0; index < block.texts.length; index++) {
         copyText(document, instance, block.texts[index]);

@@ -4,6 +4,7 @@ import { DxfError } from "../dxf-error";
 import { PATH_TYPES, type PathBuffer, SEGMENTS_PER_QUADRANT } from "./path-buffer";
 import type { ResolvedStyle } from "./resolve-styles";
 
+const VERTICES_PER_BATCH = 8192;
 const QUADRANT_STRIDE = 2 * SEGMENTS_PER_QUADRANT;
 
 /** True for a circle that no block has rotated, whose quadrants are therefore its extremes. */
@@ -14,7 +15,7 @@ function areQuadrantsAligned(coordinates: Float64Array, offset: number): boolean
   );
 }
 
-/** Computes the layer, colour and bounds of every path of model space, a range at a time. */
+/** Computes the layer, colour and bounds of every path of model space, a batch at a time. */
 export class PathAttributes {
   readonly layerIndices: Uint32Array;
   readonly colorIndices: Uint8Array;
@@ -33,13 +34,15 @@ export class PathAttributes {
     this.pathBounds = new Float64Array(4 * paths.pathCount);
   }
 
-  /** Computes the paths from `startIndex` up to, but excluding, `endIndex`. Throws for a NaN. */
-  computeRange(startIndex: number, endIndex: number): void {
+  /** Computes some paths from `startIndex` on, and returns the next index. Throws for a NaN. */
+  computeBatch(startIndex: number): number {
     const { styles, layerIndices, colorIndices, pathBounds } = this;
-    const { coordinates, pathOffsets, pathStyleIndices, pathTypes } = this.paths;
-    for (let index = startIndex; index < endIndex; index++) {
+    const { coordinates, pathOffsets, pathStyleIndices, pathTypes, pathCount } = this.paths;
+    const maxStartOffset = 2 * (pathOffsets[startIndex] + VERTICES_PER_BATCH);
+    for (let index = startIndex; index < pathCount; index++) {
       const pathType = pathTypes[index];
       const startOffset = 2 * pathOffsets[index];
+      if (startOffset > maxStartOffset) return index;
       const endOffset = 2 * pathOffsets[index + 1];
       const hasAlignedQuadrants =
         pathType === PATH_TYPES.CIRCLE && areQuadrantsAligned(coordinates, startOffset);
@@ -78,5 +81,6 @@ export class PathAttributes {
       if (maxX > bounds.maxX) bounds.maxX = maxX;
       if (maxY > bounds.maxY) bounds.maxY = maxY;
     }
+    return pathCount;
   }
 }

@@ -11,7 +11,10 @@ import { LayerTable } from "./layer-table";
 import { PathBuffer } from "./path-buffer";
 import { RecordReader } from "./record-reader";
 
+// A step ends at either limit.
 const RECORDS_PER_STEP = 32;
+const BYTES_PER_STEP = 8192;
+
 const MODEL_SPACE_BLOCK_NAME = /^[*$]MODEL_SPACE$/i;
 const PAPER_SPACE_BLOCK_NAME = /^[*$]PAPER_SPACE/i;
 const BLOCK_IS_EXTERNAL = 4;
@@ -42,8 +45,10 @@ class DocumentReader {
     this.document.modelSpace.paths.reserveVertices(Math.min(expectedVertexCount, MAX_VERTEX_COUNT));
   }
 
-  readRecords(maxCount: number): void {
-    for (let count = 0; count < maxCount && !this.isFinished; count++) {
+  readStep(): void {
+    const endOffset = this.groups.getByteOffset() + BYTES_PER_STEP;
+    for (let count = 0; count < RECORDS_PER_STEP && !this.isFinished; count++) {
+      if (this.groups.getByteOffset() > endOffset) return;
       const type = this.record.nextType;
       if (type === null) this.endInput();
       else if (this.entityReader?.readPathEntity(type)) continue;
@@ -145,7 +150,7 @@ class DocumentReader {
 export function* readDocument(groups: GroupReader): PausableTask<DxfDocument> {
   const reader = new DocumentReader(groups);
   while (!reader.isFinished) {
-    reader.readRecords(RECORDS_PER_STEP);
+    reader.readStep();
     yield Math.min(groups.getByteOffset() / groups.byteLength, 1);
   }
   return reader.document;

@@ -2,6 +2,7 @@ import type { Point3 } from "@/geometry/types";
 
 import { DxfError } from "../dxf-error";
 import {
+  BINARY_CHUNK_CODE,
   END_OF_INPUT,
   type GroupReader,
   type NumericGroups,
@@ -10,6 +11,10 @@ import {
 
 /** Marks a code that the record lacks. A value that is not finite is stored as NaN. */
 export const ABSENT = -Infinity;
+
+/** The type of the rest of a record that has much binary data, such as an embedded picture. */
+export const CONTINUED_RECORD = "Continued Record";
+const MAX_CHUNKS_PER_RECORD = 1000;
 
 /**
  * A cursor over the records of a file: entities and table entries (group 0), header variables
@@ -47,13 +52,14 @@ export class RecordReader implements NumericGroups {
     this.sequenceLength = 0;
     this.storesSequence = this.nextType === "LWPOLYLINE" || this.nextType === "SPLINE";
     for (;;) {
-      const code = groups.readToNextString(this);
+      let code = groups.readToNextString(this);
+      if (code === BINARY_CHUNK_CODE) code = this.skipBinaryChunks(this);
       if (code === 8) this.layerName = groups.readName() || "0";
       else if (code === 2) this.name = groups.readName();
       else if (code === 1) this.text = groups.readString();
       else if (code === 3) this.additionalText += groups.readString();
       else {
-        this.nextType = code === END_OF_INPUT ? null : groups.readName();
+        this.endRecord(code);
         return;
       }
     }
@@ -62,7 +68,7 @@ export class RecordReader implements NumericGroups {
   /** Moves to the next record without decoding any value. */
   skipRecord(): void {
     const code = this.groups.readToNextString(null);
-    this.nextType = code === END_OF_INPUT ? null : this.groups.readName();
+    this.endRecord(code === BINARY_CHUNK_CODE ? this.skipBinaryChunks(null) : code);
   }
 
   addNumber(code: number, value: number): void {
@@ -105,5 +111,26 @@ export class RecordReader implements NumericGroups {
     const yValues = this.getNumbers(xCode + 10);
     const zValues = this.getNumbers(xCode + 20);
     return this.getNumbers(xCode).map((x, index) => [x, yValues[index] ?? 0, zValues[index] ?? 0]);
+  }
+
+  /** Returns the code of the next string group, which is a chunk if there are too many to skip. */
+  private skipBinaryChunks(numbers: NumericGroups | null): number {
+    let code = BINARY_CHUNK_CODE;
+    for (let count = 0; code === BINARY_CHUNK_CODE && count < MAX_CHUNKS_PER_RECORD; count++) {
+      this.groups.skipValue();
+      code = this.groups.readToNextString(numbers);
+    }
+    return code;
+  }
+
+  private endRecord(code: number): void {
+    if (code === END_OF_INPUT) {
+      this.nextType = null;
+    } else if (code === BINARY_CHUNK_CODE) {
+      this.groups.skipValue();
+      this.nextType = CONTINUED_RECORD;
+    } else {
+      this.nextType = this.groups.readName();
+    }
   }
 }

@@ -1,8 +1,11 @@
+import type { PausableTask } from "@/formats/time-slices";
 import type { DrawingLayer } from "@/model/parsed-drawing";
 
 import { formatColor, Palette } from "./colors";
 import type { DxfDocument } from "./document";
 import { getDisplayColor } from "./layer-table";
+
+const PATHS_PER_STEP = 32_768;
 
 export interface ResolvedStyle {
   readonly layerIndex: number;
@@ -19,10 +22,17 @@ interface ResolvedStyles {
 }
 
 /** Builds the drawing's layer list and palette from the styles that model space uses. */
-export function resolveStyles({ layerTable, modelSpace }: DxfDocument): ResolvedStyles {
+export function* resolveStyles({
+  layerTable,
+  modelSpace,
+}: DxfDocument): PausableTask<ResolvedStyles> {
   const useCounts = new Uint32Array(layerTable.styles.length);
   const { pathCount, pathStyleIndices } = modelSpace.paths;
-  for (let index = 0; index < pathCount; index++) useCounts[pathStyleIndices[index]]++;
+  for (let start = 0; start < pathCount; start += PATHS_PER_STEP) {
+    const end = Math.min(start + PATHS_PER_STEP, pathCount);
+    for (let index = start; index < end; index++) useCounts[pathStyleIndices[index]]++;
+    yield end / pathCount;
+  }
   for (const text of modelSpace.texts) useCounts[text.style.index]++;
   const usedStyles = layerTable.styles.filter((style) => useCounts[style.index] > 0);
 

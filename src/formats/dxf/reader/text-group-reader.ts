@@ -135,7 +135,7 @@ export class TextGroupReader implements GroupReader {
 
   readString(): string {
     const start = this.lineEnd + 1;
-    this.lineEnd = this.decoder.findTerminator(this.lineTerminator, start);
+    this.skipValue();
     let end = this.lineEnd;
     while (end > start && this.bytes[end - 1] === CARRIAGE_RETURN) end--;
     return this.decoder.decodeString(start, end);
@@ -145,6 +145,10 @@ export class TextGroupReader implements GroupReader {
     const name = this.nameReader.readName(this.lineEnd + 1);
     this.lineEnd = this.nameReader.nameEnd;
     return name;
+  }
+
+  skipValue(): void {
+    this.lineEnd = this.decoder.findTerminator(this.lineTerminator, this.lineEnd + 1);
   }
 
   getByteOffset(): number {
