@@ -16,7 +16,9 @@ test("finds the same items as a linear scan", () => {
         item[0] <= maxX && item[1] <= maxY && item[2] >= minX && item[3] >= minY ? [itemIndex] : [],
       );
 
-      expect(index.search(minX, minY, maxX, maxY).sort((a, b) => a - b)).toEqual(expectedIndices);
+      expect(Array.from(index.findItems({ minX, minY, maxX, maxY }).sort())).toEqual(
+        expectedIndices,
+      );
     }),
   );
 });

@@ -76,26 +76,40 @@ export class SequenceIndex implements Bounds {
     this.maxY = tree.maxY;
   }
 
-  /** Returns the indices of the items whose bounds meet the rectangle and that `filter` accepts. */
-  search(
-    minX: number,
-    minY: number,
-    maxX: number,
-    maxY: number,
-    filter?: (index: number) => boolean,
-  ): number[] {
+  /** Returns the indices of the items whose bounds meet the rectangle. */
+  findItems({ minX, minY, maxX, maxY }: Bounds): Uint32Array {
     const { groupOffsets, itemBounds } = this;
     const groupIndices = this.tree.search(minX, minY, maxX, maxY);
-    const indices: number[] = [];
-    for (const groupIndex of groupIndices) {
+    const indices = new Uint32Array(
+      Math.min(groupIndices.length * MAX_GROUP_LENGTH, itemBounds.length / 4),
+    );
+    let count = 0;
+    for (let position = 0; position < groupIndices.length; position++) {
+      const groupIndex = groupIndices[position];
       const endIndex = groupOffsets[groupIndex + 1];
       for (let index = groupOffsets[groupIndex]; index < endIndex; index++) {
         const offset = 4 * index;
         if (itemBounds[offset] > maxX || itemBounds[offset + 1] > maxY) continue;
         if (itemBounds[offset + 2] < minX || itemBounds[offset + 3] < minY) continue;
-        if (!filter || filter(index)) indices.push(index);
+        indices[count++] = index;
       }
     }
-    return indices;
+    return new Uint32Array(indices.buffer, 0, count);
+  }
+
+  /** As `findItems`, but only those that `filter` accepts. */
+  search(
+    minX: number,
+    minY: number,
+    maxX: number,
+    maxY: number,
+    filter: (index: number) => boolean,
+  ): number[] {
+    const indices = this.findItems({ minX, minY, maxX, maxY });
+    const acceptedIndices: number[] = [];
+    for (let position = 0, { length } = indices; position < length; position++) {
+      if (filter(indices[position])) acceptedIndices.push(indices[position]);
+    }
+    return acceptedIndices;
   }
 }

@@ -236,6 +236,8 @@ describe("bounds", () => {
   });
 
   test("indexes each path by its bounds", () => {
-    expect(parseDxfContent(content).pathIndex.search(7, -1, 10, 1)).toEqual([1]);
+    const bounds = { minX: 7, minY: -1, maxX: 10, maxY: 1 };
+
+    expect(parseDxfContent(content).pathIndex.findItems(bounds)).toEqual(Uint32Array.of(1));
   });
 });
