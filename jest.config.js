@@ -45,6 +45,9 @@ function createScreenProject(platform) {
 module.exports = {
   // On a cold cache, the first screen test compiles the whole app.
   testTimeout: 300_000,
+  // A worker grows with each screen test file. A large one needs more than the half second that Jest
+  // gives it to exit, which Jest reports as a leak.
+  workerIdleMemoryLimit: "512MB",
   projects: [
     {
       ...sharedConfig,
