@@ -7,6 +7,7 @@ export type ModelErrorCode =
   | "model-unpacked-too-large"
   | "model-too-many-triangles"
   | "model-too-many-objects"
+  | "model-face-too-detailed"
   | "model-layer-missing"
   | "model-point-instancer"
   | "model-invalid-coordinates"

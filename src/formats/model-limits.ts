@@ -5,7 +5,9 @@ import { ModelError } from "./model-error";
 const MAX_FILE_MEGABYTES = 50;
 const MAX_UNPACKED_MEGABYTES = 150;
 const MAX_TRIANGLE_COUNT = 250_000;
-const MAX_OBJECT_COUNT = 100_000;
+const MAX_OBJECT_COUNT = 20_000;
+/** A face is triangulated without a pause, in up to quadratic time. */
+const MAX_FACE_CORNER_COUNT = 10_000;
 
 /** `size` is in bytes. Call this before reading the file. */
 export function assertModelFileSize(size: number): void {
@@ -29,5 +31,11 @@ export function assertObjectCount(objectCount: number): void {
 export function assertTriangleCount(triangleCount: number): void {
   if (triangleCount > MAX_TRIANGLE_COUNT) {
     throw new ModelError("model-too-many-triangles", { maxCount: MAX_TRIANGLE_COUNT });
+  }
+}
+
+export function assertFaceCornerCount(cornerCount: number): void {
+  if (cornerCount > MAX_FACE_CORNER_COUNT) {
+    throw new ModelError("model-face-too-detailed", { maxCount: MAX_FACE_CORNER_COUNT });
   }
 }

@@ -10,6 +10,9 @@ export class TaskCancelledError extends Error {}
 
 const TIME_SLICE_MS = 30;
 
+/** Each report renders a sheet, which can take as long as a slice. */
+export const SLICES_PER_PROGRESS_REPORT = 4;
+
 export function throwIfCancelled(signal?: AbortSignal): void {
   if (signal?.aborted) throw new TaskCancelledError("The task's signal was aborted");
 }
@@ -25,13 +28,13 @@ export async function runInTimeSlices<Result>(
   task: PausableTask<Result>,
   { onProgress, signal }: TaskOptions = {},
 ): Promise<Result> {
-  for (;;) {
+  for (let sliceIndex = 0; ; sliceIndex++) {
     await yieldToEventLoop(signal);
     const deadline = Date.now() + TIME_SLICE_MS;
     let step = task.next();
     while (!step.done && Date.now() < deadline) step = task.next();
     if (step.done) return step.value;
-    onProgress?.(step.value);
+    if (sliceIndex % SLICES_PER_PROGRESS_REPORT === 0) onProgress?.(step.value);
   }
 }
 

@@ -1,4 +1,9 @@
-import { scaleTaskOptions, type TaskOptions, throwIfCancelled } from "@/formats/time-slices";
+import {
+  scaleTaskOptions,
+  type TaskOptions,
+  throwIfCancelled,
+  yieldToEventLoop,
+} from "@/formats/time-slices";
 import { THUMBNAIL_PATH } from "@/model/project";
 import type { Project } from "@/model/schemas/project";
 import { getParentUri, joinUri } from "@/services/file-uri";
@@ -135,7 +140,8 @@ export function createProjectPackages(
           stagingUri,
           options,
         );
-        throwIfCancelled(options.signal);
+        // Receives a Cancel that was pressed while project.json was being parsed.
+        await yieldToEventLoop(options.signal);
         return publishWithNewId(directoryUri, project);
       }, options.signal),
 

@@ -1,4 +1,5 @@
 import { CHUNK_TRIANGLE_COUNT } from "../model-builder";
+import { assertFaceCornerCount } from "../model-limits";
 import type { ObjContent } from "./obj-content";
 
 /** An OBJ file of its own that holds consecutive faces of a larger one. */
@@ -58,6 +59,7 @@ export function writeObjChunk(
       if (corner === "") continue;
       line += chunkCorners.get(corner) ?? addCorner(corner);
       if (++cornerCount > 2) triangleCount++;
+      if (cornerCount > 4) assertFaceCornerCount(cornerCount);
     }
     if (cornerCount > 2) lines.push(line);
   }

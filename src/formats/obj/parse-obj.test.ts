@@ -143,9 +143,9 @@ describe("refusals", () => {
     ["an enormous coordinate", `${VERTICES}v 1e30 0 0\nf 1 2 4\n`, "model-invalid-coordinates"],
     ["250,001 faces", VERTICES + "f 1 2 3\n".repeat(250_001), "model-too-many-triangles"],
     [
-      "one face of 600,000 corners",
-      `${VERTICES}f${" 1 2 3".repeat(200_000)}`,
-      "model-too-many-triangles",
+      "one face of 10,002 corners",
+      `${VERTICES}f${" 1 2 3".repeat(3334)}`,
+      "model-face-too-detailed",
     ],
   ])("refuses %s", (_description, text, code) => {
     expect(() => parseText(text)).toThrow(code);

@@ -114,7 +114,7 @@ describe("a large surface", () => {
 
   test("can be cancelled between two meshes", async () => {
     const controller = new AbortController();
-    const onProgress = (fraction) => fraction > 0.5 && fraction < 1 && controller.abort();
+    const onProgress = (fraction) => fraction > 0.3 && fraction < 1 && controller.abort();
 
     const result = exportContent({ surfaces }, { onProgress, signal: controller.signal });
 

@@ -259,6 +259,11 @@ describe("refusals", () => {
     ["a stage with no meshes", writePrim('def Xform "Room"', ""), "model-empty"],
     ["a missing point", writeMesh("Seat").replace("1, 2]", "1, 9]"), "model-invalid-coordinates"],
     ["a reference to itself", writePrim('def "A"', "", "references = </A>"), "model-unreadable"],
+    [
+      "a face of 10,001 corners",
+      writeMesh("Seat").replace("[3]", "[10001]"),
+      "model-face-too-detailed",
+    ],
     ["a point instancer", writePrim('def PointInstancer "Trees"', ""), "model-point-instancer"],
     ["a missing layer", writePrim('def "A"', "", "references = @b.usda@"), "model-layer-missing"],
   ])("refuses %s", (_description, prims, code) => {

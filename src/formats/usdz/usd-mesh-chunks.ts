@@ -1,4 +1,5 @@
 import { CHUNK_TRIANGLE_COUNT } from "../model-builder";
+import { assertFaceCornerCount } from "../model-limits";
 import { type PausableTask, scaleProgress } from "../time-slices";
 import type { StagePrim } from "./flatten-stage";
 import { getAttributeValue, type NumberArray, type Spec, SPEC_TYPES } from "./usd-layers";
@@ -33,7 +34,10 @@ function splitFaces(mesh: StagePrim): FaceRange[] {
   let firstCorner = 0;
   let endCorner = 0;
   for (let endFace = 1, faceCount = cornerCounts.length; endFace <= faceCount; endFace++) {
-    endCorner += cornerCounts[endFace - 1];
+    const cornerCount = cornerCounts[endFace - 1];
+    if (cornerCount < 0) throw new Error(`${mesh.path} has a face of ${cornerCount} corners`);
+    assertFaceCornerCount(cornerCount);
+    endCorner += cornerCount;
     const isFull = isSplittable && endCorner - firstCorner >= 3 * CHUNK_TRIANGLE_COUNT;
     if (!isFull && endFace < faceCount) continue;
     ranges.push({

@@ -2,7 +2,12 @@ import { BufferAttribute, type Mesh, Scene, type Texture } from "three";
 import { USDZExporter } from "three/examples/jsm/exporters/USDZExporter.js";
 import { strFromU8, strToU8 } from "three/examples/jsm/libs/fflate.module.js";
 
-import { runInTimeSlices, type TaskOptions, yieldToEventLoop } from "../time-slices";
+import {
+  runInTimeSlices,
+  SLICES_PER_PROGRESS_REPORT,
+  type TaskOptions,
+  yieldToEventLoop,
+} from "../time-slices";
 import { computeChecksum, readZipEntries, writeZipEntries, type ZipEntry } from "./zip-entries";
 
 const GEOMETRY_DIRECTORY = "geometries/";
@@ -41,13 +46,14 @@ export async function writeUsdz(
 
   const geometryEntries = new Map<string, ZipEntry>();
   const meshes: Mesh[] = [];
-  for (const createMesh of meshFactories) {
+  for (const [index, createMesh] of meshFactories.entries()) {
     await yieldToEventLoop(signal);
     const mesh = createMesh();
     const entry = await extractGeometryEntry(mesh);
     geometryEntries.set(entry.name, entry);
     meshes.push(mesh);
-    onProgress?.(meshes.length / meshFactories.length);
+    if (index % SLICES_PER_PROGRESS_REPORT === 0)
+      onProgress?.(meshes.length / meshFactories.length);
   }
 
   await yieldToEventLoop(signal);

@@ -12,6 +12,8 @@ export const modelErrors = {
     "Dieses Modell hat mehr als {{maxCount, number}} Dreiecke. Exportieren Sie es mit weniger Details.",
   "model-too-many-objects":
     "Dieses Modell hat mehr als {{maxCount, number}} Teile. Fassen Sie einige zusammen und exportieren Sie es erneut.",
+  "model-face-too-detailed":
+    "Eine Fläche dieses Modells hat mehr als {{maxCount, number}} Ecken. Exportieren Sie es erneut mit triangulierten Flächen.",
   "model-layer-missing":
     "Diesem Modell fehlt „{{fileName}}“. Exportieren Sie es erneut als eine einzige USDZ-Datei.",
   "model-point-instancer":

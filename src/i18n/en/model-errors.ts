@@ -12,6 +12,8 @@ export const modelErrors = {
     "This model has more than {{maxCount, number}} triangles. Export it with less detail.",
   "model-too-many-objects":
     "This model has more than {{maxCount, number}} parts. Merge some and export it again.",
+  "model-face-too-detailed":
+    "A face of this model has more than {{maxCount, number}} corners. Export it again with its faces triangulated.",
   "model-layer-missing":
     "This model needs “{{fileName}}”, which is not inside it. Export it again as one USDZ file.",
   "model-point-instancer":

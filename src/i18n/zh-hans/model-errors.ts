@@ -8,6 +8,8 @@ export const modelErrors = {
     "此模型解压后超过 {{maxMegabytes}} MB。请减少细节或缩小贴图后重新导出。",
   "model-too-many-triangles": "此模型的三角面超过 {{maxCount, number}} 个。请减少细节后重新导出。",
   "model-too-many-objects": "此模型的部件超过 {{maxCount, number}} 个。请合并部分部件后重新导出。",
+  "model-face-too-detailed":
+    "此模型中有一个面的顶点超过 {{maxCount, number}} 个。请将面三角化后重新导出。",
   "model-layer-missing": "此模型缺少所需的“{{fileName}}”。请重新导出为单个 USDZ 文件。",
   "model-point-instancer":
     "此模型包含 Lintel 无法读取的散布副本（点实例）。请关闭实例化后重新导出。",
