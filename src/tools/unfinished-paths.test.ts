@@ -1,4 +1,5 @@
 import { updateLayer } from "@/model/edits/layer-edits";
+import { buildRoom, buildRoomWalls, getRoomAreas } from "@test/building-fixtures";
 import { createTestEditor } from "@test/editor-driver";
 import { toPoints } from "@test/points";
 
@@ -57,6 +58,16 @@ describe("a save", () => {
     const editor = beginPath("wall", [[0, 0]]);
 
     expect(editor.getSavedProject()).toBe(editor.getProject());
+  });
+
+  test("leaves the rooms on screen as they are", () => {
+    const editor = createTestEditor({ walls: buildRoomWalls(), rooms: [buildRoom()] });
+    editor.activateTool("wall");
+    editor.tapPlane([3, 0], [3, 3]);
+
+    includeUnfinishedPaths(editor.getProject(), editor.tools);
+
+    expect(getRoomAreas(editor.getProject())).toEqual([12]);
   });
 
   test("lets the path continue", () => {

@@ -32,6 +32,7 @@ export function useCanvasGesture() {
       .runOnJS(true)
       .shouldCancelWhenOutside(false)
       .onTouchesDown(({ changedTouches, pointerType }) => {
+        // On Android, `pointerType` is that of the gesture's first touch.
         const isStylus = pointerType === PointerType.STYLUS;
         if (isStylus) offerStylusMode();
         touchRouter.handleTouchesDown(changedTouches, isStylus);
