@@ -6,6 +6,8 @@ export interface MediumLimits {
   readonly stepsPerPoint: number;
   /** Smaller detail is dropped. */
   readonly minFeatureSize: number;
+  /** A vertex is dropped when that moves its line by no more than this. */
+  readonly maxDeviation: number;
   /** A denser hatch becomes a tint. */
   readonly minHatchSpacing: number;
   readonly minFontSize: number;
@@ -21,6 +23,7 @@ export interface MediumLimits {
 const SCREEN_LIMITS: MediumLimits = {
   stepsPerPoint: 10,
   minFeatureSize: 0.5,
+  maxDeviation: 0.1,
   minHatchSpacing: 2.5,
   minFontSize: 3.5,
   annotationFontSize: 12,
@@ -32,6 +35,7 @@ const SCREEN_LIMITS: MediumLimits = {
 const PAPER_LIMITS: MediumLimits = {
   stepsPerPoint: 100,
   minFeatureSize: 0.05,
+  maxDeviation: 0.05,
   minHatchSpacing: 1.2,
   minFontSize: 1,
   annotationFontSize: 8,
@@ -47,5 +51,11 @@ export const MEDIUM_LIMITS: Record<PictureOptions["medium"], MediumLimits> = {
   miniature: { ...SCREEN_LIMITS, maxTextCount: 0, lineWidthScale: 0.6 },
   paper: PAPER_LIMITS,
   /** A sheet on screen, where it has a fraction of its size. */
-  preview: { ...PAPER_LIMITS, stepsPerPoint: 10, minFeatureSize: 1, maxTextCount: 300 },
+  preview: {
+    ...PAPER_LIMITS,
+    stepsPerPoint: 2,
+    minFeatureSize: 1.5,
+    maxDeviation: 0.4,
+    maxTextCount: 300,
+  },
 };

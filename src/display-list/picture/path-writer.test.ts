@@ -1,4 +1,6 @@
 import { IDENTITY_MATRIX2 } from "@/geometry/matrix2";
+import { getDistanceToSegment, getSegments } from "@/geometry/segment";
+import { getUnitVector, scaleVector } from "@/geometry/vector2";
 import { toPoints } from "@test/points";
 
 import { PathWriter } from "./path-writer";
@@ -29,4 +31,35 @@ test("a rounded corner that is smaller than a pixel keeps only its ends", () => 
   writer.addPolygon({ boundary: toPoints(0, 0, 9.7, 0, 9.9, 0.1, 10, 0.3, 10, 10), holes: [] });
 
   expect(writer.getPathData()).toBe("M0 0L9.7 0L10 0.3L10 10Z");
+});
+
+test("a densely sampled circle on paper keeps few vertices, and stays within 0.05 points", () => {
+  const writer = createWriter("paper");
+  const points = Array.from({ length: 360 }, (_, degrees) =>
+    scaleVector(getUnitVector(degrees), 10),
+  );
+
+  writer.addPolyline({ points, closed: true });
+
+  const sides = getSegments({
+    points: toPoints(
+      ...writer
+        .getPathData()
+        .match(/[-\d.]+/g)
+        .map(Number),
+    ),
+    closed: false,
+  });
+  expect(sides.length).toBeLessThan(60);
+  expect(Math.min(...sides.map((side) => getDistanceToSegment([0, 0], side)))).toBeGreaterThan(
+    9.95,
+  );
+});
+
+test("a line that doubles back keeps its tip", () => {
+  const writer = createWriter();
+
+  writer.addPolyline({ points: toPoints(0, 0, 50, 0, 20, 0), closed: false });
+
+  expect(writer.getPathData()).toBe("M0 0L50 0L20 0");
 });

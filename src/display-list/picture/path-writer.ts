@@ -10,13 +10,16 @@ import {
 import { getSignedArea } from "@/geometry/polygon";
 import { clipSegmentToBounds } from "@/geometry/segment";
 import type { Bounds, Contour, Matrix2, Polygon, Polyline, Size } from "@/geometry/types";
-import { memoizeByIdentity } from "@/model/identity-cache";
 
-import { MEDIUM_LIMITS, type MediumLimits } from "./media";
+import { MEDIUM_LIMITS } from "./media";
+import { PathBuilder } from "./path-builder";
 import type { PictureOptions } from "./types";
 
 /** Paths are clipped this many points outside the picture, so that no clipped edge shows. */
 const CLIP_MARGIN = 24;
+
+/** The faces of a mesh are not straightened, which would open cracks between them. */
+const MAX_FACE_VERTEX_COUNT = 4;
 
 export function getClipBounds({ width, height }: Size): Bounds {
   return expandBounds({ minX: 0, minY: 0, maxX: width, maxY: height }, CLIP_MARGIN);
@@ -27,28 +30,14 @@ export function getVisibleBounds(matrix: Matrix2, size: Size): Bounds {
   return transformBounds(invertMatrix2(matrix), getClipBounds(size));
 }
 
-/** Returns the text of each fraction of a point, such as "", ".1" and ".2" for 10 steps. */
-const getFractionTexts = memoizeByIdentity(({ stepsPerPoint }: MediumLimits) =>
-  Array.from({ length: stepsPerPoint }, (_, step) => String(step / stepsPerPoint).slice(1)),
-);
-
-/** Hermes formats an integer several times faster than a fraction. */
-function formatCoordinate(value: number, fractionTexts: readonly string[]): string {
-  const stepsPerPoint = fractionTexts.length;
-  if (value < 0) return String(Math.round(value * stepsPerPoint) / stepsPerPoint);
-  const stepCount = (value * stepsPerPoint + 0.5) | 0;
-  return ((stepCount / stepsPerPoint) | 0) + fractionTexts[stepCount % stepsPerPoint];
-}
-
 /** Writes SVG path data in picture coordinates: clipped, rounded, and without invisible detail. */
 export class PathWriter {
   readonly matrix: Matrix2;
   private readonly clipBounds: Bounds;
   private readonly minSquaredStep: number;
-  private readonly fractionTexts: readonly string[];
+  private readonly builder: PathBuilder;
   /** Reused, because allocating it for each polyline would cost more than filling it. */
   private readonly coordinates: number[] = [];
-  private pathData = "";
 
   /** `localMatrix` maps the coordinates of the added geometry to the view's plane. */
   constructor(
@@ -59,15 +48,15 @@ export class PathWriter {
     this.clipBounds = getClipBounds(options.size);
     const limits = MEDIUM_LIMITS[options.medium];
     this.minSquaredStep = limits.minFeatureSize * limits.minFeatureSize;
-    this.fractionTexts = getFractionTexts(limits);
+    this.builder = new PathBuilder(limits);
   }
 
   getPathData(): string {
-    return this.pathData;
+    return this.builder.getPathData();
   }
 
   clearPath(): void {
-    this.pathData = "";
+    this.builder.clearPath();
   }
 
   addPolyline({ points, closed }: Polyline): void {
@@ -121,8 +110,8 @@ export class PathWriter {
         y <= clipBounds.maxY;
       if (index > startIndex) {
         if (wasInside && isInside) {
-          if (!isContinuing) this.addCommand("M", previousX, previousY);
-          this.addCommand("L", x, y);
+          if (!isContinuing) this.builder.moveTo(previousX, previousY);
+          this.builder.lineTo(x, y);
         } else {
           this.addClippedSegment(previousX, previousY, x, y);
         }
@@ -135,13 +124,16 @@ export class PathWriter {
   }
 
   private addClippedSegment(startX: number, startY: number, endX: number, endY: number): void {
+    const { minX, minY, maxX, maxY } = this.clipBounds;
+    if ((startX < minX && endX < minX) || (startX > maxX && endX > maxX)) return;
+    if ((startY < minY && endY < minY) || (startY > maxY && endY > maxY)) return;
     const segment = clipSegmentToBounds(
       { start: [startX, startY], end: [endX, endY] },
       this.clipBounds,
     );
     if (!segment) return;
-    this.addCommand("M", segment.start[0], segment.start[1]);
-    this.addCommand("L", segment.end[0], segment.end[1]);
+    this.builder.moveTo(segment.start[0], segment.start[1]);
+    this.builder.lineTo(segment.end[0], segment.end[1]);
   }
 
   private addContour(contour: Contour, winding: "clockwise" | "counter-clockwise"): void {
@@ -179,7 +171,7 @@ export class PathWriter {
     const lastOffset = vertexCount * 2 - 2;
     let keptX = coordinates[0];
     let keptY = coordinates[1];
-    this.addCommand("M", keptX, keptY);
+    this.builder.moveTo(keptX, keptY);
     for (let offset = 2; offset < lastOffset; offset += 2) {
       const x = coordinates[offset];
       const y = coordinates[offset + 1];
@@ -188,17 +180,12 @@ export class PathWriter {
         const nextStepY = coordinates[offset + 3] - y;
         if (nextStepX * nextStepX + nextStepY * nextStepY < minSquaredStep) continue;
       }
-      this.addCommand("L", x, y);
+      this.builder.lineTo(x, y);
+      if (vertexCount <= MAX_FACE_VERTEX_COUNT) this.builder.writePendingVertex();
       keptX = x;
       keptY = y;
     }
-    this.addCommand("L", coordinates[lastOffset], coordinates[lastOffset + 1]);
-    this.pathData += "Z";
-  }
-
-  private addCommand(command: "M" | "L", x: number, y: number): void {
-    const { fractionTexts } = this;
-    this.pathData +=
-      command + formatCoordinate(x, fractionTexts) + " " + formatCoordinate(y, fractionTexts);
+    this.builder.lineTo(coordinates[lastOffset], coordinates[lastOffset + 1]);
+    this.builder.closePath();
   }
 }
