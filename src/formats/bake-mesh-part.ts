@@ -1,4 +1,4 @@
-import { type Matrix3, Matrix4, Triangle, Vector3 } from "three";
+import { type BufferGeometry, type Matrix3, Matrix4, Triangle, Vector3 } from "three";
 
 import { transformTriangleMesh } from "@/meshes/mesh-transform";
 import type { TriangleMesh } from "@/meshes/types";
@@ -6,31 +6,46 @@ import { MAX_COORDINATE } from "@/model/limits";
 
 import type { MeshPart } from "./mesh-parts";
 import { ModelError } from "./model-error";
-import { type MeshGeometry, weldVertices } from "./weld-vertices";
+import { type MeshGeometry, type SourceGeometry, weldVertices } from "./weld-vertices";
 
 /** Maps (x, y, z) to (x, -z, y). */
 const Y_UP_TO_Z_UP = new Matrix4(1, 0, 0, 0, 0, 0, -1, 0, 0, 1, 0, 0, 0, 0, 0, 1);
 
 /** Returns zeros for an attribute that the geometry lacks. */
-function getAttribute({ geometry, start, count }: MeshPart, name: string, itemSize: number) {
-  const values = new Float32Array(count * itemSize);
-  if (geometry.hasAttribute(name)) {
-    const { array } = geometry.getAttribute(name);
-    values.set(array.subarray(start * itemSize, (start + count) * itemSize));
-  }
-  return values;
+function getAttribute(geometry: BufferGeometry, name: string | null, itemSize: number) {
+  if (name !== null && geometry.hasAttribute(name)) return geometry.getAttribute(name).array;
+  return new Float32Array(geometry.getAttribute("position").count * itemSize);
 }
 
-/** Returns the triangles of `part` with one vertex for each corner. */
-function readCorners(part: MeshPart): MeshGeometry {
-  const { count, uvMatrix, uvAttributeName = "uv" } = part;
+function readGeometry(part: MeshPart): SourceGeometry {
+  const { geometry, start, count, uvMatrix, uvAttributeName = "uv" } = part;
   const indices = new Uint32Array(count);
-  for (let index = 0; index < count; index++) indices[index] = index;
+  if (geometry.index) indices.set(geometry.index.array.subarray(start, start + count));
+  else for (let index = 0; index < count; index++) indices[index] = start + index;
   return {
-    positions: getAttribute(part, "position", 3),
-    normals: getAttribute(part, "normal", 3),
-    uvs: uvMatrix ? getAttribute(part, uvAttributeName, 2) : new Float32Array(count * 2),
+    positions: getAttribute(geometry, "position", 3),
+    normals: getAttribute(geometry, "normal", 3),
+    uvs: getAttribute(geometry, uvMatrix ? uvAttributeName : null, 2),
     indices,
+  };
+}
+
+/** Gives each corner a vertex of its own. */
+function separateCorners({ positions, normals, uvs, indices }: TriangleMesh): MeshGeometry {
+  function expandValues(values: ArrayLike<number>, itemSize: number): Float32Array {
+    const expanded = new Float32Array(indices.length * itemSize);
+    for (let corner = 0, offset = 0; corner < indices.length; corner++) {
+      const start = indices[corner] * itemSize;
+      for (let source = start; source < start + itemSize; source++)
+        expanded[offset++] = values[source];
+    }
+    return expanded;
+  }
+  return {
+    positions: expandValues(positions, 3),
+    normals: expandValues(normals, 3),
+    uvs: expandValues(uvs, 2),
+    indices: indices.map((_, corner) => corner),
   };
 }
 
@@ -47,7 +62,7 @@ function areLengthsInRange(vectors: ArrayLike<number>, min: number, max: number)
 }
 
 /** Gives each corner whose normal is zero or NaN that of its triangle. No vertex may be shared. */
-function fillMissingNormals({ positions, normals, indices }: TriangleMesh): void {
+function fillMissingNormals({ positions, normals, indices }: MeshGeometry): void {
   const triangle = new Triangle();
   const faceNormal = new Vector3();
   for (let start = 0; start < indices.length; start += 3) {
@@ -75,23 +90,17 @@ function bakeUvs(uvs: Float32Array, matrix: Matrix3): void {
   }
 }
 
-function transformToModel(geometry: MeshGeometry, part: MeshPart): TriangleMesh {
-  const matrix = Y_UP_TO_Z_UP.clone().multiply(part.matrix).toArray();
-  const mesh = transformTriangleMesh(matrix, geometry);
-  if (part.isClockwise) mesh.indices.reverse();
-  return mesh;
-}
-
 function bakeGeometry(part: MeshPart): MeshGeometry {
-  const corners = readCorners(part);
-  const mesh = transformToModel(weldVertices(corners), part);
+  const matrix = Y_UP_TO_Z_UP.clone().multiply(part.matrix).toArray();
+  const mesh = transformTriangleMesh(matrix, weldVertices(readGeometry(part)));
+  if (part.isClockwise) mesh.indices.reverse();
   if (!areLengthsInRange(mesh.positions, 0, MAX_COORDINATE)) {
     throw new ModelError("model-invalid-coordinates");
   }
   if (areLengthsInRange(mesh.normals, 0.99, 1.01)) {
     return { ...mesh, positions: new Float32Array(mesh.positions) };
   }
-  const unweldedMesh = transformToModel(corners, part);
+  const unweldedMesh = separateCorners(mesh);
   fillMissingNormals(unweldedMesh);
   return weldVertices(unweldedMesh);
 }

@@ -12,9 +12,8 @@ export interface MaterialBinding {
 
 /** Consecutive triangles of one loaded mesh that share a material. */
 export interface MeshPart extends MaterialBinding {
-  /** Not indexed. */
   readonly geometry: BufferGeometry;
-  /** The range of vertices in `geometry`. */
+  /** The range of triangle corners in `geometry`. */
   readonly start: number;
   readonly count: number;
   /** From `geometry` to the model's Y-up coordinates. */

@@ -2,7 +2,7 @@ import type { ModelMesh } from "@/model/parsed-model";
 
 export type MeshGeometry = Omit<ModelMesh, "material">;
 
-type SourceGeometry = Readonly<Record<keyof MeshGeometry, ArrayLike<number>>>;
+export type SourceGeometry = Readonly<Record<keyof MeshGeometry, ArrayLike<number>>>;
 
 /**
  * Merges equal vertices, which leaves a sixth of those of a smooth surface. A hash collision only

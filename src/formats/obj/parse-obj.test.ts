@@ -58,6 +58,20 @@ describe("geometry", () => {
     expect(Array.from(meshes[0].indices)).toEqual([0, 1, 2, 2, 1, 3]);
   });
 
+  test("keeps a triangle whose corners all belong to earlier faces, after a quad", () => {
+    const faces = "f 1//1 2//1 4//1 3//1\nf 1//1 2//1 3//1\nf 3//1 2//1 1//1\n";
+
+    const { meshes } = parseText(`${VERTICES}v 2.5 2 0\nvn 0 0 1\n${faces}`);
+
+    expect(getAreaVectors(meshes[0]).map((vector) => vector[1])).toEqual([-5, 5, -2.5, -5]);
+  });
+
+  test("gives each face its own normal at a shared corner whose normal is zero", () => {
+    const { meshes } = parseText(`${VERTICES}vn 0 0 0\nf 1//1 2//1 3//1\nf 3//1 2//1 1//1\n`);
+
+    expect(roundValues(meshes[0].normals.slice(6, 12))).toEqual([0, -1, 0, 0, 1, 0]);
+  });
+
   test("replaces a zero normal with the normal of its face", () => {
     const { meshes } = parseText(`${VERTICES}vn 0 0 0\nf 1//1 2//1 3//1\n`);
 

@@ -1,3 +1,4 @@
+import { BufferAttribute } from "three";
 import { OBJLoader } from "three/examples/jsm/loaders/OBJLoader.js";
 
 import type { ParsedModel } from "@/model/parsed-model";
@@ -9,7 +10,7 @@ import { assertModelFileSize, assertTriangleCount } from "../model-limits";
 import { ModelResources } from "../model-resources";
 import { type PausableTask, scaleProgress } from "../time-slices";
 import { type CompanionFile, createMaterialReader } from "./mtl-materials";
-import { writeObjChunk } from "./obj-chunk";
+import { getChunkIndices, type ObjChunk, writeObjChunk } from "./obj-chunk";
 import { type ObjContent, readObjContent } from "./obj-content";
 import { decodeLines } from "./obj-text";
 import { triangulateFace } from "./triangulate-face";
@@ -18,10 +19,9 @@ import { triangulateFace } from "./triangulate-face";
 const DETECTION_LENGTH = 65_536;
 const VERTEX_LINE = /^ *v(?: +[-+]?[\d.]\S*){3}/m;
 
-interface GroupChunk {
+interface GroupChunk extends ObjChunk {
   readonly groupIndex: number;
   readonly binding: MaterialBinding;
-  readonly text: string;
 }
 
 export function isObjFile(bytes: Uint8Array): boolean {
@@ -43,7 +43,7 @@ function* writeChunks(
     const binding = readMaterial(materialName);
     for (let startIndex = 0; startIndex < faces.length;) {
       const chunk = writeObjChunk(content, faces, startIndex, binding.material.texture !== null);
-      chunks.push({ groupIndex, binding, text: chunk.text });
+      chunks.push({ ...chunk, groupIndex, binding });
       startIndex += chunk.faceCount;
       faceCount += chunk.faceCount;
       triangleCount += chunk.triangleCount;
@@ -56,10 +56,18 @@ function* writeChunks(
 
 function* loadChunks(chunks: readonly GroupChunk[], builder: ModelBuilder): PausableTask<void> {
   const loader = Object.assign(new OBJLoader(), { triangulateFace });
-  for (const [index, { groupIndex, binding, text }] of chunks.entries()) {
+  for (const [index, chunk] of chunks.entries()) {
+    const { groupIndex, binding, text } = chunk;
     for (const { geometry, matrix } of loader.parse(text).children.filter(isMesh)) {
-      const { count } = geometry.getAttribute("position");
-      builder.addPart(groupIndex, { ...binding, geometry, start: 0, count, matrix });
+      const indices = getChunkIndices(chunk, geometry.getAttribute("position").count);
+      geometry.setIndex(new BufferAttribute(indices, 1));
+      builder.addPart(groupIndex, {
+        ...binding,
+        geometry,
+        start: 0,
+        count: indices.length,
+        matrix,
+      });
     }
     yield (index + 1) / chunks.length;
   }

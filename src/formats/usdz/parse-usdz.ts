@@ -46,11 +46,10 @@ function collectParts(
   const childParts = object.children.flatMap((child) => collectParts(child, matrix, resources));
   if (!isMesh(object) || !object.geometry.hasAttribute("position")) return childParts;
 
-  const { material, userData } = object;
-  const geometry = object.geometry.index ? object.geometry.toNonIndexed() : object.geometry;
+  const { geometry, material, userData } = object;
   const groups = Array.isArray(material)
     ? geometry.groups
-    : [{ start: 0, count: geometry.getAttribute("position").count }];
+    : [{ start: 0, count: (geometry.index ?? geometry.getAttribute("position")).count }];
   const ownParts = groups.map(({ start, count, materialIndex = 0 }): MeshPart => ({
     ...readUsdMaterial([material].flat()[materialIndex], resources),
     geometry,
