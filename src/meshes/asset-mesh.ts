@@ -1,5 +1,5 @@
 import type { Bounds3, Matrix4 } from "@/geometry/types";
-import { muteDrawingColor, type ParsedDrawing } from "@/model/parsed-drawing";
+import { muteDrawingColor, type ParsedDrawing, VERTEX_IS_CORNER } from "@/model/parsed-drawing";
 import { getAssetMatrix, getLayerVisibility, type ResolvedAsset } from "@/model/resolved-elements";
 
 import { createLineMesh, getBoxEdges } from "./line-mesh";
@@ -13,17 +13,37 @@ export const IMPORTED_LINE_WIDTH = 0.7;
 const PLACEHOLDER_BOUNDS: Bounds3 = { min: [0, 0, 0], max: [1, 1, 1] };
 export const PLACEHOLDER_COLOR = "#E5484D";
 
+/** A drawing with more vertices than this shows only every n-th sample of its curves in 3D. */
+const MAX_DETAILED_VERTEX_COUNT = 500_000;
+
+/** It leaves a circle 16 segments. */
+const MAX_SAMPLE_STRIDE = 6;
+
+/** Returns the next corner after the vertex `start`, or the sample `stride` vertices on. */
+function findSegmentEnd(vertexFlags: Uint8Array, start: number, stride: number): number {
+  let end = start + 1;
+  while (end < start + stride && !(vertexFlags[end] & VERTEX_IS_CORNER)) end++;
+  return end;
+}
+
 function buildDrawingLines(
   drawing: ParsedDrawing,
   layerVisibility: readonly boolean[],
   matrix: Matrix4,
 ): LineSet[] {
-  const { coordinates, pathOffsets, pathLayerIndices, pathColorIndices } = drawing;
+  const { coordinates, vertexFlags, pathOffsets, pathLayerIndices, pathColorIndices } = drawing;
+  const stride = Math.min(
+    Math.ceil(vertexFlags.length / MAX_DETAILED_VERTEX_COUNT),
+    MAX_SAMPLE_STRIDE,
+  );
   const segmentCounts = drawing.colors.map(() => 0);
   for (let pathIndex = 0; pathIndex < pathLayerIndices.length; pathIndex++) {
     if (!layerVisibility[pathLayerIndices[pathIndex]]) continue;
-    const vertexCount = pathOffsets[pathIndex + 1] - pathOffsets[pathIndex];
-    segmentCounts[pathColorIndices[pathIndex]] += vertexCount - 1;
+    const lastIndex = pathOffsets[pathIndex + 1] - 1;
+    for (let start = pathOffsets[pathIndex]; start < lastIndex;) {
+      segmentCounts[pathColorIndices[pathIndex]]++;
+      start = findSegmentEnd(vertexFlags, start, stride);
+    }
   }
 
   const segmentArrays = segmentCounts.map((count) => new Float64Array(count * 6));
@@ -33,14 +53,17 @@ function buildDrawingLines(
     const colorIndex = pathColorIndices[pathIndex];
     const segments = segmentArrays[colorIndex];
     let offset = writeOffsets[colorIndex];
-    for (let start = pathOffsets[pathIndex]; start < pathOffsets[pathIndex + 1] - 1; start++) {
-      for (let vertexIndex = start; vertexIndex <= start + 1; vertexIndex++) {
+    const lastIndex = pathOffsets[pathIndex + 1] - 1;
+    for (let start = pathOffsets[pathIndex]; start < lastIndex;) {
+      const end = findSegmentEnd(vertexFlags, start, stride);
+      for (let vertexIndex = start; vertexIndex <= end; vertexIndex += end - start) {
         const x = coordinates[vertexIndex * 2];
         const y = coordinates[vertexIndex * 2 + 1];
         segments[offset++] = matrix[0] * x + matrix[4] * y + matrix[12];
         segments[offset++] = matrix[1] * x + matrix[5] * y + matrix[13];
         segments[offset++] = matrix[2] * x + matrix[6] * y + matrix[14];
       }
+      start = end;
     }
     writeOffsets[colorIndex] = offset;
   }
