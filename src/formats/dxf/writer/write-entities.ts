@@ -47,10 +47,10 @@ export function writePolyline(
     .addNumber(70, closed ? 1 : 0);
   const maxTurn = style.isSymbol ? MAX_SYMBOL_SAMPLE_TURN : CIRCLE_SAMPLE_TURN;
   for (const { point, bulge } of fitArcs({ points, closed }, maxTurn)) {
-    beginEntity(writer, "VERTEX", style).addPoint(10, point);
+    writer.beginRecord("VERTEX").addString(8, style.layerName).addPoint(10, point);
     if (bulge !== 0) writer.addNumber(42, bulge);
   }
-  beginEntity(writer, "SEQEND", style);
+  writer.beginRecord("SEQEND").addString(8, style.layerName);
 }
 
 /** Writes one TEXT per line, since R12 has no MTEXT. */
