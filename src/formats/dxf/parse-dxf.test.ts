@@ -62,6 +62,12 @@ describe("file forms", () => {
     expect(parseDxfBytes(bytes)).toEqual(parseDxfContent(SAMPLE_DXF_CONTENT));
   });
 
+  test.each(["", "A", "Ac", "AcD", "AcDb2dVertex"])("skips the subclass marker '%s'", (marker) => {
+    const entity = buildDxfRecord("LINE", { 100: marker }, { 8: "Walls", 11: [4, 3] });
+
+    expect(parseDxfEntities(entity).layers[0].name).toBe("Walls");
+  });
+
   test("reads a number that has no digit before its period", () => {
     const entity = buildDxfRecord("LINE", { 11: ".5", 21: "-.25" });
 

@@ -49,6 +49,8 @@ export class TextGroupReader implements GroupReader {
     const PERIOD = 46;
     // `byte ^ DIGIT_0` is the value of a digit, and above 9 for any other byte.
     const DIGIT_0 = 48;
+    const DIGIT_9 = 57;
+    const SUBCLASS_CODE = 100;
     const { bytes, lineTerminator } = this;
     const kinds = numbers ? GROUP_KINDS : RECORD_GROUP_KINDS;
     let position = this.lineEnd;
@@ -80,6 +82,13 @@ export class TextGroupReader implements GroupReader {
       let periodOffset = 0;
       let divisor = 1;
       if (!kind) {
+        if (code === SUBCLASS_CODE) {
+          // Its value is a word. A step of 3 cannot pass the next code and its two terminators.
+          do {
+            position += 3;
+          } while (bytes[position] > DIGIT_9);
+          position -= 3;
+        }
         do {
           byte = bytes[++position];
         } while (byte > lineTerminator || byte < lineTerminator);

@@ -10,7 +10,7 @@ import {
   Z_AXIS,
 } from "@/geometry/vector3";
 
-import type { RecordReader } from "../record-reader";
+import { ABSENT, type RecordReader } from "../record-reader";
 
 const ARBITRARY_AXIS_THRESHOLD = 1 / 64;
 
@@ -23,6 +23,8 @@ interface Frame {
 
 /** Returns the entity's unit extrusion direction, and `Z_AXIS` itself when it is the default. */
 export function readNormal(record: RecordReader): Point3 {
+  const values = record.valuesByCode;
+  if (values[210] === ABSENT && values[220] === ABSENT && values[230] === ABSENT) return Z_AXIS;
   const x = record.getNumber(210, 0);
   const y = record.getNumber(220, 0);
   const z = record.getNumber(230, 1);
