@@ -18,6 +18,7 @@ import {
 import { NO_INSETS } from "@/tools/viewport/viewport";
 
 import { useEditor, useViewState } from "../editor-context";
+import { useRefitOnResize } from "../hooks/use-refit-on-resize";
 import { OPTION_BAR_HEIGHT, OptionBar } from "./option-bar/option-bar";
 import { PerspectiveControls } from "./perspective-controls";
 import { Readout } from "./readout";
@@ -45,7 +46,6 @@ export function CanvasControls() {
   const isBesidePanel = isLandscapePhone && panelWidth > 0;
   const hasPlaneControl = !isAboveInspector && !isBesidePanel;
   const [top, setTop] = useState<number | null>(null);
-  const [width, setWidth] = useState(0);
 
   const bottomInset = isAboveInspector
     ? insets.bottom + INSPECTOR_COLLAPSED_HEIGHT + MARGIN
@@ -81,18 +81,12 @@ export function CanvasControls() {
     isLandscapePhone,
     hasPlaneControl,
   ]);
-  useEffect(
-    () => viewController.refitUnmovedViews(),
-    [viewController, width, insets.left, insets.top],
-  );
+  useRefitOnResize();
 
   return (
     <View
       testID="canvas-controls"
-      onLayout={({ nativeEvent: { layout } }) => {
-        setTop(layout.y);
-        setWidth(layout.width);
-      }}
+      onLayout={(event) => setTop(event.nativeEvent.layout.y)}
       style={[
         styles.container,
         {
