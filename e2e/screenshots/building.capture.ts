@@ -14,6 +14,8 @@ scenario("views", async ({ device, editor }) => {
   await editor.closeSheet();
   await editor.tapControls("Perspective");
   await device.captureState("view-perspective", zoomToFit);
+  await editor.tapControls("Standard views");
+  await device.captureState("flyout-standard-views");
 });
 
 scenario("build tools", async ({ device, editor }) => {
@@ -22,6 +24,10 @@ scenario("build tools", async ({ device, editor }) => {
   await device.captureState("build-wall");
   await editor.chooseTool("Build", "Window");
   await device.captureState("build-window");
+  await editor.chooseTool("Build", "Door");
+  await editor.tapControls("Single");
+  await device.captureState("build-door");
+  await editor.closeSheet();
   await editor.chooseTool("Build", "Room");
   await editor.tapControls("Room areas");
   await device.captureState("build-room-areas");

@@ -32,12 +32,14 @@ export class Device {
     url: string,
     projects: readonly Project[] = [],
     settings: Partial<Settings> = {},
+    fileName = "project.json",
   ) {
     const { page, background } = this;
     await page.route("/blank", (route) => route.fulfill({ contentType: "text/html", body: "" }));
     await page.goto("/blank");
     await page.evaluate(writeStorage, {
       settings: JSON.stringify({ background, hasOfferedGuide: true, ...settings }),
+      fileName,
       files: projects.map((project) => [project.id, stringifyProject({ ...project, background })]),
     });
     await page.goto(url);
@@ -106,8 +108,15 @@ export class Device {
   }
 }
 
+interface StorageContent {
+  settings: string;
+  fileName: string;
+  /** Pairs of a project's id and its JSON. */
+  files: string[][];
+}
+
 /** Runs in the browser, and writes what dev/services/browser reads at launch. */
-async function writeStorage({ settings, files }: { settings: string; files: string[][] }) {
+async function writeStorage({ settings, fileName, files }: StorageContent) {
   localStorage.setItem("settings", settings);
   const request = indexedDB.open("lintel");
   request.onupgradeneeded = () => request.result.createObjectStore("files");
@@ -119,7 +128,7 @@ async function writeStorage({ settings, files }: { settings: string; files: stri
   putEntry("projects", null);
   for (const [projectId, text] of files) {
     putEntry(`projects/${projectId}`, null);
-    putEntry(`projects/${projectId}/project.json`, new TextEncoder().encode(text));
+    putEntry(`projects/${projectId}/${fileName}`, new TextEncoder().encode(text));
   }
   await new Promise((resolve) => (store.transaction.oncomplete = resolve));
 }

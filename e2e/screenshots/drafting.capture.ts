@@ -27,6 +27,11 @@ scenario("precision", async ({ device, editor }) => {
   await editor.tapControls("Size");
   await editor.pressKeys("4");
   await device.captureState("drawing-size-keypad");
+  await device.openProject(buildTerrace());
+  await editor.tapScreen([200, 243]);
+  await device.waitUntilSettled();
+  await editor.tapScreen([200, 209]);
+  await device.captureState("drawing-segment-length");
 });
 
 scenario("refused contour", async ({ device, editor }) => {
@@ -34,6 +39,8 @@ scenario("refused contour", async ({ device, editor }) => {
   await editor.chooseTool("Lasso", "Straight lines");
   await editor.tapPlane([0, 0], [4, 3], [4, 0], [0, 3], [0, 0]);
   await device.captureState("drawing-contour-refused");
+  await editor.tapControls("Back");
+  await device.captureState("editor-leave-unfinished");
 });
 
 scenario("transforms", async ({ device, editor }) => {

@@ -1,6 +1,6 @@
 import { strToU8 } from "fflate";
 
-import { buildProject } from "@test/builders";
+import { buildImportedAsset, buildProject } from "@test/builders";
 import { buildDxfFile, buildDxfLine, buildDxfRecord } from "@test/dxf-builder";
 import { CABINET_FILE, PLAN_FILE } from "@test/import-files";
 
@@ -48,7 +48,7 @@ scenario("inspect a drawing", async ({ device, editor }) => {
   await device.captureState("build-raise-walls");
   await editor.tapControls("Close");
   await device.waitUntilSettled();
-  await editor.tapScreen([200, 318]);
+  await editor.tapScreen([76, 400]);
   await editor.tapControls("Expand");
   await device.captureState("inspector-drawing");
   await editor.tapControls("Layers of the drawing");
@@ -75,6 +75,13 @@ scenario("import a model and a picture", async ({ device, editor, page }) => {
   await device.captureState("import-picture");
   await editor.tapControls("Place picture");
   await device.captureState("import-picture-scale");
+});
+
+scenario("missing file", async ({ device, editor }) => {
+  await device.openProject(buildProject({ importedAssets: [buildImportedAsset()] }));
+  await editor.tapScreen([76, 400]);
+  await editor.tapControls("Expand");
+  await device.captureState("inspector-missing-file");
 });
 
 scenario("export", async ({ device, editor }) => {

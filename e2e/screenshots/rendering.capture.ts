@@ -15,6 +15,9 @@ scenario("render panels", async ({ device, editor }) => {
   await device.captureState("render-lights");
   await editor.tapControls("Views", "Save view");
   await device.captureState("render-views");
+  await editor.tapControls("Edit View 1");
+  await device.captureState("render-view-menu");
+  await editor.closeSheet();
   await editor.tapControls("Section", "Cut the model");
   await device.captureState("render-section");
   await editor.tapControls("Eye level");
@@ -47,10 +50,14 @@ scenario("render the sample flat", async ({ device, editor }) => {
   await device.captureState("render-flat-eye-level");
 });
 
-scenario("nothing to render or export", async ({ device, editor }) => {
+scenario("empty project", async ({ device, editor }) => {
   await device.openProject(buildProject());
   await editor.tapControls("Render");
   await device.captureState("render-empty");
   await editor.tapControls("Back to drawing", "Export");
   await device.captureState("export-empty");
+  await editor.tapControls("Close");
+  await editor.chooseTool("Build", "Room");
+  await editor.tapControls("Room areas");
+  await device.captureState("build-room-areas-empty");
 });

@@ -76,6 +76,16 @@ scenario("settings", async ({ device, editor, page }) => {
   await device.captureState("unknown-route");
 });
 
+scenario("recovery and package", async ({ device, editor }) => {
+  await device.launchApp("/editor/stair", [buildStair()], {}, "project.json.bak");
+  await editor.getControl("Done").waitFor();
+  await device.captureState("editor-recovered");
+  await editor.tapControls("Done", "Back", "Actions for Loft stair");
+  await device.setFault("storage-stalled");
+  await editor.tapControls("Share package");
+  await device.captureState("projects-package-progress");
+});
+
 scenario("route error", async ({ device, editor, page }) => {
   await page.addInitScript("Date.prototype.toDateString = () => { throw new Error('injected') }");
   await device.launchApp("/", [buildStair()]);
