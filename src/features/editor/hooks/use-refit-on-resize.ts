@@ -1,4 +1,6 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useEditor } from "../editor-context";
 
@@ -7,17 +9,16 @@ const REFIT_DELAY_MS = 150;
 
 /** Frames the drawing again when the window changes its size, unless the user has moved the view. */
 export function useRefitOnResize(): void {
-  const { viewStore, viewController } = useEditor();
+  const { viewController } = useEditor();
+  const { width } = useWindowDimensions();
+  const { top, left } = useSafeAreaInsets();
+  const isMounted = useRef(false);
   useEffect(() => {
-    let timeout: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = viewStore.subscribe(({ canvasSize }, { canvasSize: previousSize }) => {
-      if (canvasSize.width === previousSize.width || previousSize.width === 0) return;
-      clearTimeout(timeout);
-      timeout = setTimeout(() => viewController.refitUnmovedViews(), REFIT_DELAY_MS);
-    });
-    return () => {
-      clearTimeout(timeout);
-      unsubscribe();
-    };
-  }, [viewStore, viewController]);
+    if (!isMounted.current) {
+      isMounted.current = true;
+      return;
+    }
+    const timeout = setTimeout(() => viewController.refitUnmovedViews(), REFIT_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [viewController, width, top, left]);
 }
