@@ -41,3 +41,13 @@ test("a setting survives a reload", async ({ page }) => {
 
   await expect(getButton(page, "Default unit")).toContainText("Centimetres");
 });
+
+test("a sheet that scrolls keeps its main action on screen", async ({ page }) => {
+  const editor = await EditorPage.attach(page);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto("/");
+
+  await editor.tapControls("New");
+
+  await expect(editor.getControl("Create project")).toBeInViewport({ ratio: 1 });
+});

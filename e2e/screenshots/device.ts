@@ -18,7 +18,7 @@ const TEXT_SIZE_RULES = `
   html { text-size-adjust: ${process.env.TEXT_SIZE ?? "100%"} !important; }
   [style*="material-community"] { text-size-adjust: 100%; }
 `;
-const SETTLE_DURATION_MS = 350;
+const SETTLE_DURATION_MS = 500;
 
 /** The simulated phone: its storage, its settings, its faults and its screen. */
 export class Device {
