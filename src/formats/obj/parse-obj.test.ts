@@ -107,6 +107,17 @@ describe("a large file", () => {
     expect(parseText(writeStrip()).meshes.map(countSquareHalves)).toEqual([8000]);
   });
 
+  test("shares the vertices of faces that come in a scattered order", () => {
+    const lines = writeStrip().split("\n");
+    const faces = lines.splice(-SQUARE_COUNT);
+    const scatteredFaces = faces.map((_, index) => faces[(index * 2001) % SQUARE_COUNT]);
+
+    const [mesh] = parseText([...lines, ...scatteredFaces].join("\n")).meshes;
+
+    expect(countSquareHalves(mesh)).toBe(8000);
+    expect(mesh.positions.length / 3).toBeLessThan(9000);
+  });
+
   test("pauses, with progress that rises to 1", () => {
     const fractions = Array.from(parseObj(strToU8(writeStrip()), []));
 

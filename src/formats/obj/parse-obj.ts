@@ -9,6 +9,7 @@ import { ModelError } from "../model-error";
 import { assertModelFileSize, assertTriangleCount } from "../model-limits";
 import { ModelResources } from "../model-resources";
 import { type PausableTask, scaleProgress } from "../time-slices";
+import { groupNeighboringFaces } from "./face-order";
 import { type CompanionFile, createMaterialReader } from "./mtl-materials";
 import { getChunkIndices, type ObjChunk, writeObjChunk } from "./obj-chunk";
 import { type ObjContent, readObjContent } from "./obj-content";
@@ -39,8 +40,10 @@ function* writeChunks(
   const chunks: GroupChunk[] = [];
   let faceCount = 0;
   let triangleCount = 0;
-  for (const [groupIndex, { materialName, faces }] of content.groups.entries()) {
-    const binding = readMaterial(materialName);
+  for (const [groupIndex, group] of content.groups.entries()) {
+    const binding = readMaterial(group.materialName);
+    const progress = faceCount / content.faceCount;
+    const faces = yield* scaleProgress(groupNeighboringFaces(group.faces), progress, progress);
     for (let startIndex = 0; startIndex < faces.length;) {
       const chunk = writeObjChunk(content, faces, startIndex, binding.material.texture !== null);
       chunks.push({ ...chunk, groupIndex, binding });
