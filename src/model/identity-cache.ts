@@ -1,18 +1,25 @@
+interface MemoizedFunction<Key, Dependencies extends unknown[], Value> {
+  (key: Key, ...dependencies: Dependencies): Value;
+  /** Releases the result for a `key` that stays alive. */
+  evictKey(key: Key): void;
+}
+
 /**
  * Caches the result of `build` for as long as its first argument lives, and rebuilds it when the
  * identity of any other argument changes.
  */
 export function memoizeByIdentity<Key extends object, Dependencies extends unknown[], Value>(
   build: (key: Key, ...dependencies: Dependencies) => Value,
-): (key: Key, ...dependencies: Dependencies) => Value {
+): MemoizedFunction<Key, Dependencies, Value> {
   const entries = new WeakMap<Key, { dependencies: Dependencies; value: Value }>();
-  return (key, ...dependencies) => {
+  const getValue = (key: Key, ...dependencies: Dependencies) => {
     const entry = entries.get(key);
     if (entry && areItemsIdentical(entry.dependencies, dependencies)) return entry.value;
     const value = build(key, ...dependencies);
     entries.set(key, { dependencies, value });
     return value;
   };
+  return Object.assign(getValue, { evictKey: (key: Key) => entries.delete(key) });
 }
 
 export function areItemsIdentical(a: readonly unknown[], b: readonly unknown[]): boolean {

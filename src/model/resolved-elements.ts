@@ -8,7 +8,7 @@ import type { ResolvedOpening, ResolvedSolid } from "./building/opening-fit";
 import type { ResolvedRoom } from "./building/room";
 import type { ResolvedWall } from "./building/wall-seams";
 import { ELEMENT_TYPES, type ElementOfType } from "./elements";
-import { memoizeByIdentity } from "./identity-cache";
+import { diffByIdentity, memoizeByIdentity } from "./identity-cache";
 import type { ParsedDrawing } from "./parsed-drawing";
 import type { ParsedModel } from "./parsed-model";
 import type { ImportedAsset } from "./schemas/elements";
@@ -109,6 +109,21 @@ export const resolveVisibleElements = memoizeByIdentity(
     return first.concat(...others);
   },
 );
+
+/**
+ * Releases the resolved assets that only `previous` has, and with them their meshes. The undo
+ * history keeps `previous` alive, and one such mesh can take tens of megabytes.
+ */
+export function releaseReplacedAssets(previous: Project, next: Project): void {
+  if (previous === next) return;
+  resolveVisibleElements.evictKey(previous);
+  resolveVisibleCollections.evictKey(previous);
+  if (previous.importedAssets === next.importedAssets) return;
+  resolveAssets.evictKey(previous.importedAssets);
+  for (const asset of diffByIdentity(previous.importedAssets, next.importedAssets).removed) {
+    resolveAsset.evictKey(asset);
+  }
+}
 
 const getIndicesById = memoizeByIdentity((elements: readonly ResolvedElement[]) => {
   const indicesById = new Map<string, number>();

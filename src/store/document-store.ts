@@ -8,6 +8,7 @@ import {
   type AssetContents,
   type ElementCollections,
   findElementsByIds,
+  releaseReplacedAssets,
   type ResolvedElement,
   resolveVisibleCollections,
   resolveVisibleElements,
@@ -45,7 +46,7 @@ export interface DocumentState {
 export type DocumentStore = StoreApi<DocumentState>;
 
 export function createDocumentStore(initialProject: Project): DocumentStore {
-  return createStore<DocumentState>((set, get) => ({
+  const store = createStore<DocumentState>((set, get) => ({
     project: initialProject,
     undoStack: [],
     redoStack: [],
@@ -100,6 +101,10 @@ export function createDocumentStore(initialProject: Project): DocumentStore {
     setAssetContent: (storedPath, content) =>
       set({ assetContents: new Map(get().assetContents).set(storedPath, content) }),
   }));
+  store.subscribe((state, previousState) =>
+    releaseReplacedAssets(previousState.project, state.project),
+  );
+  return store;
 }
 
 export function getVisibleCollections(state: DocumentState): ElementCollections {
