@@ -1,6 +1,6 @@
 import { getBounds } from "@/geometry/bounds";
 import { createEmptyBounds3, extendBounds3, isBounds3Empty } from "@/geometry/bounds3";
-import { transformPoint3 } from "@/geometry/matrix4";
+import { createTranslation, multiplyMatrices4, transformPoint3 } from "@/geometry/matrix4";
 import { createRectangle } from "@/geometry/shapes";
 import type { Bounds3, Contour, Matrix4, Point2 } from "@/geometry/types";
 import { getBodyBounds, getElementMesh } from "@/meshes/element-mesh";
@@ -8,7 +8,7 @@ import { isOpeningHost } from "@/model/building/host-faces";
 import { getMoldingContour } from "@/model/building/molding";
 import { getFurnitureMatrix } from "@/model/furniture/placement";
 import { memoizeByIdentity } from "@/model/identity-cache";
-import type { ResolvedElement } from "@/model/resolved-elements";
+import { getAssetMatrix, type ResolvedElement } from "@/model/resolved-elements";
 import { getSolidFrame } from "@/model/solid";
 
 import { getFurnitureParts } from "./furniture-parts";
@@ -47,7 +47,7 @@ function envelopMesh(element: ResolvedElement): Envelope | null {
   return { points: getFootprint(bounds), bottom: bounds.min[2], top: bounds.max[2] };
 }
 
-/** Returns null for flat or imported content, and for an element that has no body at present. */
+/** Returns null for flat content, and for an element that has no body at present. */
 export const getEnvelope = memoizeByIdentity((element: ResolvedElement): Envelope | null => {
   switch (element.elementType) {
     case "wall":
@@ -80,6 +80,13 @@ export const getEnvelope = memoizeByIdentity((element: ResolvedElement): Envelop
     }
     case "opening":
       return envelopMesh(element);
+    case "importedAsset": {
+      if (element.content.kind !== "model") return null;
+      const { bounds } = element.content.model;
+      const baseOffset = createTranslation([0, 0, bounds.min[2]]);
+      const frame = multiplyMatrices4(getAssetMatrix(element), baseOffset);
+      return envelopExtrusion(frame, getFootprint(bounds), bounds.max[2] - bounds.min[2]);
+    }
     default:
       return null;
   }

@@ -1,22 +1,17 @@
 import { getBounds, getBoundsCorners, mergeBounds, transformBounds } from "@/geometry/bounds";
 import { getBounds3Corners } from "@/geometry/bounds3";
 import { transformPoints2 } from "@/geometry/matrix2";
-import { multiplyMatrices4 } from "@/geometry/matrix4";
 import { toPlanePoint } from "@/geometry/plane";
-import { toClosedPolylines } from "@/geometry/polygon";
 import { createRectangle } from "@/geometry/shapes";
 import { PLACEHOLDER_COLOR } from "@/meshes/asset-mesh";
 import { getElementMesh } from "@/meshes/element-mesh";
 import type { ParsedDrawing } from "@/model/parsed-drawing";
-import type { ParsedModel } from "@/model/parsed-model";
 import { getAssetMatrix, getLayerVisibility, type ResolvedAsset } from "@/model/resolved-elements";
 import type { ReferenceImage } from "@/model/schemas/elements";
 
 import { getFramePlacement } from "../drawing-view";
-import { getModelSection } from "../section/model-section";
-import { getSurfaceOutlines } from "../section/surface-outlines";
-import { getMaxKeptZ, getViewMatrix } from "../section/view-space";
 import type { DrawingView, ElementDrawing, ShapeItem } from "../types";
+import { buildModelDrawing } from "./model-drawing";
 
 function buildImportedDrawing(
   asset: ResolvedAsset,
@@ -39,36 +34,6 @@ function buildImportedDrawing(
     bounds: transformBounds(matrix, bounds),
     items: [{ kind: "imported-drawing", drawing, layerVisibility, matrix, isFaint: isBehindPlane }],
     isRegionBoundary: !isBehindPlane,
-  };
-}
-
-/** A model too detailed for hidden-line removal shows the convex hull of each of its meshes. */
-function buildModelDrawing(
-  asset: ResolvedAsset,
-  model: ParsedModel,
-  view: DrawingView,
-): ElementDrawing {
-  const viewMatrix = multiplyMatrices4(getViewMatrix(view.plane), getAssetMatrix(asset));
-  const { hulls, farthestZ, nearestZ } = getSurfaceOutlines(model, viewMatrix, view.cutDistance);
-  const areas = hulls.map((boundary) => ({ boundary, holes: [] }));
-  const section = getModelSection(model, viewMatrix, view.cutDistance);
-  const cutPolygons = section?.cutPolygons ?? [];
-  const outlines = section
-    ? section.visibleEdges.concat(cutPolygons.flatMap(toClosedPolylines))
-    : areas.flatMap(toClosedPolylines);
-  const symbol = { kind: "shape", pass: "symbol" } as const;
-  return {
-    element: asset,
-    bounds: getBounds(hulls.concat(outlines.map((outline) => outline.points)).flat()),
-    items: [
-      { ...symbol, polygons: areas, fill: "paper", fillOpacity: 0.85 },
-      { ...symbol, polygons: cutPolygons, fill: "muted", fillOpacity: 0.45 },
-      { ...symbol, polylines: outlines, stroke: "muted", strokeWidth: 1 },
-    ],
-    outlines,
-    areas,
-    // A cut model, such as a room scan, goes under the furniture that stands in it.
-    stackingOrder: nearestZ > getMaxKeptZ(view.cutDistance) ? farthestZ : nearestZ,
   };
 }
 

@@ -31,6 +31,8 @@ export interface MeshProjection {
   /** The greatest z of `frontTriangles`, or Infinity when the mesh is cut. */
   readonly nearestZ: number;
   readonly cutDistance: number;
+  /** True when `edges` already lack the parts that the mesh's own faces hide. */
+  readonly isSelfOcclusionResolved?: boolean;
 }
 
 /** The output so far. */

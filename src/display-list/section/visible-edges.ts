@@ -3,7 +3,7 @@ import type { Interval } from "@/geometry/interval";
 import { getSegmentBounds } from "@/geometry/segment";
 import { chainSegments } from "@/geometry/segment-chaining";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
-import type { Point2, Polyline, Segment } from "@/geometry/types";
+import type { Point2, Polyline } from "@/geometry/types";
 import {
   addScaledVector,
   getDirection,
@@ -134,26 +134,33 @@ function findVisibleIntervals(
  * outline. `occluders` are the projections whose bounds overlap it, for the same plane and cut.
  * `extraEdges` are further lines on its surface.
  */
-export function findVisibleEdges(
+export function findVisibleParts(
   projection: MeshProjection,
   occluders: readonly MeshProjection[],
   extraEdges: readonly ProjectedEdge[] = [],
-): Polyline[] {
+): ProjectedEdge[] {
   // A hidden edge needs no further test, so the cheapest occluders come first: a wall before the
   // sofa behind it, and of equal ones the mesh itself, which hides most of its own back edges.
-  const orderedOccluders = [projection]
+  const orderedOccluders = (projection.isSelfOcclusionResolved ? [] : [projection])
     .concat(occluders.filter((other) => other !== projection))
     .sort((a, b) => a.frontTriangles.length - b.frontTriangles.length);
 
-  const visibleParts: Segment[] = [];
+  const visibleParts: ProjectedEdge[] = [];
   for (const edge of projection.edges.concat(extraEdges)) {
-    const { start, end } = edge;
+    const { start, end, startZ, endZ } = edge;
     for (const interval of findVisibleIntervals(edge, projection, orderedOccluders)) {
       visibleParts.push({
         start: interpolatePoints(start, end, interval[0]),
         end: interval[1] === 1 ? end : interpolatePoints(start, end, interval[1]),
+        startZ: startZ + (endZ - startZ) * interval[0],
+        endZ: startZ + (endZ - startZ) * interval[1],
       });
     }
   }
-  return chainSegments(visibleParts);
+  return visibleParts;
+}
+
+/** Returns the result of `findVisibleParts`, joined into polylines. */
+export function findVisibleEdges(...parameters: Parameters<typeof findVisibleParts>): Polyline[] {
+  return chainSegments(findVisibleParts(...parameters));
 }
