@@ -6,7 +6,7 @@ export interface MediumLimits {
   readonly stepsPerPoint: number;
   /** Smaller detail is dropped. */
   readonly minFeatureSize: number;
-  /** A vertex is dropped when that moves its line by no more than this. */
+  /** A vertex is dropped when that moves its line by no more than this. 0 keeps every vertex. */
   readonly maxDeviation: number;
   /** A denser hatch becomes a tint. */
   readonly minHatchSpacing: number;
@@ -23,7 +23,8 @@ export interface MediumLimits {
 const SCREEN_LIMITS: MediumLimits = {
   stepsPerPoint: 10,
   minFeatureSize: 0.5,
-  maxDeviation: 0.1,
+  // After `minFeatureSize`, so few vertices qualify that the search costs more than it saves.
+  maxDeviation: 0,
   minHatchSpacing: 2.5,
   minFontSize: 3.5,
   annotationFontSize: 12,

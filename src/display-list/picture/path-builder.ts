@@ -50,6 +50,7 @@ export class PathBuilder {
   }
 
   lineTo(x: number, y: number): void {
+    if (this.maxDeviation === 0) return this.writeCommand("L", x, y);
     if (this.hasPendingVertex) {
       this.deviation += this.measureDeviation(x, y);
       if (this.deviation > this.maxDeviation) this.writePendingVertex();

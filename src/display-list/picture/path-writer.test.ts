@@ -57,7 +57,7 @@ test("a densely sampled circle on paper keeps few vertices, and stays within 0.0
 });
 
 test("a line that doubles back keeps its tip", () => {
-  const writer = createWriter();
+  const writer = createWriter("paper");
 
   writer.addPolyline({ points: toPoints(0, 0, 50, 0, 20, 0), closed: false });
 
