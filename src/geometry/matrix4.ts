@@ -6,6 +6,7 @@ import {
   getDotProduct3,
   scaleVector3,
   subtractVectors3,
+  WORLD_ORIGIN,
   X_AXIS,
   Y_AXIS,
   Z_AXIS,
@@ -32,6 +33,15 @@ export function getMatrixColumn(matrix: Matrix4, columnIndex: 0 | 1 | 2 | 3): Po
 
 export function createTranslation(offset: Point3): Matrix4 {
   return createBasisMatrix(X_AXIS, Y_AXIS, Z_AXIS, offset);
+}
+
+export function removeTranslation(matrix: Matrix4): Matrix4 {
+  return createBasisMatrix(
+    getMatrixColumn(matrix, 0),
+    getMatrixColumn(matrix, 1),
+    getMatrixColumn(matrix, 2),
+    WORLD_ORIGIN,
+  );
 }
 
 /** Builds the matrix of the linear function `mapVector`, applied about `pivot`. */

@@ -1,7 +1,7 @@
 import { EMPTY_BOUNDS3, getPositionBounds, mergeBounds3 } from "@/geometry/bounds3";
-import { createBasisMatrix, getMatrixColumn } from "@/geometry/matrix4";
+import { getFrameOrigin } from "@/geometry/frame";
+import { removeTranslation } from "@/geometry/matrix4";
 import type { Matrix4 } from "@/geometry/types";
-import { WORLD_ORIGIN } from "@/geometry/vector3";
 import { areItemsIdentical, memoizeByIdentity } from "@/model/identity-cache";
 
 import { type SurfacePart, writeSurfaces } from "./extrusion/surface-writer";
@@ -41,13 +41,8 @@ function orientShellMesh(matrix: Matrix4, shell: ShellMesh): ElementMesh {
 
 /** Results for one `shell` share their arrays when their matrices differ only in translation. */
 export function transformShellMesh(matrix: Matrix4, shell: ShellMesh): ElementMesh {
-  const linearMatrix = createBasisMatrix(
-    getMatrixColumn(matrix, 0),
-    getMatrixColumn(matrix, 1),
-    getMatrixColumn(matrix, 2),
-    WORLD_ORIGIN,
-  );
-  return translateShellMesh(orientShellMesh(linearMatrix, shell), getMatrixColumn(matrix, 3));
+  const orientedMesh = orientShellMesh(removeTranslation(matrix), shell);
+  return translateShellMesh(orientedMesh, getFrameOrigin(matrix));
 }
 
 function createCopyPart(surface: Surface): SurfacePart {

@@ -1,7 +1,7 @@
 import { getFrameOrigin } from "@/geometry/frame";
-import { createTranslation, multiplyMatrices4 } from "@/geometry/matrix4";
+import { removeTranslation } from "@/geometry/matrix4";
 import type { Matrix4 } from "@/geometry/types";
-import { scaleVector3, WORLD_ORIGIN } from "@/geometry/vector3";
+import { WORLD_ORIGIN } from "@/geometry/vector3";
 import { memoizeByIdentity } from "@/model/identity-cache";
 import type { ParsedModel } from "@/model/parsed-model";
 
@@ -10,10 +10,6 @@ import { transformTriangleMesh } from "./mesh-transform";
 import { translateShellMesh } from "./mesh-translation";
 import { projectBoxUvs } from "./texture-coordinates";
 import type { ElementMesh, Surface } from "./types";
-
-export function removeTranslation(matrix: Matrix4): Matrix4 {
-  return multiplyMatrices4(createTranslation(scaleVector3(getFrameOrigin(matrix), -1)), matrix);
-}
 
 /** A result is as large as its model, so only the last one is kept. A move or a copy reuses it. */
 const getOrientedMesh = memoizeByIdentity(

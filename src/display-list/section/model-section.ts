@@ -6,13 +6,13 @@ import {
   transformPolygon,
   transformPolylines,
 } from "@/geometry/matrix2";
-import { getMatrixColumn } from "@/geometry/matrix4";
+import { getMatrixColumn, removeTranslation } from "@/geometry/matrix4";
 import { GROUND_PLANE } from "@/geometry/plane";
 import { chainSegments } from "@/geometry/segment-chaining";
 import type { Matrix4, Polygon, Polyline } from "@/geometry/types";
 import { findCreaseEdges } from "@/meshes/crease-edges";
 import { transformPositions } from "@/meshes/mesh-transform";
-import { buildModelMesh, removeTranslation } from "@/meshes/model-mesh";
+import { buildModelMesh } from "@/meshes/model-mesh";
 import { memoizeByIdentity } from "@/model/identity-cache";
 import { memoizeByValue } from "@/model/memoize-by-value";
 import type { ParsedModel } from "@/model/parsed-model";
