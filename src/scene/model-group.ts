@@ -1,17 +1,11 @@
-import { Group, type Mesh, type Plane, type Material as ThreeMaterial } from "three";
-import { LineMaterial } from "three/examples/jsm/lines/LineMaterial.js";
+import { Group, type Mesh } from "three";
 import type { LineSegments2 } from "three/examples/jsm/lines/LineSegments2.js";
 
-import { resolvePaint } from "@/display-list/picture/palette";
-import type { Palette } from "@/display-list/picture/types";
 import type { Bounds3 } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";
 import type { Surface, Underlay } from "@/meshes/types";
 import { areItemsIdentical, diffCollections } from "@/model/identity-cache";
-import { getLayer } from "@/model/layers";
-import { DEFAULT_MATERIAL, getMaterial } from "@/model/materials";
 import type { ElementCollections, ResolvedElement } from "@/model/resolved-elements";
-import type { Project } from "@/model/schemas/project";
 
 import { BatchSet } from "./batches/batch-set";
 import { InstanceBatch } from "./batches/instance-batch";
@@ -25,19 +19,10 @@ import {
   getLineKey,
   getLineParts,
   getSurfaceKey,
-  getSurfaceVariant,
+  getUnderlayKey,
   type LinePart,
-  type LineRole,
 } from "./model-parts";
-
-interface ModelStyle {
-  readonly project: Pick<Project, "materials" | "layers">;
-  readonly palette: Palette;
-  /** Underlays show together with the `drawing` role. */
-  readonly visibleLineRoles: readonly LineRole[];
-  readonly clippingPlanes: Plane[];
-  readonly hasCeilingShadows: boolean;
-}
+import { type ModelStyle, ModelStyler } from "./model-styler";
 
 /** Copies of one surface are merged up to this many vertices. More are worth a draw call. */
 const MAX_MERGED_COPY_VERTEX_COUNT = 2000;
@@ -53,7 +38,7 @@ export class ModelGroup {
   private readonly mergedVertexCounts = new WeakMap<Float64Array, number>();
   /** Kept together, so that the shadow pass changes its shader only once for them. */
   private readonly instanceGroup = new Group();
-  private readonly lineMaterials = new Map<string, LineMaterial>();
+  private readonly styler: ModelStyler;
 
   private readonly surfaces = new BatchSet<Surface, Mesh>(this.group, {
     getKey: getSurfaceKey,
@@ -74,12 +59,13 @@ export class ModelGroup {
   });
 
   private readonly underlays = new BatchSet<Underlay, Mesh>(this.group, {
-    getKey: ({ storedPath, opacity }) => `${storedPath} ${opacity}`,
+    getKey: getUnderlayKey,
     getVertexCount,
     createBatch: () => new TriangleBatch(),
   });
 
   constructor(private readonly materialCache: MaterialCache) {
+    this.styler = new ModelStyler(materialCache);
     this.group.add(this.instanceGroup);
   }
 
@@ -101,7 +87,7 @@ export class ModelGroup {
 
   dispose(): void {
     this.setCollections([]);
-    this.disposeUnusedMaterials(new Set());
+    this.styler.disposeUnusedMaterials();
   }
 
   /** Returns true when it added or removed an object. */
@@ -157,75 +143,14 @@ export class ModelGroup {
   }
 
   private applyStyle(style: ModelStyle): void {
+    const { styler } = this;
     this.materialCache.setClippingPlanes(style.clippingPlanes);
-    const usedMaterials = new Set<ThreeMaterial>();
-    const styleSurfaces = (object: Mesh, surface: Surface) => {
-      const material = this.getSurfaceMaterial(surface, style);
-      object.material = material;
-      const isShadowCaster = surface.isOneSided ? style.hasCeilingShadows : !surface.isDecal;
-      object.receiveShadow = true;
-      object.castShadow = isShadowCaster && !material.transparent;
-      usedMaterials.add(material);
-    };
-    this.surfaces.visitObjects(styleSurfaces);
-    this.instances.visitObjects(styleSurfaces);
-    this.underlays.visitObjects((object, { storedPath, opacity }) => {
-      const id = `${storedPath} ${opacity}`;
-      const material = {
-        ...DEFAULT_MATERIAL,
-        id,
-        baseColor: "#FFFFFF",
-        texturePath: storedPath,
-        uvScale: 1,
-        opacity,
-      };
-      object.material = this.materialCache.getProjectMaterial(material, "solid");
-      object.visible = style.visibleLineRoles.includes("drawing");
-      usedMaterials.add(object.material);
-    });
-    this.lines.visitObjects((object, part) => {
-      object.material = this.getLineMaterial(part, style);
-      object.material.clippingPlanes = style.clippingPlanes;
-      object.visible = style.visibleLineRoles.includes(part.role);
-      usedMaterials.add(object.material);
-    });
-    this.disposeUnusedMaterials(usedMaterials);
-  }
-
-  private getSurfaceMaterial(surface: Surface, { project }: ModelStyle): ThreeMaterial {
-    const { finish } = surface;
-    const variant = getSurfaceVariant(surface);
-    switch (finish.kind) {
-      case "material":
-        return this.materialCache.getProjectMaterial(
-          getMaterial(project.materials, finish.materialId),
-          variant,
-        );
-      case "imported":
-        return this.materialCache.getImportedMaterial(finish.material);
-      case "color":
-        return this.materialCache.getColorMaterial(variant);
-    }
-  }
-
-  private getLineMaterial(part: LinePart, { project, palette }: ModelStyle): LineMaterial {
-    const layerColor = getLayer(project, part.layerId).color;
-    const color =
-      part.role === "drawing" ? resolvePaint(part.color, layerColor, palette) : part.color;
-    const depthWrite = part.role !== "hatch";
-    const key = `${color} ${part.width} ${depthWrite}`;
-    const material =
-      this.lineMaterials.get(key) ?? new LineMaterial({ color, linewidth: part.width, depthWrite });
-    this.lineMaterials.set(key, material);
-    return material;
-  }
-
-  private disposeUnusedMaterials(usedMaterials: ReadonlySet<ThreeMaterial>): void {
-    this.materialCache.disposeUnused(usedMaterials);
-    for (const [key, material] of this.lineMaterials) {
-      if (usedMaterials.has(material)) continue;
-      material.dispose();
-      this.lineMaterials.delete(key);
-    }
+    this.surfaces.visitObjects((object, surface) => styler.styleSurface(object, surface, style));
+    this.instances.visitObjects((object, surface) => styler.styleSurface(object, surface, style));
+    this.underlays.visitObjects((object, underlay) =>
+      styler.styleUnderlay(object, underlay, style),
+    );
+    this.lines.visitObjects((object, part) => styler.styleLines(object, part, style));
+    styler.disposeUnusedMaterials();
   }
 }

@@ -1,6 +1,6 @@
 import { WORLD_ORIGIN } from "@/geometry/vector3";
 import { getEdgeSource, getPositionSource } from "@/meshes/mesh-translation";
-import type { ElementMesh, LineSet, Surface, TranslatedPositions } from "@/meshes/types";
+import type { ElementMesh, LineSet, Surface, TranslatedPositions, Underlay } from "@/meshes/types";
 import { memoizeByIdentity } from "@/model/identity-cache";
 
 import { LineBatch } from "./batches/line-batch";
@@ -53,6 +53,10 @@ export function getInstanceKey(surface: Surface): string {
 export function getLineKey(part: LinePart): string {
   const { role, color, layerId, width } = part;
   return `${role},${color === "layer" ? layerId : color},${width},${getCellKey(part)}`;
+}
+
+export function getUnderlayKey({ storedPath, opacity }: Underlay): string {
+  return `${storedPath} ${opacity}`;
 }
 
 export function getLineParts(mesh: ElementMesh, layerId: string): LinePart[] {
