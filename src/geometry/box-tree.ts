@@ -11,10 +11,10 @@ export interface Box<Item> extends Bounds {
   readonly bounds: Bounds3;
 }
 
-// A cone is searched in pieces, because the plan bounds of a long diagonal hold most of the plan.
+// A cone is searched in steps, because the plan bounds of a long diagonal hold most of the plan.
 /** In metres, in plan. */
-const MIN_PIECE_LENGTH = 5;
-const MAX_PIECE_COUNT = 32;
+const MIN_STEP_LENGTH = 5;
+const MAX_STEP_COUNT = 32;
 
 export function createBox<Item>(item: Item, bounds: Bounds3): Box<Item> {
   const { min, max } = bounds;
@@ -29,12 +29,12 @@ export class BoxTree<Item> {
 
   addBoxes(boxes: readonly Box<Item>[]): void {
     this.tree.load(boxes);
-    for (const box of boxes) this.changeCounts(box, 1);
+    for (const box of boxes) this.updateZCounts(box, 1);
   }
 
   removeBox(box: Box<Item>): void {
     this.tree.remove(box);
-    this.changeCounts(box, -1);
+    this.updateZCounts(box, -1);
   }
 
   getBounds(): Bounds3 {
@@ -55,17 +55,17 @@ export class BoxTree<Item> {
     const { origin, direction, radius = 0, slope = 0 } = cone;
     const length = interval[1] - interval[0];
     const planLength = length * Math.hypot(direction[0], direction[1]);
-    const pieceLength = Math.max(MIN_PIECE_LENGTH, 2 * (radius + interval[1] * slope));
-    const pieceCount = clampNumber(Math.ceil(planLength / pieceLength), 1, MAX_PIECE_COUNT);
+    const stepLength = Math.max(MIN_STEP_LENGTH, 2 * (radius + interval[1] * slope));
+    const stepCount = clampNumber(Math.ceil(planLength / stepLength), 1, MAX_STEP_COUNT);
     const getPlanPoint = (distance: number): Point2 => [
       origin[0] + direction[0] * distance,
       origin[1] + direction[1] * distance,
     ];
 
     const items = new Set<Item>();
-    for (let index = 0; index < pieceCount; index++) {
-      const start = interval[0] + (length * index) / pieceCount;
-      const end = start + length / pieceCount;
+    for (let index = 0; index < stepCount; index++) {
+      const start = interval[0] + (length * index) / stepCount;
+      const end = start + length / stepCount;
       const axisBounds = getBounds([getPlanPoint(start), getPlanPoint(end)]);
       const margin = radius + end * slope + POINT_TOLERANCE;
       for (const box of this.tree.search(expandBounds(axisBounds, margin))) {
@@ -75,9 +75,9 @@ export class BoxTree<Item> {
     return Array.from(items);
   }
 
-  private changeCounts({ bounds }: Box<Item>, change: number): void {
+  private updateZCounts({ bounds }: Box<Item>, increment: number): void {
     for (const z of [bounds.min[2], bounds.max[2]]) {
-      const count = (this.countsByZ.get(z) ?? 0) + change;
+      const count = (this.countsByZ.get(z) ?? 0) + increment;
       if (count > 0) this.countsByZ.set(z, count);
       else this.countsByZ.delete(z);
     }

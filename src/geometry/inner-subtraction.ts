@@ -35,8 +35,8 @@ function findContainingSide(outline: readonly Side[], side: Side): number {
   return -1;
 }
 
-/** Leads `side` around the contour of each of `overlaps`, which lie on it and run against it. */
-function divertSide({ start, end }: Side, overlaps: Side[]): void {
+/** Links the contour of each of `overlaps` into `side`. They lie on it in the opposite direction. */
+function spliceOverlaps({ start, end }: Side, overlaps: Side[]): void {
   const measureOverlap = (overlap: Side) => getDistance(start.point, overlap.end.point);
   let vertex = start;
   for (const overlap of overlaps.sort((a, b) => measureOverlap(a) - measureOverlap(b))) {
@@ -80,7 +80,7 @@ export function subtractInnerContours(polygon: Polygon, contours: readonly Conto
     }
     if (!touchesOutline) loops.push(hole);
   }
-  overlapsBySide.forEach((overlaps, index) => divertSide(outline[index], overlaps));
+  overlapsBySide.forEach((overlaps, index) => spliceOverlaps(outline[index], overlaps));
 
   for (const { start } of outline.concat(overlapsBySide.flat())) {
     const loop = start.next && extractLoop(start);

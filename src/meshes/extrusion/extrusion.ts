@@ -253,7 +253,7 @@ export function buildExtrusion(extrusion: Extrusion): ElementMesh {
   for (const cut of build.cuts) addReveals(build, cut);
 
   const edges = flattenEdgePaths(build.edgePaths);
-  // Without cuts, the outer ring alone gives the bounds.
+  // Without cuts, the outer ring alone gives the bounds, from far fewer points than `edges`.
   const { bottomPoints, topPoints } = build.strips[0];
   return {
     surfaces: writeSurfaces(build.parts),

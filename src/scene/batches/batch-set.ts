@@ -43,7 +43,7 @@ export class BatchSet<Part, Item extends Mesh> {
   /** `bounds` contains `part`. Returns the function that removes it. */
   addPart(part: Part, bounds: Bounds3, decalLevel = 0): () => void {
     const vertexCount = this.options.getVertexCount(part);
-    const entry = this.getEntryWithRoom(part, vertexCount, decalLevel);
+    const entry = this.getEntryWithCapacity(part, vertexCount, decalLevel);
     entry.parts.push(part);
     entry.vertexCount += vertexCount;
     extendBounds3(entry.bounds, bounds);
@@ -79,15 +79,15 @@ export class BatchSet<Part, Item extends Mesh> {
     }
   }
 
-  private getEntryWithRoom(part: Part, vertexCount: number, decalLevel: number) {
+  private getEntryWithCapacity(part: Part, vertexCount: number, decalLevel: number) {
     const key = `${this.options.getKey(part)} ${decalLevel}`;
     const entries = this.entriesByKey.get(key) ?? [];
-    // The newest batch is the likeliest to have room.
+    // The newest batch is the likeliest to have capacity.
     for (let index = entries.length - 1; index >= 0; index--) {
       const entry = entries[index];
-      const hasRoom =
+      const hasCapacity =
         entry.parts.length < MAX_PART_COUNT && entry.vertexCount + vertexCount <= MAX_VERTEX_COUNT;
-      if (hasRoom) return entry;
+      if (hasCapacity) return entry;
     }
     const entry: BatchEntry<Part, Item> = {
       key,

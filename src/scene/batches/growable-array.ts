@@ -17,7 +17,7 @@ export class GrowableArray<Values extends Float32Array | Uint32Array> {
     return new this.ArrayType(this.values.buffer, 0, this.length);
   }
 
-  /** Makes room for `count` more values, which can replace `values`. */
+  /** Reserves capacity for `count` more values, which can replace `values`. */
   reserveCapacity(count: number): void {
     const { values, length } = this;
     if (length + count <= values.length) return;

@@ -12,7 +12,7 @@ class PresetBoundsGeometry extends LineSegmentsGeometry {
   override computeBoundingSphere(): void {}
 }
 
-function getLength(part: TranslatedPositions): number {
+function getCoordinateCount(part: TranslatedPositions): number {
   return part.positions.length;
 }
 
@@ -28,8 +28,8 @@ export class LineBatch {
   /** Costs only what differs when the remaining parts keep their order and new ones come last. */
   setParts(parts: readonly TranslatedPositions[], bounds: Bounds3): void {
     const { positions } = this;
-    const addedParts = positions.retainParts(this.parts, parts, getLength);
-    positions.reserveCapacity(addedParts.reduce((sum, part) => sum + getLength(part), 0));
+    const addedParts = positions.retainParts(this.parts, parts, getCoordinateCount);
+    positions.reserveCapacity(addedParts.reduce((sum, part) => sum + getCoordinateCount(part), 0));
     for (const part of addedParts) positions.appendPositions(part);
     this.parts = parts;
 

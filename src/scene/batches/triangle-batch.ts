@@ -8,7 +8,7 @@ import { memoizeByValue } from "@/model/memoize-by-value";
 import { GrowableArray } from "./growable-array";
 import { PositionArray } from "./position-array";
 
-/** Either every mesh of a batch has a `color` finish, which becomes vertex colours, or none has. */
+/** A `color` finish becomes vertex colours, which are valid only if every mesh has such a finish. */
 type BatchMesh = TriangleMesh & { readonly finish?: Finish };
 
 const parseColor = memoizeByValue((color: string) => new Color(color));

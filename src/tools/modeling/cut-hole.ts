@@ -29,7 +29,7 @@ function getDistanceFromPlane(solid: Solid, plane: Plane): number {
 }
 
 /** Returns the solids that may lie behind `contour` or in front of it. */
-function findSolidsInLine(context: ToolContext, plane: Plane, contour: Contour) {
+function findSolidsAlongNormal(context: ToolContext, plane: Plane, contour: Contour) {
   const bounds = getBounds(contour);
   const origin = toWorldPoint(plane, getBoundsCenter(bounds));
   const radius = getLength(getBoundsSize(bounds)) / 2;
@@ -43,7 +43,7 @@ function findSolidsInLine(context: ToolContext, plane: Plane, contour: Contour) 
 /** Of the solids that `contour` overlaps, prefers a selected one, then the nearest. */
 function findHoleTarget(context: ToolContext, plane: Plane, contour: Contour) {
   const selectedElements = context.getSelectedElements();
-  const targets = findSolidsInLine(context, plane, contour)
+  const targets = findSolidsAlongNormal(context, plane, contour)
     .filter((solid) => isSelectable(context, solid) && isFrameParallel(getSolidFrame(solid), plane))
     .map((solid) => {
       const matrix = invertMatrix2(getProjectionMatrix(getSolidFrame(solid), plane));
