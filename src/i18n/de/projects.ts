@@ -25,7 +25,7 @@ export const projects = {
   empty: {
     title: "Noch keine Projekte",
     description:
-      "Machen Sie aus einem Plan ein 3D-Modell\noder öffnen Sie ein Paket aus Ihrem Team.",
+      "Machen Sie aus einem Plan ein 3D-Modell oder öffnen Sie ein Paket aus Ihrem Team.",
   },
   noMatch: {
     title: "Keine passenden Projekte",

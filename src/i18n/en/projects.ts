@@ -22,7 +22,7 @@ export const projects = {
   search: { open: "Search", field: "Search projects", clear: "Clear search" },
   empty: {
     title: "No projects yet",
-    description: "Draw a plan and raise it into 3D,\nor open a package from a colleague.",
+    description: "Draw a plan and raise it into 3D, or open a package from a colleague.",
   },
   noMatch: {
     title: "No matching projects",

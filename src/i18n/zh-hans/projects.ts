@@ -24,7 +24,7 @@ export const projects = {
   search: { open: "搜索", field: "搜索项目", clear: "清除搜索" },
   empty: {
     title: "还没有项目",
-    description: "绘制平面图并拉伸为三维模型，\n或打开同事发来的项目包。",
+    description: "绘制平面图并拉伸为三维模型，或打开同事发来的项目包。",
   },
   noMatch: {
     title: "没有匹配的项目",
