@@ -43,11 +43,10 @@ test("a setting survives a reload", async ({ page }) => {
 });
 
 test("a sheet that scrolls keeps its main action on screen", async ({ page }) => {
-  const editor = await EditorPage.attach(page);
   await page.setViewportSize({ width: 844, height: 390 });
   await page.goto("/");
 
-  await editor.tapControls("New");
+  await getButton(page, "New").tap();
 
-  await expect(editor.getControl("Create project")).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, "Create project")).toBeInViewport({ ratio: 1 });
 });
