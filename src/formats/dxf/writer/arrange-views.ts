@@ -2,11 +2,10 @@ import type { DisplayItem } from "@/display-list/types";
 import type { DrawingLabels } from "@/formats/export-source";
 import { getBoundsCenter, mergeBounds, transformBounds } from "@/geometry/bounds";
 import { composeMatrix2 } from "@/geometry/matrix2";
-import { getPlaneOffset } from "@/geometry/plane";
 import type { Bounds, Point2 } from "@/geometry/types";
 import { CAP_HEIGHT_RATIO, estimateTextWidth } from "@/model/label";
 
-import type { DxfView } from "./build-views";
+import { type DxfView, isPlan } from "./build-views";
 
 // As multiples of the font size of dimensions.
 const TITLE_FONT_SIZE = 1.6;
@@ -16,10 +15,6 @@ const VIEW_GAP = 10;
 export interface PlacedView extends DxfView {
   /** From the view's coordinates to the file's. */
   readonly offset: Point2;
-}
-
-function isPlan(view: DxfView): boolean {
-  return view.plane.kind === "ground";
 }
 
 /** Adds `title` above the view, on the layer of its first item. */
@@ -37,33 +32,21 @@ function addTitle({ plane, bounds, items }: DxfView, title: string, fontSize: nu
   };
 }
 
-/** Moves the plan that is nearest to the ground to the front. */
-function orderViews(views: readonly DxfView[]): DxfView[] {
-  const getGroundDistance = (view: DxfView) => Math.abs(getPlaneOffset(view.plane));
-  const plans = views.filter(isPlan).sort((a, b) => getGroundDistance(a) - getGroundDistance(b));
-  const firstView = plans[0] ?? views[0];
-  return [firstView, ...views.filter((view) => view !== firstView)];
-}
-
-/**
- * The plan nearest to the ground keeps its coordinates. The other plans and then the elevations
- * follow to the right, moved by whole metres. Every view but an only plan gets a title.
- */
+/** The plan keeps its coordinates. Elevations follow to the right, titled and moved by whole metres. */
 export function arrangeViews(
   views: readonly DxfView[],
   fontSize: number,
   labels: DrawingLabels,
 ): { placedViews: PlacedView[]; bounds: Bounds } {
-  const hasOnePlan = views.filter(isPlan).length === 1;
-  const [firstView, ...otherViews] = orderViews(views).map((view) =>
-    hasOnePlan && isPlan(view) ? view : addTitle(view, labels.getPlaneTitle(view.plane), fontSize),
+  const [firstView, ...otherViews] = views.map((view) =>
+    isPlan(view) ? view : addTitle(view, labels.getPlaneTitle(view.plane), fontSize),
   );
   const elevationY = isPlan(firstView) ? Math.round(firstView.bounds.minY) : 0;
   const placedViews: PlacedView[] = [{ ...firstView, offset: [0, 0] }];
   let bounds = firstView.bounds;
   for (const view of otherViews) {
     const x = Math.ceil(bounds.maxX + VIEW_GAP * fontSize - view.bounds.minX);
-    const offset: Point2 = [x, isPlan(view) ? 0 : elevationY];
+    const offset: Point2 = [x, elevationY];
     placedViews.push({ ...view, offset });
     bounds = mergeBounds(bounds, transformBounds(composeMatrix2(offset), view.bounds));
   }

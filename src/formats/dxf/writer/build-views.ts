@@ -8,7 +8,7 @@ import {
 import { mapTasks, type PausableTask, scaleProgress } from "@/formats/time-slices";
 import { EMPTY_BOUNDS, mergeBounds } from "@/geometry/bounds";
 import { getFrameOrigin } from "@/geometry/frame";
-import { arePlanesCoincident, createGroundPlane, getPlaneOffset } from "@/geometry/plane";
+import { arePlanesCoincident, createGroundPlane } from "@/geometry/plane";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Bounds, Plane, Polygon } from "@/geometry/types";
 import { getElementMesh } from "@/meshes/element-mesh";
@@ -37,6 +37,10 @@ export interface DxfView {
 interface ViewContent {
   readonly plane: Plane;
   readonly elements: readonly ResolvedElement[];
+}
+
+export function isPlan(view: DxfView): boolean {
+  return view.plane.kind === "ground";
 }
 
 function isLineWork(element: ResolvedElement): element is Stroke | Dimension | Label {
@@ -123,34 +127,21 @@ function* buildView(
   return { plane, bounds, items };
 }
 
-/** Puts a plan a few steps below the next, such as that of a terrace, into that plan. */
-function mergeSplitLevels(views: readonly DxfView[]): DxfView[] {
-  const mergedViews: DxfView[] = [];
-  for (const view of views) {
-    const lowerView = mergedViews.at(-1);
-    const isSplitLevel =
-      lowerView &&
-      view.plane.kind === "ground" &&
-      getPlaneOffset(view.plane) - getPlaneOffset(lowerView.plane) <= PLAN_CUT_HEIGHT;
-    if (isSplitLevel) {
-      mergedViews[mergedViews.length - 1] = {
-        plane: view.plane,
-        bounds: mergeBounds(lowerView.bounds, view.bounds),
-        items: lowerView.items.concat(view.items),
-      };
-    } else {
-      mergedViews.push(view);
-    }
-  }
-  return mergedViews;
+function mergeViews(first: DxfView, second: DxfView): DxfView {
+  return {
+    plane: first.plane,
+    bounds: mergeBounds(first.bounds, second.bounds),
+    items: first.items.concat(second.items),
+  };
 }
 
-/** Returns the plans from the lowest, then the elevations. None is empty. */
+/** Returns one plan of all storeys, then the elevations. None is empty. */
 export function* buildViews(
   elements: readonly ResolvedElement[],
   layers: readonly Layer[],
 ): PausableTask<DxfView[]> {
   const contents = [...getPlanContents(elements), ...getElevationContents(elements)];
   const views = yield* mapTasks(contents, (content) => buildView(content, layers));
-  return mergeSplitLevels(views.filter((view) => view.items.length > 0));
+  const plan = views.filter(isPlan).reduce(mergeViews);
+  return [plan, ...views.filter((view) => !isPlan(view))].filter((view) => view.items.length > 0);
 }
