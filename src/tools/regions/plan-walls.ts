@@ -1,6 +1,6 @@
 import { findOutlineSegments } from "@/display-list/line-work";
 import type { ElementDrawing } from "@/display-list/types";
-import { containsBounds, expandBounds } from "@/geometry/bounds";
+import { containsBounds, expandBounds, getBoundsSize } from "@/geometry/bounds";
 import type { Circle } from "@/geometry/circle";
 import { getSegmentBounds } from "@/geometry/segment";
 import { findSwingCircles, getDoorways } from "@/geometry/strips/doorways";
@@ -20,7 +20,7 @@ export interface PlanWalls {
   readonly strips: readonly Strip[];
   readonly doorways: readonly Strip[];
   readonly swingCircles: readonly Circle[];
-  /** True when that part is the whole plan. */
+  /** True when a larger part would add nothing: this one is the whole plan, or is too dense. */
   readonly isComplete: boolean;
 }
 
@@ -29,6 +29,9 @@ const SWING_SEARCH_MARGIN = 0.25;
 
 /** A plan with no more wall lines than this, such as a house, is read whole and only once. */
 const MAX_SMALL_PLAN_SEGMENT_COUNT = 1000;
+
+/** Per square metre. Denser lines are hatching or in the wrong unit, and pairing them is quadratic. */
+const MAX_WALL_LINE_DENSITY = 4;
 
 export function isImportedDrawing({ items }: ElementDrawing): boolean {
   return items[0]?.kind === "imported-drawing";
@@ -73,13 +76,18 @@ function readWalls(drawing: ElementDrawing, bounds: Bounds): PlanWalls {
   const lines = findOutlineSegments(getWallDrawing(drawing), bounds).filter(
     ({ isStraight }) => isStraight,
   );
-  const strips = lines.length > MAX_WALL_LAYER_SEGMENT_COUNT ? [] : findWallStrips(lines);
+  const [width, height] = getBoundsSize(bounds);
+  const isWholePlan = containsBounds(bounds, drawing.bounds);
+  const isTooDense =
+    lines.length > MAX_WALL_LAYER_SEGMENT_COUNT ||
+    (!isWholePlan && lines.length > MAX_WALL_LINE_DENSITY * width * height);
+  const strips = isTooDense ? [] : findWallStrips(lines);
   const doorways = getDoorways(strips);
   return {
     strips,
     doorways,
     swingCircles: doorways.flatMap((doorway) => findSwings(drawing, doorway)),
-    isComplete: containsBounds(bounds, drawing.bounds),
+    isComplete: isWholePlan || isTooDense,
   };
 }
 
