@@ -3,23 +3,18 @@ import type { ElementDrawing } from "@/display-list/types";
 import { containsBounds, getBounds, getBoundsCenter, isPointInBounds } from "@/geometry/bounds";
 import { getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
 import { getPolygonArea, isPointInPolygon } from "@/geometry/polygon";
-import { getDistanceToSegment, getNearestPointOnSegment } from "@/geometry/segment";
+import { getNearestPointOnSegment } from "@/geometry/segment";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
-import type { Point2, ScreenPoint, Segment } from "@/geometry/types";
+import type { Point2, Segment } from "@/geometry/types";
 import { getScreenDistance, toPoint2 } from "@/geometry/vector2";
-import { readPoint3 } from "@/geometry/vector3";
-import { getElementMesh, getElementWireframe } from "@/meshes/element-mesh";
+import { getElementMesh } from "@/meshes/element-mesh";
 import { intersectRayWithMesh } from "@/meshes/ray-intersection";
 import { getLayer } from "@/model/layers";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
 import type { PointerInput, ToolContext } from "./tool";
-import {
-  getPickingCone,
-  getPlaneBounds,
-  projectPlanePoint,
-  type Viewport,
-} from "./viewport/viewport";
+import { getPickingCone, getPlaneBounds, projectPlanePoint } from "./viewport/viewport";
+import { findNearestEdge, isEdgeBehindFace } from "./wireframe-picking";
 
 /** A tap within this many screen points of a line hits it. */
 export const HIT_TOLERANCE = 14;
@@ -113,25 +108,6 @@ export function findSurfaceHits(context: ToolContext, input: PointerInput) {
     .sort((a, b) => a.rank - b.rank);
 }
 
-function measureWireframeDistance(
-  element: ResolvedElement,
-  point: ScreenPoint,
-  viewport: Viewport,
-) {
-  const wireframe = getElementWireframe(element);
-  let minDistance = Infinity;
-  for (let index = 0; index < wireframe.length / 3; index += 2) {
-    const ends = viewport.toScreenSegment(
-      readPoint3(wireframe, index),
-      readPoint3(wireframe, index + 1),
-    );
-    if (!ends) continue;
-    const segment = { start: toPoint2(ends[0]), end: toPoint2(ends[1]) };
-    minDistance = Math.min(minDistance, getDistanceToSegment(toPoint2(point), segment));
-  }
-  return minDistance;
-}
-
 /** From far away a finger covers whole rooms, so where lines are dense only close ones count. */
 function findElementsByPlaneLines(context: ToolContext, input: PointerInput): ResolvedElement[] {
   let elements = new Set<ResolvedElement>();
@@ -147,18 +123,22 @@ function findElementsByPlaneLines(context: ToolContext, input: PointerInput): Re
 
 function findPerspectiveHits(context: ToolContext, input: PointerInput): ResolvedElement[] {
   const viewport = context.getViewport();
+  const ray = viewport.getRay(input.screenPoint);
+  const surfaceHits = findSurfaceHits(context, input);
   const lineHits = context
     .getMeshIndex()
     .findLineWork(getPickingCone(viewport, input.screenPoint, HIT_TOLERANCE))
     .filter((element) => element.elementType !== "importedAsset")
-    .map((element) => ({
-      element,
-      rank: measureWireframeDistance(element, input.screenPoint, viewport),
-    }))
-    .filter((hit) => hit.rank <= HIT_TOLERANCE);
+    .flatMap((element) => {
+      const edge = findNearestEdge(element, input.screenPoint, viewport);
+      if (!edge || edge.distance > HIT_TOLERANCE) return [];
+      const isHidden = surfaceHits.length > 0 && isEdgeBehindFace(edge, surfaceHits[0], ray);
+      return { element, rank: edge.distance, isHidden };
+    });
   return [
-    ...sortHits(lineHits),
-    ...findSurfaceHits(context, input).map((hit) => hit.element),
+    ...sortHits(lineHits.filter((hit) => !hit.isHidden)),
+    ...surfaceHits.map((hit) => hit.element),
+    ...sortHits(lineHits.filter((hit) => hit.isHidden)),
     ...findAreaHits(context, input.point).map((drawing) => drawing.element),
     ...findElementsByPlaneLines(context, input),
   ];

@@ -81,6 +81,26 @@ test("a ray picks the nearest solid in Perspective", () => {
   expect(editor.getSelectedIds()).toEqual(["box"]);
 });
 
+test("a face takes a tap in Perspective before the line that it hides", () => {
+  const strokes = [buildStroke({ points: HOLE })];
+  const editor = createTestEditor({ solids: [buildSolid({ id: "box" })], strokes });
+  editor.viewController.setViewMode("perspective");
+
+  editor.dragWorld([1.5, 1, 0]);
+
+  expect(editor.getSelectedIds()).toEqual(["box"]);
+});
+
+test("a line takes a tap in Perspective before the face that it lies on", () => {
+  const strokes = [buildStroke({ id: "line", points: HOLE })];
+  const editor = createTestEditor({ solids: [buildSolid({ height: -0.2 })], strokes });
+  editor.viewController.setViewMode("perspective");
+
+  editor.dragWorld([1.5, 1, 0]);
+
+  expect(editor.getSelectedIds()).toEqual(["line"]);
+});
+
 test("a dragged vertex moves alone", () => {
   const { editor, getCoordinates } = selectStroke();
 
