@@ -29,6 +29,15 @@ export const DEFAULT_DOOR_WIDTHS: Record<Opening["doorStyle"], number> = {
   sliding: 1.6,
 };
 
+/** In metres. */
+const MAX_HINGED_LEAF_WIDTH = 1.2;
+
+/** Returns `doorStyle`, or the next style whose leaves can span an opening of `width`. */
+export function fitDoorStyle(doorStyle: Opening["doorStyle"], width: number): Opening["doorStyle"] {
+  if (width > 2 * MAX_HINGED_LEAF_WIDTH) return "sliding";
+  return doorStyle === "single" && width > MAX_HINGED_LEAF_WIDTH ? "double" : doorStyle;
+}
+
 const BASE_STYLE = {
   doorStyle: "single",
   shape: "rectangular",

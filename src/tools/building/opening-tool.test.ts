@@ -39,3 +39,15 @@ test("a plain opening is filled with a door of the chosen style", () => {
 
   expect(editor.getProject().openings).toMatchObject([{ doorStyle: "sliding", width: 1.2 }]);
 });
+
+test.each([
+  [1.2, "single"],
+  [1.8, "double"],
+  [2.6, "sliding"],
+])("a plain opening %d m wide is filled with a %s door", (width, doorStyle) => {
+  const editor = startDoorTool([buildOpening(walls[0].id, { kind: "opening", width })]);
+
+  editor.tapPlane([1.5, -0.1]);
+
+  expect(editor.getProject().openings).toMatchObject([{ kind: "door", doorStyle }]);
+});

@@ -6,6 +6,7 @@ import {
   createOpening,
   DEFAULT_DOOR_WIDTHS,
   DEFAULT_OPENING_STYLES,
+  fitDoorStyle,
   type OpeningStyle,
 } from "@/model/building/opening";
 import { getOpeningFootprint, isResolvedOpening } from "@/model/building/opening-fit";
@@ -106,7 +107,7 @@ export class OpeningTool extends Tool<OpeningStyle> {
     const opening = {
       ...target,
       kind,
-      doorStyle,
+      doorStyle: fitDoorStyle(doorStyle, target.width),
       ...(isDoorway && kind === "window" && { sill, height }),
     };
     const level = createGroundPlane(getFrameOrigin(target.frame)[2]);
