@@ -50,6 +50,18 @@ describe("in the Editor", () => {
     expect(await screen.findByText("HATCH")).toBeOnTheScreen();
   });
 
+  test("offers to raise the walls of a selected drawing", async () => {
+    const { services } = await renderEditor();
+    await chooseFiles(services, PLAN_FILE);
+    await pressWhenShown("Place drawing");
+    await waitForImport();
+
+    canvas.dragScreen({ x: 1, y: 150 }, { x: 389, y: 700 });
+
+    expect(screen.getByLabelText("Delete selection")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Walls from the plan")).toBeOnTheScreen();
+  });
+
   test("explains a refused file", async () => {
     const { services } = await renderEditor();
 

@@ -70,6 +70,10 @@ export function SelectOptions() {
   }
   if (elements.length === 0 && mode !== "multiple") return <EmptySelectionOptions />;
   const hasPoints = hasShape && !["dimension", "wall"].includes(elements[0].elementType);
+  const isDrawing =
+    elements.length === 1 &&
+    elements[0].elementType === "importedAsset" &&
+    elements[0].type === "dxf";
   const isVertexActive = hasPoints && part?.kind === "vertex";
   return (
     <>
@@ -82,6 +86,7 @@ export function SelectOptions() {
       ) : (
         <StrokeActions />
       )}
+      {isDrawing && <RaiseWallsChip />}
       {elements.length > 0 && !isVertexActive && <DeleteChip />}
       {hasPoints && (
         <CommandChip
