@@ -77,6 +77,15 @@ describe("walls", () => {
     expect(editor.getProject().walls[1]).toMatchObject({ start: [5, 0], end: [5, 3] });
   });
 
+  test("the readout of a dragged wall has coordinates", () => {
+    const editor = createEditor("select", { walls });
+    editor.selectElements(walls[1].id);
+
+    editor.dragPlane([4.1, 0.8], [5.1, 0.8]);
+
+    expect(editor.getFeedback().readout.point[0]).toBeCloseTo(5.1);
+  });
+
   test("an array copies the openings of its walls", () => {
     const editor = createEditor("select", { walls, openings: [door] });
     selectJoinedWalls(editor.context, resolveBuilding(editor.getProject()).walls.slice(0, 1));

@@ -86,10 +86,8 @@ function constrainWallDrag(
     const distance = getDotProduct([freeMatrix[12], freeMatrix[13]], normal);
     const matrix = createTranslation([...roundPoint(scaleVector(normal, distance)), 0]);
     const shapes = getStretchShapes(context, wall, transformWall(wall, matrix));
-    return {
-      matrix,
-      draft: { shapes, cursor: draft.cursor, readout: { distance: Math.abs(distance) } },
-    };
+    const readout = { distance: Math.abs(distance), point: draft.readout?.point };
+    return { matrix, draft: { shapes, cursor: draft.cursor, readout } };
   };
 }
 
