@@ -92,7 +92,7 @@ export const tools = {
     raise: "Anheben",
     removeLastPoint: "Letzten Punkt löschen",
     removePoint: "Punkt löschen",
-    scaleShape: "Alles skalieren",
+    scaleShape: "Form skalieren",
     selectSeveral: "Mehrere wählen",
     size: "Größe",
     straighten: "Begradigen",

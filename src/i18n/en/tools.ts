@@ -92,7 +92,7 @@ export const tools = {
     raise: "Raise",
     removeLastPoint: "Remove last point",
     removePoint: "Remove point",
-    scaleShape: "Scale all",
+    scaleShape: "Scale shape",
     selectSeveral: "Select several",
     size: "Size",
     straighten: "Straighten",

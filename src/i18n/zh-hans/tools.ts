@@ -92,7 +92,7 @@ export const tools = {
     raise: "抬高",
     removeLastPoint: "删除上一点",
     removePoint: "删除点",
-    scaleShape: "整体缩放",
+    scaleShape: "缩放图形",
     selectSeveral: "多选",
     size: "尺寸",
     straighten: "拉直",

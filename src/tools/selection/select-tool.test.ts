@@ -144,7 +144,17 @@ test("a length typed for a tapped segment keeps the room rectangular", () => {
   expect(getCoordinates()).toEqual([0, 0, 3.847, 0, 3.847, 3, 0, 3]);
 });
 
-test("a length typed with Scale all keeps the proportions", () => {
+test("only the length that is being typed keeps its label", () => {
+  const { editor, tool } = selectStroke();
+
+  editor.tapPlane([2, -0.24]);
+
+  expect(tool.getDraft().shapes.filter(({ kind }) => kind === "length")).toEqual([
+    { kind: "length", start: [0, 0, 0], end: [4, 0, 0] },
+  ]);
+});
+
+test("a length typed with Scale shape keeps the proportions", () => {
   const { editor, tool, getCoordinates } = selectStroke();
   editor.tapPlane([2, -0.24]);
 

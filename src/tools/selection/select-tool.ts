@@ -80,12 +80,18 @@ export class SelectTool extends Tool<SelectState> {
     const { plane } = this.context.getViewport();
     const part = this.getActivePart();
     const activePoint = part?.kind === "vertex" ? part.contour.points[part.index] : null;
+    // While a length is being typed, only its own label shows.
+    const segments = this.getSegmentHandles(shape).filter(
+      ({ contourIndex, segmentIndex }) =>
+        part?.kind !== "segment" ||
+        (contourIndex === part.contourIndex && segmentIndex === part.index),
+    );
     return {
       shapes: [
         ...(part?.kind === "hole"
           ? [createAreaShape(plane, { boundary: part.contour.points, holes: [] })]
           : []),
-        ...this.getSegmentHandles(shape).map(({ point, lengthShape }) =>
+        ...segments.map(({ point, lengthShape }) =>
           this.state.mode === "add-points" ? createHandleShape(plane, point, "add") : lengthShape,
         ),
         ...shape.vertices.map(({ point }) =>
