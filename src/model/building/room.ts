@@ -126,3 +126,11 @@ export function resolveRoom(room: Room, surroundings: RoomSurroundings): Resolve
     floorMaterial: floorMaterialId === null ? null : getMaterial(materials, floorMaterialId),
   };
 }
+
+/** Returns `name`, with the lowest free number from 2 if one of `otherRooms` has it already. */
+export function getUnusedRoomName(name: string, otherRooms: readonly Room[]): string {
+  const usedNames = new Set(otherRooms.map((room) => room.name));
+  let unusedName = name;
+  for (let suffix = 2; usedNames.has(unusedName); suffix++) unusedName = `${name} ${suffix}`;
+  return unusedName;
+}

@@ -7,13 +7,14 @@ import { ChipScroller } from "@/components/chip-scroller";
 import { NumberField } from "@/components/number-field";
 import { Row } from "@/components/row";
 import { CommittingTextField } from "@/components/text-field";
-import { useEditor, useLengthFormat } from "@/features/editor/editor-context";
+import { useDocumentState, useEditor, useLengthFormat } from "@/features/editor/editor-context";
 import { getSharedValue, useElementUpdate } from "@/features/inspector/hooks/use-element-update";
 import { MaterialRow } from "@/features/materials/components/material-row";
 import { getPerimeter } from "@/geometry/polygon";
 import {
   DEFAULT_CEILING_MATERIAL_ID,
   DEFAULT_FLOOR_MATERIAL_ID,
+  getUnusedRoomName,
   type ResolvedRoom,
 } from "@/model/building/room";
 import { includeUsedMaterials } from "@/model/building/used-materials";
@@ -90,8 +91,14 @@ export function RoomPartChips({
 function NameFields({ room }: { room: ResolvedRoom }) {
   const { t } = useTranslation();
   const format = useLengthFormat();
+  const otherRooms = useDocumentState(({ project }) => project.rooms).filter(
+    ({ id }) => id !== room.id,
+  );
   const updateRoom = useElementUpdate([room]);
   const renameRoom = (name: string) => updateRoom((item) => ({ ...item, name: parseName(name) }));
+  const suggestedNames = COMMON_NAMES.map((key) =>
+    getUnusedRoomName(t(`building.room.commonNames.${key}`), otherRooms),
+  );
   return (
     <>
       <CommittingTextField
@@ -101,7 +108,7 @@ function NameFields({ room }: { room: ResolvedRoom }) {
         onCommit={renameRoom}
       />
       <ChipScroller>
-        {COMMON_NAMES.map((key) => t(`building.room.commonNames.${key}`)).map((name) => (
+        {suggestedNames.map((name) => (
           <Chip
             key={name}
             label={name}
