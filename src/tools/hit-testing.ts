@@ -23,7 +23,6 @@ export const HIT_TOLERANCE = 14;
 const DISTANCE_PENALTIES: Partial<Record<ResolvedElement["elementType"], number>> = {
   opening: -4,
   stroke: -0.5,
-  importedAsset: HIT_TOLERANCE,
   fill: 2 * HIT_TOLERANCE,
 };
 

@@ -1,6 +1,9 @@
+import { parseObj } from "@/formats/obj/parse-obj";
 import { createCircle, createRectangle } from "@/geometry/shapes";
-import { buildFill, buildLayer, buildSolid, buildStroke } from "@test/builders";
+import { buildFill, buildImportedAsset, buildLayer, buildSolid, buildStroke } from "@test/builders";
 import { createTestEditor } from "@test/editor-driver";
+import { buildObjBox } from "@test/model-files";
+import { runToCompletion } from "@test/run-to-completion";
 
 const HOLE = createRectangle([1, 1], [2, 2]);
 
@@ -99,6 +102,18 @@ test("a line takes a tap in Perspective before the face that it lies on", () => 
   editor.dragWorld([1.5, 1, 0]);
 
   expect(editor.getSelectedIds()).toEqual(["line"]);
+});
+
+test("a tap on a model selects it before the line beside it", () => {
+  const asset = buildImportedAsset({ id: "chair", type: "obj" });
+  const model = runToCompletion(parseObj(buildObjBox(1, 1, 1), []));
+  const strokes = [buildStroke({ points: createRectangle([1.05, -3], [4, 3]) })];
+  const editor = createTestEditor({ importedAssets: [asset], strokes });
+  editor.documentStore.getState().setAssetContent(asset.storedPath, { kind: "model", model });
+
+  editor.tapPlane([0.98, -0.5]);
+
+  expect(editor.getSelectedIds()).toEqual(["chair"]);
 });
 
 test("a dragged vertex moves alone", () => {
