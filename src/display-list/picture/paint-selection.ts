@@ -13,13 +13,15 @@ export function paintSelection(
 ): Picture {
   const areaWriter = new PathWriter(options);
   const outlineWriter = new PathWriter(options);
-  for (const { element, bounds, areas, outlines } of drawings) {
+  for (const { element, bounds, areas = [], outlines = [] } of drawings) {
     // A tint would falsify the colours that the user is choosing for a fill.
-    const tintedAreas = element.elementType === "fill" ? [] : (areas ?? []);
+    const tintedAreas = element.elementType === "fill" ? [] : areas;
     for (const area of tintedAreas) areaWriter.addPolygon(area);
-    const polylines = outlines ??
-      areas?.flatMap(toClosedPolylines) ?? [{ points: getBoundsCorners(bounds), closed: true }];
+    const polylines = outlines.length > 0 ? outlines : areas.flatMap(toClosedPolylines);
     for (const polyline of polylines) outlineWriter.addPolyline(polyline);
+    if (polylines.length === 0) {
+      outlineWriter.addPolyline({ points: getBoundsCorners(bounds), closed: true });
+    }
   }
   return {
     shapes: [
