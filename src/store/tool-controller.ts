@@ -59,9 +59,11 @@ export class ToolController {
     this.activateTemporaryTool(null);
     if (toolId === activeToolId) return;
     this.runCommand(() => this.getActiveTool().deactivate());
-    if (!PLANE_PICKER_IDS.includes(activeToolId)) this.previousToolId = activeToolId;
+    const wasPickingPlane = PLANE_PICKER_IDS.includes(activeToolId);
+    if (!wasPickingPlane) this.previousToolId = activeToolId;
     toolStore.setState({ activeToolId: toolId, isInspectorOpen: false });
-    this.getActiveTool().activate();
+    if (wasPickingPlane && toolId === this.previousToolId) this.getActiveTool().resume();
+    else this.getActiveTool().activate();
     this.cancelPointer();
   }
 

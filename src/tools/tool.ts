@@ -94,6 +94,11 @@ export abstract class Tool<State extends object = object> {
 
   activate(): void {}
 
+  /** Called instead of `activate` when the tool returns after a plane has been picked. */
+  resume(): void {
+    this.activate();
+  }
+
   deactivate(): void {}
 
   /** True while the tool holds placed points. Undo then calls `undoStep` instead of the history. */

@@ -66,6 +66,9 @@ export class FurnitureTool extends Tool<FurnitureState> {
     this.setPickerOpen(true);
   }
 
+  /** The piece is already chosen, so the picker stays closed. */
+  override resume(): void {}
+
   setPickerOpen(isPickerOpen: boolean): void {
     this.store.setState({ isPickerOpen });
   }
