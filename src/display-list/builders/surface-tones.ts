@@ -18,6 +18,9 @@ const BUILDING_TONE: Tone = { fill: "muted", tintFraction: 0.13 };
 const GLASS_TONE: Tone = { fill: "#3F8FD1", tintFraction: 0.22 };
 const FITTING_TONE: Tone = { fill: "paper" };
 
+/** A molding whose faces span more metres of depth than this runs along several walls. */
+const MAX_TONED_MOLDING_DEPTH = 0.3;
+
 function getTone(element: ResolvedElement): Tone {
   if (element.elementType === "wall" || element.elementType === "solid") return BUILDING_TONE;
   return element.elementType === "opening" && element.kind === "window" ? GLASS_TONE : FITTING_TONE;
@@ -58,6 +61,10 @@ function getPartOutlines(furniture: Furniture, view: DrawingView): Contour[] {
 export function addSurfaceTone(drawing: ElementDrawing, view: DrawingView): ElementDrawing {
   const { element, projection } = drawing;
   if (!projection || projection.frontTriangles.length === 0) return drawing;
+  const { min, max } = getPositionBounds(projection.frontTriangles);
+  // A tone has one `stackingOrder`, so that of a far run would cover the wall that hides it.
+  if (element.elementType === "molding" && max[2] - min[2] > MAX_TONED_MOLDING_DEPTH)
+    return drawing;
   const faces =
     element.elementType === "furniture"
       ? getPartOutlines(element, view)
@@ -66,6 +73,6 @@ export function addSurfaceTone(drawing: ElementDrawing, view: DrawingView): Elem
   return {
     ...drawing,
     items: [...drawing.items, { kind: "shape", pass: "surface", polygons, ...getTone(element) }],
-    stackingOrder: Math.min(getPositionBounds(projection.frontTriangles).max[2], view.cutDistance),
+    stackingOrder: Math.min(max[2], view.cutDistance),
   };
 }
