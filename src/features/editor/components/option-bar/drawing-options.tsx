@@ -10,6 +10,7 @@ import type { Plane, Point2 } from "@/geometry/types";
 import { getWorkingPlane } from "@/store/view-store";
 import type { PathTool } from "@/tools/drawing/path-tool";
 import type { ShapeTool } from "@/tools/drawing/shape-tool";
+import { LENGTH_LABEL_REACH } from "@/tools/length-label";
 
 import { CommandChip } from "./command-chip";
 import { LengthsChip, StrokeActions, useHasStrokeActions } from "./stroke-actions";
@@ -40,7 +41,7 @@ function useRevealedPoints(plane: Plane, points: readonly Point2[]) {
   const sheetInsets = useViewState((state) => state.sheetInsets);
   useEffect(() => {
     const bounds = getBounds3(points.map((point) => toWorldPoint(plane, point)));
-    viewController.revealBounds(bounds, { canZoomOut: true });
+    viewController.revealBounds(bounds, { canZoomOut: true, bottomMargin: LENGTH_LABEL_REACH });
   }, [viewController, plane, points, sheetInsets]);
 }
 
