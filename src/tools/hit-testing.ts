@@ -1,14 +1,14 @@
 import { findOutlineSegments } from "@/display-list/line-work";
 import type { ElementDrawing } from "@/display-list/types";
-import { containsBounds, getBounds, getBoundsCenter, isPointInBounds } from "@/geometry/bounds";
-import { getBounds3Corners, isBounds3Empty } from "@/geometry/bounds3";
+import { getBounds } from "@/geometry/bounds";
 import { getPolygonArea, isPointInPolygon } from "@/geometry/polygon";
 import { getNearestPointOnSegment } from "@/geometry/segment";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Point2, Segment } from "@/geometry/types";
-import { getScreenDistance, toPoint2 } from "@/geometry/vector2";
+import { getScreenDistance } from "@/geometry/vector2";
 import { getElementMesh } from "@/meshes/element-mesh";
 import { intersectRayWithMesh } from "@/meshes/ray-intersection";
+import { resolveBuilding } from "@/model/building/building-index";
 import { getLayer } from "@/model/layers";
 import type { ResolvedElement } from "@/model/resolved-elements";
 
@@ -30,6 +30,12 @@ const DISTANCE_PENALTIES: Partial<Record<ResolvedElement["elementType"], number>
 const INSIDE_BONUS = 0.25;
 
 const MIN_DENSE_HIT_COUNT = 5;
+
+interface LineHit {
+  readonly element: ResolvedElement;
+  /** In screen points. */
+  readonly distance: number;
+}
 
 interface RankedHit {
   readonly element: ResolvedElement;
@@ -143,10 +149,32 @@ function findPerspectiveHits(context: ToolContext, input: PointerInput): Resolve
   ];
 }
 
+/** In an elevation, a plain opening has no lines of its own, and is hit through its host's. */
+function findPlainOpeningHits(
+  context: ToolContext,
+  { screenPoint }: PointerInput,
+  segmentHits: readonly LineHit[],
+): LineHit[] {
+  const viewport = context.getViewport();
+  if (viewport.plane.kind !== "elevation" || segmentHits.length === 0) return [];
+  const project = context.getProject();
+  const hitIds = new Set(segmentHits.map(({ element }) => element.id));
+  return resolveBuilding(project)
+    .openings.filter(({ kind, hostId }) => kind === "opening" && hitIds.has(hostId))
+    .filter(({ layerId }) => getLayer(project, layerId).visible)
+    .map((element) => ({
+      element,
+      distance: findNearestEdge(element, screenPoint, viewport)?.distance ?? Infinity,
+    }))
+    .filter(({ distance }) => distance <= HIT_TOLERANCE);
+}
+
 function findDrawingHits(context: ToolContext, input: PointerInput): ResolvedElement[] {
   const areaHits = findAreaHits(context, input.point).map((drawing) => drawing.element);
+  const segmentHits: LineHit[] = findSegmentHits(context, input);
+  const openingHits = findPlainOpeningHits(context, input, segmentHits);
   const lineHits = sortHits(
-    findSegmentHits(context, input).map(({ element, distance }) => ({
+    segmentHits.concat(openingHits).map(({ element, distance }) => ({
       element,
       rank:
         distance +
@@ -172,37 +200,4 @@ export function findElementsAt(context: ToolContext, input: PointerInput): Resol
   const findHits = context.getViewport().isPerspective ? findPerspectiveHits : findDrawingHits;
   const distinctHits = Array.from(new Set(findHits(context, input)));
   return distinctHits.filter((element) => isSelectable(context, element));
-}
-
-/** Returns the selectable elements that lie wholly inside the rectangle between two touches. */
-export function findEnclosedElements(
-  context: ToolContext,
-  start: PointerInput,
-  end: PointerInput,
-): ResolvedElement[] {
-  const viewport = context.getViewport();
-  const screenBounds = getBounds([toPoint2(start.screenPoint), toPoint2(end.screenPoint)]);
-  const planeBounds = getBounds([start.point, end.point]);
-  const [x, y] = getBoundsCenter(screenBounds);
-  const radius = getScreenDistance(start.screenPoint, end.screenPoint) / 2;
-  const isEnclosedOnScreen = (element: ResolvedElement) => {
-    const { bounds } = getElementMesh(element);
-    return (
-      !isBounds3Empty(bounds) &&
-      getBounds3Corners(bounds).every((corner) =>
-        isPointInBounds(toPoint2(viewport.toScreenPoint(corner)), screenBounds),
-      )
-    );
-  };
-  const elements = viewport.isPerspective
-    ? context
-        .getMeshIndex()
-        .findElements(getPickingCone(viewport, { x, y }, radius))
-        .filter(isEnclosedOnScreen)
-    : context
-        .getDrawingIndex()
-        .findDrawings(planeBounds)
-        .filter((drawing) => containsBounds(planeBounds, drawing.bounds))
-        .map((drawing) => drawing.element);
-  return elements.filter((element) => isSelectable(context, element));
 }
