@@ -52,7 +52,12 @@ export function createEditor(project: Project, { services, settingsStore }: Edit
     },
     getHostIndex() {
       const collections = getVisibleCollections(documentStore.getState());
-      hostIndex.setCollections(collections.filter(([first]) => first && isOpeningHost(first)));
+      // The index compares collections by position, so the others are emptied and not removed.
+      hostIndex.setCollections(
+        collections.map((elements) =>
+          elements.length > 0 && isOpeningHost(elements[0]) ? elements : [],
+        ),
+      );
       return hostIndex;
     },
     getOptions: toolStore.getState,

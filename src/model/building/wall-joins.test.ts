@@ -102,3 +102,14 @@ test("walls that meet at any angles form one body and do not overlap", () => {
     }),
   );
 });
+
+test("of two junctions with a common end, the shorter comes first even if it was drawn last", () => {
+  const [wall] = buildWalls(parsePoints("0,0 4,0"));
+  const partitions = [0.3, 0.1].flatMap((thickness) =>
+    buildWalls(parsePoints("2,3 2,0"), { thickness }),
+  );
+
+  const [{ junctions }] = resolveWalls([wall, ...partitions]);
+
+  expect(junctions.map(({ interval }) => interval)).toEqual(parsePoints("1.9,2 1.7,2"));
+});

@@ -97,7 +97,10 @@ function findContacts(segment: Segment, normal: Point2, neighbors: readonly Neig
       findEnclosedIntervals(probe, wall.footprint).map((interval) => ({ interval, height })),
     )
     .filter(({ interval }) => isSignificant(interval))
-    .sort((a, b) => a.interval[0] - b.interval[0]);
+    .sort(
+      (a, b) =>
+        a.interval[0] - b.interval[0] || a.interval[1] - b.interval[1] || a.height - b.height,
+    );
 }
 
 /** Finds where `wall` touches `nearbyWalls`, so that they can be drawn as one body. */
