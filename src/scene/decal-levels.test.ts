@@ -2,7 +2,10 @@ import fc from "fast-check";
 
 import { createRectangle } from "@/geometry/shapes";
 import { diffByIdentity } from "@/model/identity-cache";
-import { buildFill } from "@test/builders";
+import { DEFAULT_MATERIAL } from "@/model/materials";
+import { resolveVisibleElements } from "@/model/resolved-elements";
+import { buildFill, buildProject, buildSolid } from "@test/builders";
+import { buildRoom, buildRoomWalls } from "@test/building-fixtures";
 
 import { DecalStack, getDecalLevels } from "./decal-levels";
 
@@ -25,4 +28,17 @@ test("the levels after any edits equal those of a fresh stack", () => {
       );
     }),
   );
+});
+
+test("a fill of a whole room lies on the floor that the room has on a slab", () => {
+  const fill = buildFill();
+  const slab = buildSolid({ profile: createRectangle([-1, -1], [5, 4]), height: -0.2 });
+  const project = buildProject({
+    walls: buildRoomWalls(),
+    rooms: [buildRoom({ floorMaterialId: DEFAULT_MATERIAL.id })],
+    solids: [slab],
+    fills: [fill],
+  });
+
+  expect(getDecalLevels(resolveVisibleElements(project, new Map())).get(fill)).toBe(1);
 });

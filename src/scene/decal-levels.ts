@@ -36,7 +36,8 @@ const measureDecal = memoizeByIdentity((element: ResolvedElement, surface: Surfa
   const { min, max } = getPositionBounds(surface.positions);
   return {
     element,
-    area: getSurfaceArea(surface),
+    // A room's floor lies under every fill, as it does in plan.
+    area: element.elementType === "room" ? Number.MAX_VALUE : getSurfaceArea(surface),
     origin: readPoint3(surface.positions, 0),
     normal: readPoint3(surface.normals, 0),
     min,
