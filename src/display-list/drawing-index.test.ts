@@ -33,6 +33,15 @@ test("a removed element is no longer found", () => {
   expect(index.findDrawings({ minX: -9, minY: -9, maxX: 9, maxY: 9 })).toEqual([]);
 });
 
+test("an update that throws leaves the index as it was", () => {
+  const stroke = buildStroke();
+  const index = new DrawingIndex(GROUND_PLANE, [stroke]);
+
+  expect(() => index.setCollections([[buildStroke({ plane: null })]])).toThrow(TypeError);
+
+  expect(index.getDrawing(stroke.id)).not.toBeNull();
+});
+
 test("edges reappear when the body that hid them is removed", () => {
   const index = new DrawingIndex(FRONT_PLANE, [frontBox, rearBox]);
   const hiddenLength = getVisibleLength(index, rearBox);

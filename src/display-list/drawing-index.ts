@@ -68,10 +68,12 @@ export class DrawingIndex {
   setCollections(collections: ElementCollections): void {
     if (collections === this.collections) return;
     const { removed, added } = diffCollections(this.collections, collections);
+    // A builder can throw, so the entries are created before anything changes.
+    const entries = added.flatMap((element) => createIndexEntry(element, this.view) ?? []);
     this.collections = collections;
     this.bounds = null;
     for (const element of removed) this.removeEntry(element.id);
-    const entries = added.flatMap((element) => this.createEntry(element) ?? []);
+    for (const entry of entries) this.registerEntry(entry);
     this.tree.load(entries);
     this.rectangleTree.load(entries.filter(isWireframeRectangle));
   }
@@ -94,9 +96,9 @@ export class DrawingIndex {
       if (drawing && doBoundsIntersect(drawing.bounds, bounds)) drawings.push(drawing);
     }
     this.contentBoundsByEntry.forEach((contentBounds, entry) => {
-      const isMissed =
+      const isOnlyContentInBounds =
         !doBoundsIntersect(entry, bounds) && doBoundsIntersect(contentBounds, bounds);
-      if (isMissed && entry.drawing) drawings.push(entry.drawing);
+      if (isOnlyContentInBounds && entry.drawing) drawings.push(entry.drawing);
     });
     return drawings;
   }
@@ -136,9 +138,8 @@ export class DrawingIndex {
     return entry ? this.completeDrawing(entry) : null;
   }
 
-  private createEntry(element: ResolvedElement): IndexEntry | null {
-    const entry = createIndexEntry(element, this.view);
-    if (!entry) return null;
+  private registerEntry(entry: IndexEntry): void {
+    const { element } = entry;
     this.entriesById.set(element.id, entry);
     const item = entry.drawing?.items[0];
     if (item?.kind === "imported-drawing") {
@@ -150,7 +151,6 @@ export class DrawingIndex {
     if (this.hasCompletedDrawings && (entry.box || isOpeningHost(element))) {
       for (const neighbor of this.tree.search(entry)) neighbor.completedDrawing = null;
     }
-    return entry;
   }
 
   private removeEntry(elementId: string): void {
