@@ -14,3 +14,12 @@ test("evicts a result after 256 others", () => {
 
   expect(wrapNumber(0)).not.toBe(first);
 });
+
+test("keeps no more results than maxEntryCount", () => {
+  const createResult = memoizeByValue((value) => ({ value }), 1);
+  const result = createResult("a");
+
+  createResult("b");
+
+  expect(createResult("a")).not.toBe(result);
+});

@@ -25,6 +25,9 @@ import { findVisibleParts } from "./visible-edges";
 const MAX_TRIANGLE_COUNT = 10_000;
 const MAX_CREASE_COUNT = 3000;
 
+/** Per model. A section holds the model's front triangles, and each depth of a cut makes one. */
+const MAX_CACHED_SECTION_COUNT = 24;
+
 interface ModelSection {
   readonly visibleEdges: readonly Polyline[];
   readonly cutPolygons: readonly Polygon[];
@@ -67,7 +70,7 @@ const getSectionBuilder = memoizeByIdentity((model: ParsedModel) => {
       projection: { ...projection, edges: visibleParts, isSelfOcclusionResolved: true },
       visibleEdges: chainSegments(visibleParts),
     };
-  });
+  }, MAX_CACHED_SECTION_COUNT);
 });
 
 function getSharedSection(model: ParsedModel, viewMatrix: Matrix4, cutDistance: number) {
