@@ -1,5 +1,10 @@
 import { getBounds } from "@/geometry/bounds";
-import { createEmptyBounds3, extendBounds3, isBounds3Empty } from "@/geometry/bounds3";
+import {
+  containsBounds3,
+  createEmptyBounds3,
+  extendBounds3,
+  isBounds3Empty,
+} from "@/geometry/bounds3";
 import { createTranslation, multiplyMatrices4, transformPoint3 } from "@/geometry/matrix4";
 import { createRectangle } from "@/geometry/shapes";
 import type { Bounds3, Contour, Matrix4, Point2 } from "@/geometry/types";
@@ -22,7 +27,7 @@ export interface Envelope {
 }
 
 /** `frame` maps `contour`, extruded by `height` along Z, to the world. */
-function envelopExtrusion(frame: Matrix4, contour: Contour, height: number): Envelope {
+function getExtrusionEnvelope(frame: Matrix4, contour: Contour, height: number): Envelope {
   const points: Point2[] = [];
   let bottom = Infinity;
   let top = -Infinity;
@@ -41,7 +46,7 @@ function getFootprint({ min, max }: Bounds3): Contour {
   return createRectangle([min[0], min[1]], [max[0], max[1]]);
 }
 
-function envelopMesh(element: ResolvedElement): Envelope | null {
+function getMeshEnvelope(element: ResolvedElement): Envelope | null {
   const { bounds } = getElementMesh(element);
   if (isBounds3Empty(bounds)) return null;
   return { points: getFootprint(bounds), bottom: bounds.min[2], top: bounds.max[2] };
@@ -57,10 +62,10 @@ export const getEnvelope = memoizeByIdentity((element: ResolvedElement): Envelop
         top: element.level + element.height,
       };
     case "solid":
-      return envelopExtrusion(getSolidFrame(element), element.profile, element.height);
+      return getExtrusionEnvelope(getSolidFrame(element), element.profile, element.height);
     case "furniture": {
       const { bounds } = getFurnitureParts(element.catalogId, element.size);
-      return envelopExtrusion(getFurnitureMatrix(element), getFootprint(bounds), bounds.max[2]);
+      return getExtrusionEnvelope(getFurnitureMatrix(element), getFootprint(bounds), bounds.max[2]);
     }
     case "room": {
       const { region, thresholds, level, ceilingHeight } = element;
@@ -73,19 +78,20 @@ export const getEnvelope = memoizeByIdentity((element: ResolvedElement): Envelop
     }
     case "molding": {
       const { hostId, runs, baseLevel } = element;
-      if (hostId === null || runs.length === 0) return envelopMesh(element);
-      // The first run follows the room's boundary, and the profile projects into the room.
+      if (hostId === null || runs.length === 0) return getMeshEnvelope(element);
+      // The first run follows the room's boundary, and the profile projects into the room. Only
+      // in a gap narrower than the profile can it reach outside, into the opposite wall.
       const top = baseLevel + getBounds(getMoldingContour(element)).maxY;
       return { points: runs[0].path.points, bottom: baseLevel, top };
     }
     case "opening":
-      return envelopMesh(element);
+      return getMeshEnvelope(element);
     case "importedAsset": {
       if (element.content.kind !== "model") return null;
       const { bounds } = element.content.model;
       const baseOffset = createTranslation([0, 0, bounds.min[2]]);
       const frame = multiplyMatrices4(getAssetMatrix(element), baseOffset);
-      return envelopExtrusion(frame, getFootprint(bounds), bounds.max[2] - bounds.min[2]);
+      return getExtrusionEnvelope(frame, getFootprint(bounds), bounds.max[2] - bounds.min[2]);
     }
     default:
       return null;
@@ -95,18 +101,6 @@ export const getEnvelope = memoizeByIdentity((element: ResolvedElement): Envelop
 function getEnvelopeBounds({ points, bottom, top }: Envelope): Bounds3 {
   const { minX, minY, maxX, maxY } = getBounds(points);
   return { min: [minX, minY, bottom], max: [maxX, maxY, top] };
-}
-
-function isEnvelopeInside({ points, bottom, top }: Envelope, { min, max }: Bounds3): boolean {
-  const { minX, minY, maxX, maxY } = getBounds(points);
-  return (
-    minX >= min[0] &&
-    minY >= min[1] &&
-    bottom >= min[2] &&
-    maxX <= max[0] &&
-    maxY <= max[1] &&
-    top <= max[2]
-  );
 }
 
 const LINE_WORK_TYPES: readonly ResolvedElement["elementType"][] = ["stroke", "dimension", "label"];
@@ -122,7 +116,7 @@ export const findBuildingBounds = memoizeByIdentity(
     const outerElements = elements.filter((element) => {
       if (isOpeningHost(element) || LINE_WORK_TYPES.includes(element.elementType)) return false;
       const envelope = getEnvelope(element);
-      return !envelope || !isEnvelopeInside(envelope, bounds);
+      return !envelope || !containsBounds3(bounds, getEnvelopeBounds(envelope));
     });
     extendBounds3(bounds, getBodyBounds(outerElements));
     return bounds;

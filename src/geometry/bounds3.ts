@@ -46,6 +46,13 @@ export function getBounds3(points: readonly Point3[]): Bounds3 {
   return bounds;
 }
 
+export function containsBounds3(outer: Bounds3, inner: Bounds3): boolean {
+  for (let axis = 0; axis < 3; axis++) {
+    if (inner.min[axis] < outer.min[axis] || inner.max[axis] > outer.max[axis]) return false;
+  }
+  return true;
+}
+
 export function mergeBounds3(a: Bounds3, b: Bounds3): Bounds3 {
   return {
     min: [Math.min(a.min[0], b.min[0]), Math.min(a.min[1], b.min[1]), Math.min(a.min[2], b.min[2])],

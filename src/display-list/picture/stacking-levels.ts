@@ -7,7 +7,7 @@ import type { ElementDrawing } from "../types";
 /** The grid has about one cell for each this many drawings. */
 const DRAWINGS_PER_CELL = 2;
 
-interface StackedBounds {
+interface GridEntry {
   readonly bounds: Bounds;
   readonly level: number;
 }
@@ -29,17 +29,18 @@ export function getStackingLevels(drawings: readonly ElementDrawing[]): Uint32Ar
 
   const grid = getBounds(corners);
   const columnCount = Math.ceil(Math.sqrt(corners.length / DRAWINGS_PER_CELL));
-  const cells = Array.from({ length: columnCount ** 2 }, (): StackedBounds[] => []);
+  const cells = Array.from({ length: columnCount ** 2 }, (): GridEntry[] => []);
 
   function getCellIndex(value: number, min: number, max: number): number {
     if (value <= min) return 0;
     return value >= max ? columnCount - 1 : (((value - min) / (max - min)) * (columnCount - 1)) | 0;
   }
 
-  function stackBounds(bounds: Bounds): number {
+  /** Returns the level of `bounds`: one above the highest that it overlaps. */
+  function insertBounds(bounds: Bounds): number {
     const { minX, minY, maxX, maxY } = bounds;
     const interior = expandBounds(bounds, -PLANE_TOLERANCE);
-    const stacked = { bounds, level: 0 };
+    const entry = { bounds, level: 0 };
     const firstColumn = getCellIndex(minX, grid.minX, grid.maxX);
     const lastColumn = getCellIndex(maxX, grid.minX, grid.maxX);
     const lastRow = getCellIndex(maxY, grid.minY, grid.maxY);
@@ -48,18 +49,18 @@ export function getStackingLevels(drawings: readonly ElementDrawing[]): Uint32Ar
         const cell = cells[row * columnCount + column];
         for (let index = cell.length - 1; index >= 0; index--) {
           const other = cell[index];
-          if (other.level >= stacked.level && doBoundsIntersect(other.bounds, interior))
-            stacked.level = other.level + 1;
+          if (other.level >= entry.level && doBoundsIntersect(other.bounds, interior))
+            entry.level = other.level + 1;
         }
-        cell.push(stacked);
+        cell.push(entry);
       }
     }
-    return stacked.level;
+    return entry.level;
   }
 
   const levels = new Uint32Array(drawings.length);
   for (const [, indices] of Array.from(indicesByOrder).sort((a, b) => a[0] - b[0])) {
-    for (const index of indices) levels[index] = stackBounds(drawings[index].bounds);
+    for (const index of indices) levels[index] = insertBounds(drawings[index].bounds);
   }
   return levels;
 }

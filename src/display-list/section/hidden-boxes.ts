@@ -22,10 +22,10 @@ export interface ViewBox extends Bounds {
 }
 
 /** The x and y of each vertex of a convex polygon. */
-type Piece = readonly number[];
+type Fragment = readonly number[];
 
-/** Beyond this many uncovered pieces, the test would cost more than it can save. */
-const MAX_PIECE_COUNT = 64;
+/** Beyond this many uncovered fragments, the test would cost more than it can save. */
+const MAX_FRAGMENT_COUNT = 64;
 
 export function getViewBox(envelope: Envelope, { origin, normal }: Plane): ViewBox {
   const points = envelope.points.map((point): Point2 => {
@@ -40,34 +40,37 @@ export function getViewBox(envelope: Envelope, { origin, normal }: Plane): ViewB
 }
 
 /**
- * Returns the part of `piece` where `field` is at least `threshold`, or null when there is none.
+ * Returns the part of `fragment` where `field` is at least `threshold`, or null when there is none.
  * Appends the other part to `remainders`.
  */
-function splitPiece(
-  piece: Piece,
+function splitFragment(
+  fragment: Fragment,
   field: LinearField,
   threshold: number,
-  remainders: Piece[],
-): Piece | null {
+  remainders: Fragment[],
+): Fragment | null {
   const { originX, originY, slopeX, slopeY } = field;
   const value = field.value - threshold;
-  const { length } = piece;
+  const { length } = fragment;
   let insideCount = 0;
   for (let offset = 0; offset < length; offset += 2) {
-    if (value + slopeX * (piece[offset] - originX) + slopeY * (piece[offset + 1] - originY) >= 0)
+    if (
+      value + slopeX * (fragment[offset] - originX) + slopeY * (fragment[offset + 1] - originY) >=
+      0
+    )
       insideCount++;
   }
   if (insideCount === 0) return null;
-  if (insideCount * 2 === length) return piece;
+  if (insideCount * 2 === length) return fragment;
 
   const inside: number[] = [];
   const outside: number[] = [];
-  let previousX = piece[length - 2];
-  let previousY = piece[length - 1];
+  let previousX = fragment[length - 2];
+  let previousY = fragment[length - 1];
   let previousMargin = value + slopeX * (previousX - originX) + slopeY * (previousY - originY);
   for (let offset = 0; offset < length; offset += 2) {
-    const x = piece[offset];
-    const y = piece[offset + 1];
+    const x = fragment[offset];
+    const y = fragment[offset + 1];
     const margin = value + slopeX * (x - originX) + slopeY * (y - originY);
     if (margin >= 0 !== previousMargin >= 0) {
       const fraction = previousMargin / (previousMargin - margin);
@@ -85,24 +88,28 @@ function splitPiece(
   return inside;
 }
 
-/** Returns what `face` leaves visible of `pieces`, whose z is `depth`. */
-function subtractFace(pieces: readonly Piece[], depth: LinearField, face: OccludingFace): Piece[] {
+/** Returns what `face` leaves visible of `fragments`, whose z is `depth`. */
+function subtractFace(
+  fragments: readonly Fragment[],
+  depth: LinearField,
+  face: OccludingFace,
+): Fragment[] {
   const { originX, originY, value, slopeX, slopeY } = face.z;
   const gap = subtractFields(face.z, depth);
   const negatedZ = { originX, originY, value: -value, slopeX: -slopeX, slopeY: -slopeY };
-  const remainders: Piece[] = [];
-  for (let index = 0; index < pieces.length; index++) {
+  const remainders: Fragment[] = [];
+  for (let index = 0; index < fragments.length; index++) {
     const remainderCount = remainders.length;
-    let hiddenPart: Piece | null = pieces[index];
+    let hiddenPart: Fragment | null = fragments[index];
     for (let sideIndex = 0; hiddenPart && sideIndex < 3; sideIndex++) {
-      hiddenPart = splitPiece(hiddenPart, face.sides[sideIndex], -OUTLINE_TOLERANCE, remainders);
+      hiddenPart = splitFragment(hiddenPart, face.sides[sideIndex], -OUTLINE_TOLERANCE, remainders);
     }
-    hiddenPart &&= splitPiece(hiddenPart, gap, 2 * PLANE_TOLERANCE, remainders);
-    hiddenPart &&= splitPiece(hiddenPart, negatedZ, -face.maxKeptZ, remainders);
+    hiddenPart &&= splitFragment(hiddenPart, gap, 2 * PLANE_TOLERANCE, remainders);
+    hiddenPart &&= splitFragment(hiddenPart, negatedZ, -face.maxKeptZ, remainders);
     if (hiddenPart) continue;
-    // A piece of which nothing is hidden stays whole.
+    // A fragment of which nothing is hidden stays whole.
     remainders.length = remainderCount;
-    remainders.push(pieces[index]);
+    remainders.push(fragments[index]);
   }
   return remainders;
 }
@@ -110,15 +117,15 @@ function subtractFace(pieces: readonly Piece[], depth: LinearField, face: Occlud
 /** True when `occluders` hide the upright rectangle that fills `bounds` and whose z is `depth`. */
 function isSideHidden(bounds: Bounds, depth: LinearField, occluders: readonly MeshProjection[]) {
   const { minX, minY, maxX, maxY } = bounds;
-  let pieces: Piece[] = [[minX, minY, maxX, minY, maxX, maxY, minX, maxY]];
+  let fragments: Fragment[] = [[minX, minY, maxX, minY, maxX, maxY, minX, maxY]];
   for (const occluder of occluders) {
     const faces = findOccludingFaces(occluder, bounds).sort(
       (a, b) => getBoundsArea(b) - getBoundsArea(a),
     );
     for (let index = 0; index < faces.length; index++) {
-      pieces = subtractFace(pieces, depth, faces[index]);
-      if (pieces.length === 0) return true;
-      if (pieces.length > MAX_PIECE_COUNT) return false;
+      fragments = subtractFace(fragments, depth, faces[index]);
+      if (fragments.length === 0) return true;
+      if (fragments.length > MAX_FRAGMENT_COUNT) return false;
     }
   }
   return false;

@@ -23,22 +23,27 @@ interface SurfaceOutlines {
 
 /** A faceted mesh has each position about six times. This removes most of the repeats. */
 function removeRepeatedPositions(positions: Float32Array, offsetsByHash: Uint32Array) {
-  const kept = new Float32Array(positions.length);
-  let keptLength = 0;
+  const distinctPositions = new Float32Array(positions.length);
+  let distinctLength = 0;
   for (let offset = 0, length = positions.length; offset < length; offset += 3) {
     const x = positions[offset];
     const y = positions[offset + 1];
     const z = positions[offset + 2];
     const hash = (x * 73_857 + y * 193_497 + z * 83_493) & HASH_MASK;
-    const other = offsetsByHash[hash];
-    if (other < keptLength && kept[other] === x && kept[other + 1] === y && kept[other + 2] === z)
+    const otherOffset = offsetsByHash[hash];
+    if (
+      otherOffset < distinctLength &&
+      distinctPositions[otherOffset] === x &&
+      distinctPositions[otherOffset + 1] === y &&
+      distinctPositions[otherOffset + 2] === z
+    )
       continue;
-    offsetsByHash[hash] = keptLength;
-    kept[keptLength++] = x;
-    kept[keptLength++] = y;
-    kept[keptLength++] = z;
+    offsetsByHash[hash] = distinctLength;
+    distinctPositions[distinctLength++] = x;
+    distinctPositions[distinctLength++] = y;
+    distinctPositions[distinctLength++] = z;
   }
-  return kept.slice(0, keptLength);
+  return distinctPositions.slice(0, distinctLength);
 }
 
 /** Returns a function that outlines `model` under a matrix that has no translation. */

@@ -21,7 +21,7 @@ import { getMaxKeptZ } from "./view-space";
  * Returns null when an opening has a sill with edges of its own, or only touches the cut. The sill
  * of a round window counts as level. `cutHeight` includes the tolerance of `getMaxKeptZ`.
  */
-function cutFootprint(
+function projectCutFootprint(
   wall: ResolvedWall,
   cutHeight: number,
   { plane, cutDistance }: DrawingView,
@@ -79,6 +79,6 @@ export function projectWallInPlan(wall: ResolvedWall, view: DrawingView): MeshPr
     );
     return projectMesh(buildWallMesh({ ...wall, cuts }), plane, cutDistance);
   }
-  const projection = cutHeight >= 0 ? cutFootprint(wall, cutHeight, view) : null;
+  const projection = cutHeight >= 0 ? projectCutFootprint(wall, cutHeight, view) : null;
   return projection ?? projectMesh(getElementMesh(wall), plane, cutDistance);
 }
