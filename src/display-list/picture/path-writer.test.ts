@@ -33,27 +33,26 @@ test("a rounded corner that is smaller than a pixel keeps only its ends", () => 
   expect(writer.getPathData()).toBe("M0 0L9.7 0L10 0.3L10 10Z");
 });
 
-test("a densely sampled circle on paper keeps few vertices, and stays within 0.05 points", () => {
-  const writer = createWriter("paper");
-  const points = Array.from({ length: 360 }, (_, degrees) =>
-    scaleVector(getUnitVector(degrees), 10),
-  );
+describe("a densely sampled circle on paper", () => {
+  function writeCircleSides() {
+    const writer = createWriter("paper");
+    const points = Array.from({ length: 360 }, (_, degrees) =>
+      scaleVector(getUnitVector(degrees), 10),
+    );
+    writer.addPolyline({ points, closed: true });
+    const coordinateTexts = writer.getPathData().match(/[-\d.]+/g);
+    return getSegments({ points: toPoints(...coordinateTexts.map(Number)), closed: false });
+  }
 
-  writer.addPolyline({ points, closed: true });
-
-  const sides = getSegments({
-    points: toPoints(
-      ...writer
-        .getPathData()
-        .match(/[-\d.]+/g)
-        .map(Number),
-    ),
-    closed: false,
+  test("keeps few vertices", () => {
+    expect(writeCircleSides().length).toBeLessThan(60);
   });
-  expect(sides.length).toBeLessThan(60);
-  expect(Math.min(...sides.map((side) => getDistanceToSegment([0, 0], side)))).toBeGreaterThan(
-    9.95,
-  );
+
+  test("stays within 0.05 points", () => {
+    const distances = writeCircleSides().map((side) => getDistanceToSegment([0, 0], side));
+
+    expect(Math.min(...distances)).toBeGreaterThan(9.95);
+  });
 });
 
 test("a line that doubles back keeps its tip", () => {
