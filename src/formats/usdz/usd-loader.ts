@@ -1,8 +1,8 @@
 import { LoadingManager, type Object3D } from "three";
+import { zipSync } from "three/examples/jsm/libs/fflate.module.js";
 import { USDLoader } from "three/examples/jsm/loaders/USDLoader.js";
 
 import type { LayerData } from "./usd-layers";
-import { writeZipEntries } from "./zip-entries";
 
 // USDLoader cannot pause. Its patched `flattenStage` option runs between parsing and composing, so
 // one call can parse a single layer, and another can compose a small part of the stage.
@@ -12,9 +12,8 @@ const LAYER_NAME = "layer.usd";
 /** The parsed layers and the encoded images of an archive, by entry name. */
 type LoaderAssets = Record<string, LayerData | Uint8Array>;
 
-/** USDLoader does not read checksums. */
 function writeArchive(layerBytes: Uint8Array): ArrayBuffer {
-  return writeZipEntries([{ name: LAYER_NAME, data: layerBytes, checksum: 0 }]).buffer;
+  return zipSync({ [LAYER_NAME]: layerBytes }, { level: 0 }).buffer;
 }
 
 function createLoader(flattenStage: (assets: LoaderAssets) => LayerData): USDLoader {

@@ -1,33 +1,16 @@
 import { crc32 } from "@exodus/bytes/crc.js";
-import { strFromU8, strToU8 } from "three/examples/jsm/libs/fflate.module.js";
+import { strFromU8 } from "three/examples/jsm/libs/fflate.module.js";
 
 import type { PausableTask } from "../time-slices";
 
-// fflate hides the checksums that it reads, and cannot pause while it computes them for writing.
-
-/** The signature, fixed length and field offsets of three zip records. */
-const LOCAL_HEADER = { signature: 0x04034b50, length: 30, entryFields: 4 };
-const DIRECTORY_HEADER = {
-  signature: 0x02014b50,
-  length: 46,
-  entryFields: 6,
-  commentLength: 32,
-  localOffset: 42,
-};
-const END_RECORD = {
-  signature: 0x06054b50,
-  length: 22,
-  diskEntryCount: 8,
-  entryCount: 10,
-  directoryLength: 12,
-  directoryOffset: 16,
-};
+/** The fixed length and field offsets of three zip records. */
+const LOCAL_HEADER = { length: 30, entryFields: 4 };
+const DIRECTORY_HEADER = { length: 46, entryFields: 6, commentLength: 32, localOffset: 42 };
+const END_RECORD = { signature: 0x06054b50, length: 22, entryCount: 10, directoryOffset: 16 };
 
 /** The offsets of the fields that both headers have, from their `entryFields`. */
 const FIELDS = {
-  version: 0,
   method: 4,
-  date: 8,
   checksum: 10,
   storedSize: 14,
   unpackedSize: 18,
@@ -36,13 +19,6 @@ const FIELDS = {
 };
 
 const CHECKSUM_BLOCK_LENGTH = 131_072;
-const ZIP_VERSION = 20;
-/** 1 January 1980, the earliest date that the format holds. */
-const ENTRY_DATE = 0x21;
-/** USDZ starts the data of every entry at a multiple of this many bytes. */
-const DATA_ALIGNMENT = 64;
-/** An extra field, which has an id and a length before its content. */
-const PADDING_FIELD = { id: 0x1986, headerLength: 4 };
 
 export interface ZipEntry {
   readonly name: string;
@@ -68,7 +44,7 @@ export function* computeChecksum(bytes: Uint8Array): PausableTask<number> {
   return checksum;
 }
 
-/** Reads the archive's directory and unpacks nothing. Throws a RangeError if it is truncated. */
+/** Reads the archive's directory, whose checksums fflate hides. Throws a RangeError if it is truncated. */
 export function readZipEntries(archive: Uint8Array): ZipEntry[] {
   const view = new DataView(archive.buffer, archive.byteOffset, archive.length);
   const read16 = (offset: number) => view.getUint16(offset, true);
@@ -101,59 +77,4 @@ export function readZipEntries(archive: Uint8Array): ZipEntry[] {
       checksum: read32(fields + FIELDS.checksum),
     };
   });
-}
-
-/** Writes uncompressed `entries`, aligned as USDZ requires. */
-export function writeZipEntries(
-  entries: readonly Pick<ZipEntry, "name" | "data" | "checksum">[],
-): Uint8Array<ArrayBuffer> {
-  let directoryOffset = 0;
-  let directoryLength = 0;
-  const records = entries.map((entry) => {
-    const name = strToU8(entry.name);
-    const localHeader = directoryOffset;
-    const paddingOffset = localHeader + LOCAL_HEADER.length + name.length;
-    const dataOffset =
-      Math.ceil((paddingOffset + PADDING_FIELD.headerLength) / DATA_ALIGNMENT) * DATA_ALIGNMENT;
-    directoryOffset = dataOffset + entry.data.length;
-    directoryLength += DIRECTORY_HEADER.length + name.length;
-    return { ...entry, name, localHeader, paddingOffset, dataOffset };
-  });
-
-  const archive = new Uint8Array(directoryOffset + directoryLength + END_RECORD.length);
-  const view = new DataView(archive.buffer);
-  const write16 = (offset: number, value: number) => view.setUint16(offset, value, true);
-  const write32 = (offset: number, value: number) => view.setUint32(offset, value, true);
-
-  let header = directoryOffset;
-  for (const { name, data, checksum, localHeader, paddingOffset, dataOffset } of records) {
-    const writeHeader = (offset: number, layout: typeof LOCAL_HEADER) => {
-      const fields = offset + layout.entryFields;
-      write32(offset, layout.signature);
-      write16(fields + FIELDS.version, ZIP_VERSION);
-      write16(fields + FIELDS.date, ENTRY_DATE);
-      write32(fields + FIELDS.checksum, checksum);
-      write32(fields + FIELDS.storedSize, data.length);
-      write32(fields + FIELDS.unpackedSize, data.length);
-      write16(fields + FIELDS.nameLength, name.length);
-      archive.set(name, offset + layout.length);
-    };
-    const paddingLength = dataOffset - paddingOffset;
-    writeHeader(localHeader, LOCAL_HEADER);
-    write16(localHeader + LOCAL_HEADER.entryFields + FIELDS.extraLength, paddingLength);
-    write16(paddingOffset, PADDING_FIELD.id);
-    write16(paddingOffset + 2, paddingLength - PADDING_FIELD.headerLength);
-    archive.set(data, dataOffset);
-
-    writeHeader(header, DIRECTORY_HEADER);
-    write32(header + DIRECTORY_HEADER.localOffset, localHeader);
-    header += DIRECTORY_HEADER.length + name.length;
-  }
-
-  write32(header, END_RECORD.signature);
-  write16(header + END_RECORD.diskEntryCount, entries.length);
-  write16(header + END_RECORD.entryCount, entries.length);
-  write32(header + END_RECORD.directoryLength, directoryLength);
-  write32(header + END_RECORD.directoryOffset, directoryOffset);
-  return archive;
 }
