@@ -64,7 +64,9 @@ export function formatDimensionWithUnit(meters: number, format: LengthFormat): s
   return `${formatDimensionLength(meters, format)} ${format.unit}`;
 }
 
+export const AREA_DECIMAL_COUNT = 2;
+
 /** Areas are in square metres whatever the project's unit. */
 export function formatArea(squareMeters: number, decimalSeparator: DecimalSeparator): string {
-  return `${formatNumber(squareMeters, decimalSeparator, 2, 2)} m²`;
+  return `${formatNumber(squareMeters, decimalSeparator, AREA_DECIMAL_COUNT, AREA_DECIMAL_COUNT)} m²`;
 }

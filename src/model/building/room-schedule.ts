@@ -1,5 +1,6 @@
 import { isPointInPolygon } from "@/geometry/polygon";
 
+import { AREA_DECIMAL_COUNT, formatNumber } from "../units";
 import { getRoomArea, type ResolvedRoom } from "./room";
 
 export interface ScheduleRow {
@@ -13,7 +14,7 @@ export interface ScheduleRow {
 /** In square metres. */
 const AREA_TOLERANCE = 0.01;
 
-/** A region that holds several rooms counts once in the total. */
+/** The total is that of the areas as they are shown. A region with several rooms counts once. */
 export function getRoomSchedule(rooms: readonly ResolvedRoom[]) {
   const rows: ScheduleRow[] = [];
   let totalArea = 0;
@@ -27,7 +28,7 @@ export function getRoomSchedule(rooms: readonly ResolvedRoom[]) {
         isPointInPolygon(room.position, other.region),
     );
     rows.push({ room, area, mergedRoom: mergedRow?.room ?? null });
-    if (!mergedRow) totalArea += area ?? 0;
+    if (!mergedRow) totalArea += Number(formatNumber(area ?? 0, ".", AREA_DECIMAL_COUNT));
   }
   return { rows, totalArea };
 }
