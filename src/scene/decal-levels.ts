@@ -13,11 +13,13 @@ import {
 import { getElementMesh } from "@/meshes/element-mesh";
 import type { Surface } from "@/meshes/types";
 import { type Difference, memoizeByIdentity } from "@/model/identity-cache";
+import { getLayer } from "@/model/layers";
 import {
   type ElementCollections,
   findElementsByIds,
   type ResolvedElement,
 } from "@/model/resolved-elements";
+import type { Layer } from "@/model/schemas/project";
 
 import { MAX_DECAL_LEVEL } from "./depth-offsets";
 
@@ -72,19 +74,24 @@ function mayOverlap(a: Decal, b: Decal): boolean {
   return areVectorsParallel3(a.normal, b.normal) && separation < PLANE_TOLERANCE;
 }
 
-/** Stacks coplanar decals so that a smaller one has a higher level than any larger one under it. */
+/** Stacks coplanar decals as a plan does: by layer, and within a layer with the smaller on top. */
 export function getDecalLevels(
   elements: readonly ResolvedElement[],
+  layers: readonly Layer[],
 ): ReadonlyMap<ResolvedElement, number> {
   const levels = new Map<ResolvedElement, number>();
-  const largerDecals = new RBush<Decal>();
-  for (const decal of measureDecals(elements).sort((a, b) => b.area - a.area)) {
-    const levelBelow = largerDecals
+  const lowerDecals = new RBush<Decal>();
+  const getOrder = ({ element }: Decal) => getLayer({ layers }, element.layerId).order;
+  const decals = measureDecals(elements).sort(
+    (a, b) => getOrder(a) - getOrder(b) || b.area - a.area,
+  );
+  for (const decal of decals) {
+    const levelBelow = lowerDecals
       .search(decal)
       .filter((other) => mayOverlap(decal, other))
       .reduce((level, other) => Math.max(level, levels.get(other.element) ?? 0), -1);
     levels.set(decal.element, Math.min(levelBelow + 1, MAX_DECAL_LEVEL));
-    largerDecals.insert(decal);
+    lowerDecals.insert(decal);
   }
   return levels;
 }
@@ -94,6 +101,7 @@ export class DecalStack {
   private readonly tree = new RBush<Decal>();
   /** Has no entry for a decal that has never overlapped another. */
   private readonly levels = new Map<ResolvedElement, number>();
+  private layers: readonly Layer[] = [];
 
   getLevel(element: ResolvedElement): number {
     return this.levels.get(element) ?? 0;
@@ -103,6 +111,7 @@ export class DecalStack {
   updateLevels(
     collections: ElementCollections,
     { removed, added }: Difference<ResolvedElement>,
+    layers: readonly Layer[],
   ): ResolvedElement[] {
     const removedDecals = measureDecals(removed);
     const addedDecals = measureDecals(added);
@@ -112,9 +121,11 @@ export class DecalStack {
     }
     this.tree.load(addedDecals);
 
-    const stackedIds = this.findStackedIds(removedDecals.concat(addedDecals));
+    const affectedDecals = layers === this.layers ? addedDecals : this.tree.all();
+    this.layers = layers;
+    const stackedIds = this.findStackedIds(removedDecals.concat(affectedDecals));
     const changedElements: ResolvedElement[] = [];
-    getDecalLevels(findElementsByIds(collections, stackedIds)).forEach((level, element) => {
+    getDecalLevels(findElementsByIds(collections, stackedIds), layers).forEach((level, element) => {
       if (level !== this.getLevel(element)) changedElements.push(element);
       this.levels.set(element, level);
     });

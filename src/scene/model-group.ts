@@ -6,6 +6,7 @@ import { getElementMesh } from "@/meshes/element-mesh";
 import type { Surface, Underlay } from "@/meshes/types";
 import { areItemsIdentical, diffCollections } from "@/model/identity-cache";
 import type { ElementCollections, ResolvedElement } from "@/model/resolved-elements";
+import type { Layer } from "@/model/schemas/project";
 
 import { BatchSet } from "./batches/batch-set";
 import { InstanceBatch } from "./batches/instance-batch";
@@ -79,22 +80,22 @@ export class ModelGroup {
       ...clippingPlanes,
       ...visibleLineRoles,
     ];
-    const hasGroupChanged = this.setCollections(collections);
+    const hasGroupChanged = this.setCollections(collections, project.layers);
     if (hasGroupChanged || !areItemsIdentical(styleInputs, this.styleInputs))
       this.applyStyle(style);
     this.styleInputs = styleInputs;
   }
 
   dispose(): void {
-    this.setCollections([]);
+    this.setCollections([], []);
     this.styler.disposeUnusedMaterials();
   }
 
   /** Returns true when it added or removed an object. */
-  private setCollections(collections: ElementCollections): boolean {
+  private setCollections(collections: ElementCollections, layers: readonly Layer[]): boolean {
     const difference = diffCollections(this.collections, collections);
     this.collections = collections;
-    const restackedElements = this.decalStack.updateLevels(collections, difference);
+    const restackedElements = this.decalStack.updateLevels(collections, difference, layers);
     for (const element of difference.removed) this.removeParts(element);
     for (const element of difference.added) this.addParts(element);
     for (const element of restackedElements) {

@@ -116,7 +116,9 @@ export class RenderController {
 
   /** Returns the surface that is seen along `ray`, or null for the backdrop. */
   pickSurface(ray: Ray) {
-    return pickSurface(this.context.getMeshIndex(), ray, this.renderStore.getState().sectionHeight);
+    const { layers } = this.context.getProject();
+    const { sectionHeight } = this.renderStore.getState();
+    return pickSurface(this.context.getMeshIndex(), layers, ray, sectionHeight);
   }
 
   private getModelBounds(): Bounds3 {

@@ -5,6 +5,7 @@ import { getElementMesh } from "@/meshes/element-mesh";
 import type { MeshIndex } from "@/meshes/mesh-index";
 import { intersectRayWithMesh, type MeshHit } from "@/meshes/ray-intersection";
 import type { ResolvedElement } from "@/model/resolved-elements";
+import type { Layer } from "@/model/schemas/project";
 import { getDecalLevels } from "@/scene/decal-levels";
 
 interface SurfaceHit extends Pick<MeshHit, "point" | "normal"> {
@@ -23,6 +24,7 @@ function skipRemovedSpace(ray: Ray, sectionHeight: number): Ray | null {
 /** Returns the surface that is seen along `ray`, or null for the backdrop. */
 export function pickSurface(
   meshIndex: MeshIndex,
+  layers: readonly Layer[],
   ray: Ray,
   sectionHeight: number | null,
 ): SurfaceHit | null {
@@ -35,7 +37,10 @@ export function pickSurface(
   });
   if (hits.length === 0) return null;
 
-  const levels = getDecalLevels(hits.map((hit) => hit.element));
+  const levels = getDecalLevels(
+    hits.map((hit) => hit.element),
+    layers,
+  );
   function getDrawnDistance({ distance, surface, element }: (typeof hits)[number]): number {
     const stackHeight = surface.isDecal ? 1 + (levels.get(element) ?? 0) : 0;
     return distance - stackHeight * PLANE_TOLERANCE;
