@@ -97,18 +97,20 @@ export class RenderGestures {
     this.controller.setCamera({ ...camera, ...navigateOrbitCamera(camera, lensStep, "pan", size) });
   }
 
-  private openMaterial(point: ScreenPoint): void {
-    const surface = this.controller.pickSurface(this.controller.getViewport().getRay(point));
+  private openMaterial(screenPoint: ScreenPoint): void {
+    const surface = this.controller.pickSurface(this.controller.getViewport().getRay(screenPoint));
     if (!surface) {
       this.renderStore.setState({ pickedSurface: null });
       return;
     }
-    const { element, materialId, normal } = surface;
+    const { element, materialId, point, normal } = surface;
     const isEditable = isLayerEditable(
       getLayer(this.documentStore.getState().project, element.layerId),
     );
     const slotIndex = isEditable ? findSlotIndex(element, materialId, normal) : -1;
-    this.renderStore.setState({ pickedSurface: { elementId: element.id, slotIndex, materialId } });
+    this.renderStore.setState({
+      pickedSurface: { elementId: element.id, point, slotIndex, materialId },
+    });
   }
 
   private rotateCamera(previousCenter: ScreenPoint, center: ScreenPoint): void {

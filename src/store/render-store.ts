@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { Point3 } from "@/geometry/types";
 import type { RenderCamera } from "@/tools/render/render-camera";
 import { type Insets, NO_INSETS } from "@/tools/viewport/viewport";
 
@@ -8,6 +9,8 @@ type RenderPanel = (typeof RENDER_PANELS)[number];
 
 export interface PickedSurface {
   readonly elementId: string;
+  /** Where it was tapped. */
+  readonly point: Point3;
   /** An index of the element's `getMaterialSlots`, or -1 when the surface can take no other material. */
   readonly slotIndex: number;
   /** The surface's material when it was tapped. Null for a plain colour or an imported material. */

@@ -9,6 +9,7 @@ import { DrawingCanvas } from "@/features/canvas-2d/components/drawing-canvas";
 import { AnnotationOverlay } from "@/features/canvas-3d/components/annotation-overlay";
 import { SceneCanvas } from "@/features/canvas-3d/components/scene-canvas";
 import { LightMarkers } from "@/features/render/components/light-markers";
+import { SurfaceMarker } from "@/features/render/components/surface-marker";
 
 import { useEditor, useRenderState, useViewState } from "../editor-context";
 import { useCanvasGesture } from "../hooks/use-canvas-gesture";
@@ -40,6 +41,7 @@ export function EditorCanvas({ hasSceneFailed, onSceneError }: EditorCanvasProps
   const { viewController } = useEditor();
   const isRendering = useRenderState((state) => state.isActive);
   const hasLightMarkers = useRenderState((state) => state.panel === "lights");
+  const pickedPoint = useRenderState((state) => state.pickedSurface?.point);
   const gesture = useCanvasGesture();
 
   return (
@@ -62,6 +64,7 @@ export function EditorCanvas({ hasSceneFailed, onSceneError }: EditorCanvasProps
           )}
           {!isRendering && <DrawingOverlays />}
           {isRendering && hasLightMarkers && <LightMarkers />}
+          {pickedPoint && <SurfaceMarker point={pickedPoint} />}
         </View>
       </View>
     </GestureDetector>

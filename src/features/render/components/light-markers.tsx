@@ -4,22 +4,17 @@ import Svg, { Circle, Ellipse, G, Line, Text } from "react-native-svg";
 import { useColors } from "@/components/color-scheme";
 import { COLORS } from "@/constants/colors";
 import { FONT_FAMILIES } from "@/constants/typography";
-import { useEditor, useRenderState, useViewState } from "@/features/editor/editor-context";
-import { createRenderViewport } from "@/tools/render/render-camera";
 
 import { usePointLights } from "../hooks/use-point-lights";
+import { useRenderViewport } from "../hooks/use-render-viewport";
 
 const MARKER_RADIUS = 14;
 
 /** Numbers each point light, with a line down to the ground that shows where it hangs. */
 export function LightMarkers() {
   const colors = useColors();
-  const { renderController } = useEditor();
   const { lights, selectedIndex } = usePointLights();
-  const size = useViewState((state) => state.canvasSize);
-  const insets = useRenderState((state) => state.insets);
-  const camera = useRenderState((state) => state.camera) ?? renderController.getCamera();
-  const { toScreenPoint } = createRenderViewport(camera, size, insets);
+  const { size, toScreenPoint } = useRenderViewport();
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       {lights.map(({ id, position, color }, index) => {
