@@ -12,12 +12,14 @@ import { installGlLimits } from "./phone-emulation/gl-limits";
 import { installIncomingFiles } from "./phone-emulation/incoming-files";
 import { installMouseGestures } from "./phone-emulation/mouse-gestures";
 import { installSafeAreaInsets } from "./phone-emulation/safe-area-insets";
+import { installSystemFonts } from "./phone-emulation/system-fonts";
 import { installTextInputState } from "./phone-emulation/text-input-state";
 import { createBrowserServices } from "./services/browser/browser-services";
 
 installGlLimits();
 installMouseGestures();
 installSafeAreaInsets();
+installSystemFonts();
 installTextInputState();
 suppressCanvasClicks();
 
