@@ -50,3 +50,14 @@ test("a sheet that scrolls keeps its main action on screen", async ({ page }) =>
 
   await expect(getButton(page, "Create project")).toBeInViewport({ ratio: 1 });
 });
+
+test("the main action of a side panel is as wide as its fields", async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto("/");
+
+  await getButton(page, "New").tap();
+
+  const actionBox = await getButton(page, "Create project").boundingBox();
+  const lastTileBox = await page.getByRole("radio", { name: "Dark" }).boundingBox();
+  expect(actionBox.x + actionBox.width).toBeCloseTo(lastTileBox.x + lastTileBox.width);
+});

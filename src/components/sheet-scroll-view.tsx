@@ -23,7 +23,7 @@ export function SheetScrollView({
   minHeight: number;
   children: ReactNode;
 }) {
-  const { placement, isKeyboardVisible, paddingRight, paddingBottom } = useSheetFrame();
+  const { placement, isKeyboardVisible, paddingBottom } = useSheetFrame();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const contentRef = useRef<View>(null);
   const footerHostName = useId();
@@ -65,7 +65,7 @@ export function SheetScrollView({
       </BottomSheetScrollView>
       <View
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[styles.footer, { right: paddingRight }, edgeStyle]}
+        style={[styles.footer, edgeStyle]}
       >
         <PortalHost name={footerHostName} />
       </View>
@@ -75,7 +75,7 @@ export function SheetScrollView({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SHEET_PADDING, paddingTop: 6, gap: 12 },
-  footer: { position: "absolute", left: 0, bottom: 0, overflow: "hidden" },
+  footer: { position: "absolute", left: 0, right: 0, bottom: 0, overflow: "hidden" },
   roundedEdge: {
     borderBottomLeftRadius: SHEET_RADIUS,
     borderBottomRightRadius: SHEET_RADIUS,
