@@ -12,8 +12,7 @@ import type { PictureOptions, PictureText } from "./types";
 /** Fractions of the annotation font size. */
 const MIN_FONT_SCALE = 0.7;
 const AREA_FONT_SCALE = 0.9;
-
-const MAX_OVERFLOW_RATIO = 1.15;
+const WALL_MARGIN_SCALE = 0.3;
 
 /**
  * The tag has a fixed size in the picture, so it is legible at every zoom, and it moves sideways to
@@ -36,19 +35,20 @@ export function paintRoomTag(item: RoomTagItem, options: PictureOptions): Pictur
 
   const minFontSize = annotationFontSize * MIN_FONT_SCALE;
   const fittingLineCount = Math.floor(Math.min(roomWidth / 2, roomHeight / 1.5) / minFontSize);
-  // On screen a line much wider than its room would cover its neighbours, and zooming in shows it.
-  const maxWidth = isZoomable ? roomWidth * MAX_OVERFLOW_RATIO : Infinity;
+  // On screen a line wider than its room would cover the walls, and zooming in shows it.
+  const maxWidth = isZoomable ? roomWidth : Infinity;
   const shownLines = lines
     .slice(0, fittingLineCount)
     .filter(({ text, scale }) => estimateTextWidth(text, minFontSize * scale) <= maxWidth);
+  const clearWidth = roomWidth - 2 * annotationFontSize * WALL_MARGIN_SCALE;
   const fittingSizes = shownLines.map(
-    ({ text, scale }) => roomWidth / estimateTextWidth(text, scale),
+    ({ text, scale }) => clearWidth / estimateTextWidth(text, scale),
   );
   const fontSize = Math.max(Math.min(annotationFontSize, ...fittingSizes), minFontSize);
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;
   const [centerX, y] = transformPoint2(matrix, item.center);
   const lineWidths = shownLines.map(({ text, scale }) => estimateTextWidth(text, fontSize * scale));
-  const maxShift = Math.max(0, roomWidth - Math.max(...lineWidths)) / 2;
+  const maxShift = Math.max(0, clearWidth - Math.max(...lineWidths)) / 2;
   const [middleX] = getBoundsCenter(roomBounds);
   const x = clampNumber(centerX, middleX - maxShift, middleX + maxShift);
   const firstBaseline =
