@@ -12,7 +12,5 @@ const SAFE_AREA_RULES = `
 `;
 
 export function installSafeAreaInsets(): void {
-  const style = document.createElement("style");
-  style.textContent = SAFE_AREA_RULES;
-  document.head.append(style);
+  document.head.insertAdjacentHTML("beforeend", `<style>${SAFE_AREA_RULES}</style>`);
 }
