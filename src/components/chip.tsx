@@ -5,6 +5,7 @@ import { ActiveGradient } from "./active-gradient";
 import { AppText } from "./app-text";
 import { useColors } from "./color-scheme";
 import { Icon, type IconName } from "./icon";
+import { showTooltip } from "./toast";
 import { Touchable } from "./touchable";
 import { useFloatingStyle } from "./use-floating-style";
 
@@ -20,7 +21,7 @@ export interface ChipProps {
   isDisabled?: boolean;
   /** The raised 40-point form that floats over the canvas. */
   isFloating?: boolean;
-  /** Leaves `label` to screen readers. */
+  /** Leaves `label` to screen readers and a long press. */
   isLabelHidden?: boolean;
 }
 
@@ -43,6 +44,7 @@ export function Chip({
     <Touchable
       label={label}
       onPress={onPress}
+      onLongPress={icon && isLabelHidden ? () => showTooltip(label, icon) : undefined}
       isDisabled={isDisabled}
       aria-selected={isSelected}
       aria-valuetext={value}

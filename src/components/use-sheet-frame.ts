@@ -7,10 +7,10 @@ import { useIsLandscapePhone } from "./use-is-landscape-phone";
 import { useIsWideLayout } from "./use-is-wide-layout";
 
 const SIDE_PANEL_WIDTH = 380;
-const FLOATING_MARGIN = 12;
+const FLOATING_MARGIN = 8;
 
 /** Clears the tab bar, and the Editor's view bar and option bar. */
-const BOTTOM_BARS_HEIGHT = 116;
+const BOTTOM_BARS_HEIGHT = 110;
 
 /** The space that a sheet can take up, in points. */
 export interface SheetFrame {

@@ -10,6 +10,8 @@ export const SHEET_PADDING = 20;
 export const HEADER_HEIGHT = 56;
 export const EDITOR_BAR_HEIGHT = 100;
 
+export const READOUT_HEIGHT = 32;
+
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.3;
 export const BACKDROP_OPACITY = 0.36;

@@ -8,14 +8,15 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ToastHost } from "@/components/toast";
 import { useIsWideLayout } from "@/components/use-is-wide-layout";
-import { EDITOR_BAR_HEIGHT, HEADER_HEIGHT } from "@/constants/layout";
+import { EDITOR_BAR_HEIGHT, HEADER_HEIGHT, READOUT_HEIGHT } from "@/constants/layout";
 import { createI18n } from "@/i18n/create-i18n";
 import { resolveLanguage } from "@/i18n/languages";
 
 import { useApp, useSettings } from "../app-context";
 import { useBundledFonts } from "../hooks/use-bundled-fonts";
 
-const TOAST_MARGIN = 8;
+const TOAST_MARGIN = 10;
+const READOUT_BOTTOM = EDITOR_BAR_HEIGHT + TOAST_MARGIN + READOUT_HEIGHT;
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -43,11 +44,11 @@ export function RootLayout() {
   );
 }
 
-/** Positions toasts below the current route's bar. */
+/** Positions toasts below the current route's bar, and below the readout of a narrow Editor. */
 function RouteToastHost() {
   const insets = useSafeAreaInsets();
   const [firstSegment] = useSegments();
   const isWide = useIsWideLayout();
-  const barHeight = firstSegment === "editor" && !isWide ? EDITOR_BAR_HEIGHT : HEADER_HEIGHT;
-  return <ToastHost topOffset={insets.top + barHeight + TOAST_MARGIN} />;
+  const reservedHeight = firstSegment === "editor" && !isWide ? READOUT_BOTTOM : HEADER_HEIGHT;
+  return <ToastHost topOffset={insets.top + reservedHeight + TOAST_MARGIN} />;
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Row } from "@/components/row";
 import { useIsLandscapePhone } from "@/components/use-is-landscape-phone";
 import { useIsWideLayout } from "@/components/use-is-wide-layout";
+import { READOUT_HEIGHT } from "@/constants/layout";
 import { GuideOffer } from "@/features/guide/components/guide-offer";
 import { CanvasStatusControls } from "@/features/import/components/canvas-status-controls";
 import {
@@ -18,6 +19,7 @@ import {
 import { NO_INSETS } from "@/tools/viewport/viewport";
 
 import { useEditor, useViewState } from "../editor-context";
+import { useIsBesidePanel } from "../hooks/use-is-beside-panel";
 import { useRefitOnResize } from "../hooks/use-refit-on-resize";
 import { OPTION_BAR_HEIGHT, OptionBar } from "./option-bar/option-bar";
 import { PerspectiveControls } from "./perspective-controls";
@@ -25,7 +27,6 @@ import { Readout } from "./readout";
 import { getToolbarLength, Toolbar } from "./toolbar";
 import { VIEW_BAR_HEIGHT, ViewBar, ViewSwitcher, ZoomToFitButton } from "./view-bar";
 
-const READOUT_HEIGHT = 32;
 /** The part of the plane chip that a fitted drawing's own margin does not clear. */
 const PLANE_CHIP_INSET = 24;
 const MARGIN = 12;
@@ -43,7 +44,7 @@ export function CanvasControls() {
   const isAboveInspector = useIsInspectorVisible() && !isWide;
   const isPerspective = useViewState((state) => state.viewMode === "perspective");
   const panelWidth = useViewState((state) => state.sheetInsets.right);
-  const isBesidePanel = isLandscapePhone && panelWidth > 0;
+  const isBesidePanel = useIsBesidePanel();
   const hasPlaneControl = !isAboveInspector && !isBesidePanel;
   const [top, setTop] = useState<number | null>(null);
 

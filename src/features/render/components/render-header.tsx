@@ -9,6 +9,7 @@ import { ColorSchemeProvider } from "@/components/color-scheme";
 import { HeaderBar } from "@/components/header-bar";
 import { IconButton } from "@/components/icon-button";
 import { Row } from "@/components/row";
+import { useFloatingStyle } from "@/components/use-floating-style";
 import { useIsLandscapePhone } from "@/components/use-is-landscape-phone";
 import { useDocumentState, useEditor, useRenderState } from "@/features/editor/editor-context";
 import { getRenderBackdrop } from "@/model/presentation";
@@ -47,6 +48,20 @@ function HistoryButtons() {
   );
 }
 
+/** Its outline separates it from a surface of the same colour. */
+function SaveButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const floatingStyle = useFloatingStyle();
+  return (
+    <ActionButton
+      label={t("render.image.save")}
+      isCompact
+      onPress={onPress}
+      style={floatingStyle}
+    />
+  );
+}
+
 export function RenderHeader({ canSave, onBack }: { canSave: boolean; onBack: () => void }) {
   const { t } = useTranslation();
   const backdrop = useDocumentState((state) => getRenderBackdrop(state.project));
@@ -76,13 +91,7 @@ export function RenderHeader({ canSave, onBack }: { canSave: boolean; onBack: ()
           </AppText>
         )}
         <View style={styles.rightSide}>
-          {canSave && (
-            <ActionButton
-              label={t("render.image.save")}
-              isCompact
-              onPress={() => setIsSaving(true)}
-            />
-          )}
+          {canSave && <SaveButton onPress={() => setIsSaving(true)} />}
         </View>
       </HeaderBar>
       {isSaving && <RenderImageSheet onClose={() => setIsSaving(false)} />}
