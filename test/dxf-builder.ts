@@ -9,7 +9,7 @@ export type DxfRecord = readonly DxfGroup[];
 /** Values by group code, such as `{ 8: "Walls", 62: 1 }`. A point is keyed by its x code. */
 type DxfValues = Readonly<Record<number, string | number | Point2 | Point3>>;
 
-export interface DxfContent {
+interface DxfContent {
   /** Such as `{ $INSUNITS: { 70: 4 } }`. */
   readonly header?: Readonly<Record<string, DxfValues>>;
   readonly layers?: readonly DxfRecord[];

@@ -13,7 +13,7 @@ const FLOATING_MARGIN = 8;
 const BOTTOM_BARS_HEIGHT = 110;
 
 /** The space that a sheet can take up, in points. */
-export interface SheetFrame {
+interface SheetFrame {
   /** `docked` is at the right edge of a phone in landscape, and `floating` is a card on a tablet. */
   readonly placement: "bottom" | "docked" | "floating";
   /** Distances from the window's edges. */

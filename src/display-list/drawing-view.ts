@@ -10,7 +10,7 @@ export function createDrawingView(plane: Plane): DrawingView {
   return { plane, cutDistance: plane.kind === "ground" ? PLAN_CUT_HEIGHT : 0 };
 }
 
-export interface FramePlacement {
+interface FramePlacement {
   /** From the frame's XY plane to the view's plane. */
   readonly matrix: Matrix2;
   readonly isBehindPlane: boolean;

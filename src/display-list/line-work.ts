@@ -10,7 +10,7 @@ import { VERTEX_IS_CORNER, VERTEX_STARTS_STRAIGHT_SEGMENT } from "@/model/parsed
 import type { DrawingIndex } from "./drawing-index";
 import type { ElementDrawing, ImportedDrawingItem } from "./types";
 
-export interface OutlineSegment extends Segment {
+interface OutlineSegment extends Segment {
   /** False for an end that only samples a curve. */
   readonly isStartCorner: boolean;
   readonly isEndCorner: boolean;

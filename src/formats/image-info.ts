@@ -7,7 +7,7 @@ export type ImageErrorCode = "image-unreadable" | "image-type-unsupported" | "im
 
 export class ImageError extends ExpectedError<ImageErrorCode> {}
 
-export interface ImageInfo {
+interface ImageInfo {
   readonly mimeType: ModelTexture["mimeType"];
   /** In pixels as stored, before any EXIF rotation. */
   readonly width: number;

@@ -56,7 +56,7 @@ export function setSegmentLength(
   }
 }
 
-export interface RegularShape {
+interface RegularShape {
   readonly kind: "rectangle" | "circle" | "ellipse";
   /** The two side lengths or diameters. */
   readonly size: Point2;

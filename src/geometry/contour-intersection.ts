@@ -4,7 +4,7 @@ import { findSharedPoint, getSegmentBounds, getSegments } from "./segment";
 import { POINT_TOLERANCE } from "./tolerances";
 import type { Contour, Point2, Polyline, Segment } from "./types";
 
-export interface SegmentContact {
+interface SegmentContact {
   readonly point: Point2;
   readonly firstSegmentIndex: number;
   readonly secondSegmentIndex: number;

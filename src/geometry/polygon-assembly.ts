@@ -6,7 +6,7 @@ import { POINT_TOLERANCE } from "./tolerances";
 import type { Contour, Polygon, Segment } from "./types";
 import { getMidpoint } from "./vector2";
 
-export interface PolygonAssembly {
+interface PolygonAssembly {
   readonly polygons: Polygon[];
   /** The segments that are part of no loop. */
   readonly openSegments: Segment[];

@@ -43,7 +43,7 @@ export interface FittedCut extends PlacedCut {
   readonly footprintBounds: Bounds;
 }
 
-export type CutFit =
+type CutFit =
   | { readonly fits: true; readonly cut: FittedCut }
   | { readonly fits: false; readonly reason: CutFailure };
 

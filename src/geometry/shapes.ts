@@ -15,7 +15,7 @@ import {
 } from "./vector2";
 
 /** An ellipse by its centre and two conjugate semi-axes, which any affine transform preserves. */
-export interface Ellipse {
+interface Ellipse {
   readonly center: Point2;
   readonly firstAxis: Point2;
   readonly secondAxis: Point2;

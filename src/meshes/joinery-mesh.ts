@@ -21,7 +21,7 @@ import { mergeShellMeshes, transformShellMesh } from "./mesh-assembly";
 import type { ElementMesh, Surface } from "./types";
 
 /** An opening's own coordinates have x along the wall, y up, and z out of the front face at 0. */
-export interface Joinery {
+interface Joinery {
   readonly contour: Contour;
   readonly wallThickness: number;
   /** Of the frame, leaf and sill. */

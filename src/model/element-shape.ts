@@ -16,7 +16,7 @@ import { setStrokePolyline } from "./stroke";
 import { assertHoleInsideBoundary, assertValidContour, assertValidHole } from "./validation";
 
 /** The editable vertices of an element. Contour 0 is its outline, and the others are its holes. */
-export interface ElementShape {
+interface ElementShape {
   readonly frame: Matrix4;
   readonly contours: readonly Polyline[];
 }

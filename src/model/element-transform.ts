@@ -26,7 +26,7 @@ import { getRealHeight } from "./solid";
 import { assertValidHeight } from "./validation";
 
 /** How a world transform acts on content that stores a plane and points instead of a matrix. */
-export interface PlaneMapping {
+interface PlaneMapping {
   readonly plane: Plane;
   readonly scale: number;
   mapPoint(point: Point2): Point2;
@@ -134,7 +134,7 @@ export function transformGroup(elements: readonly Element[], matrix: Matrix4): E
   });
 }
 
-export interface ElementOrientation {
+interface ElementOrientation {
   readonly rotationAxis: Point3;
   /** In degrees. */
   readonly rotation: number;

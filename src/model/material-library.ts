@@ -62,7 +62,7 @@ const DEFINITIONS = {
 } satisfies Record<string, MaterialDefinition>;
 
 export type LibraryMaterialId = keyof typeof DEFINITIONS;
-export type LibraryMaterial = Material & { readonly id: LibraryMaterialId };
+type LibraryMaterial = Material & { readonly id: LibraryMaterialId };
 
 function createLibraryMaterial(id: LibraryMaterialId): LibraryMaterial {
   const { texture, ...fields }: MaterialDefinition = DEFINITIONS[id];

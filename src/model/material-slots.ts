@@ -7,7 +7,7 @@ import type { Element } from "./schemas/project";
 const MIN_OUTWARD_COSINE = 0.99;
 
 /** One of the materials of an element that the user can choose. */
-export interface MaterialSlot {
+interface MaterialSlot {
   readonly materialId: string | null;
   /** Returns the element as it is with `materialId` in this slot. */
   readonly assignMaterial: (materialId: string) => Element;

@@ -21,7 +21,7 @@ interface AutosaveOptions {
   readonly isBusy: () => boolean;
 }
 
-export interface Autosave {
+interface Autosave {
   scheduleSave(project: Project): void;
   /** Saves every unsaved change now. Resolves to false when that fails. */
   flush(): Promise<boolean>;

@@ -22,7 +22,7 @@ const MIN_MAP_DISTANCE_RATIO = 100;
 
 type UnitEvidence = Pick<ParsedDrawing, "bounds" | "texts" | "headerMetersPerUnit">;
 
-export interface DrawingUnitAssessment {
+interface DrawingUnitAssessment {
   readonly metersPerUnit: number;
   /** Null for a header unit that the app does not offer, such as yards. */
   readonly unit: LengthUnit | null;

@@ -42,7 +42,7 @@ const TITLE_BLOCK_COLUMNS = [
   { fields: ["project", "drawing"], width: Infinity, fontSize: 12 },
 ] as const;
 
-export interface FrameContent {
+interface FrameContent {
   readonly values: Readonly<Record<TitleBlockField, string>>;
   readonly getCaption: (field: TitleBlockField) => string;
   readonly scale: number;

@@ -2,7 +2,7 @@ import type { Circle } from "../circle";
 import type { Point2 } from "../types";
 
 /** The errors are sums of squared distances. */
-export interface RunFit {
+interface RunFit {
   readonly lineError: number;
   /** Not finite for collinear samples. */
   readonly circleError: number;

@@ -28,7 +28,7 @@ import {
   subtractVectors,
 } from "../vector2";
 
-export interface StraightenedStroke {
+interface StraightenedStroke {
   /** `curved` has circular arcs, and any number of straight sides. */
   readonly shape: "line" | "polyline" | "curved" | "rectangle" | "circle" | "ellipse";
   readonly polyline: Polyline;

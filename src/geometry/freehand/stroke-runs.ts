@@ -6,7 +6,7 @@ import { getAngleBetween, getMeanPoint, subtractVectors } from "../vector2";
 import { createRunFitter } from "./run-fitter";
 
 /** A part of a stroke. It shares its end samples with its neighbours. */
-export interface StrokeRun {
+interface StrokeRun {
   readonly samples: readonly Point2[];
   /** Null for one or more straight sides. */
   readonly circle: Circle | null;

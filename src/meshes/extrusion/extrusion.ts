@@ -35,11 +35,11 @@ import {
 } from "./side-strip";
 import { createFlatPart, type FlatFace, type SurfacePart, writeSurfaces } from "./surface-writer";
 
-export interface SideFinish extends SideFace {
+interface SideFinish extends SideFace {
   readonly finish: Finish;
 }
 
-export interface Extrusion extends ExtrusionShape {
+interface Extrusion extends ExtrusionShape {
   /** Of the two caps, the reveals, and every side face that is not in `sideFinishes`. */
   readonly finish: Finish;
   /** Replaces `finish` on the top cap. */

@@ -32,7 +32,7 @@ import type { Solid, Stroke } from "../schemas/elements";
 import type { Project } from "../schemas/project";
 
 /** The elements whose geometry depends on other elements, on every layer. */
-export interface ResolvedBuilding {
+interface ResolvedBuilding {
   readonly walls: readonly ResolvedWall[];
   readonly solids: readonly ResolvedSolid[];
   /** Without those whose host is missing, and those in `failures`. */

@@ -3,7 +3,7 @@ import { removeRepeatedPoints } from "@/geometry/polygon";
 import type { Contour, Point2 } from "@/geometry/types";
 import { roundPoint, scaleVector } from "@/geometry/vector2";
 
-export interface MoldingProfile {
+interface MoldingProfile {
   /** In metres: x out from the wall, and y up from the lowest point. */
   readonly contour: Contour;
   /** The height of the lowest point above the floor, or `ceiling` when the top touches that. */

@@ -40,7 +40,7 @@ export interface OpeningFailure {
   readonly worldContour: readonly Point3[];
 }
 
-export interface HostFit {
+interface HostFit {
   /** The fields that the openings add to their host. */
   readonly hostCuts: Pick<ResolvedSolid, "cuts" | "cutProfiles">;
   readonly openings: readonly ResolvedOpening[];

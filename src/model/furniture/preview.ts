@@ -12,7 +12,7 @@ import { memoizeByValue } from "../memoize-by-value";
 import { type CatalogId, FURNITURE_CATALOG, getFurnitureExtents } from "./catalog";
 import type { Part } from "./types";
 
-export interface PreviewPolygon {
+interface PreviewPolygon {
   /** Within a square of side `PREVIEW_SIZE`, with y down. */
   readonly points: Contour;
   readonly color: string;

@@ -18,7 +18,7 @@ import {
 } from "./catalog";
 import type { FurnitureSize, Part } from "./types";
 
-export interface FurnitureSymbol {
+interface FurnitureSymbol {
   readonly outline: Polygon;
   readonly details: readonly Polyline[];
 }

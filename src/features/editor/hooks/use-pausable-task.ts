@@ -6,7 +6,7 @@ import { type PausableTask, runInTimeSlices, TaskCancelledError } from "@/format
 const PROGRESS_STEP_COUNT = 20;
 
 /** Has neither `result` nor `error` until the first task ends. */
-export interface TaskState<Result> {
+interface TaskState<Result> {
   readonly result?: Result;
   readonly error?: unknown;
   /** The progress from 0 to 1 of a task that has outlasted one time slice and is still running. */

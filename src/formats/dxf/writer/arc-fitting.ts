@@ -13,7 +13,7 @@ const MIN_TURN = 1e-3;
 /** So that the quadrants of a circle stay vertices. */
 const MAX_SWEEP = (Math.PI / 2) * (1 + TOLERANCE);
 
-export interface BulgeVertex {
+interface BulgeVertex {
   readonly point: Point2;
   /** The tangent of a quarter of the counter-clockwise sweep of the arc to the next vertex. */
   readonly bulge: number;

@@ -25,7 +25,7 @@ const NEUTRAL_COLOR_INDICES = [0, 250, 255];
 const VIEWPORT_ASPECT_RATIO = 1.5;
 const VIEWPORT_MARGIN_FACTOR = 1.2;
 
-export interface DocumentSettings {
+interface DocumentSettings {
   readonly unit: ProjectUnit;
   readonly bounds: Bounds;
   /** The font size of dimensions, in metres. */
