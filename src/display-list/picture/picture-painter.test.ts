@@ -109,3 +109,9 @@ test("a room's tag moves away from a wall that it would cover", () => {
 test("at most 300 texts are drawn", () => {
   expect(paintElements(Array.from({ length: 350 }, () => buildLabel())).texts).toHaveLength(300);
 });
+
+test("two fills of one area stack alike in whichever order they are found", () => {
+  const fills = ["#B76B48", "#5F8375"].map((colorA) => buildFill({ mode: "solid", colorA }));
+
+  expect(paintElements(fills).shapes).toEqual(paintElements([fills[1], fills[0]]).shapes);
+});

@@ -60,6 +60,8 @@ export function getStackingLevels(drawings: readonly ElementDrawing[]): Uint32Ar
 
   const levels = new Uint32Array(drawings.length);
   for (const [, indices] of Array.from(indicesByOrder).sort((a, b) => a[0] - b[0])) {
+    // The order of `drawings` depends on the edit history, so it must not decide a tie.
+    indices.sort((a, b) => (drawings[a].element.id < drawings[b].element.id ? -1 : 1));
     for (const index of indices) levels[index] = insertBounds(drawings[index].bounds);
   }
   return levels;
