@@ -113,6 +113,15 @@ describe("Fill on an imported plan", () => {
     expect(measureFill(importPlan([WALLS]), [2, 2])).toBeCloseTo(12, 6);
   });
 
+  test("takes lines too dense to be walls as plain boundaries", () => {
+    const gridLines = Array.from({ length: 600 }, (_, index) => index / 10).flatMap((offset) => [
+      buildDxfLine([offset, 0], [offset, 60], { 8: "Walls" }),
+      buildDxfLine([0, offset], [60, offset], { 8: "Walls" }),
+    ]);
+
+    expect(measureFill(importPlan(gridLines), [2.05, 2.05])).toBeCloseTo(0.01, 6);
+  });
+
   test("leaves fittings out", () => {
     const editor = importPlan([WALLS, buildOutline("A-FURN", CUPBOARD_OUTLINE)]);
 
