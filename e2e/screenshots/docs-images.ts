@@ -85,8 +85,8 @@ picture("overview", async ({ device, editor, strip }) => {
     ],
   );
   await editor.tapScreen([117, 521]);
-  await editor.tapScreen([117, 610], [250, 610]);
-  await editor.holdAlong([250, 570], [250, 523]);
+  await editor.tapScreen([117, 610], [337, 610]);
+  await editor.holdAlong([337, 570], [337, 523]);
   await strip.addScreen();
   await editor.liftFingers();
   await device.openProject(buildSampleFlat());
