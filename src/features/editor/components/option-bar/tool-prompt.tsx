@@ -9,9 +9,16 @@ import { useToolState } from "../../editor-context";
 
 export type PromptStep = keyof typeof en.tools.steps;
 
-export function PromptPill({ name, instruction }: { name?: string; instruction: string }) {
+interface PromptPillProps {
+  name?: string;
+  instruction: string;
+  /** Wraps the text, to leave the rest of the row to chips. */
+  isNarrow?: boolean;
+}
+
+export function PromptPill({ name, instruction, isNarrow }: PromptPillProps) {
   return (
-    <View style={[styles.pill, useFloatingStyle()]}>
+    <View style={[styles.pill, isNarrow && styles.narrowPill, useFloatingStyle()]}>
       <AppText variant="caption" isMuted aria-live="polite">
         {name && <AppText variant="label">{name}</AppText>}
         {name ? ` · ${instruction}` : instruction}
@@ -37,4 +44,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     pointerEvents: "none",
   },
+  narrowPill: { maxWidth: 96, paddingHorizontal: 13, paddingVertical: 3 },
 });

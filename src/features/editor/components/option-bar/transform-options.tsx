@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
 import { AppText } from "@/components/app-text";
@@ -14,15 +15,20 @@ import { PromptPill, ToolPrompt } from "./tool-prompt";
 import { useEditor, useHasSelection, useProjectUnit, useViewState } from "../../editor-context";
 import { DirectionKeypadSheet } from "../keypads/direction-keypad-sheet";
 
+/** The window width at which the prompt, on one line, and the chips fill a row. */
+const FULL_ROW_WIDTH = 390;
+
 /** `children` is the control for the typed value. A second row would cover the Scale tile. */
 function TransformOptions({ tool, children }: { tool: TransformTool; children: ReactNode }) {
   const { t } = useTranslation();
   const isCopy = useStore(tool.store, (state) => state.isCopy);
   const hasSelection = useHasSelection();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < FULL_ROW_WIDTH && fontScale <= 1;
   if (!hasSelection) return <ToolPrompt step="subject" />;
   return (
     <>
-      <PromptPill instruction={t("tools.steps.basePoint")} />
+      <PromptPill instruction={t("tools.steps.basePoint")} isNarrow={isNarrow} />
       {children}
       <CommandChip
         label={t("tools.actions.copy")}
