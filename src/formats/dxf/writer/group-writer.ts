@@ -1,3 +1,4 @@
+import { concatBytes } from "@/formats/concat-bytes";
 import type { Point2 } from "@/geometry/types";
 
 /** Numbers have at most six decimals, and lengths are rounded to a micrometre. */
@@ -32,14 +33,7 @@ export class GroupWriter {
   /** Returns the groups of all `writers`, in order. */
   static joinGroups(writers: readonly GroupWriter[]): Uint8Array {
     for (const writer of writers) writer.encodePendingText();
-    const chunks = writers.flatMap((writer) => writer.chunks);
-    const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-    let offset = 0;
-    for (const chunk of chunks) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
-    }
-    return bytes;
+    return concatBytes(writers.flatMap((writer) => writer.chunks));
   }
 
   /** `value` is printable ASCII. */
