@@ -1,7 +1,8 @@
 import { LoadingManager, type Object3D } from "three";
-import { zipSync } from "three/examples/jsm/libs/fflate.module.js";
+import { Zip, type ZipInputFile } from "three/examples/jsm/libs/fflate.module.js";
 import { USDLoader } from "three/examples/jsm/loaders/USDLoader.js";
 
+import { concatBytes } from "../concat-bytes";
 import type { LayerData } from "./usd-layers";
 
 // USDLoader cannot pause. Its patched `flattenStage` option runs between parsing and composing, so
@@ -12,8 +13,23 @@ const LAYER_NAME = "layer.usd";
 /** The parsed layers and the encoded images of an archive, by entry name. */
 type LoaderAssets = Record<string, LayerData | Uint8Array>;
 
+/** USDLoader does not read the checksum, which `zipSync` would compute without a pause. */
 function writeArchive(layerBytes: Uint8Array): ArrayBuffer {
-  return zipSync({ [LAYER_NAME]: layerBytes }, { level: 0 }).buffer;
+  const chunks: Uint8Array[] = [];
+  const archive = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  const entry: ZipInputFile = {
+    filename: LAYER_NAME,
+    size: layerBytes.length,
+    crc: 0,
+    compression: 0,
+  };
+  archive.add(entry);
+  entry.ondata?.(null, layerBytes as Uint8Array<ArrayBuffer>, true);
+  archive.end();
+  return concatBytes(chunks).buffer;
 }
 
 function createLoader(flattenStage: (assets: LoaderAssets) => LayerData): USDLoader {
