@@ -1,6 +1,6 @@
 import { sampleArc } from "./arc-sampling";
 import { toRadians } from "./scalar";
-import { getCornerFlags } from "./shapes";
+import { ELLIPSE_VERTEX_COUNT, getCornerFlags } from "./shapes";
 import { POINT_TOLERANCE } from "./tolerances";
 import type { Point2, Polyline, Segment } from "./types";
 import {
@@ -19,7 +19,7 @@ export interface Arc extends Segment {
 }
 
 /** The step of a circle's contour. */
-const MAX_STEP_DEGREES = 3.75;
+const MAX_STEP_DEGREES = 360 / ELLIPSE_VERTEX_COUNT;
 
 /** Returns the points between the ends of `arc` that divide it into equal chords. */
 export function getArcInterior(

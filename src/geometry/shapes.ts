@@ -21,7 +21,7 @@ interface Ellipse {
   readonly secondAxis: Point2;
 }
 
-const ELLIPSE_VERTEX_COUNT = 96;
+export const ELLIPSE_VERTEX_COUNT = 96;
 const QUADRANT_VERTEX_COUNT = ELLIPSE_VERTEX_COUNT / 4;
 
 /** A vertex that turns by less than this many degrees can be a sample of a curve. */

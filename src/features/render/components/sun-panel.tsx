@@ -56,12 +56,7 @@ export function SunPanel() {
       <Row style={styles.controls}>
         <View style={styles.dialColumn}>
           <SunDial angles={angles} northAngleDeg={northAngleDeg} onChange={moveSun} />
-          <Chip
-            label={t("render.sun.study")}
-
-            isSelected={isStudyOpen}
-            onPress={toggleStudy}
-          />
+          <Chip label={t("render.sun.study")} isSelected={isStudyOpen} onPress={toggleStudy} />
         </View>
         <View style={styles.fieldColumn}>
           {isStudyOpen ? (

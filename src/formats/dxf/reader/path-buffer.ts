@@ -1,3 +1,4 @@
+import { ELLIPSE_VERTEX_COUNT } from "@/geometry/shapes";
 import type { Matrix4 } from "@/geometry/types";
 import { VERTEX_IS_CORNER } from "@/model/parsed-drawing";
 
@@ -23,7 +24,7 @@ const INITIAL_PATH_CAPACITY = 256;
 const GROWTH_FACTOR = 1.5;
 
 /** The same sampling as a circle that is drawn in the app. */
-const SEGMENTS_PER_TURN = 96;
+const SEGMENTS_PER_TURN = ELLIPSE_VERTEX_COUNT;
 export const SEGMENTS_PER_QUADRANT = SEGMENTS_PER_TURN / 4;
 const SEGMENTS_PER_RADIAN = SEGMENTS_PER_TURN / (2 * Math.PI);
 const QUADRANT_SINES = Array.from({ length: SEGMENTS_PER_QUADRANT + 1 }, (_, step) =>

@@ -6,6 +6,7 @@ import { getSegments } from "@/geometry/segment";
 import { chainSegments } from "@/geometry/segment-chaining";
 import { PLANE_TOLERANCE } from "@/geometry/tolerances";
 import type { Point2, Polygon, Polyline } from "@/geometry/types";
+import { getLayer } from "@/model/layers";
 import type { Layer } from "@/model/schemas/project";
 
 import { createPolygonSearch, splitSegments } from "./polygon-overlaps";
@@ -38,13 +39,11 @@ export function* removeCoveredLines(
   drawings: readonly ElementDrawing[],
   layers: readonly Layer[],
 ): PausableTask<ElementDrawing[]> {
-  const layerOrders = new Map(layers.map((layer) => [layer.id, layer.order]));
-  const getLayerOrder = ({ element }: ElementDrawing) => layerOrders.get(element.layerId) ?? 0;
   const symbols = drawings
     .filter((drawing) => drawing.items.some(isSymbolItem))
     .map((drawing) => ({
       drawing,
-      layerOrder: getLayerOrder(drawing),
+      layerOrder: getLayer({ layers }, drawing.element.layerId).order,
       order: drawing.stackingOrder ?? 0,
     }))
     .sort((a, b) => a.layerOrder - b.layerOrder || a.order - b.order)

@@ -1,4 +1,5 @@
 import type { TextItem } from "@/display-list/types";
+import { ELLIPSE_VERTEX_COUNT } from "@/geometry/shapes";
 import type { Polyline } from "@/geometry/types";
 import { addScaledVector, getPerpendicular, getUnitVector } from "@/geometry/vector2";
 import { CAP_HEIGHT_RATIO, LINE_HEIGHT_RATIO } from "@/model/label";
@@ -12,7 +13,7 @@ const HORIZONTAL_CENTER = 1;
 const VERTICAL_MIDDLE = 2;
 
 /** In degrees per segment. Of what the user has drawn, only a circle is sampled this finely. */
-const CIRCLE_SAMPLE_TURN = 360 / 96;
+const CIRCLE_SAMPLE_TURN = 360 / ELLIPSE_VERTEX_COUNT;
 const MAX_SYMBOL_SAMPLE_TURN = 360 / 16;
 
 export interface EntityStyle {
